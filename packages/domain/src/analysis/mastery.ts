@@ -1,0 +1,47 @@
+import type { CalendarDate } from '../dates';
+import type { ScoredEntry } from '../entries';
+import { directionSign, type Aim } from '../goals';
+import { MEASURES } from '../measures';
+import { sum, summarize } from './summary';
+
+export interface Mastery {
+  firstMetOn: CalendarDate | null;
+  stillMeeting: boolean;
+}
+
+// Forgives the error of adding decimals in binary, and nothing that a person could type.
+const TOLERANCE = 1e-9;
+
+function groupsOf(scores: ScoredEntry[], by: Aim['mastery']['by']): ScoredEntry[][] {
+  const groups: ScoredEntry[][] = [];
+  for (const score of scores) {
+    const last = groups.at(-1);
+    if (by === 'days' && last?.[0]?.sessionDate === score.sessionDate) last.push(score);
+    else groups.push([score]);
+  }
+  return groups;
+}
+
+/** Unrounded, so that 35 of 44 is not 80%. */
+function levelOf(group: ScoredEntry[], { measure }: Aim): number {
+  const { pooled } = summarize(group);
+  if (pooled) return (100 * pooled.correct) / pooled.attempts;
+  const total = sum(group.map((score) => score.value));
+  return measure && MEASURES[measure].perDay === 'sum' ? total : total / group.length;
+}
+
+/** Applies "the target is reached in N of the last M", which needs M scores or days to exist. */
+export function masteryOf(scores: ScoredEntry[], aim: Aim): Mastery {
+  const { target, mastery: rule } = aim;
+  const result: Mastery = { firstMetOn: null, stillMeeting: false };
+  if (target === null) return result;
+
+  const reached: boolean[] = [];
+  for (const group of groupsOf(scores, rule.by)) {
+    reached.push(directionSign(aim.direction) * (levelOf(group, aim) - target) >= -TOLERANCE);
+    result.stillMeeting =
+      reached.length >= rule.of && reached.slice(-rule.of).filter(Boolean).length >= rule.n;
+    if (result.stillMeeting) result.firstMetOn ??= group[0]?.sessionDate ?? null;
+  }
+  return result;
+}

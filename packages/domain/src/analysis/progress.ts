@@ -1,0 +1,57 @@
+import type { DateRange } from '../dates';
+import { entriesAgainst, entriesWithin, isScored, totalMinutes, type ScoredEntry } from '../entries';
+import { aimOf, type Aim } from '../goals';
+import type { Entry, Goal, Objective, StudentRecord } from '../schemas/record';
+import { masteryOf, type Mastery } from './mastery';
+import { outlookOf, type Outlook } from './outlook';
+import { summarize, type Summary } from './summary';
+import { slopePerWeek } from './trend';
+
+export const ALL_TIME: DateRange = { from: '0001-01-01', to: '9999-12-31' };
+
+/** The figures of a goal itself, or of one objective. */
+export interface Progress {
+  aim: Aim;
+  /** The entries in the range, and their figures. */
+  entries: Entry[];
+  summary: Summary;
+  /** Every score up to the range's end: the evidence for mastery, trend and outlook. */
+  scores: ScoredEntry[];
+  mastery: Mastery;
+  slopePerWeek: number | null;
+  outlook: Outlook;
+}
+
+export interface GoalProgress extends Progress {
+  goal: Goal;
+  objectives: (Progress & { objective: Objective })[];
+  /** The minutes in the range on the goal and its objectives, each counted once. */
+  totalMinutes: number;
+}
+
+function progressOf(allEntries: Entry[], aim: Aim, range: DateRange): Progress {
+  const entries = entriesWithin(allEntries, range);
+  const scores = allEntries.filter(isScored).filter(({ sessionDate }) => sessionDate <= range.to);
+  const mastery = masteryOf(scores, aim);
+  return {
+    aim,
+    entries,
+    summary: summarize(entries),
+    scores,
+    mastery,
+    slopePerWeek: slopePerWeek(scores),
+    outlook: outlookOf(scores, aim, mastery),
+  };
+}
+
+export function goalProgress(record: StudentRecord, goal: Goal, range: DateRange = ALL_TIME): GoalProgress {
+  const entries = record.entries.filter(({ goalId }) => goalId === goal.id);
+  const progressFor = (objective?: Objective) =>
+    progressOf(entriesAgainst(entries, goal.id, objective?.id), aimOf(record, goal, objective), range);
+  return {
+    ...progressFor(),
+    goal,
+    objectives: goal.objectives.map((objective) => ({ ...progressFor(objective), objective })),
+    totalMinutes: totalMinutes(entriesWithin(entries, range)),
+  };
+}

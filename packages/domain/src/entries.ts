@@ -1,0 +1,33 @@
+import { isWithin, type CalendarDate, type DateRange } from './dates';
+import type { FieldProblem } from './schemas/fields';
+import type { Entry } from './schemas/record';
+
+export type ScoredEntry = Entry & { value: number };
+
+const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** By session date, then the time recorded on the device, then id; never by arrival. */
+export const compareEntries = (a: Entry, b: Entry): number =>
+  compareText(a.sessionDate, b.sessionDate) ||
+  compareText(a.recordedAt, b.recordedAt) ||
+  compareText(a.id, b.id);
+
+/** An entry without a score, or with a voided one, never counts as zero. */
+export const isScored = (entry: Entry): entry is ScoredEntry =>
+  entry.value !== null && entry.voidReason === null;
+
+export const entriesWithin = (entries: Entry[], range: DateRange): Entry[] =>
+  entries.filter((entry) => isWithin(entry.sessionDate, range));
+
+/** The entries made against the goal itself, or against the one objective. */
+export const entriesAgainst = (
+  entries: Entry[],
+  goalId: string,
+  objectiveId: string | null = null,
+): Entry[] => entries.filter((entry) => entry.goalId === goalId && entry.objectiveId === objectiveId);
+
+export const totalMinutes = (entries: Entry[]): number =>
+  entries.reduce((sum, entry) => sum + entry.sdiMinutes, 0);
+
+export const futureDateProblem = (sessionDate: CalendarDate, today: CalendarDate): FieldProblem | null =>
+  sessionDate > today ? { field: 'sessionDate', message: 'Choose today or an earlier date.' } : null;

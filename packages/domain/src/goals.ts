@@ -1,0 +1,70 @@
+import type { CalendarDate } from './dates';
+import type { Scale } from './measures';
+import type { Goal, MasteryRule, Objective, Plan } from './schemas/record';
+import { plainText } from './text/rich-text';
+import type { Direction } from './vocabulary';
+
+const TITLE_LENGTH = 48;
+
+/** The goal's own short title, or else the opening words of its text. */
+export function goalTitle({ title, text }: Pick<Goal, 'title' | 'text'>): string {
+  if (title) return title;
+  const characters = [...plainText(text).replace(/\s+/g, ' ').trim().replace(/\.$/, '')];
+  if (characters.length <= TITLE_LENGTH) return characters.join('');
+  const opening = characters.slice(0, TITLE_LENGTH).join('');
+  return `${opening.replace(/[,;:]? \S*$/, '')}…`;
+}
+
+/** The direction set by hand, or else the way from the baseline to the target. */
+export function directionOf(goal: {
+  direction?: Direction | null;
+  baseline: number | null;
+  target: number | null;
+}): Direction {
+  const { direction, baseline, target } = goal;
+  if (direction) return direction;
+  if (baseline === null || baseline === target) return target === 0 ? 'decrease' : 'increase';
+  return target !== null && target < baseline ? 'decrease' : 'increase';
+}
+
+/** Multiplying by this turns any goal into one where higher is better. */
+export const directionSign = (direction: Direction): 1 | -1 => (direction === 'increase' ? 1 : -1);
+
+export const needsSetup = (goal: Goal): boolean => goal.measure === null || goal.target === null;
+
+export const goalsOf = ({ goals }: Plan, iepId: string): Goal[] =>
+  goals.filter((goal) => goal.iepId === iepId);
+
+/** What a goal or one of its objectives is judged against, with every default filled in. */
+export interface Aim extends Scale {
+  direction: Direction;
+  baseline: number | null;
+  target: number | null;
+  mastery: MasteryRule;
+  /** The aim line runs from the baseline on `startDate` to the target on `dueDate`. */
+  startDate: CalendarDate;
+  dueDate: CalendarDate;
+}
+
+export function aimOf({ ieps }: Plan, goal: Goal, objective?: Objective): Aim {
+  const iep = ieps.find(({ id }) => id === goal.iepId);
+  if (!iep) throw new Error('A goal belongs to an IEP that is missing from its record.');
+  // An objective may be a different task, so it does not borrow the goal's baseline or target.
+  const { baseline, target } = objective ?? goal;
+  return {
+    measure: goal.measure,
+    unit: goal.unit,
+    direction: goal.direction,
+    baseline,
+    target,
+    mastery: goal.mastery,
+    startDate: goal.startDate ?? iep.startDate,
+    dueDate: objective?.dueDate ?? goal.dueDate ?? iep.endDate,
+  };
+}
+
+/** "3 of the last 3 scored entries" */
+export function formatMastery({ n, of, by }: MasteryRule): string {
+  if (of === 1) return by === 'days' ? 'the last day with a score' : 'the last scored entry';
+  return `${n} of the last ${of} ${by === 'days' ? 'days with a score' : 'scored entries'}`;
+}

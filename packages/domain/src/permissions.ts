@@ -1,0 +1,13 @@
+/** What the screens offer. The database's policies enforce the same rules. */
+import type { Entry, Plan } from './schemas/record';
+import { activeIep } from './students';
+
+export const canEditStudent = (plan: Plan): boolean => plan.role === 'owner';
+
+export const canEditGoals = (plan: Plan, iepId: string): boolean =>
+  canEditStudent(plan) && activeIep(plan)?.id === iepId;
+
+export const canRecord = (plan: Plan): boolean => activeIep(plan) !== undefined;
+
+export const canChangeEntry = (plan: Plan, entry: Entry, userId: string): boolean =>
+  entry.authorId === userId && entry.voidReason === null && activeIep(plan)?.id === entry.iepId;

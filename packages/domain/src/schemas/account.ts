@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { Fields, RequiredText } from './fields';
+
+export const CODE_LENGTH = 6;
+export const SHORTEST_PASSWORD = 10;
+export const LONGEST_PASSWORD = 128;
+export const TRIAL_DAYS = 30;
+
+const Email = v.pipe(
+  v.string('Enter your email address.'),
+  v.trim(),
+  v.toLowerCase(),
+  v.nonEmpty('Enter your email address.'),
+  v.maxLength(254, 'Use at most 254 characters.'),
+  // The RFC form, since staff addresses such as o'brien@ fail the simpler check.
+  v.rfcEmail('Enter an address like name@school.org.'),
+  v.regex(/@.+\./, 'Enter an address like name@school.org.'),
+);
+
+const codeMessage = `Enter the ${CODE_LENGTH}-digit code.`;
+const Code = v.pipe(
+  v.string(codeMessage),
+  v.transform((typed) => typed.replace(/[\s-]/g, '')),
+  v.digits(codeMessage),
+  v.length(CODE_LENGTH, codeMessage),
+);
+
+const Password = v.pipe(
+  v.string('Enter a password.'),
+  v.nonEmpty('Enter a password.'),
+  v.maxLength(LONGEST_PASSWORD, `Use at most ${LONGEST_PASSWORD} characters.`),
+);
+const NewPassword = v.pipe(
+  Password,
+  v.minLength(SHORTEST_PASSWORD, `Use at least ${SHORTEST_PASSWORD} characters.`),
+);
+
+export const CodeRequest = Fields({ email: Email });
+export type CodeRequest = v.InferOutput<typeof CodeRequest>;
+
+export const CodeSignIn = Fields({ email: Email, code: Code });
+export type CodeSignIn = v.InferOutput<typeof CodeSignIn>;
+
+export const PasswordSignIn = Fields({ email: Email, password: Password });
+export type PasswordSignIn = v.InferOutput<typeof PasswordSignIn>;
+
+/** Sets a password, first or new, with a fresh code as proof of the address. */
+export const PasswordReset = Fields({ email: Email, code: Code, password: NewPassword });
+export type PasswordReset = v.InferOutput<typeof PasswordReset>;
+
+export const ProfileInput = Fields({ displayName: RequiredText({ max: 60 }, 'Enter your name.') });
+export type ProfileInput = v.InferOutput<typeof ProfileInput>;
+
+export const AccountSchema = v.object({
+  id: v.string(),
+  email: v.string(),
+  /** Null until the person has been asked for it, after their first sign-in. */
+  displayName: v.nullable(v.string()),
+  hasPassword: v.boolean(),
+  entitlement: v.picklist(['trial', 'active', 'lapsed']),
+  trialEndsAt: v.string(),
+});
+export type Account = v.InferOutput<typeof AccountSchema>;

@@ -1,0 +1,116 @@
+import * as v from 'valibot';
+import { levelProblem, MEASURE_NAMES, MEASURES, type Measure } from '../measures';
+import { AREA_LABELS, DATA_SCHEDULES, DIRECTION_LABELS, GOAL_STATUS_LABELS, namesOf } from '../vocabulary';
+import {
+  DateField,
+  fieldRules,
+  Fields,
+  Id,
+  NumberField,
+  Optional,
+  OptionalText,
+  RequiredText,
+  Version,
+  WholeNumber,
+  type FieldProblem,
+} from './fields';
+import type { Iep, MasteryRule } from './record';
+
+export const GOAL_TEXT_LIMIT = 2000;
+export const OBJECTIVE_TEXT_LIMIT = 1000;
+export const MOST_OBJECTIVES = 30;
+export const DEFAULT_MASTERY: MasteryRule = { n: 3, of: 3, by: 'entries' };
+
+export const GoalText = RequiredText(
+  { max: GOAL_TEXT_LIMIT, multiline: true, rich: true },
+  'Write the goal.',
+);
+
+export const MasteryInput = v.pipe(
+  Fields({
+    n: WholeNumber(1, 30),
+    of: WholeNumber(1, 30),
+    by: v.optional(v.picklist(['entries', 'days'], 'Choose entries or days.'), 'entries'),
+  }),
+  fieldRules(({ n, of }) => [n > of && { field: 'n', message: `This can’t be more than ${of}.` }]),
+);
+
+const Status = v.optional(v.picklist(namesOf(GOAL_STATUS_LABELS), 'Choose a status.'), 'active');
+
+const ObjectiveInput = Fields({
+  id: Id,
+  text: RequiredText({ max: OBJECTIVE_TEXT_LIMIT, multiline: true, rich: true }, 'Write the objective.'),
+  baseline: Optional(NumberField()),
+  target: Optional(NumberField()),
+  dueDate: Optional(DateField),
+  source: v.optional(v.picklist(['manual', 'ai'], 'Use manual or ai.'), 'manual'),
+  status: Status,
+});
+
+function levelProblems(measure: Measure, levels: Record<'baseline' | 'target', number | null>, prefix = '') {
+  return (['baseline', 'target'] as const).map((name) => {
+    const level = levels[name];
+    const message = level === null ? null : levelProblem(measure, level);
+    return message ? { field: prefix + name, message } : null;
+  });
+}
+
+/** A goal with all of its objectives, in order. Objectives left out are removed. */
+export const GoalInput = v.pipe(
+  Fields({
+    version: Version,
+    iepId: Id,
+    text: GoalText,
+    title: OptionalText({ max: 60 }),
+    area: Optional(v.picklist(namesOf(AREA_LABELS), 'Choose an area.')),
+    measure: v.picklist(MEASURE_NAMES, 'Choose how this goal is measured.'),
+    unit: OptionalText({ max: 40 }),
+    baseline: Optional(NumberField()),
+    target: NumberField('Enter a target.'),
+    /** Null lets it follow from the baseline and target: see `directionOf`. */
+    direction: Optional(v.picklist(namesOf(DIRECTION_LABELS), 'Choose a direction.')),
+    mastery: v.optional(MasteryInput, DEFAULT_MASTERY),
+    instructions: OptionalText({ max: 2000, multiline: true }),
+    dataSchedule: v.optional(v.picklist(namesOf(DATA_SCHEDULES), 'Choose how often.'), 'weekly'),
+    startDate: Optional(DateField),
+    dueDate: Optional(DateField),
+    status: Status,
+    objectives: v.optional(
+      v.pipe(
+        v.array(ObjectiveInput, 'Send a list.'),
+        v.maxLength(MOST_OBJECTIVES, `A goal can have at most ${MOST_OBJECTIVES} objectives.`),
+      ),
+      [],
+    ),
+  }),
+  fieldRules((goal) => [
+    ...levelProblems(goal.measure, goal),
+    Boolean(MEASURES[goal.measure].hasUnit) &&
+      goal.unit === null && { field: 'unit', message: 'Enter a unit, such as words correct per minute.' },
+    ...goal.objectives.flatMap((objective, index) => [
+      ...levelProblems(goal.measure, objective, `objectives.${index}.`),
+      goal.objectives.findIndex(({ id }) => id === objective.id) < index && {
+        field: `objectives.${index}.id`,
+        message: 'This objective is listed twice.',
+      },
+    ]),
+  ]),
+  v.transform((goal) => ({ ...goal, unit: MEASURES[goal.measure].hasUnit ? goal.unit : null })),
+);
+export type GoalInput = v.InferOutput<typeof GoalInput>;
+
+/** Checks the dates that need the IEP to be known, since a blank date follows the IEP's. */
+export function goalDatesProblem(
+  goal: GoalInput,
+  iep: Pick<Iep, 'startDate' | 'endDate'>,
+): FieldProblem | null {
+  const start = goal.startDate ?? iep.startDate;
+  const message = 'Choose a date after the goal starts.';
+  if ((goal.dueDate ?? iep.endDate) <= start) {
+    return goal.dueDate
+      ? { field: 'dueDate', message }
+      : { field: 'startDate', message: 'Choose a date before the IEP ends.' };
+  }
+  const early = goal.objectives.findIndex(({ dueDate }) => dueDate !== null && dueDate <= start);
+  return early < 0 ? null : { field: `objectives.${early}.dueDate`, message };
+}

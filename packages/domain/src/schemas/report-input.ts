@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+import { DateField, fieldRules, Fields, OptionalText } from './fields';
+
+export const ReportOptions = v.pipe(
+  Fields({
+    from: DateField,
+    to: DateField,
+    goalIds: v.array(v.string()),
+    notes: OptionalText({ max: 4000, multiline: true }),
+    /** Printed in place of the short name, and never stored. */
+    fullName: OptionalText({ max: 100 }),
+    includeEntryNotes: v.optional(v.boolean(), false),
+  }),
+  fieldRules(({ from, to }) => [
+    from > to && { field: 'from', message: 'Choose a date on or before the To date.' },
+  ]),
+);
+export type ReportOptions = v.InferOutput<typeof ReportOptions>;
