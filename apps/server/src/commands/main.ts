@@ -1,0 +1,18 @@
+import { Command } from 'commander';
+import { reportCommand } from './report';
+import { serveCommand } from './serve';
+
+/** These mean a fault in the program, where the stack is what its maintainer needs. */
+const FAULTS = [TypeError, ReferenceError, RangeError, SyntaxError];
+
+const program = new Command('iep-tracker')
+  .description('Record progress on IEP goals and service minutes, and turn them into reports for parents.')
+  .addCommand(serveCommand, { isDefault: true })
+  .addCommand(reportCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof Error) || FAULTS.some((fault) => error instanceof fault)) throw error;
+  program.error(error.message);
+}

@@ -1,0 +1,32 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { DateField, type CalendarDate } from '@iep/domain';
+import * as v from 'valibot';
+
+export interface ReportFlags {
+  from?: CalendarDate;
+  to?: CalendarDate;
+  out: string;
+  json?: true;
+}
+
+function parseDate(typed: string): CalendarDate {
+  if (v.is(DateField, typed)) return typed;
+  throw new InvalidArgumentError('Use a date from 1990 to 2099, written like 2027-03-01.');
+}
+
+const HELP = `
+The sheet has a header row, then one row an entry. Only Student is required:
+  Student, Grade, IEP start, IEP end, Goal, Measure, Baseline, Target, Mastery,
+  Date, Score, Minutes, Note
+
+Example:
+  iep-tracker report data.csv --from 2027-03-01 --to 2027-03-31 --out reports`;
+
+export const reportCommand = new Command('report')
+  .description('turn a spreadsheet into one PDF a student, with no server or account')
+  .argument('<sheet>', 'a CSV or TSV file')
+  .option('--from <date>', 'first session date, as YYYY-MM-DD (default: the start of the data)', parseDate)
+  .option('--to <date>', 'last session date (default: the end of the data)', parseDate)
+  .option('--out <dir>', 'folder for the PDFs', '.')
+  .option('--json', 'print the figures as JSON instead of writing PDFs')
+  .addHelpText('after', HELP);

@@ -1,0 +1,132 @@
+import {
+  activeIep,
+  addDays,
+  compareEntries,
+  daysBetween,
+  EntryInput,
+  goalDatesProblem,
+  GoalInput,
+  goalProgress,
+  Id,
+  MEASURE_NAMES,
+  StudentInput,
+} from '@iep/domain';
+import * as v from 'valibot';
+import { describe, expect, it } from 'vitest';
+import { demoCaseload } from './caseload';
+import { STORIES } from './stories';
+
+const TODAYS = [...Array.from({ length: 74 }, (_, step) => addDays('2027-01-06', step * 5)), '2028-02-29'];
+const CASELOADS = TODAYS.map((today) => ({ today, ...demoCaseload(today) }));
+const { people, records } = demoCaseload('2027-03-10');
+
+const RESULTS = {
+  improving: { outlook: 'on_track', wasMet: false },
+  flat: { outlook: 'behind', wasMet: false },
+  met: { outlook: 'met', wasMet: true },
+  met_then_lost: { outlook: 'behind', wasMet: true },
+  just_started: { outlook: 'too_early', wasMet: false },
+  not_started: { outlook: 'no_data', wasMet: false },
+};
+
+describe('the demo caseload', () => {
+  it('is the same for the same day', () => {
+    expect(demoCaseload('2027-03-10')).toEqual({ people, records });
+  });
+
+  it('gives everything its own valid id', () => {
+    const ids = [
+      ...people,
+      ...records.flatMap(({ student, ieps, goals, entries }) => [
+        student,
+        ...ieps,
+        ...goals,
+        ...goals.flatMap((goal) => goal.objectives),
+        ...entries,
+      ]),
+    ].map(({ id }) => id);
+    expect(ids.filter((id) => !v.is(Id, id))).toEqual([]);
+    expect(new Set(ids).size).toBe(ids.length);
+  });
+
+  it('is owned by the first person, and recorded by members of each team', () => {
+    for (const { members, entries } of records) {
+      expect(members[0]).toMatchObject({ userId: people[0].id, role: 'owner' });
+      const team = members.map(({ userId, role }) => userId + role);
+      expect(entries.filter((entry) => !team.includes(entry.authorId + entry.authorRole))).toEqual([]);
+    }
+  });
+
+  it('shows every measure, both kinds of archive, absences and lessons without a score', () => {
+    const entries = records.flatMap((record) => record.entries);
+    expect(new Set(entries.map((entry) => entry.measure))).toEqual(new Set(MEASURE_NAMES));
+    expect(new Set(records.map(({ ieps }) => ieps.map((iep) => iep.status).join()))).toEqual(
+      new Set(['active', 'archived,active', 'archived']),
+    );
+    expect(entries.some((entry) => entry.missedReason)).toBe(true);
+    expect(entries.some((entry) => entry.value === null && entry.sdiMinutes > 0)).toBe(true);
+  });
+
+  it('has one student whose data is overdue', () => {
+    const overdue = records.filter(
+      (record) => activeIep(record) && daysBetween(record.entries.at(-1).sessionDate, '2027-03-10') > 7,
+    );
+    expect(overdue.map(({ student }) => student.firstName)).toEqual(['Zoë']);
+  });
+});
+
+describe('on any day of the year', () => {
+  it('tells each goal’s story', () => {
+    const surprises = CASELOADS.flatMap(({ today, records }) =>
+      records.flatMap((record, index) =>
+        STORIES[index].ieps
+          .flatMap((iep) => iep.goals)
+          .flatMap(({ course, title }, position) => {
+            const { outlook, mastery } = goalProgress(record, record.goals[position]);
+            const intended = RESULTS[course];
+            const isTold = outlook === intended.outlook && Boolean(mastery.firstMetOn) === intended.wasMet;
+            return isTold ? [] : [`${title} (${course}) is ${outlook} on ${today}`];
+          }),
+      ),
+    );
+    expect(surprises).toEqual([]);
+  });
+
+  it('passes the checks that typed input must pass', () => {
+    for (const { today, records } of CASELOADS) {
+      for (const record of records) {
+        for (const iep of record.ieps) v.parse(StudentInput, { ...record.student, iep });
+        for (const goal of record.goals) {
+          const iep = record.ieps.find(({ id }) => id === goal.iepId);
+          expect(goalDatesProblem(v.parse(GoalInput, goal), iep)).toBeNull();
+        }
+        expect(record.entries.filter((entry) => !v.is(EntryInput, entry))).toEqual([]);
+        expect((activeIep(record)?.endDate ?? today) >= today, today).toBe(true);
+      }
+    }
+  });
+
+  it('has ordered entries on past school days within their goal’s dates', () => {
+    for (const { today, records } of CASELOADS) {
+      for (const record of records) {
+        const strays = record.goals.flatMap((goal) => {
+          const { aim, entries } = goalProgress(record, goal);
+          return entries
+            .map((entry) => entry.sessionDate)
+            .filter(
+              (date) =>
+                date >= today ||
+                date < aim.startDate ||
+                date > aim.dueDate ||
+                [0, 6].includes(new Date(date).getUTCDay()) ||
+                /-(07-..|12-2[4-9]|01-01|04-08)$/.test(date),
+            );
+        });
+        expect(strays, today).toEqual([]);
+        expect(record.entries.every((entry, at, all) => !at || compareEntries(all[at - 1], entry) < 0)).toBe(
+          true,
+        );
+      }
+    }
+  });
+});

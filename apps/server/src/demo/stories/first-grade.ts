@@ -1,0 +1,110 @@
+import type { StudentStory } from './story';
+
+export const FIRST_GRADE_STORIES: StudentStory[] = [
+  {
+    firstName: 'Linh',
+    lastInitial: 'N',
+    grade: '1',
+    externalId: '202908',
+    ieps: [
+      {
+        startedDaysAgo: 235,
+        goals: [
+          {
+            title: 'Wh- questions',
+            text: 'After listening to a short story, Linh will answer **who, what and where** questions with 80% accuracy in 4 of 5 sessions.',
+            area: 'speech',
+            measure: 'trials',
+            attempts: 10,
+            baseline: 30,
+            target: 80,
+            mastery: [4, 5],
+            course: 'improving',
+            instructions: 'Read the story once. Ask 10 questions, and repeat each at most once.',
+            recordedBy: 'slp',
+            minutes: 30,
+            notes: ['Where questions are still the hardest.', 'Looked back at the pictures on her own.'],
+            objectives: [
+              {
+                text: 'Linh will answer *what* questions about a picture with 80% accuracy.',
+                baseline: 40,
+                target: 80,
+                course: 'met',
+              },
+              {
+                text: 'Linh will answer *where* questions about a story with 80% accuracy.',
+                baseline: 20,
+                target: 80,
+                course: 'not_started',
+              },
+            ],
+          },
+          {
+            title: 'Sight words',
+            text: 'Shown the first 50 high-frequency words on cards, Linh will read **90%** of them *within 3 seconds each* on 3 probes in a row.',
+            area: 'reading',
+            measure: 'percent',
+            baseline: 20,
+            target: 90,
+            course: 'flat',
+            minutes: 20,
+            notes: ['Guessed from the first letter.', 'Knew the words in a sentence but not on cards.'],
+          },
+        ],
+      },
+    ],
+  },
+  {
+    firstName: 'Mateo',
+    lastInitial: 'Á',
+    grade: '1',
+    externalId: '202731',
+    ieps: [
+      {
+        startedDaysAgo: 280,
+        goals: [
+          {
+            title: 'Letter formation',
+            text: 'Given three-lined paper and a model, Mateo will copy a sentence with **80% of its letters** correctly formed and on the line, in 3 samples in a row.',
+            area: 'fine_motor',
+            measure: 'percent',
+            baseline: 35,
+            target: 80,
+            course: 'met',
+            instructions: 'Score the first sentence only. Keep the sample in his folder.',
+            recordedBy: 'ot',
+            minutes: 30,
+            notes: ['Used the slant board.', 'Started most letters from the top.'],
+          },
+          {
+            title: 'Asking for a break',
+            text: 'When a task is hard, Mateo will **ask for a break** with words or his card, *instead of leaving the area*, on 4 of 5 observed days.',
+            area: 'behavior',
+            measure: 'yes_no',
+            baseline: 0,
+            target: 1,
+            mastery: [4, 5],
+            course: 'met',
+            instructions:
+              'Mark Yes if he asks before he leaves his seat, even after a gesture toward the card.',
+            recordedBy: 'aide',
+            minutes: 10,
+            notes: ['Came back when the timer rang.', 'Hard morning after a late bus.'],
+          },
+          {
+            title: 'Adding within 10',
+            text: 'Given counters and 12 written problems, Mateo will **add within 10** with 80% accuracy on 3 probes in a row.',
+            area: 'math',
+            measure: 'trials',
+            attempts: 12,
+            baseline: 25,
+            target: 80,
+            course: 'flat',
+            minutes: 20,
+            notes: ['Recounted the first group each time.', 'Tried a ten frame today.'],
+          },
+        ],
+      },
+    ],
+  },
+];

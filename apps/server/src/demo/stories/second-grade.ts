@@ -1,0 +1,96 @@
+import type { StudentStory } from './story';
+
+export const SECOND_GRADE_STORIES: StudentStory[] = [
+  {
+    firstName: 'Zoë',
+    lastInitial: 'B',
+    grade: '2',
+    externalId: '201664',
+    schoolDaysOverdue: 14,
+    ieps: [
+      {
+        startedDaysAgo: 205,
+        goals: [
+          {
+            title: 'Decoding blends',
+            text: 'Given a list of 20 unfamiliar one-syllable words with **blends and digraphs**, Zoë will read them with 85% accuracy on 3 probes in a row.',
+            area: 'reading',
+            measure: 'trials',
+            attempts: 20,
+            baseline: 30,
+            target: 85,
+            course: 'improving',
+            minutes: 30,
+            notes: ['Tapped out each sound.', 'Dropped the second sound in final blends.'],
+          },
+          {
+            title: 'Saying /r/',
+            text: 'In sentences of her own, Zoë will produce **/r/ at the start of words** with 80% accuracy, *without a model*, in 3 sessions in a row.',
+            area: 'speech',
+            measure: 'percent',
+            baseline: 15,
+            target: 80,
+            course: 'improving',
+            recordedBy: 'slp',
+            minutes: 20,
+            notes: ['Used the mirror.', 'Noticed her own errors.'],
+          },
+        ],
+      },
+    ],
+  },
+  {
+    firstName: 'DeShawn',
+    lastInitial: 'W',
+    grade: '2',
+    externalId: '201390',
+    ieps: [
+      {
+        startedDaysAgo: 270,
+        goals: [
+          {
+            title: 'Leaving his seat',
+            text: 'During 30 minutes of independent work, with a movement break beforehand, DeShawn will leave his seat without permission **no more than 2 times** in 3 observations in a row.',
+            area: 'behavior',
+            measure: 'frequency',
+            baseline: 8,
+            target: 2,
+            course: 'met_then_lost',
+            instructions: 'Count each time he is more than an arm’s length from his desk.',
+            recordedBy: 'aide',
+            minutes: 15,
+            notes: [
+              'Used the wobble stool.',
+              'No time for the movement break.',
+              'Seats were changed this week.',
+            ],
+          },
+          {
+            title: 'Subtracting with regrouping',
+            text: 'Given 10 two-digit problems and a place-value chart, DeShawn will **subtract with regrouping** with 80% accuracy, counted by correct digits, on 3 probes in a row.',
+            area: 'math',
+            measure: 'percent',
+            baseline: 20,
+            target: 80,
+            course: 'met',
+            minutes: 30,
+            notes: ['Checked his answers by adding.', 'Did not need the blocks.'],
+          },
+          {
+            title: 'Taking turns',
+            text: 'During a game with two or three peers, DeShawn will **wait for his turn** with at most one reminder (3 on the 4-point rubric) in 4 of 5 sessions.',
+            area: 'social',
+            measure: 'rating_1_4',
+            baseline: 1,
+            target: 3,
+            mastery: [4, 5],
+            course: 'not_started',
+            instructions: '1: adult beside him. 2: several reminders. 3: one reminder. 4: none.',
+            minutes: 15,
+            notes: [],
+          },
+        ],
+      },
+    ],
+  },
+];
