@@ -1,0 +1,25 @@
+import type { Device } from '@iep/sync';
+import { clearSharedFiles } from '@/platform/files';
+import { newId } from '@/platform/ids';
+import { hasNetwork } from '@/platform/network';
+import { fetchFromServer, sessionKind } from '@/platform/server';
+import { openStorage } from '@/platform/storage';
+import { lock, tabs } from '@/platform/tabs';
+
+export const openDevice = async (): Promise<Device> => ({
+  storage: await openStorage(),
+  lock,
+  tabs,
+  clock: {
+    now: () => Date.now(),
+    after(milliseconds, callback) {
+      const timer = setTimeout(callback, milliseconds);
+      return () => clearTimeout(timer);
+    },
+  },
+  newId,
+  fetch: fetchFromServer,
+  hasNetwork,
+  sessionKind,
+  clearSharedFiles: async () => clearSharedFiles(),
+});

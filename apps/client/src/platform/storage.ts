@@ -1,0 +1,76 @@
+import type { Storage } from '@iep/sync';
+import { aesDecryptAsync, aesEncryptAsync, AESSealedData } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { createVaultKeys } from './vault-keys';
+
+const SET_UP = `
+  pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma fullfsync = on;
+  pragma secure_delete = on;
+  create table if not exists keys (id text primary key, vault text not null);
+  create table if not exists items (
+    vault text not null,
+    name text not null,
+    key_id text not null,
+    sealed blob not null,
+    primary key (vault, name)
+  );`;
+
+const bytesOf = (text: string) => new TextEncoder().encode(text);
+
+export async function openStorage(): Promise<Storage> {
+  const database = await openDatabaseAsync('iep-tracker.db');
+  await database.execAsync(SET_UP);
+  const keys = createVaultKeys(database);
+
+  async function seal(vault: string, name: string, text: string) {
+    const { id, key } = await keys.forWriting(vault);
+    const sealed = await aesEncryptAsync(bytesOf(text), key, { additionalData: bytesOf(`${vault}/${name}`) });
+    return [id, await sealed.combined()];
+  }
+
+  return {
+    async names(vault) {
+      const rows = await database.getAllAsync<{ name: string }>(
+        'select name from items where vault = ?',
+        vault,
+      );
+      return rows.map(({ name }) => name);
+    },
+
+    async read(vault, name) {
+      const row = await database.getFirstAsync<{ key_id: string; sealed: Uint8Array }>(
+        'select key_id, sealed from items where vault = ? and name = ?',
+        [vault, name],
+      );
+      if (!row) return undefined;
+      const bytes = await aesDecryptAsync(
+        AESSealedData.fromCombined(row.sealed),
+        await keys.byId(row.key_id),
+        {
+          additionalData: bytesOf(`${vault}/${name}`),
+        },
+      );
+      return new TextDecoder().decode(bytes);
+    },
+
+    async write(vault, items) {
+      // Sealed outside the transaction, so that a rollback cannot undo the making of a key.
+      const rows: { name: string; sealed: (string | Uint8Array)[] | null }[] = [];
+      for (const [name, text] of items)
+        rows.push({ name, sealed: text === null ? null : await seal(vault, name, text) });
+      await database.withTransactionAsync(async () => {
+        for (const { name, sealed } of rows) {
+          if (sealed)
+            await database.runAsync('replace into items values (?, ?, ?, ?)', [vault, name, ...sealed]);
+          else await database.runAsync('delete from items where vault = ? and name = ?', [vault, name]);
+        }
+      });
+    },
+
+    async destroy(vault) {
+      await keys.destroy(vault).finally(() => database.runAsync('delete from items where vault = ?', vault));
+    },
+  };
+}

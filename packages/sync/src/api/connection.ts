@@ -1,0 +1,47 @@
+import { ACCOUNT_HEADER } from '@iep/domain';
+import type { Device } from '../device';
+import { createApi, type Send } from './api';
+import { hasCode, isRefusal } from './error';
+
+export type ConnectionState = 'online' | 'offline' | 'expired';
+
+export const credentialHeaders = (token: string | null): Record<string, string> =>
+  token === null ? {} : { Authorization: `Bearer ${token}` };
+
+/** One user's calls, and what they last showed about the server. */
+export function createConnection(device: Device, userId: string, token: string | null, changed: () => void) {
+  let signIn = { token };
+  let state: ConnectionState = device.hasNetwork() ? 'online' : 'offline';
+  const api = createApi(device, () => ({ [ACCOUNT_HEADER]: userId, ...credentialHeaders(signIn.token) }));
+
+  function become(next: ConnectionState) {
+    if (next === state) return;
+    state = next;
+    changed();
+  }
+
+  const send: Send = async (call) => {
+    const sentWith = signIn;
+    try {
+      const reply = await api.send(call);
+      become('online');
+      return reply;
+    } catch (error) {
+      // A late 401 says nothing about a newer sign-in.
+      if (hasCode(error, 'signed_out')) become(sentWith === signIn ? 'expired' : state);
+      else if (isRefusal(error)) become('online');
+      else if (state !== 'expired') become('offline');
+      throw error;
+    }
+  };
+
+  return {
+    send,
+    close: api.close,
+    state: () => state,
+    renew(newToken: string | null) {
+      signIn = { token: newToken };
+      become('online');
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import * as v from 'valibot';
+import type { StoredChange } from '../device';
+import { cacheVault, createShelf, type Shelf, type ShelfKind } from '../store/shelf';
+import type { UserStore } from '../store/user-store';
+import { COPIES, type Copy } from './copy';
+
+const LOCK_AFTER = 30 * 24 * 60 * 60 * 1000;
+
+const Contact = v.object({
+  /** When the server last said who is on the caseload. */
+  listedAt: v.number(),
+  /** When the device last had all of it. */
+  syncedAt: v.nullable(v.number()),
+});
+type Contact = v.InferOutput<typeof Contact>;
+const CONTACTS: ShelfKind<Contact> = { prefix: 'contact/', format: 1, schema: Contact };
+const LAST = 'last';
+
+export type Cache = ReturnType<typeof createCache>;
+
+export function createCache(store: UserStore) {
+  const { device, userId } = store;
+  const records = createShelf(device, cacheVault(userId), COPIES);
+  const contacts = createShelf(device, cacheVault(userId), CONTACTS);
+  const unsaved = new Set<string>();
+  const missing = new Set<string>();
+  const contact = () => contacts.items.get(LAST);
+
+  /** With a full disk, what the server sent is still shown, from memory. Says whether it was stored. */
+  const keep = <Value>(shelf: Shelf<Value>, key: string, value: Value) =>
+    shelf.commit([[key, value]]).then(
+      () => true,
+      () => {
+        shelf.items.set(key, value);
+        return false;
+      },
+    );
+
+  async function reread(studentIds: string[]) {
+    const held = studentIds.filter((id) => records.items.has(id));
+    await records.reread(studentIds);
+    for (const id of held) if (!records.items.has(id)) missing.add(id);
+    for (const id of studentIds) if (records.items.has(id)) missing.delete(id);
+  }
+
+  return {
+    copies: records.items as ReadonlyMap<string, Copy>,
+    /** Students that the server says are not this user's. */
+    missing: missing as ReadonlySet<string>,
+    studentIds: () => [...new Set([...records.items.keys(), ...records.unreadable])],
+    isStoredAt: (id: string, cursor: string) => records.items.get(id)?.cursor === cursor && !unsaved.has(id),
+    syncedAt: () => contact()?.syncedAt ?? null,
+    hasWholeCaseload: () =>
+      Boolean(contact()?.syncedAt) && [...records.unreadable].every((id) => records.items.has(id)),
+    isLocked() {
+      const last = contact();
+      // Either way, so that turning the clock far back does not keep records open.
+      return last ? Math.abs(device.clock.now() - last.listedAt) >= LOCK_AFTER : records.items.size > 0;
+    },
+
+    reread,
+    async load() {
+      await contacts.reread([LAST]);
+      await reread(await records.allKeys());
+    },
+    async takeIn(stored: StoredChange) {
+      await reread(records.keysIn(stored));
+      await contacts.reread(contacts.keysIn(stored));
+    },
+
+    /** Says whether the copy is on disk. */
+    save: (id: string, copy: Copy) =>
+      store.whileSignedIn(async () => {
+        missing.delete(id);
+        if (await keep(records, id, copy)) unsaved.delete(id);
+        else unsaved.add(id);
+        return !unsaved.has(id);
+      }),
+
+    /** `first` removes what else is held about the student, while the record still marks it as due. */
+    purge: (id: string, first: () => Promise<void>) =>
+      store.whileSignedIn(async () => {
+        missing.add(id);
+        if (!records.items.has(id) && !records.unreadable.has(id)) return;
+        records.items.delete(id);
+        await first();
+        await records.commit([[id, null]]);
+      }),
+
+    noteContact: (listedAt: number, isWhole: boolean) =>
+      store.whileSignedIn(() =>
+        keep(contacts, LAST, { listedAt, syncedAt: isWhole ? listedAt : (contact()?.syncedAt ?? null) }),
+      ),
+  };
+}

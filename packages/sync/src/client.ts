@@ -1,0 +1,91 @@
+import type { Account } from '@iep/domain';
+import type { Device } from './device';
+import { createObservable, type Observable } from './observable';
+import { createAuth } from './session/auth';
+import { createSessionStore, type SignIn } from './session/stored';
+import { STORE_LOCK } from './store/shelf';
+import { createWorkspace, type Owner, type Workspace } from './workspace';
+
+export type ClientSession =
+  { status: 'signed-out' } | { status: 'signed-in'; account: Account; workspace: Workspace };
+
+export type Client = Awaited<ReturnType<typeof openClient>>;
+
+const SIGNED_OUT: ClientSession = { status: 'signed-out' };
+const areEqual = (a: Account, b: Account) => JSON.stringify(a) === JSON.stringify(b);
+
+/** Resolves once everything stored is in memory. It sets no timers: the app says when to refresh. */
+export async function openClient(device: Device) {
+  const sessions = createSessionStore(device);
+  const session = createObservable(SIGNED_OUT);
+  const locked = (work: () => Promise<void>) => device.lock(STORE_LOCK, work);
+  let open: { signIn: SignIn; workspace: Workspace } | null = null;
+  let isClosed = false;
+
+  const ownerOf = ({ stayId, account, token }: SignIn): Owner => ({
+    userId: account.id,
+    token,
+    isSignedIn: async () => (await sessions.read()).current?.stayId === stayId,
+    async updateAccount(fetchAccount, kind) {
+      const before = open?.signIn.account;
+      const fetched = await fetchAccount();
+      await locked(async () => {
+        const { current, toEnd } = await sessions.read();
+        if (current?.stayId !== stayId || areEqual(current.account, fetched)) return;
+        // A poll that was overtaken by an edit would bring the old name back.
+        if (kind === 'poll' && !(before && areEqual(current.account, before))) return;
+        await sessions.write({ current: { ...current, account: fetched }, toEnd });
+        await follow();
+      });
+    },
+  });
+
+  /** Shows the stored session, whichever tab stored it. The caller holds the store's lock. */
+  async function follow() {
+    const { current: signIn } = await sessions.read();
+    if (isClosed) return;
+    if (open && open.signIn.stayId !== signIn?.stayId) {
+      open.workspace.close();
+      open = null;
+      session.set(SIGNED_OUT);
+    }
+    if (!signIn || signIn === open?.signIn) return;
+    const workspace = open?.workspace ?? createWorkspace(device, ownerOf(signIn));
+    if (!open) await workspace.load();
+    else if (open.signIn.id !== signIn.id) {
+      workspace.renew(signIn.token);
+      void workspace.actions.refresh();
+    }
+    open = { signIn, workspace };
+    session.set({ status: 'signed-in', account: signIn.account, workspace });
+  }
+
+  const { finishSignOuts, ...auth } = createAuth(device, sessions, follow);
+  const stopListening = device.tabs.listen((change) => {
+    const takeIn = async () => (sessions.isAbout(change) ? follow() : open?.workspace.takeIn(change));
+    // The next refresh makes up for a failure here.
+    locked(takeIn).catch(() => undefined);
+  });
+
+  function close() {
+    isClosed = true;
+    stopListening();
+    open?.workspace.close();
+  }
+
+  await locked(follow).catch((error: unknown) => {
+    close();
+    throw error;
+  });
+
+  return {
+    session: session as Observable<ClientSession>,
+    auth,
+    /** Does everything that is waiting for the server. Never rejects. */
+    async refresh() {
+      await locked(follow).catch(() => undefined);
+      await Promise.all([finishSignOuts(), open?.workspace.actions.refresh()]);
+    },
+    close,
+  };
+}

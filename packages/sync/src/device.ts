@@ -1,0 +1,59 @@
+/** Everything that sync needs from the outside, so that a phone, a browser or a test can supply it. */
+
+/** Named texts in vaults. Each vault is encrypted with a key of its own; the names are not secret. */
+export interface Storage {
+  names(vault: string): Promise<string[]>;
+  /** Undefined if there is no such item. Rejects if it is there but cannot be read. */
+  read(vault: string, name: string): Promise<string | undefined>;
+  /** All or nothing, and on disk when it resolves. Null removes an item. */
+  write(vault: string, items: [name: string, text: string | null][]): Promise<void>;
+  /** Removes the vault's items and its key. */
+  destroy(vault: string): Promise<void>;
+}
+
+/** Runs work one at a time for each name, in the order asked, across every tab. */
+export type Lock = <Result>(name: string, work: () => Promise<Result>) => Promise<Result>;
+
+export interface StoredChange {
+  vault: string;
+  names: string[];
+}
+
+/** Reaches the other tabs that share the storage, never the sender. */
+export interface Tabs {
+  tell(change: StoredChange): void;
+  listen(listener: (change: StoredChange) => void): () => void;
+}
+
+export interface Clock {
+  now(): number;
+  /** Returns a function that cancels the call. */
+  after(milliseconds: number, callback: () => void): () => void;
+}
+
+export interface HttpRequest {
+  method: string;
+  headers: Record<string, string>;
+  body?: string;
+  signal: AbortSignal;
+}
+
+export interface HttpReply {
+  status: number;
+  headers: { get(name: string): string | null };
+  text(): Promise<string>;
+}
+
+export interface Device {
+  storage: Storage;
+  lock: Lock;
+  tabs: Tabs;
+  clock: Clock;
+  newId(): string;
+  /** `path` starts with /api. */
+  fetch(path: string, request: HttpRequest): Promise<HttpReply>;
+  /** Only a hint: a request is still tried once, since the server may be on this computer. */
+  hasNetwork(): boolean;
+  sessionKind: 'cookie' | 'token';
+  clearSharedFiles(): Promise<void>;
+}

@@ -1,0 +1,54 @@
+import type { Send } from '../api/api';
+import { isRefusal } from '../api/error';
+import { routes } from '../api/routes';
+import type { UserStore } from '../store/user-store';
+import { afterAcknowledgment, afterRefusal, inputOf, type EntryLog, type Write } from './log';
+import type { Queue } from './queue';
+
+/**
+ * Sends unsent writes in order, one tab at a time. Rejects, leaving the rest queued, when the server is out
+ * of reach or the sign-in has expired. Resolves with the students for whom something was refused.
+ */
+export function drain(store: UserStore, queue: Queue, send: Send): Promise<Set<string>> {
+  // A full disk cannot record answers. Remembering them for this pass lets the other writes go out.
+  const acknowledged = new Set<string>();
+  const refused = new Set<string>();
+  const refusedStudents = new Set<string>();
+
+  function nextWrite() {
+    let next: { studentId: string; write: Write } | undefined;
+    for (const [entryId, { studentId, unsent, refusal }] of queue.logs) {
+      const write = unsent.find(({ id }) => !acknowledged.has(id));
+      if (!write || refusal || refused.has(write.id) || queue.unreadable.has(entryId)) continue;
+      if (!next || write.order < next.write.order) next = { studentId, write };
+    }
+    return next;
+  }
+
+  async function deliver(studentId: string, write: Write): Promise<(log: EntryLog) => EntryLog | null> {
+    const { action, entry } = write;
+    try {
+      if (action === 'save') await send(routes.saveEntry(studentId, entry.id, inputOf(entry)));
+      else await send(routes.deleteEntry(studentId, entry.id));
+      acknowledged.add(write.id);
+      return (log) => afterAcknowledgment(log, write);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      refused.add(write.id);
+      refusedStudents.add(studentId);
+      return (log) => afterRefusal(log, write, { code: error.code, reason: error.message });
+    }
+  }
+
+  return store.device.lock(`drain/${store.userId}`, async () => {
+    for (let next = nextWrite(); next; next = nextWrite()) {
+      const { studentId, write } = next;
+      // Another tab may have sent it while this one waited for its turn.
+      await store.locked(() => queue.reread([write.entry.id]));
+      if (nextWrite()?.write !== write) continue;
+      const recordAnswer = await deliver(studentId, write);
+      await queue.update(write.entry.id, recordAnswer).catch(() => undefined);
+    }
+    return refusedStudents;
+  });
+}

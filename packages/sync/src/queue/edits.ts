@@ -1,0 +1,107 @@
+/** What saving or deleting an entry does to the queue. */
+import { goalTitle, studentName, type Entry, type EntryInput, type StudentRecord } from '@iep/domain';
+import { ApiError } from '../api/error';
+import { inputOf, isCreation, shownWrite, withoutUnsent, type EntryLog, type Write } from './log';
+
+export type LogChanges = [entryId: string, log: EntryLog | null][];
+
+export interface EditContext {
+  userId: string;
+  cachedRecord(studentId: string): StudentRecord | undefined;
+  newId(): string;
+  newWrite(action: Write['action'], entry: Entry): Write;
+}
+
+/** One entry as the device knows it. */
+export interface Target {
+  studentId: string;
+  entryId: string;
+  log: EntryLog | undefined;
+}
+
+function currentEntry(context: EditContext, { studentId, entryId, log }: Target): Entry | undefined {
+  const cached = context.cachedRecord(studentId)?.entries.find(({ id }) => id === entryId);
+  const write = shownWrite(log, cached);
+  if (!write) return cached;
+  return write.action === 'save' ? write.entry : undefined;
+}
+
+/** Queues a write behind the entry's pending ones, or in place of a refused one. */
+function append(context: EditContext, { studentId, log }: Target, write: Write): LogChanges {
+  const record = context.cachedRecord(studentId);
+  const goal = record?.goals.find(({ id }) => id === write.entry.goalId);
+  const labels = record
+    ? {
+        studentName: studentName(record.student),
+        goalTitle: goal ? goalTitle(goal) : null,
+        unit: goal?.unit ?? null,
+      }
+    : (log?.labels ?? { studentName: 'A student', goalTitle: null, unit: null });
+  const unsent = [...(log && !log.refusal ? log.unsent : []), write];
+  return [
+    [write.entry.id, { studentId, labels, acknowledged: log?.acknowledged ?? null, unsent, refusal: null }],
+  ];
+}
+
+function appendSave(context: EditContext, target: Target, input: EntryInput): LogChanges {
+  const current = currentEntry(context, target);
+  const entry: Entry = {
+    id: target.entryId,
+    authorId: context.userId,
+    authorRole: current?.authorRole ?? context.cachedRecord(target.studentId)?.role ?? 'other',
+    authorLabel: current?.authorLabel ?? null,
+    voidReason: current?.voidReason ?? null,
+    ...input,
+  };
+  return append(context, target, context.newWrite('save', entry));
+}
+
+// A second tap on Save may differ from the first in these alone.
+const contentOf = ({ version, recordedAt, sessionId, ...content }: EntryInput) =>
+  JSON.stringify(content, Object.keys(content).sort());
+
+function replaceRefused(
+  context: EditContext,
+  target: Target,
+  log: EntryLog,
+  refused: Write,
+  input: EntryInput,
+) {
+  const isConflict = log.refusal?.code === 'conflict';
+  if (isCreation(refused) && !isConflict) return appendSave(context, target, { ...input, version: 1 });
+
+  const original = { ...target, studentId: log.studentId };
+  const stored = currentEntry(context, original);
+  if (target.studentId === log.studentId) {
+    // Only someone who has been told of a conflict goes on top of the other version.
+    if (refused.action === 'save' && !isConflict)
+      return appendSave(context, target, { ...input, version: refused.entry.version });
+    if (stored) return appendSave(context, target, { ...input, version: stored.version + 1 });
+  }
+  // An id stays with its student and is never used again once deleted, so this becomes a new entry.
+  const copy = { studentId: target.studentId, entryId: context.newId(), log: undefined };
+  return [...appendSave(context, copy, { ...input, version: 1 }), ...planDelete(context, original)];
+}
+
+export function planSave(context: EditContext, target: Target, input: EntryInput): LogChanges {
+  const { log } = target;
+  const last = log?.unsent.at(-1) ?? log?.acknowledged;
+  if (log?.refusal && last) return replaceRefused(context, target, log, last, input);
+  if (last?.action === 'delete') throw new ApiError('conflict', 'This entry was deleted. Record a new one.');
+  if (log && log.studentId !== target.studentId)
+    throw new ApiError('conflict', 'This entry was already saved for another student.');
+
+  const current = currentEntry(context, target);
+  const sameVersion = log?.unsent.find(({ entry }) => entry.version === input.version)?.entry;
+  if ([current, sameVersion].some((entry) => entry && contentOf(inputOf(entry)) === contentOf(input)))
+    return [];
+  // The server acknowledges a repeated version 1 unread, so a changed one must travel as an edit.
+  return appendSave(context, target, current && input.version === 1 ? { ...input, version: 2 } : input);
+}
+
+export function planDelete(context: EditContext, target: Target): LogChanges {
+  const { entryId, log } = target;
+  const current = currentEntry(context, target);
+  if (current) return append(context, target, context.newWrite('delete', current));
+  return log?.refusal ? [[entryId, withoutUnsent(log)]] : [];
+}

@@ -1,0 +1,97 @@
+import {
+  SESSION_KIND_HEADER,
+  type CodeRequest,
+  type CodeSignIn,
+  type PasswordReset,
+  type PasswordSignIn,
+  type SignInReply,
+} from '@iep/domain';
+import { createApi } from '../api/api';
+import { credentialHeaders } from '../api/connection';
+import { ApiError, hasCode } from '../api/error';
+import { routes, type Call } from '../api/routes';
+import type { Device } from '../device';
+import { STORE_LOCK } from '../store/shelf';
+import { wipe, type SessionStore } from './stored';
+
+/** Held while a request may change the cookie, so that an old sign-out cannot end a new sign-in. */
+const AUTH_LOCK = 'auth';
+
+const NOT_STORED = 'This device couldn’t store your sign-in. Free up some space, then try again.';
+const NOT_WIPED = 'This device couldn’t remove everything that it stored. Clear this app’s data to be sure.';
+
+/** `follow` makes the app show the stored session, and is called with the store's lock held. */
+export function createAuth(device: Device, sessions: SessionStore, follow: () => Promise<void>) {
+  const locked = <Result>(work: () => Promise<Result>) => device.lock(STORE_LOCK, work);
+
+  const post = <Reply>(call: Call<Reply>, headers: Record<string, string> = {}) =>
+    createApi(device, () => headers)
+      .send(call)
+      .catch((error: unknown) => {
+        if (!hasCode(error, 'unreachable')) throw error;
+        throw new ApiError('unreachable', 'Can’t reach sign-in. Check your connection and try again.');
+      });
+
+  async function endSignIns() {
+    for (const token of (await locked(sessions.read)).toEnd) {
+      await post(routes.signOut(), credentialHeaders(token)).catch((error: unknown) => {
+        if (!hasCode(error, 'signed_out')) throw error;
+      });
+      await locked(async () => {
+        const { current, toEnd } = await sessions.read();
+        await sessions.write({ current, toEnd: toEnd.filter((other) => other !== token) });
+      });
+    }
+  }
+
+  async function storeSignIn({ account, token }: SignInReply) {
+    const { current, toEnd } = await sessions.read();
+    const isSameUser = current?.account.id === account.id;
+    if (current && !isSameUser) await wipe(device, current.account.id);
+    const id = device.newId();
+    await sessions.write({
+      current: { stayId: isSameUser ? current.stayId : id, id, account, token: token ?? null },
+      // The new cookie has replaced the old one, so only tokens are left to end.
+      toEnd: [...toEnd, current?.token].filter((old) => typeof old === 'string'),
+    });
+    await follow();
+  }
+
+  const signIn = (call: Call<SignInReply>) =>
+    device.lock(AUTH_LOCK, async () => {
+      const wantsToken = device.sessionKind === 'token';
+      // This is the last moment at which the browser holds the old cookie.
+      if (!wantsToken) await endSignIns().catch(() => undefined);
+      const reply = await post(call, wantsToken ? { [SESSION_KIND_HEADER]: 'token' } : {});
+      await locked(() => storeSignIn(reply)).catch(() =>
+        Promise.reject(new ApiError('internal', NOT_STORED)),
+      );
+    });
+
+  /** Tells the server of sign-outs that it has not heard of. Never rejects. */
+  const finishSignOuts = () => device.lock(AUTH_LOCK, endSignIns).catch(() => undefined);
+
+  async function storeSignOut() {
+    const { current, toEnd } = await sessions.read();
+    try {
+      // Wiping comes first: it frees space, and an app killed halfway has not yet said "signed out".
+      if (current) await wipe(device, current.account.id);
+    } finally {
+      const signedOut = { current: null, toEnd: current ? [...toEnd, current.token] : toEnd };
+      await sessions.write(signedOut).catch(() => sessions.write(null));
+      await follow();
+    }
+  }
+
+  return {
+    requestCode: (input: CodeRequest) => post(routes.requestCode(input)),
+    signInWithCode: (input: CodeSignIn) => signIn(routes.signInWithCode(input)),
+    signInWithPassword: (input: PasswordSignIn) => signIn(routes.signInWithPassword(input)),
+    setPassword: (input: PasswordReset) => signIn(routes.setPassword(input)),
+    signOut: () =>
+      locked(storeSignOut)
+        .catch(() => Promise.reject(new ApiError('internal', NOT_WIPED)))
+        .finally(() => void finishSignOuts()),
+    finishSignOuts,
+  };
+}

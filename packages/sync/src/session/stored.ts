@@ -1,0 +1,53 @@
+/** Who is signed in on this device, and what is left to do for those who signed out. */
+import { AccountSchema } from '@iep/domain';
+import * as v from 'valibot';
+import type { Device, StoredChange } from '../device';
+import { wipeDrafts } from '../drafts';
+import { cacheVault, createShelf, type ShelfKind } from '../store/shelf';
+
+const SignIn = v.object({
+  /** The same from sign-in to sign-out, also when an expired sign-in is renewed. */
+  stayId: v.string(),
+  /** New with each sign-in. */
+  id: v.string(),
+  account: AccountSchema,
+  /** Null on the website, where a cookie stands for it. */
+  token: v.nullable(v.string()),
+});
+export type SignIn = v.InferOutput<typeof SignIn>;
+
+const StoredSession = v.object({
+  current: v.nullable(SignIn),
+  /** The tokens of sign-ins that the server has yet to end; null for the cookie's. */
+  toEnd: v.array(v.nullable(v.string())),
+});
+export type StoredSession = v.InferOutput<typeof StoredSession>;
+
+const SESSIONS: ShelfKind<StoredSession> = { prefix: 'session/', format: 1, schema: StoredSession };
+const KEY = 'current';
+const NOBODY: StoredSession = { current: null, toEnd: [] };
+
+export type SessionStore = ReturnType<typeof createSessionStore>;
+
+/** Callers hold the store's lock. */
+export function createSessionStore(device: Device) {
+  const shelf = createShelf(device, 'device', SESSIONS);
+  return {
+    /** A session that was never readable is no session. */
+    async read(): Promise<StoredSession> {
+      await shelf.reread([KEY]);
+      return shelf.items.get(KEY) ?? NOBODY;
+    },
+    write: (session: StoredSession | null) => shelf.commit([[KEY, session]]),
+    isAbout: (change: StoredChange) => shelf.keysIn(change).length > 0,
+  };
+}
+
+/** Removes all that a user leaves behind but their unsent entries. Each step runs even if another fails. */
+export async function wipe(device: Device, userId: string) {
+  try {
+    await device.storage.destroy(cacheVault(userId));
+  } finally {
+    await wipeDrafts(device, userId).finally(() => device.clearSharedFiles());
+  }
+}

@@ -1,0 +1,131 @@
+import type { Account, EntryInput, GoalInput, ProfileInput, StudentInput } from '@iep/domain';
+import { createConnection } from './api/connection';
+import { ApiError, hasCode } from './api/error';
+import { routes, type Call } from './api/routes';
+import { createCache } from './cache/cache';
+import { createRefresher } from './cache/refresh';
+import { coalesce } from './coalesce';
+import type { Device, StoredChange } from './device';
+import { createDrafts } from './drafts';
+import { createObservable, type Observable } from './observable';
+import { drain } from './queue/drain';
+import { createQueue } from './queue/queue';
+import { STORE_LOCK } from './store/shelf';
+import type { UserStore } from './store/user-store';
+import { createViewer, EMPTY_VIEW, type View } from './view';
+
+/** The sign-in that a workspace belongs to. */
+export interface Owner {
+  userId: string;
+  token: string | null;
+  /** Asks the disk, since another tab may have signed out. The caller holds the store's lock. */
+  isSignedIn(): Promise<boolean>;
+  updateAccount(fetchAccount: () => Promise<Account>, kind: 'poll' | 'edit'): Promise<void>;
+}
+
+export type Workspace = ReturnType<typeof createWorkspace>;
+
+const ignore = () => undefined;
+
+/** One user's cache, queue and drafts, from sign-in to sign-out. */
+export function createWorkspace(device: Device, owner: Owner) {
+  const view = createObservable(EMPTY_VIEW);
+  let isOpen = true;
+  let refreshFailed = false;
+
+  const store: UserStore = {
+    device,
+    userId: owner.userId,
+    publish: () => view.set(isOpen ? buildView(connection.state(), refreshFailed) : EMPTY_VIEW),
+    locked: (work) => device.lock(STORE_LOCK, () => work().finally(store.publish)),
+    whileSignedIn: (work) =>
+      store.locked(async () => {
+        if (isOpen && (await owner.isSignedIn())) return work();
+        throw new ApiError('signed_out', 'You have signed out.');
+      }),
+  };
+  const connection = createConnection(device, owner.userId, owner.token, store.publish);
+  const { send } = connection;
+  const cache = createCache(store);
+  const queue = createQueue(store, {
+    get: (id) => cache.copies.get(id)?.record,
+    reread: (id) => cache.reread([id]),
+  });
+  const drafts = createDrafts(store, (studentId) => cache.missing.has(studentId));
+  const refresher = createRefresher(store, send, cache, queue, drafts);
+  const buildView = createViewer(cache, queue);
+
+  const sendQueue = coalesce(async () => {
+    const refusedStudents = await drain(store, queue, send);
+    // Not awaited, so that a slow refresh never holds back the next entry.
+    for (const id of refusedStudents) void refresher.refreshStudent(id).catch(ignore);
+  });
+  const showSent = coalesce(() => refresher.refreshStudents(queue.studentsAwaitingRefresh()));
+  const sendSoon = () => void sendQueue().then(showSent).catch(ignore);
+
+  const refresh = coalesce(async () => {
+    try {
+      void drafts.flush();
+      // Takes in what a tab queued just before it was closed. This also notices the 30-day lock.
+      await store.locked(queue.load);
+      await sendQueue().catch((error: unknown) => {
+        if (hasCode(error, 'unreachable', 'signed_out')) throw error;
+      });
+      await refresher.refreshCaseload();
+      refreshFailed = false;
+      await owner.updateAccount(() => send(routes.account()), 'poll').catch(ignore);
+    } catch {
+      refreshFailed = true;
+    }
+    store.publish();
+  });
+
+  async function saveOnline(studentId: string, call: Call<unknown>) {
+    await send(call).catch(async (error: unknown) => {
+      if (hasCode(error, 'conflict', 'archived', 'not_found'))
+        await refresher.refreshStudent(studentId).catch(ignore);
+      throw error;
+    });
+    await refresher.refreshStudent(studentId);
+  }
+
+  return {
+    id: device.newId(),
+    view: view as Observable<View>,
+    drafts: { get: drafts.get, set: drafts.set, remove: drafts.remove },
+    actions: {
+      saveProfile: (input: ProfileInput) =>
+        owner.updateAccount(() => send(routes.saveProfile(input)), 'edit'),
+      saveStudent: (id: string, input: StudentInput) => saveOnline(id, routes.saveStudent(id, input)),
+      saveGoal: (studentId: string, goalId: string, input: GoalInput) =>
+        saveOnline(studentId, routes.saveGoal(studentId, goalId, input)),
+      saveEntry: (studentId: string, entryId: string, input: EntryInput) =>
+        queue.save(studentId, entryId, input).then(sendSoon),
+      deleteEntry: (studentId: string, entryId: string) => queue.delete(studentId, entryId).then(sendSoon),
+      retryRefused: (entryId: string) => queue.retry(entryId).then(sendSoon),
+      discardRefused: queue.discard,
+      refresh,
+    },
+    /** Never rejects. */
+    pollStudent: (id: string) => refresher.refreshStudent(id).catch(ignore),
+
+    /** The caller holds the store's lock. */
+    async load() {
+      await Promise.all([cache.load(), drafts.load()]);
+      await queue.load();
+      store.publish();
+    },
+    /** Takes in what another tab stored. The caller holds the store's lock. */
+    async takeIn(stored: StoredChange) {
+      for (const part of [cache, queue, drafts]) await part.takeIn(stored);
+      store.publish();
+    },
+    renew: connection.renew,
+    close() {
+      isOpen = false;
+      connection.close();
+      drafts.forget();
+      store.publish();
+    },
+  };
+}
