@@ -1,0 +1,145 @@
+-- Accounts, sign-in, and who a request is. :"app_role" is the powerless role that requests run as.
+-- It cannot enter the private schema, and may call only the functions granted to it.
+
+alter default privileges revoke execute on functions from public;
+create schema app;
+grant usage on schema app to :"app_role";
+
+create table private.store (
+  only_row boolean primary key default true check (only_row),
+  -- Part of every cursor. Changing it makes each device fetch its records afresh.
+  epoch text not null default left(gen_random_uuid()::text, 8),
+  signing_secret text not null default gen_random_uuid()::text || gen_random_uuid()::text
+);
+insert into private.store default values;
+
+-- The next four tables have the columns that better-auth expects.
+create table private.users (
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique,
+  email_verified boolean not null default false,
+  name text not null default '',
+  image text,
+  trial_ends_at timestamptz not null,
+  created_at timestamptz not null default now(),
+  updated_at timestamptz not null default now()
+);
+
+create table private.sessions (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references private.users on delete cascade,
+  -- A hash of what the device holds.
+  token text not null unique,
+  expires_at timestamptz not null,
+  ip_address text,
+  user_agent text,
+  created_at timestamptz not null default now(),
+  updated_at timestamptz not null default now()
+);
+create index on private.sessions (user_id);
+
+create table private.credentials (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references private.users on delete cascade,
+  provider_id text not null,
+  account_id text not null,
+  password text,
+  access_token text,
+  access_token_expires_at timestamptz,
+  refresh_token text,
+  refresh_token_expires_at timestamptz,
+  id_token text,
+  scope text,
+  created_at timestamptz not null default now(),
+  updated_at timestamptz not null default now(),
+  unique (provider_id, account_id)
+);
+create index on private.credentials (user_id);
+
+create table private.codes (
+  id uuid primary key default gen_random_uuid(),
+  identifier text not null,
+  value text not null,
+  expires_at timestamptz not null,
+  created_at timestamptz not null default now(),
+  updated_at timestamptz not null default now()
+);
+create index on private.codes (identifier);
+create index on private.codes (expires_at);
+
+create table private.rate_limits (
+  key text primary key,
+  used integer not null,
+  resets_at timestamptz not null
+);
+
+alter table private.store enable row level security;
+alter table private.users enable row level security;
+alter table private.sessions enable row level security;
+alter table private.credentials enable row level security;
+alter table private.codes enable row level security;
+alter table private.rate_limits enable row level security;
+
+-- Ends the request with one of the reasons in src/http/refusals.ts.
+create function app.refuse(reason text) returns void language plpgsql as $$
+begin
+  raise exception using errcode = 'IEP01', message = reason;
+end $$;
+
+create function app.user_id() returns uuid language sql stable
+return nullif(current_setting('app.user_id', true), '')::uuid;
+
+-- False for migrations, the operator's commands, and the inside of security-definer functions.
+create function app.is_request() returns boolean language sql stable
+return current_user = :'app_role';
+
+-- Checks the session, then gives up all privileges for the rest of the transaction.
+create function private.begin_request(token_hash text, meant_for text) returns void language plpgsql as $$
+declare
+  found_session record;
+begin
+  select id, user_id, updated_at into found_session
+  from private.sessions where token = token_hash and expires_at > now();
+  if not found or found_session.user_id::text <> meant_for then
+    perform app.refuse('signed_out');
+  end if;
+  -- A session keeps its length but slides, at most once a day so that polls write nothing.
+  if found_session.updated_at < now() - interval '1 day' then
+    update private.sessions set expires_at = now() + (expires_at - updated_at), updated_at = now()
+    where id = found_session.id;
+  end if;
+  perform set_config('app.user_id', found_session.user_id::text, true), set_config('role', :'app_role', true);
+end $$;
+
+-- The one place that decides whether the user may write, and until when.
+create function app.entitlement(out status text, out ends_at timestamptz)
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  select trial_ends_at into ends_at from private.users where id = app.user_id();
+  status := case when now() < ends_at then 'trial' else 'lapsed' end;
+end $$;
+
+-- A time as JavaScript writes it.
+create function app.instant(at timestamptz) returns text language sql stable
+return to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+create function app.account() returns json language sql stable security definer set search_path = ''
+return (
+  select json_build_object(
+    'id', u.id,
+    'email', u.email,
+    'displayName', nullif(u.name, ''),
+    'hasPassword', exists (select from private.credentials c where c.user_id = u.id and c.password is not null),
+    'entitlement', (app.entitlement()).status,
+    'trialEndsAt', app.instant(u.trial_ends_at))
+  from private.users u where u.id = app.user_id());
+
+create function app.set_display_name(display_name text) returns void
+language sql security definer set search_path = ''
+begin atomic
+  update private.users set name = display_name, updated_at = now() where id = app.user_id();
+end;
+
+grant execute on function
+  app.refuse, app.user_id, app.is_request, app.entitlement, app.instant, app.account, app.set_display_name
+to :"app_role";

@@ -1,0 +1,156 @@
+-- A student's record. Every row carries student_id, and composite foreign keys hold it true.
+-- Measures, grades and other fixed choices are checked by @iep/domain, so adding one needs no migration.
+
+create table app.students (
+  id uuid primary key,
+  first_name text not null,
+  last_initial text not null,
+  grade text,
+  school text,
+  external_id text,
+  version integer not null default 1,
+  created_at timestamptz not null default now()
+);
+
+-- Apart from the student, since only the owner may read it.
+create table app.student_notes (
+  student_id uuid primary key references app.students on delete cascade,
+  note text
+);
+
+create table app.members (
+  student_id uuid not null references app.students on delete cascade,
+  user_id uuid not null references private.users on delete cascade,
+  role text not null check (role in ('owner', 'ot', 'pt', 'slp', 'teacher', 'aide', 'other')),
+  -- A copy kept by triggers, so that reading a record needs no access to other people's accounts.
+  display_name text,
+  joined_at timestamptz not null default now(),
+  left_at timestamptz,
+  primary key (student_id, user_id)
+);
+create index on app.members (user_id) include (student_id, role, left_at);
+create unique index one_owner_a_student on app.members (student_id) where role = 'owner' and left_at is null;
+
+create table app.ieps (
+  id uuid primary key,
+  student_id uuid not null references app.students on delete cascade,
+  start_date date not null,
+  end_date date not null check (end_date > start_date),
+  dates_assumed boolean not null default false,
+  archived_at timestamptz,
+  unique (student_id, id)
+);
+create unique index one_active_iep_a_student on app.ieps (student_id) where archived_at is null;
+
+create domain app.goal_status as text check (value in ('active', 'mastered', 'discontinued'));
+
+create table app.goals (
+  id uuid primary key,
+  student_id uuid not null,
+  iep_id uuid not null,
+  position bigint generated always as identity,
+  title text,
+  text text not null,
+  area text,
+  measure text,
+  unit text,
+  direction text not null check (direction in ('increase', 'decrease')),
+  baseline double precision,
+  target double precision,
+  mastery jsonb not null,
+  instructions text,
+  data_schedule text not null,
+  start_date date,
+  due_date date,
+  status app.goal_status not null default 'active',
+  carried_from_id uuid,
+  version integer not null default 1,
+  updated_at timestamptz not null default now(),
+  unique (student_id, id),
+  unique (student_id, iep_id, id),
+  foreign key (student_id, iep_id) references app.ieps (student_id, id) on delete cascade,
+  foreign key (student_id, carried_from_id) references app.goals (student_id, id)
+    on delete set null (carried_from_id)
+);
+
+create table app.objectives (
+  id uuid primary key,
+  student_id uuid not null,
+  goal_id uuid not null,
+  position integer not null,
+  text text not null,
+  baseline double precision,
+  target double precision,
+  due_date date,
+  source text not null default 'manual',
+  status app.goal_status not null default 'active',
+  carried_from_id uuid,
+  -- The row stays, since history and deleted entries may name it.
+  removed_at timestamptz,
+  unique (student_id, id),
+  unique (student_id, goal_id, id),
+  foreign key (student_id, goal_id) references app.goals (student_id, id) on delete cascade,
+  foreign key (student_id, carried_from_id) references app.objectives (student_id, id)
+    on delete set null (carried_from_id)
+);
+
+create table app.entries (
+  id uuid primary key,
+  student_id uuid not null,
+  iep_id uuid not null,
+  session_id uuid not null,
+  goal_id uuid,
+  objective_id uuid check (objective_id is null or goal_id is not null),
+  measure text,
+  session_date date not null,
+  recorded_at timestamptz not null,
+  value double precision,
+  correct integer,
+  attempts integer check (correct <= attempts),
+  sdi_minutes integer not null default 0 check (sdi_minutes >= 0),
+  missed_reason text,
+  note text,
+  author_id uuid,
+  author_role text not null,
+  author_label text,
+  void_reason text,
+  version integer not null default 1,
+  -- The record's revision when this entry last changed.
+  revision bigint not null,
+  created_at timestamptz not null default now(),
+  deleted_at timestamptz,
+  foreign key (student_id, iep_id) references app.ieps (student_id, id) on delete cascade,
+  foreign key (student_id, iep_id, goal_id) references app.goals (student_id, iep_id, id),
+  foreign key (student_id, goal_id, objective_id) references app.objectives (student_id, goal_id, id),
+  foreign key (student_id, author_id) references app.members (student_id, user_id) on delete set null (author_id)
+);
+create index on app.entries (student_id, revision);
+
+-- Counts the changes to a record. Each writer holds this row until it commits, so revisions arrive in order.
+create table app.revisions (
+  student_id uuid primary key references app.students on delete cascade,
+  revision bigint not null default 0,
+  -- The last revision that changed anything other than an entry.
+  plan_revision bigint not null default 0
+) with (fillfactor = 70);
+
+-- Every replaced version of a student, IEP, goal, objective or entry. The current version is the row itself.
+create table app.history (
+  student_id uuid not null references app.students on delete cascade,
+  row_id uuid not null,
+  revision bigint not null,
+  table_name text not null,
+  previous jsonb not null,
+  replaced_by uuid,
+  replaced_at timestamptz not null default now(),
+  primary key (student_id, row_id, revision)
+);
+
+-- A fingerprint of each saved student form and goal form, which tells a repeat from a rival edit.
+create table app.receipts (
+  student_id uuid not null references app.students on delete cascade,
+  row_id uuid not null,
+  version integer not null,
+  digest text not null,
+  primary key (student_id, row_id, version)
+);

@@ -1,0 +1,81 @@
+-- What every change leaves behind, whoever makes it: a new revision, and the version that it replaced.
+
+create function private.start_record() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  insert into app.revisions (student_id) values (new.id);
+  if app.user_id() is not null then
+    insert into app.members (student_id, user_id, role) values (new.id, app.user_id(), 'owner');
+  end if;
+  return null;
+end $$;
+create trigger start_record after insert on app.students for each row execute function private.start_record();
+
+create function private.revise_plan() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  changed jsonb := to_jsonb(coalesce(new, old));
+  student uuid := coalesce(changed ->> 'student_id', changed ->> 'id');
+  next_revision bigint;
+begin
+  if new is not distinct from old then
+    return null;
+  end if;
+  update app.revisions set revision = revision + 1, plan_revision = revision + 1
+  where student_id = student returning revision into next_revision;
+  if tg_op = 'UPDATE' and tg_argv[0] = 'with history' and exists (select from app.students where id = student) then
+    insert into app.history (student_id, row_id, revision, table_name, previous, replaced_by)
+    values (student, old.id, next_revision, tg_table_name, to_jsonb(old), app.user_id());
+  end if;
+  return null;
+end $$;
+create trigger revise after update on app.students
+  for each row execute function private.revise_plan('with history');
+create trigger revise after insert or update or delete on app.ieps
+  for each row execute function private.revise_plan('with history');
+create trigger revise after insert or update or delete on app.goals
+  for each row execute function private.revise_plan('with history');
+create trigger revise after insert or update or delete on app.objectives
+  for each row execute function private.revise_plan('with history');
+create trigger revise after insert or update or delete on app.members
+  for each row execute function private.revise_plan();
+create trigger revise after insert or update or delete on app.student_notes
+  for each row execute function private.revise_plan();
+
+create function private.revise_entry() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  update app.revisions set revision = revision + 1
+  where student_id = new.student_id returning revision into new.revision;
+  if tg_op = 'UPDATE' then
+    -- Deleting a student deletes its members too, which clears the authors of entries that are about to go.
+    if not exists (select from app.students where id = old.student_id) then
+      return null;
+    end if;
+    insert into app.history (student_id, row_id, revision, table_name, previous, replaced_by)
+    values (old.student_id, old.id, new.revision, tg_table_name, to_jsonb(old), app.user_id());
+  end if;
+  return new;
+end $$;
+create trigger revise before insert or update on app.entries
+  for each row execute function private.revise_entry();
+
+create function private.name_member() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  select nullif(name, '') into new.display_name from private.users where id = new.user_id for share;
+  return new;
+end $$;
+create trigger name_member before insert on app.members for each row execute function private.name_member();
+
+create function private.rename_member() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  -- In a fixed order, so that two teammates who rename themselves at once cannot deadlock.
+  perform from app.revisions where student_id in (select student_id from app.members where user_id = new.id)
+  order by student_id for no key update;
+  update app.members set display_name = nullif(new.name, '') where user_id = new.id;
+  return null;
+end $$;
+create trigger rename_member after update of name on private.users
+  for each row when (new.name <> old.name) execute function private.rename_member();

@@ -1,0 +1,141 @@
+-- Rules about when a permitted user may write. They are triggers, not policies, so that each gives its reason.
+
+-- Queues behind the record's other writers, then returns the user's role, or null for anyone else.
+-- Whatever is checked after this still holds at commit.
+create function app.lock_record(student uuid) returns text
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform from app.revisions r join app.members m using (student_id)
+  where r.student_id = student and m.user_id = app.user_id() and m.left_at is null
+  for no key update of r;
+  -- Read again, since the writer that we waited for may have ended this membership.
+  return (select role from app.members where student_id = student and user_id = app.user_id() and left_at is null);
+end $$;
+grant execute on function app.lock_record to :"app_role";
+
+-- The plan's guards run with the user's own rights, so they can reveal nothing that the policies hide.
+create function private.guard_entitlement() returns trigger language plpgsql as $$
+begin
+  if (app.entitlement()).status = 'lapsed' then
+    perform app.refuse('lapsed');
+  end if;
+  return new;
+end $$;
+create trigger guard_entitlement before insert or update on app.students
+  for each row when (app.is_request()) execute function private.guard_entitlement();
+create trigger guard_entitlement before insert or update on app.student_notes
+  for each row when (app.is_request()) execute function private.guard_entitlement();
+create trigger guard_entitlement before insert or update on app.ieps
+  for each row when (app.is_request()) execute function private.guard_entitlement();
+create trigger guard_entitlement before insert or update on app.goals
+  for each row when (app.is_request()) execute function private.guard_entitlement();
+create trigger guard_entitlement before insert or update on app.objectives
+  for each row when (app.is_request()) execute function private.guard_entitlement();
+
+create function private.guard_iep() returns trigger language plpgsql as $$
+begin
+  if old.archived_at is not null and new.archived_at is not null then
+    perform app.refuse('archived');
+  end if;
+  return new;
+end $$;
+create trigger guard_iep before update on app.ieps
+  for each row when (app.is_request()) execute function private.guard_iep();
+
+create function private.guard_goal() returns trigger language plpgsql as $$
+begin
+  perform app.lock_record(new.student_id);
+  if exists (select from app.ieps where student_id = new.student_id and id = new.iep_id and archived_at is not null) then
+    perform app.refuse('archived');
+  end if;
+  -- A goal that was imported without a measure can still be given one.
+  if old.measure is not null and new.measure is distinct from old.measure and exists (
+    select from app.entries where student_id = new.student_id and goal_id = new.id and deleted_at is null
+  ) then
+    perform app.refuse('measure_locked');
+  end if;
+  return new;
+end $$;
+create trigger guard_goal before insert or update on app.goals
+  for each row when (app.is_request()) execute function private.guard_goal();
+
+create function private.guard_objective() returns trigger language plpgsql as $$
+begin
+  perform app.lock_record(new.student_id);
+  if exists (
+    select from app.goals g join app.ieps i on i.id = g.iep_id
+    where g.student_id = new.student_id and g.id = new.goal_id and i.archived_at is not null
+  ) then
+    perform app.refuse('archived');
+  end if;
+  if new.removed_at is not null and exists (
+    select from app.entries where student_id = new.student_id and objective_id = new.id and deleted_at is null
+  ) then
+    perform app.refuse('objective_in_use');
+  end if;
+  return new;
+end $$;
+create trigger guard_objective before insert or update on app.objectives
+  for each row when (app.is_request()) execute function private.guard_objective();
+
+-- Runs with full rights for speed, and so starts by refusing anyone outside the team.
+create function private.guard_entry() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  writer_role text := app.lock_record(new.student_id);
+  is_new boolean := tg_op = 'INSERT';
+  entitlement record := app.entitlement();
+  target record;
+begin
+  select i.archived_at, g.measure into target
+  from app.ieps i
+  left join app.goals g on g.id = new.goal_id and g.iep_id = i.id
+  where i.id = new.iep_id and i.student_id = new.student_id and (new.goal_id is null or g.id is not null);
+  if writer_role is null or not found then
+    perform app.refuse('not_found');
+  end if;
+  if new.objective_id is not null then
+    if not exists (
+      select from app.objectives where id = new.objective_id and goal_id = new.goal_id and removed_at is null
+    ) then
+      perform app.refuse('not_found');
+    end if;
+  end if;
+
+  if is_new then
+    new.author_id := app.user_id();
+    new.author_role := writer_role;
+  elsif old.deleted_at is not null then
+    perform app.refuse('entry_deleted');
+  elsif old.void_reason is not null then
+    perform app.refuse('entry_voided');
+  elsif new.version <> old.version + (new.deleted_at is null)::integer then
+    perform app.refuse('conflict');
+  elsif exists (select from app.ieps where id = old.iep_id and archived_at is not null) then
+    perform app.refuse('archived');
+  end if;
+
+  -- An entry may have waited offline while its IEP was archived or its author's subscription ended.
+  if target.archived_at is not null
+    and not (is_new and new.recorded_at < target.archived_at and now() < target.archived_at + interval '30 days')
+  then
+    perform app.refuse('archived');
+  end if;
+  if entitlement.status = 'lapsed'
+    and not (is_new and new.recorded_at < entitlement.ends_at and now() < entitlement.ends_at + interval '7 days')
+  then
+    perform app.refuse('lapsed');
+  end if;
+
+  if new.deleted_at is null then
+    -- The first time zones to reach a date are most of a day ahead of UTC.
+    if new.session_date > (now() at time zone 'UTC')::date + 1 then
+      perform app.refuse('future_date');
+    elsif new.measure is distinct from target.measure then
+      perform app.refuse('wrong_measure');
+    end if;
+  end if;
+  return new;
+end $$;
+create trigger guard_entry before insert or update on app.entries
+  for each row when (app.is_request()) execute function private.guard_entry();

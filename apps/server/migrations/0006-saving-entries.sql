@@ -1,0 +1,76 @@
+-- Saving and deleting an entry, each as one statement. They run with the user's rights, under the policies.
+
+-- Whether this user's write is already stored. It looks past the policies, because a repeat is acknowledged
+-- even after its author has left the team. `fields` holds columns of app.entries, `version` among them.
+create function app.entry_was_saved(student uuid, entry uuid, fields jsonb) returns boolean
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  stored app.entries;
+begin
+  select * into stored from app.entries where id = entry;
+  if not found or stored.student_id <> student or stored.author_id is distinct from app.user_id() then
+    return false;
+  end if;
+  return (fields ->> 'version')::integer = 1
+    or jsonb_populate_record(stored, fields) = stored
+    or exists (
+      select from app.history h, jsonb_populate_record(null::app.entries, h.previous) earlier
+      where h.student_id = student and h.row_id = entry and h.table_name = 'entries'
+        and jsonb_populate_record(earlier, fields) = earlier);
+end $$;
+
+create function app.entry_was_deleted(student uuid, entry uuid) returns boolean
+language sql stable security definer set search_path = ''
+return exists (
+  select from app.entries
+  where id = entry and student_id = student and author_id = app.user_id() and deleted_at is not null);
+
+-- Says why an entry could not be changed, without telling a hidden one from a missing one.
+create function app.refuse_entry_change(student uuid, entry uuid) returns void language sql
+return app.refuse(
+  case when exists (select from app.entries where id = entry and student_id = student)
+  then 'not_author' else 'not_found' end);
+
+create function app.save_entry(student uuid, entry uuid, fields jsonb) returns void language plpgsql as $$
+declare
+  sent app.entries := jsonb_populate_record(null::app.entries, fields);
+begin
+  perform app.lock_record(student);
+  if app.entry_was_saved(student, entry, fields) then
+    return;
+  end if;
+  if sent.version = 1 then
+    insert into app.entries (id, student_id, iep_id, session_id, goal_id, objective_id, measure, session_date,
+      recorded_at, value, correct, attempts, sdi_minutes, missed_reason, note)
+    values (entry, student, sent.iep_id, sent.session_id, sent.goal_id, sent.objective_id, sent.measure,
+      sent.session_date, sent.recorded_at, sent.value, sent.correct, sent.attempts, sent.sdi_minutes,
+      sent.missed_reason, sent.note)
+    on conflict do nothing;
+  else
+    update app.entries
+    set iep_id = sent.iep_id, session_id = sent.session_id, goal_id = sent.goal_id,
+      objective_id = sent.objective_id, measure = sent.measure, session_date = sent.session_date,
+      recorded_at = sent.recorded_at, value = sent.value, correct = sent.correct, attempts = sent.attempts,
+      sdi_minutes = sent.sdi_minutes, missed_reason = sent.missed_reason, note = sent.note, version = sent.version
+    where id = entry and student_id = student;
+  end if;
+  if not found then
+    perform app.refuse_entry_change(student, entry);
+  end if;
+end $$;
+
+create function app.delete_entry(student uuid, entry uuid) returns void language plpgsql as $$
+begin
+  perform app.lock_record(student);
+  if app.entry_was_deleted(student, entry) then
+    return;
+  end if;
+  update app.entries set deleted_at = now() where id = entry and student_id = student;
+  if not found then
+    perform app.refuse_entry_change(student, entry);
+  end if;
+end $$;
+
+grant execute on function
+  app.entry_was_saved, app.entry_was_deleted, app.refuse_entry_change, app.save_entry, app.delete_entry
+to :"app_role";

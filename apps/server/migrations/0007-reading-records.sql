@@ -1,0 +1,93 @@
+-- What devices read, in the shapes of @iep/domain's replies. These run with the user's rights, and are
+-- stable, so that all of one reply comes from one snapshot.
+
+create function app.epoch() returns text language plpgsql stable security definer set search_path = '' as $$
+begin
+  return (select epoch from private.store);
+end $$;
+
+-- A cursor is `scope.revision`. Changes can follow on only from a cursor of the same scope.
+create view app.caseload with (security_invoker) as
+select m.student_id, m.role, (select app.epoch()) || '-' || m.role as scope, r.revision, r.plan_revision
+from app.members m join app.revisions r using (student_id)
+where m.user_id = app.user_id() and m.left_at is null;
+
+create function app.plan(student uuid, reader_role text) returns json language plpgsql stable as $$
+begin
+  return json_build_object(
+    'role', reader_role,
+    'student', (
+      select to_json(s) from (
+        select id, first_name as "firstName", last_initial as "lastInitial", grade, school,
+          external_id as "externalId", version, app.instant(created_at) as "createdAt",
+          (select note from app.student_notes where student_id = student)
+        from app.students where id = student) s),
+    'members', array(
+      select to_json(m) from (
+        select user_id as "userId", display_name as "displayName", role,
+          app.instant(joined_at) as "joinedAt", app.instant(left_at) as "leftAt"
+        from app.members where student_id = student order by joined_at, role <> 'owner', user_id) m),
+    'ieps', array(
+      select to_json(i) from (
+        select id, start_date as "startDate", end_date as "endDate", dates_assumed as "datesAssumed",
+          case when archived_at is null then 'active' else 'archived' end as status,
+          app.instant(archived_at) as "archivedAt"
+        from app.ieps where student_id = student order by start_date, archived_at) i),
+    'goals', array(
+      select to_json(g) from (
+        select id, iep_id as "iepId", title, text, area, measure, unit, direction, baseline, target, mastery,
+          instructions, data_schedule as "dataSchedule", start_date as "startDate", due_date as "dueDate", status,
+          carried_from_id as "carriedFromId", version, app.instant(updated_at) as "updatedAt",
+          array(
+            select to_json(o) from (
+              select id, text, baseline, target, due_date as "dueDate", source, status
+              from app.objectives where student_id = student and goal_id = goals.id and removed_at is null
+              order by position) o) as objectives
+        from app.goals where student_id = student order by position) g));
+end $$;
+
+-- Null when the cursor is current.
+create function app.changes(student uuid, since_scope text, since bigint) returns json
+language plpgsql stable as $$
+declare
+  latest app.caseload;
+  complete boolean;
+  entries json;
+  deleted_ids json;
+begin
+  select * into latest from app.caseload where student_id = student;
+  if not found then
+    perform app.refuse('not_found');
+  end if;
+  complete := (since_scope = latest.scope and since <= latest.revision) is not true;
+  if complete then
+    since := -1;
+  elsif since = latest.revision then
+    return null;
+  end if;
+
+  select
+    coalesce(json_agg(sent) filter (where e.deleted_at is null), '[]'),
+    coalesce(json_agg(e.id) filter (where e.deleted_at is not null and not complete), '[]')
+  into entries, deleted_ids
+  from (
+    select * from app.entries where student_id = student and revision > since
+    order by session_date, recorded_at, id
+  ) e, lateral (
+    select e.id, e.iep_id as "iepId", e.session_id as "sessionId", e.goal_id as "goalId",
+      e.objective_id as "objectiveId", e.measure, e.session_date as "sessionDate",
+      app.instant(e.recorded_at) as "recordedAt", e.value, e.correct, e.attempts, e.sdi_minutes as "sdiMinutes",
+      e.missed_reason as "missedReason", e.note, e.author_id as "authorId", e.author_role as "authorRole",
+      e.author_label as "authorLabel", e.void_reason as "voidReason", e.version
+  ) sent;
+
+  return json_build_object(
+    'cursor', latest.scope || '.' || latest.revision,
+    'complete', complete,
+    'plan', case when latest.plan_revision > since then app.plan(student, latest.role) end,
+    'entries', entries,
+    'deletedEntryIds', deleted_ids);
+end $$;
+
+grant select on app.caseload to :"app_role";
+grant execute on function app.epoch, app.plan, app.changes to :"app_role";

@@ -1,0 +1,63 @@
+import type { HttpBindings } from '@hono/node-server';
+import { Hono } from 'hono';
+import * as v from 'valibot';
+import { accountRoutes } from './account/routes';
+import { authRoutes } from './auth/routes';
+import { sessionCookie } from './auth/session-cookie';
+import { caseloadRoutes } from './caseload/routes';
+import type { Database } from './db/database';
+import { entryRoutes } from './entries/routes';
+import { goalRoutes } from './goals/routes';
+import { openApiRoute } from './http/openapi';
+import { refusal } from './http/refusals';
+import { errorReply } from './http/replies';
+import { route } from './http/route';
+import { sameSiteOnly } from './http/same-site';
+import { serveRoute } from './http/serve-route';
+import type { Settings } from './settings';
+import { studentRoutes } from './students/routes';
+import { website } from './website/website';
+
+const health = route({
+  method: 'get',
+  path: '/api/health',
+  summary: 'Check that the server is up',
+  reply: v.object({ status: v.literal('ok') }),
+  handle: () => ({ status: 'ok' }),
+});
+
+const unknownRoute = route({
+  method: 'get',
+  path: '/api/*',
+  summary: 'Anything else',
+  handle: () => Promise.reject(refusal('no_route')),
+});
+
+interface AppOptions {
+  settings: Settings;
+  database: Database;
+  websiteFolder: string;
+}
+
+export async function createApp({ settings, database, websiteFolder }: AppOptions) {
+  const cookie = sessionCookie(settings);
+  const routes = [
+    health,
+    ...(await authRoutes(settings, database, cookie)),
+    ...accountRoutes,
+    ...caseloadRoutes,
+    ...studentRoutes,
+    ...goalRoutes,
+    ...entryRoutes,
+  ];
+
+  const app = new Hono<{ Bindings: HttpBindings }>();
+  app.onError((error) => errorReply(error, 'A request'));
+  app.use(sameSiteOnly(settings));
+  for (const each of [...routes, openApiRoute(routes, cookie.name)]) {
+    app.on(each.method, each.path.replace(/\{(\w+)\}/g, ':$1'), serveRoute(each, database, cookie));
+  }
+  app.all(unknownRoute.path, serveRoute(unknownRoute, database, cookie));
+  app.route('/', website(websiteFolder, settings.publicUrl?.protocol === 'https:'));
+  return app;
+}

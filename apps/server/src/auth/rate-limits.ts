@@ -1,0 +1,36 @@
+import { countOf } from '@iep/domain';
+import { sql } from 'kysely';
+import type { Queries } from '../db/database';
+import { Refusal } from '../http/refusals';
+
+/** The tight limits are by email address, because a whole school may share one network address. */
+const LIMITS = {
+  codesSent: { most: 10, minutes: 60 },
+  codeGuesses: { most: 15, minutes: 60 },
+  passwordGuesses: { most: 10, minutes: 15 },
+  client: { most: 2000, minutes: 15 },
+};
+export type Limit = keyof typeof LIMITS;
+
+/** Counts one use, and refuses it if it is past the limit. The count is shared by all server processes. */
+export async function spend(owner: Queries, limit: Limit, subject: string): Promise<void> {
+  const { most, minutes } = LIMITS[limit];
+  const { rows } = await sql<{ used: number; seconds: number }>`
+    insert into private.rate_limits as held (key, used, resets_at)
+    values (${`${limit}:${subject}`}, 1, now() + make_interval(mins => ${minutes}))
+    on conflict (key) do update set
+      used = case when held.resets_at > now() then held.used + 1 else 1 end,
+      resets_at = case when held.resets_at > now() then held.resets_at else excluded.resets_at end
+    returning used, ceil(extract(epoch from resets_at - now())) as seconds`.execute(owner);
+  const over = rows.find(({ used }) => used > most);
+  if (!over) return;
+  const wait = countOf(Math.ceil(over.seconds / 60), 'minute');
+  throw new Refusal('rate_limited', `Too many tries. Try again in ${wait}.`, {
+    retryAfterSeconds: over.seconds,
+  });
+}
+
+export async function forgive(owner: Queries, limits: Limit[], subject: string): Promise<void> {
+  const keys = limits.map((limit) => `${limit}:${subject}`);
+  await owner.deleteFrom('private.rateLimits').where('key', 'in', keys).execute();
+}

@@ -1,0 +1,17 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { ACCOUNT_HEADER } from '@iep/domain';
+import { getCookie } from 'hono/cookie';
+import type { Caller } from '../db/as-user';
+import type { HttpContext } from '../http/route';
+import type { SessionCookie } from './session-cookie';
+
+export const newToken = (): string => randomBytes(32).toString('base64url');
+
+/** Only this is stored, so a copy of the database signs nobody in. */
+export const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+export function callerOf(http: HttpContext, cookie: SessionCookie): Caller | null {
+  const bearer = http.req.header('Authorization')?.match(/^Bearer\b\s*(.*)/i);
+  const token = bearer ? bearer[1] : getCookie(http, cookie.name);
+  return token ? { tokenHash: hashOf(token), accountId: http.req.header(ACCOUNT_HEADER) ?? null } : null;
+}

@@ -1,0 +1,32 @@
+import { CaseloadReply, ChangesReply } from '@iep/domain';
+import { sql } from 'kysely';
+import { route } from '../http/route';
+
+const CASELOAD = sql<{ result: CaseloadReply['students'] }>`
+  select coalesce(json_agg(student), '[]') as result
+  from (select student_id as id, scope || '.' || revision as cursor from app.caseload order by student_id) student`;
+
+const CURSOR = /^([\w-]{1,64})\.(\d{1,15})$/;
+
+export const caseloadRoutes = [
+  route({
+    method: 'get',
+    path: '/api/caseload',
+    summary: 'List your students, each with the cursor of their record',
+    reply: CaseloadReply,
+    etag: true,
+    handle: async ({ asUser }) => ({ students: await asUser(CASELOAD) }),
+  }),
+  route({
+    method: 'get',
+    path: '/api/students/{id}/changes',
+    summary: 'Read a student’s record, or what changed in it',
+    query: { since: 'The cursor of the copy that you hold.' },
+    reply: ChangesReply,
+    empty: 'The cursor is current.',
+    handle({ http, ids, asUser }) {
+      const [, scope = null, revision = null] = CURSOR.exec(http.req.query('since') ?? '') ?? [];
+      return asUser(sql`select app.changes(${ids.id}, ${scope}, ${revision}::text::bigint) as result`);
+    },
+  }),
+];

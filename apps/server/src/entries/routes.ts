@@ -1,0 +1,32 @@
+import { DeletedReply, EntryInput, SavedReply } from '@iep/domain';
+import { sql } from 'kysely';
+import { route } from '../http/route';
+
+const columnOf = (field: string) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+
+const asColumns = (entry: EntryInput): string =>
+  JSON.stringify(Object.fromEntries(Object.entries(entry).map(([field, value]) => [columnOf(field), value])));
+
+export const entryRoutes = [
+  route({
+    method: 'put',
+    path: '/api/students/{id}/entries/{entryId}',
+    summary: 'Record an entry, or edit your own',
+    body: EntryInput,
+    reply: SavedReply,
+    async handle({ ids, body, asUser }) {
+      await asUser(sql`select app.save_entry(${ids.id}, ${ids.entryId}, ${asColumns(body)}::text::jsonb)`);
+      return { id: ids.entryId, version: body.version };
+    },
+  }),
+  route({
+    method: 'delete',
+    path: '/api/students/{id}/entries/{entryId}',
+    summary: 'Delete your own entry',
+    reply: DeletedReply,
+    async handle({ ids, asUser }) {
+      await asUser(sql`select app.delete_entry(${ids.id}, ${ids.entryId})`);
+      return { id: ids.entryId, deleted: true };
+    },
+  }),
+];

@@ -1,0 +1,17 @@
+import { GoalInput, SavedReply } from '@iep/domain';
+import { route } from '../http/route';
+import { saveGoal } from './save-goal';
+
+export const goalRoutes = [
+  route({
+    method: 'put',
+    path: '/api/students/{id}/goals/{goalId}',
+    summary: 'Add or edit a goal with all of its objectives',
+    body: GoalInput,
+    reply: SavedReply,
+    async handle({ ids, body, asUser }) {
+      await asUser((queries) => saveGoal(queries, { studentId: ids.id, goalId: ids.goalId }, body));
+      return { id: ids.goalId, version: body.version };
+    },
+  }),
+];

@@ -1,0 +1,57 @@
+import type { ErrorCode, FieldProblem } from '@iep/domain';
+
+/** An answer of "no", with words that are fit to show to a teacher. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: { field?: string; retryAfterSeconds?: number } = {},
+  ) {
+    super(message);
+  }
+}
+
+/** The database gives these same reasons, through `app.refuse`. */
+const REASONS = {
+  signed_out: ['signed_out', 'Sign in to continue.'],
+  not_found: ['not_found', 'You no longer have access'],
+  not_owner: ['forbidden', 'Only the case manager can change this.'],
+  not_author: ['forbidden', 'Only the person who recorded this entry can change it.'],
+  entry_voided: ['forbidden', 'The case manager voided this entry, so it can’t be changed.'],
+  conflict: ['conflict', 'This was changed somewhere else. Check the latest version, then save again.'],
+  entry_deleted: ['conflict', 'This entry was deleted, so it can’t be changed.'],
+  archived: ['archived', 'This IEP is archived, so it can’t be changed.'],
+  lapsed: ['lapsed', 'Your trial or subscription has ended. You can still view records and make reports.'],
+  future_date: ['future_date', 'This date is in the future. Check this device’s clock.', 'sessionDate'],
+  wrong_measure: ['invalid', 'This goal is now measured another way. Enter the score again.', 'measure'],
+  measure_locked: ['invalid', 'This goal has entries, so its measure can’t change.', 'measure'],
+  objective_in_use: [
+    'invalid',
+    'An objective with entries can’t be removed. Mark it mastered or discontinued instead.',
+    'objectives',
+  ],
+  wrong_code: [
+    'wrong_credentials',
+    'That code is wrong or has expired. Check it, or ask for a new one.',
+    'code',
+  ],
+  wrong_password: ['wrong_credentials', 'That email and password don’t match.', 'password'],
+  other_site: ['forbidden', 'This request came from another website.'],
+  other_host: ['forbidden', 'This server does not answer to that name. Open localhost, or set PUBLIC_URL.'],
+  no_route: ['not_found', 'There is nothing at this address.'],
+  mail_down: ['unavailable', 'The email could not be sent. Try again in a few minutes.'],
+  database_down: ['unavailable', 'The server can’t reach its database. Try again in a moment.'],
+  internal: ['internal', 'Something went wrong on the server. Try again.'],
+} satisfies Record<string, [code: ErrorCode, message: string, field?: string]>;
+
+type Reason = keyof typeof REASONS;
+
+export const isReason = (text: string | null): text is Reason => text !== null && text in REASONS;
+
+export function refusal(reason: Reason): Refusal {
+  const [code, message, field] = REASONS[reason];
+  return new Refusal(code, message, { field });
+}
+
+export const invalid = ({ field, message }: FieldProblem): Refusal =>
+  new Refusal('invalid', message, { field: field || undefined });

@@ -1,0 +1,42 @@
+import type { HttpBindings } from '@hono/node-server';
+import type { Context } from 'hono';
+import type * as v from 'valibot';
+import type { Work } from '../db/as-user';
+import type { ReplyHeaders } from './replies';
+
+export type HttpContext = Context<{ Bindings: HttpBindings }>;
+
+type IdNames<Path> = Path extends `${string}{${infer Name}}${infer Rest}` ? Name | IdNames<Rest> : never;
+
+interface Request<Path, Body> {
+  http: HttpContext;
+  /** The ids in the path, known to be well formed. */
+  ids: Record<IdNames<Path>, string>;
+  body: Body;
+  replyHeaders: ReplyHeaders;
+  asUser<Result>(work: Work<Result>): Promise<Result>;
+}
+
+/** One declaration serves the router, the validation of both bodies, and the OpenAPI document. */
+export interface Route<Path extends string = string, Body = unknown> {
+  method: 'get' | 'post' | 'put' | 'delete';
+  path: Path;
+  summary: string;
+  /** Optional query parameters, with what each means. */
+  query?: Record<string, string>;
+  body?: v.GenericSchema<unknown, Body>;
+  reply?: v.GenericSchema;
+  /** When the answer is 204, which `handle` asks for by returning null. */
+  empty?: string;
+  /** Whether the reply carries an ETag and honors If-None-Match. */
+  etag?: true;
+  handle(request: Request<Path, Body>): unknown;
+}
+
+export const route = <Path extends string, Body = undefined>(declaration: Route<Path, Body>) =>
+  declaration as unknown as Route;
+
+const PUBLIC_PATH = /^\/api\/(health$|version$|openapi\.json$|auth\/|webhooks\/)/;
+export const isPublic = (path: string): boolean => PUBLIC_PATH.test(path);
+
+export const idNamesOf = (path: string): string[] => path.match(/(?<=\{)\w+/g) ?? [];

@@ -1,0 +1,90 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { createApp } from './app';
+import { deleteExpired } from './auth/expiry';
+import type { Database } from './db/database';
+import { openDatabase } from './db/open';
+import { logFailure } from './log';
+import type { Settings } from './settings';
+import { StartupError } from './startup-error';
+
+const HOUR_MS = 3_600_000;
+const GRACE_MS = 10_000;
+/** Longer than the app's poll and most proxies' idle time, so that a connection is not closed as it is reused. */
+const KEEP_ALIVE_MS = 65_000;
+
+interface ServerOptions {
+  settings: Settings;
+  websiteFolder: string;
+  /** Runs after the migrations and before the first request. */
+  prepare?(database: Database): Promise<void>;
+}
+
+export interface RunningServer {
+  url: string;
+  port: number;
+  database: Database;
+  /** Lets requests in progress finish, then closes the database. */
+  stop(): Promise<void>;
+}
+
+async function listen(server: Server, { host, port }: Settings): Promise<number> {
+  try {
+    await once(server.listen(port, host), 'listening');
+    return (server.address() as AddressInfo).port;
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop the program that has it, or set PORT to another.`
+        : `Could not listen at this HOST and PORT: ${message}.`,
+    );
+  }
+}
+
+function urlOf({ host, publicUrl }: Settings, port: number): string {
+  if (publicUrl) return publicUrl.origin;
+  if (['127.0.0.1', '0.0.0.0', '::'].includes(host)) return `http://localhost:${port}`;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+async function drain(server: Server): Promise<void> {
+  const closed = once(server.close(), 'close');
+  const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
+  const giveUp = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+  await closed;
+  clearInterval(closeIdle);
+  clearTimeout(giveUp);
+}
+
+export async function startServer({
+  settings,
+  websiteFolder,
+  prepare,
+}: ServerOptions): Promise<RunningServer> {
+  const database = await openDatabase(settings);
+  try {
+    await prepare?.(database);
+    const app = await createApp({ settings, database, websiteFolder });
+    const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, getRequestListener(app.fetch));
+    const port = await listen(server, settings);
+    const expiry = setInterval(() => {
+      deleteExpired(database.owner).catch((error) => logFailure('Deleting expired sign-ins', error));
+    }, HOUR_MS);
+    return {
+      url: urlOf(settings, port),
+      port,
+      database,
+      async stop() {
+        clearInterval(expiry);
+        await drain(server);
+        await database.close();
+      },
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

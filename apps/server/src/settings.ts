@@ -1,0 +1,100 @@
+import { isIP } from 'node:net';
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+import * as v from 'valibot';
+import { StartupError } from './startup-error';
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  databaseUrl?: string;
+  /** Without it, sign-in codes are printed in the terminal. */
+  mail?: { url: string; from: string };
+  publicUrl?: URL;
+}
+
+const UrlOf = (protocols: string[], example: string) =>
+  v.pipe(
+    v.string(),
+    v.check(
+      (text) => URL.canParse(text) && protocols.includes(new URL(text).protocol),
+      `must look like ${example}`,
+    ),
+  );
+
+const PORT_RULE = 'must be a number from 0 to 65535';
+const Listening = v.object({
+  PORT: v.pipe(
+    v.optional(v.string(), '8080'),
+    v.digits(PORT_RULE),
+    v.transform(Number),
+    v.maxValue(65535, PORT_RULE),
+  ),
+  HOST: v.pipe(
+    v.optional(v.string(), '127.0.0.1'),
+    v.check(
+      (host) => isIP(host) !== 0 || /^[\w.-]+$/.test(host),
+      'must be an IP address or a host name, with no port',
+    ),
+  ),
+});
+
+const Environment = v.object({
+  ...Listening.entries,
+  DATA_DIR: v.optional(v.string(), () => envPaths('iep-tracker', { suffix: '' }).data),
+  DATABASE_URL: v.optional(
+    v.pipe(
+      v.string(),
+      // Not parsed as a URL, since the driver also takes several hosts.
+      v.regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database'),
+    ),
+  ),
+  SMTP_URL: v.optional(UrlOf(['smtp:', 'smtps:'], 'smtps://user:password@mail.school.org')),
+  MAIL_FROM: v.optional(v.pipe(v.string(), v.rfcEmail('must be an email address'))),
+  PUBLIC_URL: v.optional(
+    v.pipe(
+      UrlOf(['http:', 'https:'], 'https://iep.school.org'),
+      v.transform((text) => new URL(text)),
+      v.check((url) => url.href === `${url.origin}/`, 'must have no path, like https://iep.school.org'),
+    ),
+  ),
+});
+
+/** Messages name the setting and never repeat its value, which may hold a password. */
+function read<Schema extends v.GenericSchema>(schema: Schema, env: NodeJS.ProcessEnv): v.InferOutput<Schema> {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const result = v.safeParse(schema, given, { abortPipeEarly: true });
+  if (result.success) return result.output;
+  throw new StartupError(result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'));
+}
+
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const { PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, PUBLIC_URL } = read(Environment, env);
+  const hasPublicName = PUBLIC_URL !== undefined && !isLoopback(PUBLIC_URL.hostname);
+  if (hasPublicName || !isLoopback(HOST)) {
+    const cause = `${hasPublicName ? 'PUBLIC_URL' : 'HOST'} opens the server to other computers`;
+    if (PUBLIC_URL?.protocol !== 'https:') {
+      throw new StartupError(`${cause}, so PUBLIC_URL must be the https address of a proxy in front of it.`);
+    }
+    if (!SMTP_URL) throw new StartupError(`${cause}, so SMTP_URL must be set to email sign-in codes.`);
+  }
+  const from = MAIL_FROM ?? `no-reply@${hasPublicName ? PUBLIC_URL.hostname : 'localhost'}`;
+  return {
+    port: PORT,
+    host: HOST,
+    dataDir: resolve(DATA_DIR),
+    databaseUrl: DATABASE_URL,
+    mail: SMTP_URL ? { url: SMTP_URL, from } : undefined,
+    publicUrl: PUBLIC_URL,
+  };
+}
+
+/** The demo reads only where to listen, so it cannot touch real data or send mail. */
+export function readDemoSettings(env: NodeJS.ProcessEnv, dataDir: string): Settings {
+  const { PORT, HOST } = read(Listening, env);
+  return { port: PORT, host: HOST, dataDir };
+}

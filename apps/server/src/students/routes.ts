@@ -1,0 +1,17 @@
+import { SavedReply, StudentInput } from '@iep/domain';
+import { route } from '../http/route';
+import { saveStudent } from './save-student';
+
+export const studentRoutes = [
+  route({
+    method: 'put',
+    path: '/api/students/{id}',
+    summary: 'Add a student with their first IEP, or edit both',
+    body: StudentInput,
+    reply: SavedReply,
+    async handle({ ids, body, asUser }) {
+      await asUser((queries) => saveStudent(queries, ids.id, body));
+      return { id: ids.id, version: body.version };
+    },
+  }),
+];
