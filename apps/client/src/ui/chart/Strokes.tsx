@@ -1,0 +1,19 @@
+import type { Stroke } from '@iep/report';
+import { Path } from 'react-native-svg';
+import { useColors } from '@/ui/theme';
+
+export function Strokes({ strokes }: { strokes: Stroke[] }) {
+  const colors = useColors();
+  return strokes.map(({ path, ink, width, dash }, index) => (
+    <Path
+      key={index}
+      d={path}
+      fill="none"
+      stroke={colors[ink]}
+      strokeWidth={width}
+      strokeDasharray={dash}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  ));
+}

@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+import { useColors } from '@/ui/theme';
+import type { PdfPagesProps } from './PdfPages';
+import { PdfScroller } from './PdfScroller';
+
+const loadPdfjs = () => import('./pdfjs');
+
+export function PdfPages({ bytes, zoom = 1 }: PdfPagesProps) {
+  const colors = useColors();
+  return (
+    <View testID="pdf-pages" style={{ flex: 1, backgroundColor: colors.sunken }}>
+      <PdfScroller bytes={bytes} zoom={zoom} textColor={colors.muted} loadPdfjs={loadPdfjs} />
+    </View>
+  );
+}

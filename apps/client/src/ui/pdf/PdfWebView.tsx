@@ -1,0 +1,22 @@
+'use dom';
+
+import { toByteArray } from 'base64-js';
+import type { DOMProps } from 'expo/dom';
+import { useMemo } from 'react';
+import * as pdfjs from './pdfjs';
+import { PdfScroller } from './PdfScroller';
+
+interface PdfWebViewProps {
+  /** Only JSON can cross into a web view. */
+  base64: string;
+  zoom: number;
+  textColor: string;
+  dom?: DOMProps;
+}
+
+const loadPdfjs = async () => pdfjs;
+
+export default function PdfWebView({ base64, zoom, textColor }: PdfWebViewProps) {
+  const bytes = useMemo(() => toByteArray(base64), [base64]);
+  return <PdfScroller bytes={bytes} zoom={zoom} textColor={textColor} loadPdfjs={loadPdfjs} />;
+}

@@ -1,0 +1,20 @@
+import { scaleLinear } from 'd3-scale';
+import { aimLineOf, extentOf, valuesOf, type Chart, type ChartPoint } from './chart-data';
+import { dateScale, datesOf } from './date-axis';
+import { dots, lines, PENS, visible, type Position, type Stroke } from './drawing';
+
+const DOT = 5;
+
+/** The scores against the aim line, with a dot on the latest and no labels. */
+export function layOutSparkline(chart: Chart, width: number, height: number): Stroke[] {
+  const { lowest, highest } = extentOf(valuesOf(chart));
+  const x = dateScale(datesOf(chart), DOT / 2, width - DOT / 2);
+  const y = scaleLinear([lowest, highest], [height - DOT / 2, DOT / 2]);
+  const place = ({ date, value }: Pick<ChartPoint, 'date' | 'value'>): Position => [x(date), y(value)];
+  const positions = chart.points.map(place);
+  return visible([
+    lines({ ...PENS.aim, width: 1, dash: [2, 3] }, aimLineOf(chart.aim)?.map(place) ?? []),
+    lines(PENS.scores, positions),
+    dots('accent', DOT, positions.slice(-1)),
+  ]);
+}

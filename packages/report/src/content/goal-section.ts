@@ -1,0 +1,67 @@
+import { formatDate, parseRichText } from '@iep/domain';
+import type { ReportGoal, ReportModel, ReportProgress } from '../model';
+import { WORDS } from '../words';
+import { heading, joined, paragraph, plain, type Block } from './blocks';
+import { scoresTable } from './entry-tables';
+import { figureNotes, figurePanels } from './figures';
+import { iepLabel } from './overview-table';
+
+const CHART_HEIGHTS = { goal: 196, objective: 160 };
+
+interface Part {
+  name: string;
+  level: 2 | 3;
+  progress: ReportProgress;
+  labels: (string | null | undefined)[];
+  notices: (string | false)[];
+  minutes: number;
+  chartHeight: number;
+}
+
+/** A goal and an objective are reported by the same rules. */
+function partBlocks({ name, level, progress, labels, notices, minutes, chartHeight }: Part): Block[] {
+  const { aim, points, entries } = progress;
+  const about = joined(' · ', [
+    ...labels,
+    WORDS.due(formatDate(aim.dueDate)),
+    aim.direction === 'decrease' && WORDS.lowerIsBetter,
+    WORDS.retired[progress.status],
+  ]);
+  const chart: Block = { kind: 'figure', chart: { aim, points }, height: chartHeight };
+  return [
+    heading(level, name),
+    ...paragraph(plain(about), { tone: 'muted', leadsIn: true }),
+    ...paragraph(parseRichText(progress.text), { leadsIn: progress.scored === 0 }),
+    ...paragraph(plain(joined(' ', notices)), { tone: 'notice', leadsIn: true }),
+    ...(progress.scored > 0 ? [chart] : []),
+    ...figurePanels(progress, minutes),
+    ...figureNotes(progress, minutes),
+    ...(entries.length > 0 ? [scoresTable(entries, aim, name)] : []),
+  ];
+}
+
+export function goalSection(model: ReportModel, goal: ReportGoal, number: number): Block[] {
+  const objectivesHaveData = goal.objectives.some(({ count }) => count > 0);
+  const ownPart: Part = {
+    name: `${number}. ${goal.title}`,
+    level: 2,
+    progress: goal,
+    labels: [goal.area && WORDS.areas[goal.area], iepLabel(model, goal)],
+    notices: [
+      goal.count === 0 && (objectivesHaveData ? WORDS.onlyOnObjectives : WORDS.noDataInRange),
+      goal.needsSetup && WORDS.setupNotice(goal.aim, goal.aim.target),
+    ],
+    minutes: goal.totalMinutes,
+    chartHeight: CHART_HEIGHTS.goal,
+  };
+  const objectiveParts = goal.objectives.map((objective, index): Part => ({
+    name: WORDS.objective(`${number}.${index + 1}`),
+    level: 3,
+    progress: objective,
+    labels: [],
+    notices: [objective.count === 0 && WORDS.noDataInRange],
+    minutes: objective.sdiMinutes,
+    chartHeight: CHART_HEIGHTS.objective,
+  }));
+  return [ownPart, ...objectiveParts].flatMap(partBlocks);
+}

@@ -1,0 +1,79 @@
+import type { TextSpan } from '@iep/domain';
+import { create, type Font } from 'fontkit';
+
+const STYLES = ['regular', 'bold', 'italic', 'bold-italic'] as const;
+
+/** The faces that come in one style, in order of choice, with the characters that each may have. */
+const SINGLE_FACES = {
+  math: /[\u2190-\u22ff\u27f5-\u27ff]/,
+  symbols: /[\u2300-\u2bff]/,
+  hebrew: /[\u0590-\u05ff\ufb1d-\ufb4f]/,
+  arabic: /[\u0600-\u077f]/,
+  korean: /[\u3131-\u318e\uac00-\ud7a3]/,
+  han: /[\u2460-\u24ff\u3000-\u9fff\uff01-\uff9f]/,
+  emoji: /[\u2190-\u2bff\u{1f000}-\u{1faff}]/u,
+};
+
+export type FontName = `${'latin' | 'extended'}-${(typeof STYLES)[number]}` | keyof typeof SINGLE_FACES;
+
+/** Gives the bytes of `fonts/NAME.ttf` in this package. */
+export type LoadFont = (name: FontName) => Promise<Uint8Array>;
+
+export interface Face {
+  name: FontName;
+  font: Font;
+  /** False when bold and italic have to be imitated. */
+  styled: boolean;
+}
+
+/** One face in each of `STYLES`, or one for them all. */
+type Family = Face[];
+
+const FAMILIES: { names: FontName[]; mayHave: RegExp }[] = [
+  { names: STYLES.map((style) => `latin-${style}` as const), mayHave: /[ -~]/ },
+  {
+    names: STYLES.map((style) => `extended-${style}` as const),
+    mayHave: /[\u1ab0-\u218f\u00a0-\u052f\u2c60-\u2c7f\ua720-\ua7ff\ufb00-\ufb06\ufffd]/,
+  },
+  ...Object.entries(SINGLE_FACES).map(([name, mayHave]) => ({ names: [name as FontName], mayHave })),
+];
+
+const parsed = new Map<FontName, Font>();
+
+async function fontNamed(name: FontName, loadFont: LoadFont): Promise<Font> {
+  const font = parsed.get(name) ?? (create(await loadFont(name)) as Font);
+  parsed.set(name, font);
+  return font;
+}
+
+export const hasAll = ({ font }: Face, text: string): boolean =>
+  [...text].every((character) => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+
+/** Joiners, variation selectors and direction marks, which have no shape of their own. */
+export const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+
+export interface Faces {
+  /** In order of choice. */
+  inStyle(style: Omit<TextSpan, 'text'>): Face[];
+  /** Whether some character of the text is in no face. */
+  incomplete: boolean;
+}
+
+/** Loads only the faces that the text needs. */
+export async function loadFaces(text: string, loadFont: LoadFont): Promise<Faces> {
+  const families: Family[] = [];
+  let missing = [...new Set(text.replace(INVISIBLE, '').replace(/\s/g, ' '))];
+  for (const { names, mayHave } of FAMILIES) {
+    if (!missing.some((character) => mayHave.test(character))) continue;
+    const family = await Promise.all(
+      names.map(async (name) => ({ name, font: await fontNamed(name, loadFont), styled: names.length > 1 })),
+    );
+    families.push(family);
+    missing = missing.filter((character) => !family.every((face) => hasAll(face, character)));
+  }
+  return {
+    inStyle: ({ bold, italic }) =>
+      families.flatMap((family) => family[Number(bold) + 2 * Number(italic)] ?? family),
+    incomplete: missing.length > 0,
+  };
+}

@@ -1,0 +1,68 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- reaches the projects that import this one
+/// <reference path="./pdfkit-output.d.ts" />
+import { parseRichText } from '@iep/domain';
+import PDFDocument from 'pdfkit';
+import { toBytes } from 'pdfkit/output';
+import { paragraph, type Block } from '../content/blocks';
+import { reportContent } from '../content/report-content';
+import type { ReportModel } from '../model';
+import { WORDS } from '../words';
+import { loadFaces, type LoadFont } from './faces';
+import { figureStrip } from './figure-strip';
+import { footerOf } from './footer';
+import { PAGE, type Sheet } from './page';
+import { paginate, type Strip } from './paginate';
+import { tableStrips } from './table-strips';
+import { headingStrips, paragraphStrips } from './text-strips';
+import { createTypesetter } from './typesetter';
+
+export type { FontName, LoadFont } from './faces';
+
+/** Newer than pdfkit's published types. */
+const UNTYPED_OPTIONS: object = { subset: 'PDF/UA', objectStreams: true };
+
+function stripsOf(sheet: Sheet, block: Block): Strip[] {
+  switch (block.kind) {
+    case 'heading':
+      return headingStrips(sheet, block);
+    case 'paragraph':
+      return paragraphStrips(sheet, block);
+    case 'table':
+      return tableStrips(sheet, block);
+    case 'figure':
+      return [figureStrip(sheet, block)];
+  }
+}
+
+/** The same model always gives the same pages. */
+export async function renderReport(model: ReportModel, loadFont: LoadFont): Promise<Uint8Array> {
+  const { title, footer, blocks } = reportContent(model);
+  const faces = await loadFaces(JSON.stringify(blocks), loadFont);
+  if (faces.incomplete) blocks.push(...paragraph(parseRichText(WORDS.key.unprintable)));
+
+  const doc = new PDFDocument({
+    size: [PAGE.width, PAGE.height],
+    autoFirstPage: false,
+    // No default font, which would be Helvetica and cannot be embedded.
+    font: '',
+    pdfVersion: '1.7',
+    tagged: true,
+    lang: WORDS.language,
+    displayTitle: true,
+    info: { Title: title, Creator: 'IEP Tracker', CreationDate: new Date(`${model.preparedOn}T12:00:00Z`) },
+    ...UNTYPED_OPTIONS,
+  });
+  const bytes = toBytes(doc);
+  const sheet = { doc, type: createTypesetter(doc, faces), root: doc.struct('Document') };
+  doc.addStructure(sheet.root);
+
+  const pages = paginate(blocks.flatMap((block) => stripsOf(sheet, block)));
+  const drawFooter = footerOf(sheet, footer);
+  pages.forEach((page, index) => {
+    doc.addPage();
+    for (const { strip, top } of page) strip.draw(top);
+    drawFooter(WORDS.page(index + 1, pages.length));
+  });
+  doc.end();
+  return bytes;
+}

@@ -1,0 +1,75 @@
+/** Where a table's text goes: its columns, and each cell's lines. */
+import { sum } from '@iep/domain';
+import type { Cell, Table } from '../content/blocks';
+import { columnWidths } from './column-widths';
+import { COLORS, COLUMN_WIDTH, PAGE, SMALL_TEXT, TEXT } from './page';
+import type { Line, Typesetter } from './typesetter';
+
+export interface PlacedLine {
+  line: Line;
+  x: number;
+  color: string;
+}
+
+const GAP = 14;
+const NOTE_INDENT = 14;
+
+export function tableGrid(type: Typesetter, { columns, rows }: Table, inset: number) {
+  // Most cells repeat, and setting text is the slow part of a long table.
+  const known = new Map<string, Line[]>();
+  function wrap(text: string | undefined, bold: boolean, size: number, width: number): Line[] {
+    if (!text) return [];
+    const key = `${size} ${bold} ${text}`;
+    const whole = known.get(key) ?? type.wrap([{ text, bold, italic: false }], size, Infinity);
+    known.set(key, whole);
+    const fits = whole.every((line) => line.width <= width + 0.01);
+    return fits ? whole : type.wrap([{ text, bold, italic: false }], size, width);
+  }
+
+  const linesOf = ({ text, bold = false, muted, detail }: Cell, size: number, width: number) => [
+    ...wrap(text, bold, size, width).map((line) => ({ line, color: muted ? COLORS.muted : COLORS.text })),
+    ...wrap(detail, false, size, width).map((line) => ({ line, color: COLORS.muted })),
+  ];
+  const neededFor = (cell: Cell | undefined, size: number) =>
+    cell ? Math.max(0, ...linesOf(cell, size, Infinity).map(({ line }) => line.width)) : 0;
+
+  const captions = columns.map(({ caption = '' }) => ({ text: caption, muted: true }));
+  // Text that follows figures needs more air, or the two read as one.
+  const gaps = columns.map(({ alignRight }, index) =>
+    index === 0 ? 0 : columns[index - 1]?.alignRight && !alignRight ? GAP * 1.75 : GAP,
+  );
+  const widths = columnWidths(
+    columns.map(({ share }, index) => ({
+      share,
+      needed: rows.reduce(
+        (widest, { cells }) => Math.max(widest, neededFor(cells[index], TEXT.size)),
+        neededFor(captions[index], SMALL_TEXT.size),
+      ),
+    })),
+    COLUMN_WIDTH - 2 * inset - sum(gaps),
+  );
+  const places = widths.map((width, index) => ({
+    left: PAGE.left + inset + sum(widths.slice(0, index)) + sum(gaps.slice(0, index + 1)),
+    width,
+    alignRight: columns[index]?.alignRight,
+  }));
+
+  const place = (cells: Cell[], size: number): PlacedLine[][] =>
+    places.map(({ left, width, alignRight }, index) =>
+      linesOf(cells[index] ?? { text: '' }, size, width).map(({ line, color }) => ({
+        line,
+        color,
+        x: alignRight ? left + width - line.width : left,
+      })),
+    );
+  return {
+    captions: place(captions, SMALL_TEXT.size),
+    cells: (cells: Cell[]) => place(cells, TEXT.size),
+    note: (text: string): PlacedLine[] =>
+      wrap(text, false, TEXT.size, COLUMN_WIDTH - NOTE_INDENT).map((line) => ({
+        line,
+        color: COLORS.muted,
+        x: PAGE.left + NOTE_INDENT,
+      })),
+  };
+}

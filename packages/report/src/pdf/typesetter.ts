@@ -1,0 +1,110 @@
+import type { TextSpan } from '@iep/domain';
+import { LineBreaker } from 'linebreak';
+import type { Faces } from './faces';
+import { inVisualOrder, lettersOf, runsOf, textToSet, type Letter, type Run } from './runs';
+
+export interface Line {
+  /** In reading order, each with its distance from the line's left end. */
+  runs: (Run & { x: number; width: number })[];
+  width: number;
+  size: number;
+  rightToLeft: boolean;
+}
+
+export interface Typesetter {
+  /** With `auto`, a paragraph that opens in Arabic or Hebrew runs from the right. */
+  wrap(spans: TextSpan[], size: number, width: number, direction?: 'ltr' | 'auto'): Line[];
+  draw(line: Line, x: number, baseline: number, color: string): void;
+}
+
+function paragraphsOf(spans: TextSpan[]): TextSpan[][] {
+  const paragraphs: TextSpan[][] = [[]];
+  for (const span of spans) {
+    span.text.split('\n').forEach((text, index) => {
+      if (index > 0) paragraphs.push([]);
+      paragraphs.at(-1)?.push({ ...span, text });
+    });
+  }
+  return paragraphs;
+}
+
+/** The pieces between which a line may break, each with its trailing spaces. */
+function wordsOf(spans: TextSpan[], letters: Letter[]): Letter[][] {
+  const breaks = new LineBreaker(spans.map(({ text }) => text).join(''));
+  const starts = new Set([...breaks].map(({ position }) => position));
+  const words: Letter[][] = [[]];
+  for (const letter of letters) {
+    if (starts.delete(letter.offset)) words.push([]);
+    words.at(-1)?.push(letter);
+  }
+  return words;
+}
+
+function withoutTrailingSpaces(letters: Letter[]): Letter[] {
+  let end = letters.length;
+  while (letters[end - 1]?.text === ' ') end--;
+  return letters.slice(0, end);
+}
+
+// Naming features, even none, makes pdfkit shape a phrase whole instead of word by word from the left.
+const shaping = ({ level }: Run) => (level > 0 ? { features: [] } : {});
+
+export function createTypesetter(doc: PDFKit.PDFDocument, faces: Faces): Typesetter {
+  // pdfkit takes a parsed font, which its types do not know yet.
+  const select = ({ face }: Run, size: number) => doc.font(face.font as unknown as string, size);
+
+  function lineOf(letters: Letter[], size: number, rightToLeft = false): Line {
+    const runs = runsOf(letters).map((run) => {
+      const text = textToSet(run);
+      return { ...run, text, x: 0, width: select(run, size).widthOfString(text, shaping(run)) };
+    });
+    let width = 0;
+    for (const run of inVisualOrder(runs)) {
+      run.x = width;
+      width += run.width;
+    }
+    return { runs, width, size, rightToLeft };
+  }
+
+  function fill(words: Letter[][], size: number, width: number): Letter[][] {
+    const widthOf = (letters: Letter[]) => lineOf(letters, size).width;
+    const fits = (word: Letter[], room: number) => widthOf(withoutTrailingSpaces(word)) <= room + 0.01;
+    const lines: Letter[][] = [[]];
+    let used = 0;
+    for (const piece of words.flatMap((word) => (fits(word, width) ? [word] : word.map((one) => [one])))) {
+      if (used > 0 && !fits(piece, Math.max(0, width - used))) {
+        lines.push([]);
+        used = 0;
+      }
+      lines.at(-1)?.push(...piece);
+      used += widthOf(piece);
+    }
+    return lines;
+  }
+
+  return {
+    wrap: (spans, size, width, direction = 'ltr') =>
+      paragraphsOf(spans).flatMap((paragraph) => {
+        const { letters, rightToLeft } = lettersOf(paragraph, faces, direction);
+        const lineWith = (some: Letter[]) => lineOf(withoutTrailingSpaces(some), size, rightToLeft);
+        const whole = lineWith(letters);
+        return whole.width <= width ? whole : fill(wordsOf(paragraph, letters), size, width).map(lineWith);
+      }),
+
+    draw({ runs, size }, x, baseline, color) {
+      doc.fillColor(color);
+      for (const run of runs) {
+        const thickened = run.bold && !run.face.styled;
+        if (thickened) doc.strokeColor(color).lineWidth(size / 30);
+        select(run, size).text(run.text, x + run.x, baseline, {
+          ...shaping(run),
+          lineBreak: false,
+          baseline: 'alphabetic',
+          oblique: run.italic && !run.face.styled,
+          fill: true,
+          stroke: thickened,
+        });
+      }
+    },
+  };
+}
