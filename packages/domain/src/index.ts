@@ -1,6 +1,7 @@
 export * from './analysis/mastery';
 export * from './analysis/outlook';
 export * from './analysis/progress';
+export * from './analysis/standing';
 export * from './analysis/summary';
 export * from './dates';
 export * from './entries';
@@ -19,4 +20,5 @@ export * from './students';
 export * from './text/numbers';
 export * from './text/rich-text';
 export * from './text/toggle-style';
+export * from './timer';
 export * from './vocabulary';

@@ -1,1 +1,2 @@
-export { Slot as default } from 'expo-router';
+export { RootLayout as default } from '@/shell/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/shell/fallbacks';

@@ -56,6 +56,7 @@ export const fontFamily = Platform.select({
 export const typeScale = {
   display: { fontSize: 32, lineHeight: 40, fontWeight: '600' },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '600' },
+  subtitle: { fontSize: 22, lineHeight: 28, fontWeight: '600' },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
   strong: { fontSize: 16, lineHeight: 24, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 24, fontWeight: '400' },

@@ -1,0 +1,1 @@
+export { CaseloadScreen as default } from '@/features/caseload/CaseloadScreen';

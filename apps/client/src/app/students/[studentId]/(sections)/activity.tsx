@@ -1,0 +1,1 @@
+export { ActivitySection as default } from '@/features/activity/ActivitySection';

@@ -1,0 +1,1 @@
+export { GoalsSection as default } from '@/features/student/GoalsSection';

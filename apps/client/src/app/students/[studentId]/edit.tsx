@@ -1,0 +1,1 @@
+export { EditStudentScreen as default } from '@/features/student-form/StudentFormScreen';

@@ -1,0 +1,1 @@
+export { EditGoalScreen as default } from '@/features/goal-editor/GoalEditorScreen';

@@ -1,0 +1,45 @@
+import { goalTitle, ROLE_LABELS, type Entry, type StudentRecord } from '@iep/domain';
+import type { Control } from 'react-hook-form';
+import { DateField } from '@/ui/form/DateField';
+import { SelectField } from '@/ui/form/Select';
+import { SideBySide } from '@/ui/layout';
+
+const NO_GOAL = 'none';
+
+export const NO_FILTERS = { goalId: '', authorId: '', from: '', to: '' };
+type Filters = typeof NO_FILTERS;
+
+export const passes = (entry: Entry, { goalId, authorId, from, to }: Partial<Filters>): boolean =>
+  (!goalId || (entry.goalId ?? NO_GOAL) === goalId) &&
+  (!authorId || entry.authorId === authorId) &&
+  (!from || entry.sessionDate >= from) &&
+  (!to || entry.sessionDate <= to);
+
+export function ActivityFilters({ record, control }: { record: StudentRecord; control: Control<Filters> }) {
+  const archivedIds = record.ieps.filter(({ status }) => status === 'archived').map(({ id }) => id);
+  const goals = [
+    { value: '', label: 'All goals' },
+    ...record.goals.map((goal) => ({
+      value: goal.id,
+      label: goalTitle(goal),
+      detail: archivedIds.includes(goal.iepId) ? 'Archived IEP' : undefined,
+    })),
+    { value: NO_GOAL, label: 'No goal' },
+  ];
+  const members = [
+    { value: '', label: 'Everyone' },
+    ...record.members.map(({ userId, displayName, role }) => ({
+      value: userId,
+      label: displayName ?? ROLE_LABELS[role],
+      detail: ROLE_LABELS[role],
+    })),
+  ];
+  return (
+    <SideBySide minWidth={150}>
+      <SelectField control={control} name="goalId" label="Goal" options={goals} />
+      <SelectField control={control} name="authorId" label="Team member" options={members} />
+      <DateField control={control} name="from" label="From" placeholder="Any date" />
+      <DateField control={control} name="to" label="To" placeholder="Any date" />
+    </SideBySide>
+  );
+}

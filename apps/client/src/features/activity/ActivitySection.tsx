@@ -1,0 +1,73 @@
+import { countOf, totalMinutes } from '@iep/domain';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useSyncStatus } from '@/data';
+import { withRecord, type RecordProps } from '@/parts/withRecord';
+import { Button } from '@/ui/Button';
+import { CardList } from '@/ui/CardList';
+import { Column, Row } from '@/ui/layout';
+import { ScreenBody } from '@/ui/Screen';
+import { EmptyState } from '@/ui/status';
+import { TableCaptions } from '@/ui/table';
+import { Text } from '@/ui/Text';
+import { space, touch, useLayout } from '@/ui/theme';
+import { ActivityFilters, NO_FILTERS, passes } from './ActivityFilters';
+import { ACTIVITY_COLUMNS, EntryRow } from './EntryRow';
+
+function Activity({ record }: RecordProps) {
+  const { twoPanes, wide } = useLayout();
+  const { pendingIds } = useSyncStatus();
+  const { control, reset } = useForm({ defaultValues: NO_FILTERS });
+  const filters = useWatch({ control });
+  const [filtersOpen, setFiltersOpen] = useState(false);
+  const isFiltered = Object.values(filters).some(Boolean);
+  const entries = record.entries.filter((entry) => passes(entry, filters)).reverse();
+
+  if (record.entries.length === 0) {
+    return (
+      <ScreenBody>
+        <EmptyState
+          icon="activity"
+          title="No entries yet"
+          message="Scores and minutes that anyone on the team records will appear here."
+        />
+      </ScreenBody>
+    );
+  }
+  return (
+    <CardList
+      items={entries}
+      keyOf={(entry) => entry.id}
+      renderItem={(entry) => <EntryRow record={record} entry={entry} pending={pendingIds.has(entry.id)} />}
+      captions={twoPanes ? <TableCaptions columns={ACTIVITY_COLUMNS} /> : null}
+      empty={
+        <EmptyState icon="search" title="No entries match" message="Widen the dates, or clear the filters." />
+      }
+      header={
+        <Column gap="xs" style={{ marginBottom: space.xs }}>
+          {(wide || filtersOpen || isFiltered) && <ActivityFilters record={record} control={control} />}
+          <Row style={{ minHeight: touch.target }}>
+            <Text aria-live="polite" variant="label" style={{ flex: 1 }}>
+              {countOf(entries.length, 'entry', 'entries')} · {countOf(totalMinutes(entries), 'SDI minute')}
+            </Text>
+            {isFiltered ? (
+              <Button kind="plain" label="Clear filters" onPress={() => reset()} />
+            ) : (
+              !wide && (
+                <Button
+                  kind="plain"
+                  icon={filtersOpen ? 'collapse' : 'expand'}
+                  label="Filter"
+                  aria-expanded={filtersOpen}
+                  onPress={() => setFiltersOpen(!filtersOpen)}
+                />
+              )
+            )}
+          </Row>
+        </Column>
+      }
+    />
+  );
+}
+
+export const ActivitySection = withRecord(Activity);

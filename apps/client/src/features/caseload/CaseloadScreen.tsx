@@ -1,0 +1,101 @@
+import { activeIep, countOf } from '@iep/domain';
+import { useState } from 'react';
+import { useCaseload, useSyncStatus } from '@/data';
+import { paths } from '@/parts/paths';
+import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
+import { joinDetails } from '@/parts/student-labels';
+import { findStudents, StudentSearch } from '@/parts/student-search';
+import { useToday } from '@/parts/useToday';
+import { Button } from '@/ui/Button';
+import { CardList } from '@/ui/CardList';
+import { Checkbox } from '@/ui/form/Checkbox';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/status';
+import { TableCaptions } from '@/ui/table';
+import { Text } from '@/ui/Text';
+import { useLayout } from '@/ui/theme';
+import { CASELOAD_COLUMNS, StudentRow } from './StudentRow';
+
+const addButton = <Button kind="primary" icon="add" label="Add student" href={paths.newStudent} />;
+
+function NoMatches({ query, archived }: { query: string; archived: boolean }) {
+  if (query.trim())
+    return (
+      <EmptyState
+        icon="search"
+        title="No students match"
+        message="Check the spelling, or search by school or district ID."
+      />
+    );
+  return archived ? (
+    <EmptyState
+      icon="archive"
+      title="No archived IEPs"
+      message="A student appears here once one of their IEPs is archived."
+    />
+  ) : (
+    <EmptyState
+      icon="caseload"
+      title="No active IEPs"
+      message="Turn on Show archived to see your earlier students."
+    />
+  );
+}
+
+export function CaseloadScreen() {
+  const { status, records } = useCaseload();
+  const pending = useSyncStatus().pendingIds.size;
+  const { twoPanes } = useLayout();
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const [archived, setArchived] = useState(false);
+
+  if (status !== 'ready' || records.length === 0) {
+    return (
+      <Screen title="Caseload">
+        {status === 'ready' ? (
+          <EmptyState
+            icon="caseload"
+            title="No students yet"
+            message="Add a student, write a goal, and you’re ready to record."
+          >
+            {addButton}
+          </EmptyState>
+        ) : (
+          <RecordsUnavailable status={status} />
+        )}
+      </Screen>
+    );
+  }
+
+  const listed = records.filter((record) =>
+    archived ? record.ieps.some((iep) => iep.status === 'archived') : activeIep(record),
+  );
+  const shown = findStudents(listed, query);
+  return (
+    <Screen title="Caseload" actions={addButton}>
+      <CardList
+        items={shown}
+        keyOf={(record) => record.student.id}
+        renderItem={(record) => <StudentRow record={record} today={today} />}
+        captions={twoPanes ? <TableCaptions columns={CASELOAD_COLUMNS} /> : null}
+        empty={<NoMatches query={query} archived={archived} />}
+        header={
+          <Column gap="none">
+            <StudentSearch query={query} onChange={setQuery} />
+            <Row>
+              <Text variant="small" color="muted" style={{ flex: 1 }}>
+                {joinDetails(
+                  countOf(shown.length, 'student'),
+                  pending > 0 && `${countOf(pending, 'entry', 'entries')} pending`,
+                )}
+              </Text>
+              <Checkbox small label="Show archived" checked={archived} onChange={setArchived} />
+            </Row>
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  activeIep,
+  canEditStudent,
+  GOAL_TEXT_LIMIT,
+  goalDatesProblem,
+  GoalInput,
+  type Goal,
+  type Iep,
+} from '@iep/domain';
+import { useActions } from '@/data';
+import { FormScreen } from '@/forms/FormScreen';
+import { useDraftedForm } from '@/forms/useDraftedForm';
+import { DeadEnd } from '@/parts/DeadEnd';
+import { paths } from '@/parts/paths';
+import { useStudentLabel } from '@/parts/student-labels';
+import { withGoal } from '@/parts/withGoal';
+import { withRecord, type RecordProps } from '@/parts/withRecord';
+import { RichTextField } from '@/ui/form/RichTextField';
+import { TextField } from '@/ui/form/TextField';
+import { Card } from '@/ui/layout';
+import { useGoBack } from '@/ui/Screen';
+import { useToast } from '@/ui/Toast';
+import { goalValues, toGoalInput } from './goal-values';
+import { MeasureFields } from './MeasureFields';
+import { MoreOptions } from './MoreOptions';
+import { ObjectiveList } from './ObjectiveList';
+
+interface EditorProps extends RecordProps {
+  goal?: Goal;
+}
+
+function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
+  const { saveGoal } = useActions();
+  const toast = useToast();
+  const studentId = record.student.id;
+  const parent = goal ? paths.goal(studentId, goal.id) : paths.student(studentId);
+  const goBack = useGoBack(parent);
+  const state = useDraftedForm({
+    schema: GoalInput,
+    blank: () => goalValues(iep.id, goal),
+    toInput: toGoalInput,
+    check: (input) => goalDatesProblem(input, iep),
+    draftKey: goal ? `goal:${goal.id}` : `new-goal:${iep.id}`,
+    studentId,
+    save: (input, { id }) => saveGoal(studentId, id, input),
+    onSaved() {
+      toast({ message: 'Goal saved' });
+      goBack();
+    },
+  });
+  const { form, control } = state;
+  const entries = record.entries.filter(({ goalId }) => goalId === goal?.id);
+
+  function overwrite() {
+    const stored = record.goals.find(({ id }) => id === form.getValues('id'));
+    form.setValue('version', goalValues(iep.id, stored).version);
+    void state.submit();
+  }
+
+  return (
+    <FormScreen
+      title={goal ? 'Edit goal' : 'Add goal'}
+      subtitle={useStudentLabel(record.student)}
+      parent={parent}
+      state={state}
+      saveLabel="Save goal"
+      onOverwrite={overwrite}
+    >
+      <Card>
+        <RichTextField
+          control={control}
+          name="text"
+          label="Goal"
+          placeholder="Type or paste the goal as the IEP words it"
+          limit={GOAL_TEXT_LIMIT}
+          lines={4}
+        />
+        <TextField
+          control={control}
+          name="title"
+          label="Short title"
+          optional
+          placeholder="Such as Decoding"
+        />
+      </Card>
+      <Card>
+        <MeasureFields control={control} locked={entries.length > 0 && goal?.measure !== null} />
+      </Card>
+      <ObjectiveList
+        control={control}
+        getValues={form.getValues}
+        recordedIds={new Set(entries.map(({ objectiveId }) => objectiveId))}
+      />
+      <MoreOptions control={control} />
+    </FormScreen>
+  );
+}
+
+function GoalEditor({ record, goal }: EditorProps) {
+  const iep = activeIep(record);
+  if (!canEditStudent(record))
+    return <DeadEnd title="Read-only" message="Only the case manager can write goals." />;
+  if (!iep || (goal && goal.iepId !== iep.id))
+    return <DeadEnd title="Read-only" message="This IEP is archived." />;
+  return <GoalForm record={record} goal={goal} iep={iep} />;
+}
+
+export const NewGoalScreen = withRecord(GoalEditor);
+export const EditGoalScreen = withGoal(GoalEditor);

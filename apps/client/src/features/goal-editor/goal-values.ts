@@ -1,0 +1,67 @@
+import {
+  DEFAULT_MASTERY,
+  directionOf,
+  parseNumber,
+  type Goal,
+  type Measure,
+  type Objective,
+} from '@iep/domain';
+import type { Control } from 'react-hook-form';
+import { newId } from '@/data';
+import { asTyped, orNull } from '@/forms/typed-values';
+
+export const objectiveValues = (objective?: Partial<Objective>) => ({
+  id: objective?.id ?? newId(),
+  text: asTyped(objective?.text),
+  baseline: asTyped(objective?.baseline),
+  target: asTyped(objective?.target),
+  dueDate: asTyped(objective?.dueDate),
+  source: objective?.source ?? 'manual',
+  status: objective?.status ?? 'active',
+});
+
+export function goalValues(iepId: string, goal?: Goal) {
+  const mastery = goal?.mastery ?? DEFAULT_MASTERY;
+  const setByHand = goal && goal.direction !== directionOf({ ...goal, direction: null });
+  return {
+    id: goal?.id ?? newId(),
+    version: (goal?.version ?? 0) + 1,
+    iepId,
+    text: asTyped(goal?.text),
+    title: asTyped(goal?.title),
+    area: asTyped(goal?.area),
+    measure: (goal?.measure ?? '') as Measure | '',
+    unit: asTyped(goal?.unit),
+    baseline: asTyped(goal?.baseline),
+    target: asTyped(goal?.target),
+    direction: setByHand ? goal.direction : '',
+    mastery: { n: asTyped(mastery.n), of: asTyped(mastery.of), by: mastery.by },
+    instructions: asTyped(goal?.instructions),
+    dataSchedule: goal?.dataSchedule ?? 'weekly',
+    startDate: asTyped(goal?.startDate),
+    dueDate: asTyped(goal?.dueDate),
+    status: goal?.status ?? 'active',
+    objectives: goal?.objectives.map(objectiveValues) ?? [],
+  };
+}
+
+export type GoalValues = ReturnType<typeof goalValues>;
+export type GoalControl = Control<GoalValues, unknown, unknown>;
+
+export const toLevel = (typed: string) => parseNumber(typed.replace(/%\s*$/, ''));
+
+const levelsOf = (typed: Record<'baseline' | 'target' | 'dueDate', string>) => ({
+  baseline: toLevel(typed.baseline),
+  target: toLevel(typed.target),
+  dueDate: orNull(typed.dueDate),
+});
+
+export const toGoalInput = (values: GoalValues) => ({
+  ...values,
+  ...levelsOf(values),
+  area: orNull(values.area),
+  direction: orNull(values.direction),
+  startDate: orNull(values.startDate),
+  mastery: { ...values.mastery, n: parseNumber(values.mastery.n), of: parseNumber(values.mastery.of) },
+  objectives: values.objectives.map((objective) => ({ ...objective, ...levelsOf(objective) })),
+});

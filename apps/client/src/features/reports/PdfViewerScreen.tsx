@@ -1,0 +1,86 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { paths } from '@/parts/paths';
+import { useStudentLabel } from '@/parts/student-labels';
+import { withRecord, type RecordProps } from '@/parts/withRecord';
+import { canShareFiles, printPdf, saveFile, shareFile, type OutputFile } from '@/platform/files';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/layout';
+import { PdfPages } from '@/ui/pdf/PdfPages';
+import { Screen } from '@/ui/Screen';
+import { useColors, useLayout } from '@/ui/theme';
+import { failureToast, useToast } from '@/ui/Toast';
+import { useGeneratedReport } from './ReportLayout';
+
+const ZOOM_STEP = 0.5;
+const MOST_ZOOM = 3;
+
+function FileActions({ file }: { file: OutputFile }) {
+  const toast = useToast();
+  const { wide } = useLayout();
+  const attempt = (work: (file: OutputFile) => Promise<unknown>) => () =>
+    work(file).catch((error: unknown) => toast(failureToast(error)));
+  const save = async () => (await saveFile(file)) && toast({ message: 'Report saved' });
+  return (
+    <Row>
+      <Button icon="print" label="Print" iconOnly={!wide} onPress={attempt(printPdf)} />
+      {canShareFiles() && <Button icon="share" label="Share" onPress={attempt(shareFile)} />}
+      <Button
+        kind="primary"
+        icon="save"
+        label="Save PDF"
+        onPress={attempt(save)}
+        style={!wide && { flex: 1 }}
+      />
+    </Row>
+  );
+}
+
+function PdfViewer({ record }: RecordProps) {
+  const [file] = useGeneratedReport();
+  const [zoom, setZoom] = useState(1);
+  const { wide } = useLayout();
+  const { sunken } = useColors();
+  const name = useStudentLabel(record.student);
+  const builder = paths.report(record.student.id);
+  if (!file) return <Redirect href={builder} />;
+  return (
+    <Screen
+      title={name}
+      subtitle="Progress report"
+      parent={builder}
+      width="full"
+      footer={!wide && <FileActions file={file} />}
+      actions={
+        <>
+          <Row gap="none">
+            <Button
+              kind="plain"
+              iconOnly
+              icon="zoomOut"
+              label="Zoom out"
+              disabled={zoom <= 1}
+              onPress={() => setZoom(zoom - ZOOM_STEP)}
+            />
+            <Button
+              kind="plain"
+              iconOnly
+              icon="zoomIn"
+              label="Zoom in"
+              disabled={zoom >= MOST_ZOOM}
+              onPress={() => setZoom(zoom + ZOOM_STEP)}
+            />
+          </Row>
+          {wide && <FileActions file={file} />}
+        </>
+      }
+    >
+      <View style={{ flex: 1, backgroundColor: sunken }}>
+        <PdfPages bytes={file.bytes} zoom={zoom} />
+      </View>
+    </Screen>
+  );
+}
+
+export const PdfViewerScreen = withRecord(PdfViewer);

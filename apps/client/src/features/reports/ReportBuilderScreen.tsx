@@ -1,0 +1,73 @@
+import { ReportOptions } from '@iep/domain';
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useDrafts } from '@/data';
+import { SubmitButton } from '@/forms/SubmitButton';
+import { useSchemaForm } from '@/forms/useSchemaForm';
+import { paths } from '@/parts/paths';
+import { useStudentLabel } from '@/parts/student-labels';
+import { today } from '@/parts/useToday';
+import { withRecord, type RecordProps } from '@/parts/withRecord';
+import { Screen, ScreenBody } from '@/ui/Screen';
+import { useLayout } from '@/ui/theme';
+import { useShortcut } from '@/ui/useShortcut';
+import { LivePreview } from './LivePreview';
+import { reportValues, toReportOptions } from './report-values';
+import { ReportFields } from './ReportFields';
+import { useGeneratedReport } from './ReportLayout';
+import { useMakeReport } from './useMakeReport';
+
+function ReportBuilder({ record }: RecordProps) {
+  const router = useRouter();
+  const drafts = useDrafts();
+  const { twoPanes } = useLayout();
+  const makeReport = useMakeReport(record);
+  const [, setGenerated] = useGeneratedReport();
+  const studentId = record.student.id;
+  const notesKey = `report-notes:${studentId}`;
+
+  const state = useSchemaForm({
+    schema: ReportOptions,
+    initial: { ...reportValues(record, today()), notes: drafts.get<string>(notesKey) ?? '' },
+    toInput: (values) => toReportOptions(record, values),
+    async save(options) {
+      setGenerated(await makeReport(options));
+      drafts.remove(notesKey);
+      router.push(paths.reportPdf(studentId));
+    },
+  });
+  const { form, control } = state;
+  useShortcut('mod+enter', state.submit);
+  // The notes are the only part that takes time to write, and the full name must not be stored.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: 'notes',
+        formState: { values: true },
+        callback: ({ values }) => drafts.set(notesKey, values.notes, studentId),
+      }),
+    [form, drafts, notesKey, studentId],
+  );
+
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      <View style={twoPanes ? { width: 500 } : { flex: 1 }}>
+        <Screen
+          title={useStudentLabel(record.student)}
+          subtitle="Progress report"
+          parent={paths.student(studentId)}
+          width="form"
+          footer={<SubmitButton state={state} label="Generate report" />}
+        >
+          <ScreenBody width="form">
+            <ReportFields record={record} control={control} setValue={form.setValue} />
+          </ScreenBody>
+        </Screen>
+      </View>
+      {twoPanes && <LivePreview record={record} control={control} />}
+    </View>
+  );
+}
+
+export const ReportBuilderScreen = withRecord(ReportBuilder);

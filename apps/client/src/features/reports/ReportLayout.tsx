@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import { createContext, use, useState } from 'react';
+import type { OutputFile } from '@/platform/files';
+
+type GeneratedReport = [file: OutputFile | null, setFile: (file: OutputFile) => void];
+
+const GeneratedReportContext = createContext<GeneratedReport>([null, () => {}]);
+
+export const useGeneratedReport = () => use(GeneratedReportContext);
+
+/** Hands the PDF from the builder to the viewer in memory, so that it is gone once both are closed. */
+export function ReportLayout() {
+  return (
+    <GeneratedReportContext value={useState<OutputFile | null>(null)}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </GeneratedReportContext>
+  );
+}

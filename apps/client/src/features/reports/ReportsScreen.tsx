@@ -1,0 +1,71 @@
+import { activeIep, countOf, currentIep, goalsOf, studentName, type StudentRecord } from '@iep/domain';
+import { useState } from 'react';
+import { useCaseload } from '@/data';
+import { paths } from '@/parts/paths';
+import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
+import { Avatar, gradeOf, initialsOf, joinDetails, useStudentLabel } from '@/parts/student-labels';
+import { findStudents, StudentSearch } from '@/parts/student-search';
+import { Button } from '@/ui/Button';
+import { CardList } from '@/ui/CardList';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/status';
+import { space } from '@/ui/theme';
+
+function StudentChoice({ record }: { record: StudentRecord }) {
+  const { student } = record;
+  const iepId = currentIep(record)?.id ?? '';
+  const entries = record.entries.filter((entry) => entry.iepId === iepId);
+  return (
+    <ListRow
+      href={paths.report(student.id)}
+      leading={<Avatar initials={initialsOf(studentName(student))} />}
+      title={useStudentLabel(student)}
+      detail={joinDetails(
+        gradeOf(student),
+        countOf(goalsOf(record, iepId).length, 'goal'),
+        countOf(entries.length, 'entry', 'entries'),
+        !activeIep(record) && 'Archived',
+      )}
+    />
+  );
+}
+
+export function ReportsScreen() {
+  const { status, records } = useCaseload();
+  const [query, setQuery] = useState('');
+  return (
+    <Screen title="Reports" subtitle={records.length > 0 ? 'Choose a student to report on.' : undefined}>
+      {status !== 'ready' ? (
+        <RecordsUnavailable status={status} />
+      ) : records.length === 0 ? (
+        <EmptyState
+          icon="report"
+          title="Nothing to report yet"
+          message="Once you have recorded progress for a student, their report takes two taps."
+        >
+          <Button kind="primary" icon="add" label="Add student" href={paths.newStudent} />
+        </EmptyState>
+      ) : (
+        <CardList
+          items={findStudents(records, query)}
+          keyOf={(record) => record.student.id}
+          renderItem={(record) => <StudentChoice record={record} />}
+          empty={
+            <EmptyState
+              icon="search"
+              title="No students match"
+              message="Check the spelling, or search by school or district ID."
+            />
+          }
+          header={
+            <Column style={{ marginBottom: space.lg }}>
+              <StudentSearch query={query} onChange={setQuery} />
+            </Column>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

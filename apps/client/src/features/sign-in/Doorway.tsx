@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Brand } from '@/parts/Brand';
+import { Card, Column } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+
+interface DoorwayProps {
+  title: string;
+  message: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+/** The frame of the screens that come before the caseload. */
+export function Doorway({ title, message, footnote, children }: DoorwayProps) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: space.lg }}
+      >
+        <Column gap="xl" style={{ width: '100%', maxWidth: 420, alignSelf: 'center' }}>
+          <Brand />
+          <Column gap="xs">
+            <Text variant="title" level={1}>
+              {title}
+            </Text>
+            <Text color="muted">{message}</Text>
+          </Column>
+          <Card>{children}</Card>
+          {footnote && (
+            <Text variant="small" color="muted">
+              {footnote}
+            </Text>
+          )}
+        </Column>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  canEditStudent,
+  canRecord,
+  currentIep,
+  formatDateRange,
+  IEP_STATUS_LABELS,
+  iepRange,
+} from '@iep/domain';
+import { Slot, useRouter } from 'expo-router';
+import { paths } from '@/parts/paths';
+import { RecordButton } from '@/parts/RecordButton';
+import { gradeOf, joinDetails, useStudentLabel } from '@/parts/student-labels';
+import { withRecord, type RecordProps } from '@/parts/withRecord';
+import { Button } from '@/ui/Button';
+import { MoreMenu } from '@/ui/Dialog';
+import { Screen } from '@/ui/Screen';
+import { useLayout } from '@/ui/theme';
+import { SectionTabs } from './SectionTabs';
+
+function StudentFrame({ record }: RecordProps) {
+  const router = useRouter();
+  const { wide } = useLayout();
+  const { student } = record;
+  const name = useStudentLabel(student);
+  const iep = currentIep(record);
+  const recordButton = (
+    <RecordButton studentId={student.id} blockedBecause={!canRecord(record) && 'This IEP is archived.'} />
+  );
+  return (
+    <Screen
+      title={name}
+      subtitle={joinDetails(gradeOf(student), wide && student.school)}
+      detail={iep && joinDetails(`IEP ${formatDateRange(iepRange(iep))}`, IEP_STATUS_LABELS[iep.status])}
+      parent={paths.caseload}
+      footer={!wide && recordButton}
+      actions={
+        <>
+          <Button
+            label="Report"
+            aria-label="Build a report"
+            icon={wide ? 'report' : undefined}
+            href={paths.report(student.id)}
+          />
+          {canEditStudent(record) && (
+            <MoreMenu
+              title={name}
+              items={[
+                {
+                  title: 'Edit student',
+                  icon: 'edit',
+                  onPress: () => router.push(paths.editStudent(student.id)),
+                },
+              ]}
+            />
+          )}
+          {wide && recordButton}
+        </>
+      }
+    >
+      <SectionTabs studentId={student.id} />
+      <Slot />
+    </Screen>
+  );
+}
+
+export const StudentLayout = withRecord(StudentFrame);

@@ -1,0 +1,82 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/layout';
+import { Screen, ScreenBody } from '@/ui/Screen';
+import { Notice } from '@/ui/status';
+import { useLayout } from '@/ui/theme';
+import { useShortcut } from '@/ui/useShortcut';
+import type { SaveFailure } from './useSchemaForm';
+
+interface FormState {
+  submit: () => void;
+  busy: boolean;
+  failure: SaveFailure | null;
+  draftWasRestored: boolean;
+  discardDraft: () => void;
+}
+
+interface FormScreenProps {
+  title: string;
+  subtitle?: string;
+  parent: Href;
+  actions?: ReactNode;
+  state: FormState;
+  saveLabel: string;
+  /** May change the form first, and returns false to hold the save back. */
+  beforeSave?: () => boolean;
+  /** Saves over what someone else saved meanwhile. */
+  onOverwrite?: () => void;
+  children: ReactNode;
+}
+
+/** A form with Save at the bottom, and a failed save explained right above it. */
+export function FormScreen({
+  state,
+  saveLabel,
+  beforeSave,
+  onOverwrite,
+  children,
+  ...screen
+}: FormScreenProps) {
+  const { busy, failure, draftWasRestored, discardDraft } = state;
+  const { wide } = useLayout();
+  const submit = () => beforeSave?.() !== false && state.submit();
+  useShortcut('mod+enter', submit);
+  const footer = (
+    <>
+      {failure?.conflict && onOverwrite ? (
+        <Notice
+          tone="danger"
+          message="This was changed somewhere else while you were editing. Your draft is still here."
+        >
+          <Row>
+            <Button label="Use the other" onPress={discardDraft} />
+            <Button label="Save mine" onPress={onOverwrite} />
+          </Row>
+        </Notice>
+      ) : (
+        failure && <Notice tone="danger" message={failure.message} />
+      )}
+      <Button
+        kind="primary"
+        label={saveLabel}
+        busy={busy}
+        onPress={submit}
+        style={wide && { alignSelf: 'flex-end', minWidth: 200 }}
+      />
+    </>
+  );
+  return (
+    <Screen {...screen} width="form" footer={footer}>
+      <ScreenBody width="form">
+        {draftWasRestored && (
+          <Notice tone="accent" message="This is the draft you had not saved yet.">
+            <Button kind="plain" label="Discard draft" onPress={discardDraft} />
+          </Notice>
+        )}
+        {children}
+      </ScreenBody>
+    </Screen>
+  );
+}

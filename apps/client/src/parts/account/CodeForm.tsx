@@ -1,0 +1,78 @@
+import { CODE_LENGTH, CodeSignIn, PasswordReset, SHORTEST_PASSWORD, type CodeReply } from '@iep/domain';
+import { useState } from 'react';
+import { auth } from '@/data';
+import { SubmitButton } from '@/forms/SubmitButton';
+import { useSchemaForm } from '@/forms/useSchemaForm';
+import { Button } from '@/ui/Button';
+import { TextField } from '@/ui/form/TextField';
+import { Notice } from '@/ui/status';
+import { messageOf } from '@/ui/Toast';
+
+export interface SentCode extends CodeReply {
+  email: string;
+}
+
+export const sendCode = async (email: string): Promise<SentCode> => ({
+  email,
+  ...(await auth.requestCode({ email })),
+});
+
+function whereToLook({ email, delivery }: SentCode, again: boolean): string {
+  const code = again ? 'new code' : `${CODE_LENGTH}-digit code`;
+  return delivery === 'email'
+    ? `We sent a ${code} to ${email}. It works for 10 minutes.`
+    : `This server sends no email. Look in the terminal where it runs for a ${code} for ${email}.`;
+}
+
+interface CodeFormProps {
+  sent: SentCode;
+  /** Whether the code also sets a new password. */
+  setsPassword?: boolean;
+  onSignedIn?: () => void;
+}
+
+/** The second step of anything that proves an email address. */
+export function CodeForm({ sent, setsPassword, onSignedIn }: CodeFormProps) {
+  const [sentAgain, setSentAgain] = useState(false);
+  const state = useSchemaForm<{ email: string; code: string; password: string }, CodeSignIn | PasswordReset>({
+    schema: setsPassword ? PasswordReset : CodeSignIn,
+    initial: { email: sent.email, code: '', password: '' },
+    async save(input) {
+      await ('password' in input ? auth.setPassword(input) : auth.signInWithCode(input));
+      onSignedIn?.();
+    },
+  });
+  const sendAgain = () =>
+    sendCode(sent.email).then(
+      () => setSentAgain(true),
+      (error: unknown) => state.setFailure({ message: messageOf(error), conflict: false }),
+    );
+  return (
+    <>
+      <Notice tone="accent" icon="mail" message={whereToLook(sent, sentAgain)} />
+      <TextField
+        control={state.control}
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={state.submit}
+      />
+      {setsPassword && (
+        <TextField
+          control={state.control}
+          name="password"
+          label="New password"
+          hint={`At least ${SHORTEST_PASSWORD} characters. Your other devices will be signed out.`}
+          secureTextEntry
+          autoCapitalize="none"
+          autoComplete="new-password"
+          onSubmitEditing={state.submit}
+        />
+      )}
+      <SubmitButton state={state} label={setsPassword ? 'Save password' : 'Sign in'} />
+      <Button kind="plain" label="Send a new code" onPress={sendAgain} />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+/** The app's addresses. They hold ids and never names. */
+const student = (studentId: string) => `/students/${studentId}`;
+const goal = (studentId: string, goalId: string) => `${student(studentId)}/goals/${goalId}`;
+
+export const paths = {
+  caseload: '/',
+  reports: '/reports',
+  settings: '/settings',
+  attention: '/attention',
+  newStudent: '/students/new',
+  student,
+  editStudent: (studentId: string) => `${student(studentId)}/edit`,
+  activity: (studentId: string) => `${student(studentId)}/activity`,
+  team: (studentId: string) => `${student(studentId)}/team`,
+  goal,
+  newGoal: (studentId: string) => goal(studentId, 'new'),
+  editGoal: (studentId: string, goalId: string) => `${goal(studentId, goalId)}/edit`,
+  record: (studentId: string, goalId?: string) =>
+    `${student(studentId)}/record${goalId ? `?goalId=${goalId}` : ''}`,
+  entry: (studentId: string, entryId: string) => `${student(studentId)}/entries/${entryId}`,
+  report: (studentId: string) => `${student(studentId)}/report`,
+  reportPdf: (studentId: string) => `${student(studentId)}/report/pdf`,
+};

@@ -1,0 +1,35 @@
+import { searchKey, studentName, type StudentRecord } from '@iep/domain';
+import { useRef } from 'react';
+import { TextBox, type TextBoxHandle } from '@/ui/form/TextBox';
+import { Icon } from '@/ui/Icon';
+import { useShortcut } from '@/ui/useShortcut';
+
+const alphabet = new Intl.Collator('en-US');
+
+/** The students that match every word of the query, by name. */
+export function findStudents(records: StudentRecord[], query: string): StudentRecord[] {
+  const words = searchKey(query).split(/\s+/).filter(Boolean);
+  return records
+    .filter(({ student }) => {
+      const text = searchKey([studentName(student), student.school, student.externalId].join(' '));
+      return words.every((word) => text.includes(word));
+    })
+    .sort((a, b) => alphabet.compare(studentName(a.student), studentName(b.student)));
+}
+
+export function StudentSearch({ query, onChange }: { query: string; onChange: (query: string) => void }) {
+  const box = useRef<TextBoxHandle>(null);
+  useShortcut('/', () => box.current?.focus());
+  return (
+    <TextBox
+      ref={box}
+      aria-label="Search students"
+      placeholder="Search students"
+      inputMode="search"
+      autoCorrect={false}
+      before={<Icon name="search" color="muted" />}
+      value={query}
+      onChangeText={onChange}
+    />
+  );
+}

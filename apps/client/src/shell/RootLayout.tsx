@@ -1,0 +1,34 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { DataProvider, useSession } from '@/data';
+import { SignInScreen } from '@/features/sign-in/SignInScreen';
+import { WelcomeScreen } from '@/features/sign-in/WelcomeScreen';
+import { EmptyState, Loading } from '@/ui/status';
+import { useColors } from '@/ui/theme';
+import { Workspace } from './Workspace';
+
+/** Sign-in takes the place of the screens and leaves the address alone, so that a link survives it. */
+function Gate() {
+  const session = useSession();
+  if (session.status === 'starting') return <Loading label="Opening IEP Tracker" />;
+  if (session.status === 'failed')
+    return <EmptyState icon="alert" title="IEP Tracker can’t start" message={session.message} />;
+  if (session.status === 'signed-out') return <SignInScreen />;
+  if (session.account.displayName === null) return <WelcomeScreen />;
+  return <Workspace key={session.account.id} />;
+}
+
+export function RootLayout() {
+  const { ground } = useColors();
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}>
+      <StatusBar style="auto" />
+      <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: ground }}>
+        <DataProvider>
+          <Gate />
+        </DataProvider>
+      </SafeAreaView>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import { usePathname } from 'expo-router';
+import { useAccount } from '@/data';
+import { Brand } from '@/parts/Brand';
+import { Avatar, initialsOf } from '@/parts/student-labels';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/layout';
+import { themedStyles } from '@/ui/styles';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, space, touch } from '@/ui/theme';
+import { destinationOf, DESTINATIONS } from './destinations';
+
+export function Sidebar() {
+  const styles = useStyles();
+  const current = destinationOf(usePathname());
+  const name = useAccount().displayName ?? '';
+  return (
+    <Column role="navigation" aria-label="Main" gap="xl" style={styles.sidebar}>
+      <Column style={styles.inset}>
+        <Brand />
+      </Column>
+      <Column grow gap="xs">
+        {DESTINATIONS.map(({ label, icon, href }) => (
+          <Tap
+            key={href}
+            href={href}
+            move="dismissTo"
+            aria-current={href === current ? 'page' : undefined}
+            style={[styles.link, href === current && styles.current]}
+          >
+            <Icon name={icon} color={href === current ? 'accent' : 'muted'} />
+            <Text
+              variant={href === current ? 'strong' : 'body'}
+              color={href === current ? 'accent' : 'muted'}
+            >
+              {label}
+            </Text>
+          </Tap>
+        ))}
+      </Column>
+      <Row gap="md" style={styles.inset}>
+        <Avatar initials={initialsOf(name)} />
+        <Text variant="label" numberOfLines={2} style={{ flex: 1 }}>
+          {name}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  sidebar: {
+    width: 216,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xl,
+    backgroundColor: colors.surface,
+    borderRightColor: colors.line,
+    borderRightWidth: 1,
+  },
+  inset: { paddingHorizontal: space.sm },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: touch.target,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  current: { backgroundColor: colors.accentSoft },
+}));

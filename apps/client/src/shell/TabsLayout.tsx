@@ -1,0 +1,64 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/ui/Icon';
+import { themedStyles } from '@/ui/styles';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, space, useLayout } from '@/ui/theme';
+import { DESTINATIONS } from './destinations';
+
+function TabBar({ currentRoute }: { currentRoute?: string }) {
+  const styles = useStyles();
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}
+    >
+      {DESTINATIONS.map(({ label, icon, href, route }) => {
+        const current = route === currentRoute;
+        return (
+          <Tap key={href} href={href} aria-current={current ? 'page' : undefined} style={styles.tab}>
+            <View style={[styles.pill, current && styles.currentPill]}>
+              <Icon name={icon} color={current ? 'accent' : 'muted'} size={22} />
+            </View>
+            <Text
+              variant={current ? 'label' : 'small'}
+              color={current ? 'accent' : 'muted'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabsLayout() {
+  const { wide } = useLayout();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state }) => !wide && <TabBar currentRoute={state.routes[state.index]?.name} />}
+    >
+      {DESTINATIONS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopColor: colors.line,
+    borderTopWidth: 1,
+  },
+  tab: { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs, outlineOffset: -2 },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.pill },
+  currentPill: { backgroundColor: colors.accentSoft },
+}));

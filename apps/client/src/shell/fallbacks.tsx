@@ -1,0 +1,24 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { DeadEnd } from '@/parts/DeadEnd';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { EmptyState } from '@/ui/status';
+import { useColors } from '@/ui/theme';
+
+export const NotFoundScreen = () => (
+  <DeadEnd title="Page not found" message="The link may be incomplete or out of date." />
+);
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <Column grow style={{ justifyContent: 'center', backgroundColor: useColors().ground }}>
+      <EmptyState
+        icon="alert"
+        title="Something went wrong"
+        message="Your saved entries and drafts are still on this device."
+      >
+        <Button kind="primary" label="Try again" onPress={retry} />
+      </EmptyState>
+    </Column>
+  );
+}

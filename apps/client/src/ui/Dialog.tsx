@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Row } from './layout';
+import { ListRow } from './ListRow';
+import { themedStyles } from './styles';
+import { Text } from './Text';
+import { space, useLayout } from './theme';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** For rows that bring their own padding. */
+  flush?: boolean;
+  children: ReactNode;
+}
+
+/** A sheet from the bottom on phones, and a centered dialog on wide screens. It is open while mounted. */
+export function Dialog({ title, onClose, flush, children }: DialogProps) {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, wide && styles.dialog, { paddingBottom: bottom + space.sm }]}>
+          <Row style={styles.header}>
+            <Text variant="heading" level={2} style={{ flex: 1 }}>
+              {title}
+            </Text>
+            <Button label="Close" icon="close" iconOnly kind="plain" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.body}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+export interface MenuItem {
+  title: string;
+  icon: IconName;
+  detail?: string;
+  danger?: boolean;
+  onPress: () => void;
+}
+
+export function MoreMenu({ title, items }: { title: string; items: MenuItem[] }) {
+  const [open, setOpen] = useState(false);
+  const choose = (item: MenuItem) => {
+    setOpen(false);
+    item.onPress();
+  };
+  return (
+    <>
+      <Button label="More" icon="more" iconOnly onPress={() => setOpen(true)} />
+      {open && (
+        <Dialog flush title={title} onClose={() => setOpen(false)}>
+          {items.map((item) => (
+            <ListRow key={item.title} {...item} onPress={() => choose(item)} />
+          ))}
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    maxHeight: '88%',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: space.lg,
+    borderTopRightRadius: space.lg,
+    overflow: 'hidden',
+  },
+  dialog: { width: 520, borderRadius: space.lg, boxShadow: '0 16px 48px rgba(0, 0, 0, 0.25)' },
+  header: { paddingLeft: space.lg, padding: space.sm },
+  body: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.sm },
+}));

@@ -1,0 +1,110 @@
+// One import an icon: Metro would bundle the whole set from the package's index.
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Bold from 'lucide-react-native/icons/bold';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
+import Info from 'lucide-react-native/icons/info';
+import Italic from 'lucide-react-native/icons/italic';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import List from 'lucide-react-native/icons/list';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import Square from 'lucide-react-native/icons/square';
+import Target from 'lucide-react-native/icons/target';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useColors, type ColorName } from './theme';
+
+const ICONS = {
+  activity: List,
+  add: Plus,
+  alert: CircleAlert,
+  archive: Archive,
+  back: ChevronLeft,
+  bold: Bold,
+  calendar: Calendar,
+  caseload: Users,
+  check: Check,
+  clock: Clock,
+  close: X,
+  collapse: ChevronUp,
+  delete: Trash2,
+  down: ArrowDown,
+  edit: Pencil,
+  expand: ChevronDown,
+  falling: TrendingDown,
+  forward: ChevronRight,
+  goal: Target,
+  info: Info,
+  italic: Italic,
+  logo: ChartLine,
+  mail: Mail,
+  more: Ellipsis,
+  noData: CircleDashed,
+  offline: CloudOff,
+  password: KeyRound,
+  pending: CloudUpload,
+  print: Printer,
+  report: FileText,
+  rising: TrendingUp,
+  save: Download,
+  search: Search,
+  settings: Settings,
+  share: Share,
+  signOut: LogOut,
+  stop: Square,
+  subtract: Minus,
+  synced: CloudCheck,
+  timer: Timer,
+  unclear: CircleQuestionMark,
+  undo: Undo2,
+  up: ArrowUp,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
+};
+
+export type IconName = keyof typeof ICONS;
+
+export function Icon({
+  name,
+  color = 'text',
+  size = 20,
+}: {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}) {
+  const Drawing = ICONS[name];
+  return <Drawing aria-hidden color={useColors()[color]} size={size} style={{ flexShrink: 0 }} />;
+}

@@ -1,0 +1,47 @@
+import { Link, type Href } from 'expo-router';
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { tapFeedback } from '@/platform/haptics';
+import { pressOnSpace } from '@/platform/keyboard';
+
+export type TapHandle = ComponentRef<typeof View>;
+
+export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  ref?: Ref<TapHandle>;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+  /** Makes it a real link on the website. */
+  href?: Href;
+  /** How the link moves, when it should not add a screen to the stack. */
+  move?: 'replace' | 'dismissTo';
+}
+
+// The style travels as `look` because Link overwrites its child's `style`.
+function Surface({ look, ...props }: PressableProps & { look: StyleProp<ViewStyle> }) {
+  return (
+    <Pressable
+      {...props}
+      onPressIn={tapFeedback}
+      style={(state) => [
+        look,
+        'hovered' in state && state.hovered === true && { filter: 'brightness(0.96)' },
+        state.pressed && { opacity: 0.7 },
+        props.disabled && { opacity: 0.45 },
+      ]}
+    />
+  );
+}
+
+/** Whatever can be pressed: it answers with a change of shade, and a haptic on phones. */
+export function Tap({ href, move, style, onPress, role = 'button', ...props }: TapProps) {
+  if (href && !props.disabled) {
+    return (
+      <Link href={href} replace={move === 'replace'} dismissTo={move === 'dismissTo'} asChild>
+        <Surface {...props} look={style} />
+      </Link>
+    );
+  }
+  const keys = onPress && role !== 'button' && !props.disabled ? pressOnSpace(onPress) : null;
+  return <Surface {...props} {...keys} role={role} onPress={() => onPress?.()} look={style} />;
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { Icon } from '../Icon';
+import { Column, Row } from '../layout';
+import { themedStyles } from '../styles';
+import { Text } from '../Text';
+import { fontFamily, radius, space, touch, typeScale } from '../theme';
+
+export interface FieldLabels {
+  label: string;
+  hint?: string;
+  optional?: boolean;
+}
+
+interface FieldProps extends FieldLabels {
+  /** The control names this id as its description, so that screen readers say the error or the hint. */
+  messageId: string;
+  error?: string;
+  children: ReactNode;
+}
+
+export const describedBy = (messageId: string, error?: string) => ({
+  'aria-describedby': messageId,
+  'aria-invalid': Boolean(error),
+});
+
+export function FieldError({ id, message }: { id?: string; message?: string }) {
+  if (!message) return null;
+  return (
+    <Row id={id} role="alert" gap="xs" align="flex-start">
+      <Icon name="alert" color="danger" size={18} />
+      <Text variant="small" color="danger" style={{ flex: 1 }}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** A label above a control, and its error or hint right below. */
+export function Field({ label, hint, optional, messageId, error, children }: FieldProps) {
+  return (
+    <Column gap="xs">
+      <Text aria-hidden variant="label">
+        {label}
+        {optional && (
+          <Text variant="small" color="muted">
+            {' (optional)'}
+          </Text>
+        )}
+      </Text>
+      {children}
+      <FieldError id={messageId} message={error} />
+      {hint && !error ? (
+        <Text id={messageId} variant="small" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export const useControlStyles = themedStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: touch.target,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    fontFamily,
+    fontSize: typeScale.body.fontSize,
+    color: colors.text,
+    paddingVertical: space.md - 1,
+    paddingHorizontal: 0,
+    // The box around it shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { lineHeight: typeScale.body.lineHeight, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,83 @@
+import { useState, type Ref } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { Dialog } from '../Dialog';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Tap, type TapHandle } from '../Tap';
+import { Text } from '../Text';
+import type { Option } from './Choices';
+import { Field, useControlStyles, type FieldLabels } from './Field';
+import { useField, type FieldName } from './useField';
+
+interface SelectLook {
+  label: string;
+  options: Option[];
+}
+
+interface SelectProps extends SelectLook {
+  value: string;
+  onChange: (value: string) => void;
+  invalid?: boolean;
+  focusRef?: Ref<TapHandle>;
+}
+
+/** One of many options, chosen from a list that opens. */
+export function Select({ label, options, value, onChange, invalid, focusRef }: SelectProps) {
+  const styles = useControlStyles();
+  const [open, setOpen] = useState(false);
+  const shown = options.find((option) => option.value === value)?.label;
+  return (
+    <>
+      <Tap
+        ref={focusRef}
+        aria-label={`${label}: ${shown ?? 'not chosen'}`}
+        onPress={() => setOpen(true)}
+        style={[styles.box, invalid && styles.invalid]}
+      >
+        <Text numberOfLines={1} color={shown ? 'text' : 'muted'} style={{ flex: 1 }}>
+          {shown ?? 'Choose'}
+        </Text>
+        <Icon name="expand" color="muted" />
+      </Tap>
+      {open && (
+        <Dialog flush title={label} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={label}>
+            {options.map((option) => (
+              <ListRow
+                key={option.value}
+                role="radio"
+                aria-checked={option.value === value}
+                title={option.label}
+                detail={option.detail}
+                leading={option.nested && <View style={{ width: 8 }} />}
+                trailing={option.value === value && <Icon name="check" color="accent" />}
+                onPress={() => {
+                  setOpen(false);
+                  onChange(option.value);
+                }}
+              />
+            ))}
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function SelectField<Values extends FieldValues>(props: FieldName<Values> & FieldLabels & SelectLook) {
+  const { control, name, options, ...labels } = props;
+  const { value, setValue, focusRef, error, messageId } = useField<string, Values>({ control, name });
+  return (
+    <Field {...labels} messageId={messageId} error={error}>
+      <Select
+        label={labels.label}
+        options={options}
+        value={value}
+        onChange={setValue}
+        invalid={Boolean(error)}
+        focusRef={focusRef}
+      />
+    </Field>
+  );
+}

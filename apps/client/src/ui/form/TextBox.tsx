@@ -1,0 +1,53 @@
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { space, typeScale, useColors } from '../theme';
+import { useControlStyles } from './Field';
+
+export type TextBoxHandle = ComponentRef<typeof TextInput>;
+
+export interface TextBoxProps extends TextInputProps {
+  ref?: Ref<TextBoxHandle>;
+  invalid?: boolean;
+  /** The height in lines. More than one lets Return start a new line. */
+  lines?: number;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function TextBox({
+  invalid,
+  lines = 1,
+  before,
+  after,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextBoxProps) {
+  const styles = useControlStyles();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const minHeight = lines * typeScale.body.lineHeight + 2 * space.md;
+  return (
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+      {before}
+      <TextInput
+        // Browsers would otherwise remember children's names for the next person at this computer.
+        autoComplete="off"
+        placeholderTextColor={colors.muted}
+        multiline={lines > 1}
+        {...props}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, lines > 1 && [styles.multiline, { minHeight }], style]}
+      />
+      {after}
+    </View>
+  );
+}

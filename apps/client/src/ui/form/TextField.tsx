@@ -1,0 +1,37 @@
+import type { FieldValues } from 'react-hook-form';
+import { Text } from '../Text';
+import { describedBy, Field, type FieldLabels } from './Field';
+import { TextBox, type TextBoxProps } from './TextBox';
+import { useField, type FieldName } from './useField';
+
+type TextFieldProps<Values extends FieldValues> = FieldName<Values> &
+  FieldLabels &
+  Omit<TextBoxProps, 'ref'> & {
+    /** A unit shown inside the box, after the text. */
+    suffix?: string | null;
+  };
+
+export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>) {
+  const { control, name, label, hint, optional, suffix, ...box } = props;
+  const { value, setValue, focusRef, error, messageId } = useField<string, Values>({ control, name });
+  return (
+    <Field label={label} hint={hint} optional={optional} messageId={messageId} error={error}>
+      <TextBox
+        aria-label={label}
+        {...describedBy(messageId, error)}
+        ref={focusRef}
+        value={value}
+        onChangeText={setValue}
+        invalid={Boolean(error)}
+        after={
+          suffix ? (
+            <Text color="muted" numberOfLines={1} style={{ maxWidth: '60%' }}>
+              {suffix}
+            </Text>
+          ) : null
+        }
+        {...box}
+      />
+    </Field>
+  );
+}

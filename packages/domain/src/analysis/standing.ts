@@ -1,0 +1,43 @@
+import { daysBetween, localDateOf, type CalendarDate } from '../dates';
+import { goalsOf } from '../goals';
+import type { StudentRecord } from '../schemas/record';
+import { activeIep } from '../students';
+import { DATA_SCHEDULES } from '../vocabulary';
+import type { Outlook } from './outlook';
+import { goalProgress, type GoalProgress } from './progress';
+
+// A weekend and a holiday.
+const GRACE_DAYS = 3;
+
+/** Whether a whole round of data was skipped, on the goal and on all of its objectives. */
+export function isDataOverdue({ goal, aim, scores, objectives }: GoalProgress, today: CalendarDate): boolean {
+  if (goal.status !== 'active') return false;
+  const lastScores = [scores, ...objectives.map((objective) => objective.scores)].flatMap((each) =>
+    each.slice(-1),
+  );
+  // A goal typed in today for an IEP that began last fall has not been neglected.
+  const since =
+    lastScores.length > 0
+      ? lastScores.map((score) => score.sessionDate)
+      : [aim.startDate, localDateOf(new Date(goal.updatedAt))];
+  const waited = Math.min(...since.map((date) => daysBetween(date, today)));
+  return waited > 2 * DATA_SCHEDULES[goal.dataSchedule].days + GRACE_DAYS;
+}
+
+/** A student at a glance: how many of the active goals have each outlook. */
+export interface Standing {
+  outlooks: Partial<Record<Outlook, number>>;
+  dataOverdue: boolean;
+}
+
+export function standingOf(record: StudentRecord, today: CalendarDate): Standing {
+  const iep = activeIep(record);
+  const goals = iep ? goalsOf(record, iep.id).filter((goal) => goal.status === 'active') : [];
+  const standing: Standing = { outlooks: {}, dataOverdue: false };
+  for (const goal of goals) {
+    const progress = goalProgress(record, goal);
+    standing.outlooks[progress.outlook] = (standing.outlooks[progress.outlook] ?? 0) + 1;
+    standing.dataOverdue ||= isDataOverdue(progress, today);
+  }
+  return standing;
+}
