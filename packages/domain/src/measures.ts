@@ -52,7 +52,10 @@ const definitions = {
     bounded: false,
     wholeScores: true,
     perDay: 'sum',
-    format: (value, _unit, decimals) => `${formatNumber(value, decimals)} ${value === 1 ? 'time' : 'times'}`,
+    format: (value, _unit, decimals) => {
+      const count = formatNumber(value, decimals);
+      return `${count} ${count === '1' ? 'time' : 'times'}`;
+    },
     meanDecimals: 1,
   },
   number: {

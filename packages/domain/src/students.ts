@@ -43,7 +43,8 @@ export const iepRange = ({ startDate, endDate }: Pick<Iep, 'startDate' | 'endDat
 });
 
 /** An IEP runs for a year: one that starts on September 8 ends on September 7. */
-export const defaultIepEnd = (start: CalendarDate): CalendarDate => addDays(addMonths(start, 12), -1);
+export const defaultIepEnd = (start: CalendarDate): CalendarDate =>
+  addDays(addMonths(start, 12), start.endsWith('-02-29') ? 0 : -1);
 
 export function authorName({ members }: Plan, entry: Entry): string {
   const member = members.find(({ userId }) => userId === entry.authorId);

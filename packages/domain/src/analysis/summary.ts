@@ -8,7 +8,7 @@ export interface Summary {
   /** Of the stored values, so that a parent can check it by hand. */
   mean: number | null;
   latest: ScoredEntry | null;
-  /** Trials only: all correct answers and all attempts. */
+  /** Trials only: all correct answers and all attempts. Null if a sheet gave some as bare percentages. */
   pooled: { correct: number; attempts: number } | null;
   sdiMinutes: number;
 }
@@ -19,12 +19,13 @@ export const sum = (values: number[]): number => values.reduce((total, value) =>
 export function summarize(entries: Entry[]): Summary {
   const scored = entries.filter(isScored);
   const attempts = sum(scored.map((entry) => entry.attempts ?? 0));
+  const isCounted = scored.length > 0 && scored.every((entry) => entry.attempts !== null);
   return {
     count: entries.length,
     scored: scored.length,
     mean: scored.length > 0 ? sum(scored.map((entry) => entry.value)) / scored.length : null,
     latest: scored.at(-1) ?? null,
-    pooled: attempts > 0 ? { correct: sum(scored.map((entry) => entry.correct ?? 0)), attempts } : null,
+    pooled: isCounted ? { correct: sum(scored.map((entry) => entry.correct ?? 0)), attempts } : null,
     sdiMinutes: totalMinutes(entries),
   };
 }

@@ -26,6 +26,11 @@ export const GoalText = RequiredText(
   'Write the goal.',
 );
 
+export const ObjectiveText = RequiredText(
+  { max: OBJECTIVE_TEXT_LIMIT, multiline: true, rich: true },
+  'Write the objective.',
+);
+
 export const MasteryInput = v.pipe(
   Fields({
     n: WholeNumber(1, 30),
@@ -39,7 +44,7 @@ const Status = v.optional(v.picklist(namesOf(GOAL_STATUS_LABELS), 'Choose a stat
 
 const ObjectiveInput = Fields({
   id: Id,
-  text: RequiredText({ max: OBJECTIVE_TEXT_LIMIT, multiline: true, rich: true }, 'Write the objective.'),
+  text: ObjectiveText,
   baseline: Optional(NumberField()),
   target: Optional(NumberField()),
   dueDate: Optional(DateField),

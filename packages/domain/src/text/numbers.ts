@@ -6,7 +6,8 @@ export function formatNumber(value: number, mostDecimals = 6): string {
     format = new Intl.NumberFormat('en-US', { maximumFractionDigits: mostDecimals });
     formats.set(mostDecimals, format);
   }
-  return format.format(value);
+  // The mean of 1.13 and 1.14 is a hair under 1.135 in binary, and would round down.
+  return format.format(Number(value.toPrecision(13))).replace(/^-0$/, '0');
 }
 
 /** "1 entry", "2 entries" */

@@ -1,11 +1,4 @@
-import {
-  placeSpans,
-  plainText,
-  STYLE_MARKERS,
-  TEXT_STYLES,
-  type PlacedSpan,
-  type TextStyle,
-} from './rich-text';
+import { placeSpans, STYLE_MARKERS, TEXT_STYLES, type PlacedSpan, type TextStyle } from './rich-text';
 
 export interface TextSelection {
   start: number;
@@ -21,7 +14,11 @@ const isSpace = (character: PlacedSpan) => /\s/.test(character.text);
 
 function charactersOf(markup: string): PlacedSpan[] {
   return placeSpans(markup).flatMap((span) =>
-    span.text.split('').map((text, index) => ({ ...span, text, offset: span.offset + index })),
+    [...span.text.matchAll(/./gsu)].map(({ 0: text, index }) => ({
+      ...span,
+      text,
+      offset: span.offset + index,
+    })),
   );
 }
 
@@ -82,6 +79,6 @@ export function toggleStyle({ markup, selection }: EditedText, style: TextStyle)
   for (const each of TEXT_STYLES) unstyleEdgeSpace(characters, each);
 
   const written = writeMarkup(characters);
-  if (plainText(written) !== plainText(markup)) return null;
-  return { markup: written, selection: { start: first.offset, end: last.offset + 1 } };
+  if (JSON.stringify(charactersOf(written)) !== JSON.stringify(characters)) return null;
+  return { markup: written, selection: { start: first.offset, end: last.offset + last.text.length } };
 }
