@@ -1,8 +1,8 @@
 import { Command, InvalidArgumentError } from 'commander';
-import { DateField, type CalendarDate } from '@iep/domain';
+import { ALL_TIME, DateField, type CalendarDate } from '@iep/domain';
 import * as v from 'valibot';
 
-export interface ReportFlags {
+interface ReportFlags {
   from?: CalendarDate;
   to?: CalendarDate;
   out: string;
@@ -29,4 +29,19 @@ export const reportCommand = new Command('report')
   .option('--to <date>', 'last session date (default: the end of the data)', parseDate)
   .option('--out <dir>', 'folder for the PDFs', '.')
   .option('--json', 'print the figures as JSON instead of writing PDFs')
-  .addHelpText('after', HELP);
+  .addHelpText('after', HELP)
+  .action(async (path: string, { from = ALL_TIME.from, to = ALL_TIME.to, out, json }: ReportFlags) => {
+    if (from > to) throw new Error('--from must be on or before --to.');
+    // Loaded here, so that no command waits for code that it does not use.
+    const { recordsIn } = await import('./report-sheet');
+    const records = await recordsIn(path);
+    if (json) {
+      const { figuresOf } = await import('./report-figures');
+      console.log(
+        JSON.stringify({ students: records.map((record) => figuresOf(record, { from, to })) }, null, 2),
+      );
+    } else {
+      const { writeReports } = await import('./report-files');
+      for await (const file of writeReports(records, { from, to }, out)) console.log(file);
+    }
+  });

@@ -1,0 +1,55 @@
+import {
+  entriesWithin,
+  goalProgress,
+  totalMinutes,
+  type DateRange,
+  type Progress,
+  type StudentRecord,
+} from '@iep/domain';
+import { groupBy } from '@iep/sheets';
+
+const progressFigures = ({ aim, summary, slopePerWeek, mastery, outlook }: Progress) => ({
+  baseline: aim.baseline,
+  target: aim.target,
+  scored: summary.scored,
+  mean: summary.mean,
+  latest: summary.latest?.value ?? null,
+  sdiMinutes: summary.sdiMinutes,
+  slopePerWeek,
+  metOn: mastery.firstMetOn,
+  outlook,
+});
+
+/** What `--json` prints for a student. Scripts depend on these names. */
+export function figuresOf(record: StudentRecord, range: DateRange) {
+  const { firstName, lastInitial, grade, school, externalId } = record.student;
+  const entriesByGoal = groupBy(record.entries, ({ goalId }) => goalId);
+  return {
+    firstName,
+    lastInitial: lastInitial || null,
+    grade,
+    school,
+    externalId,
+    sdiMinutes: totalMinutes(entriesWithin(record.entries, range)),
+    goals: record.goals.map((goal) => {
+      const progress = goalProgress({ ...record, entries: entriesByGoal.get(goal.id) ?? [] }, goal, range);
+      const { n, of, by } = goal.mastery;
+      return {
+        text: goal.text,
+        measure: goal.measure,
+        unit: goal.unit,
+        direction: goal.direction,
+        mastery: { n, of },
+        masteryBy: by,
+        startDate: progress.aim.startDate,
+        dueDate: progress.aim.dueDate,
+        ...progressFigures(progress),
+        sdiMinutes: progress.totalMinutes,
+        objectives: progress.objectives.map((each) => ({
+          text: each.objective.text,
+          ...progressFigures(each),
+        })),
+      };
+    }),
+  };
+}

@@ -1,0 +1,65 @@
+import {
+  GRADES,
+  MasteryInput,
+  type Direction,
+  type Grade,
+  type MasteryRule,
+  type Measure,
+} from '@iep/domain';
+import { checked, refuse, type Cell } from '../problems';
+import { spelledAs } from './words';
+
+const namedGrade = spelledAs({
+  PK: 'PK, Pre-K, Pre-kindergarten, Preschool, PS, PK3, PK4',
+  K: 'K, KG, KN, Kinder, Kindergarten, 0, 00',
+  1: 'first',
+  2: 'second',
+  3: 'third',
+  4: 'fourth',
+  5: 'fifth',
+  6: 'sixth',
+  7: 'seventh',
+  8: 'eighth',
+  9: 'ninth',
+  10: 'tenth',
+  11: 'eleventh',
+  12: 'twelfth',
+  UG: 'UG, Ungraded',
+} satisfies Record<Grade, string>);
+
+export function readGrade(cell: Cell): Grade {
+  const text = cell.text.replace(/^gr(?:ade|\.)?|grade$/i, '').trim();
+  const number = /^0?(\d{1,2})(?:st|nd|rd|th|[.,]0+)?$/i.exec(text)?.[1];
+  const grade = GRADES.find((each) => each === number) ?? (namedGrade(text) as Grade | undefined);
+  return grade ?? refuse(cell, 'Write PK, K, a number from 1 to 12, or Ungraded.');
+}
+
+const namedMeasure = spelledAs<Measure>({
+  trials: 'trials, trial',
+  percent: 'percent, percentage, %, percent correct, accuracy',
+  frequency: 'frequency, count, tally',
+  number: 'number, numeric',
+  rating_1_4: 'rating_1_4, rating, rubric',
+  yes_no: 'yes_no, yes or no, y/n',
+});
+
+export const readMeasure = (cell: Cell): Measure =>
+  namedMeasure(cell.text) ?? refuse(cell, 'Write trials, percent, frequency, number, rating or yes/no.');
+
+const namedDirection = spelledAs<Direction>({
+  increase: 'increase, increasing, up, higher, higher is better',
+  decrease: 'decrease, decreasing, down, lower, lower is better, reduce',
+});
+
+export const readDirection = (cell: Cell): Direction =>
+  namedDirection(cell.text) ?? refuse(cell, 'Write increase or decrease.');
+
+const MASTERY =
+  /^(\d+) ?(?:(?:\/|(?:out )?of(?: the last)?) ?(\d+)(?: consecutive)?|consecutive|in a row)(?: (days?)| (?:sessions?|probes?|trials?|entries))?$/i;
+
+export function readMastery(cell: Cell): MasteryRule {
+  const [, n, of = n, days] =
+    MASTERY.exec(cell.text.replace(/\s+/g, ' ')) ??
+    refuse(cell, 'Write a rule like “4 of 5” or “3 of 3 days”.');
+  return checked(cell, MasteryInput, { n: Number(n), of: Number(of), by: days ? 'days' : 'entries' });
+}

@@ -1,0 +1,57 @@
+import { MOST_ATTEMPTS, scoreProblem, trialsPercent, trialsScore, type MissedReason } from '@iep/domain';
+import { refuse, type Cell } from '../problems';
+import { looksLikeDate } from './dates';
+import { readNumber } from './numbers';
+import { spelledAs } from './words';
+
+/** A score, baseline or target as it is written, before its goal's measure says what it means. */
+export type Mark =
+  | { kind: 'trials'; correct: number; attempts: number }
+  | { kind: 'percent' | 'yes_no'; value: number }
+  | { kind: 'number'; value: number; unit: string | null };
+
+export const missedReasonOf = spelledAs<MissedReason>({
+  student_absent: 'absent, abs, ab, student absent, sick, out sick',
+  student_refused: 'refused, refusal, student refused',
+  student_unavailable: 'unavailable, student unavailable, field trip, assembly, testing',
+  provider_absent: 'provider absent, teacher absent, therapist absent',
+  school_closed: 'school closed, no school, holiday, snow day',
+  other: 'missed, session missed, canceled, cancelled',
+});
+
+const answerOf = spelledAs({ yes: 'yes, y, true', no: 'no, n, false' });
+
+const TRIALS = /^(\d+) ?(?:\/|of|out of) ?(\d+)(?: correct| trials)?(?: ?[(=] ?(\d+(?:\.\d+)?) ?%\)?)?$/i;
+const AMOUNT = /^([-+]?[\d.,]+) ?(%|\p{L}[\p{L} /.]*)?$/u;
+
+function trialsMark(cell: Cell, correct: number, attempts: number, percent?: string): Mark {
+  if (attempts > MOST_ATTEMPTS) refuse(cell, `Write a score with at most ${MOST_ATTEMPTS} attempts.`);
+  const problem = scoreProblem('trials', trialsScore(correct, attempts));
+  if (problem) refuse(cell, problem.message);
+  if (percent && Math.abs(Number(percent) - (100 * correct) / attempts) >= 1) {
+    refuse(
+      cell,
+      `${correct} of ${attempts} is ${trialsPercent(correct, attempts)}%. Correct one of the two.`,
+    );
+  }
+  return { kind: 'trials', correct, attempts };
+}
+
+export function readMark(cell: Cell, mayUseDecimalCommas: boolean): Mark {
+  // A leading apostrophe is how people stop a spreadsheet from making a date of 7/10.
+  const text = cell.text.replace(/\s+/g, ' ').replace(/^'/, '');
+  const [, correct, attempts, percent] = TRIALS.exec(text) ?? [];
+  if (attempts) return trialsMark(cell, Number(correct), Number(attempts), percent);
+  if (looksLikeDate(text)) {
+    refuse(cell, 'This is a date, which a spreadsheet makes of a score like 7/10. Retype it like “7 of 10”.');
+  }
+  const [, digits, unit = null] = AMOUNT.exec(text) ?? [];
+  if (digits) {
+    const value = readNumber(cell, digits.replace('+', ''), mayUseDecimalCommas);
+    return unit === '%' || unit?.toLowerCase() === 'percent'
+      ? { kind: 'percent', value }
+      : { kind: 'number', value, unit };
+  }
+  const answer = answerOf(text) ?? refuse(cell, 'Write a score like 7/10, 70%, 52, yes or no.');
+  return { kind: 'yes_no', value: Number(answer === 'yes') };
+}

@@ -1,0 +1,20 @@
+import { searchKey } from '@iep/domain';
+
+/** Text with its case, accents, spacing and punctuation set aside. */
+export const wordKey = (text: string): string => searchKey(text).replace(/[^\p{L}\p{N}%]/gu, '');
+
+/** Finds a name by any of its spellings, which are given with commas between them. */
+export function spelledAs<Name extends string>(spellings: Record<Name, string>) {
+  const names = new Map(
+    (Object.entries(spellings) as [Name, string][]).flatMap(([name, list]) =>
+      list.split(',').map((spelling) => [wordKey(spelling), name] as const),
+    ),
+  );
+  return (text: string): Name | undefined => names.get(wordKey(text));
+}
+
+/** What people and programs write to leave a cell empty. */
+export const meansNothing = (text: string): boolean =>
+  /^(?:[-–—.?]*|#?n\/?a|n\.a\.?|nan|null|nd|tbd|no data|no score|not (?:scored|probed|tested|assessed))$/i.test(
+    text,
+  );

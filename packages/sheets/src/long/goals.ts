@@ -1,0 +1,147 @@
+import {
+  DEFAULT_MASTERY,
+  directionOf,
+  MEASURES,
+  MOST_OBJECTIVES,
+  NO_SCORE,
+  plainText,
+  type Entry,
+  type Goal,
+  type Objective,
+} from '@iep/domain';
+import { groupBy } from '../grouping';
+import { readEach, refuse } from '../problems';
+import { entryOf, type Reading } from './entries';
+import { isEntry, type Line } from './lines';
+import { ONE_GOAL_FIX, scaleOf } from './scale';
+import { agreed } from './stated';
+import { valueReader, type ValueReader } from './values';
+
+/** A target below this, among scores such as 7/10, is more likely a count than a percentage. */
+const LOW_TARGET = 50;
+
+/** Groups rows by their wording, however it is styled, capitalized or spaced. Rows with none come under ''. */
+function byWording(lines: Line[], column: 'goal' | 'objective'): Map<string, Line[]> {
+  const texts = new Set(lines.map((line) => line[column]?.value ?? ''));
+  const keys = new Map(
+    [...texts].map((text) => [
+      text,
+      plainText(text).toLowerCase().replace(/\s+/g, ' ').replace(/[‘’]/g, "'").replace(/\.$/, ''),
+    ]),
+  );
+  return groupBy(lines, (line) => keys.get(line[column]?.value ?? '') ?? '');
+}
+
+function levelsOf(lines: Line[], values: ValueReader) {
+  const level = (column: 'baseline' | 'target') =>
+    agreed(
+      lines.map(({ [column]: mark }) => mark && { cell: mark.cell, value: values.level(mark) }),
+      ONE_GOAL_FIX,
+    )?.value ?? null;
+  return { baseline: level('baseline'), target: level('target') };
+}
+
+function goalOf(
+  text: string,
+  lines: Line[],
+  iepId: string,
+  reading: Reading,
+): { goal: Goal; entries: Entry[] } {
+  const scale = scaleOf(lines);
+  const values = valueReader(
+    scale.measure,
+    lines.flatMap((line) => line.score?.value ?? []),
+  );
+  const parts = byWording(lines, 'objective');
+  const own = parts.get('') ?? [];
+  parts.delete('');
+
+  const objectiveIds = new Map<Line, string>();
+  const objectives = [...parts.values()].map((part, index): Objective => {
+    const stated = part[0]?.objective;
+    if (index >= MOST_OBJECTIVES)
+      refuse(stated?.cell ?? null, `A goal can have at most ${MOST_OBJECTIVES} objectives.`);
+    const id = reading.newId();
+    for (const line of part) objectiveIds.set(line, id);
+    return {
+      id,
+      text: stated?.value ?? '',
+      ...levelsOf(part, values),
+      dueDate: null,
+      source: 'manual',
+      status: 'active',
+    };
+  });
+
+  const levels = levelsOf(own, values);
+  const aim = levels.target === null ? (objectives.find(({ target }) => target !== null) ?? levels) : levels;
+  const statedDirection = agreed(
+    lines.map((line) => line.direction),
+    ONE_GOAL_FIX,
+  )?.value;
+  const direction = directionOf({ ...aim, direction: statedDirection });
+  const target = lines.find((line) => line.target)?.target;
+  if (target && direction === 'increase' && values.level(target) < LOW_TARGET) values.checkNotCount(target);
+  if (
+    target &&
+    aim.baseline === null &&
+    !statedDirection &&
+    direction === 'increase' &&
+    !MEASURES[scale.measure ?? 'number'].bounded
+  ) {
+    reading.notices.push({
+      cell: target.cell,
+      message: 'Higher was taken to be better. If it is not, fill in Baseline or Direction.',
+    });
+  }
+
+  const goal: Goal = {
+    id: reading.newId(),
+    iepId,
+    title: null,
+    text,
+    area: null,
+    ...scale,
+    direction,
+    ...levels,
+    mastery:
+      agreed(
+        lines.map((line) => line.mastery),
+        ONE_GOAL_FIX,
+        JSON.stringify,
+      )?.value ?? DEFAULT_MASTERY,
+    instructions: null,
+    dataSchedule: 'weekly',
+    startDate: null,
+    dueDate: null,
+    status: 'active',
+    carriedFromId: null,
+    objectives,
+    version: 1,
+    updatedAt: reading.now,
+  };
+  const entries = readEach(lines.filter(isEntry), (line) => {
+    const place = {
+      iepId,
+      goalId: goal.id,
+      objectiveId: objectiveIds.get(line) ?? null,
+      measure: goal.measure,
+    };
+    return entryOf(line, place, line.score ? values.score(line.score) : NO_SCORE, reading);
+  });
+  return { goal, entries };
+}
+
+/** One IEP's goals in the sheet's order, with its entries, some of which may have no goal. */
+export function goalsAndEntriesOf(lines: Line[], iepId: string, reading: Reading) {
+  const parts = readEach(byWording(lines, 'goal').values(), (part) => {
+    const text = part[0]?.goal?.value;
+    if (text) return goalOf(text, part, iepId, reading);
+    const place = { iepId, goalId: null, objectiveId: null, measure: null };
+    return {
+      goal: null,
+      entries: readEach(part.filter(isEntry), (line) => entryOf(line, place, NO_SCORE, reading)),
+    };
+  });
+  return { goals: parts.flatMap(({ goal }) => goal ?? []), entries: parts.flatMap(({ entries }) => entries) };
+}

@@ -1,0 +1,26 @@
+import { addMonths, GRADES, type Grade } from '@iep/domain';
+import { groupBy } from '../grouping';
+import type { IepLines } from './ieps';
+import { agreed, contradict, TWO_STUDENTS_FIX, type Stated } from './stated';
+
+const MONTHS_BEFORE_AUGUST = 7;
+
+/** The latest grade. It may go up by one with a new IEP or a new school year, and in no other way. */
+export function gradeOf(ieps: IepLines[]): Grade | null {
+  let latest: Stated<Grade> | null = null;
+  for (const { lines, startDate } of ieps) {
+    const graded = lines.filter((line) => line.grade);
+    const firstDate = graded.find((line) => line.date)?.date?.value ?? startDate;
+    const years = groupBy(graded, ({ date }) =>
+      addMonths(date?.value ?? firstDate, -MONTHS_BEFORE_AUGUST).slice(0, 4),
+    );
+    for (const year of [...years.keys()].sort()) {
+      const grade = agreed(years.get(year)?.map((line) => line.grade) ?? [], TWO_STUDENTS_FIX);
+      if (latest && grade && ![0, 1].includes(GRADES.indexOf(grade.value) - GRADES.indexOf(latest.value))) {
+        contradict(grade, latest, TWO_STUDENTS_FIX);
+      }
+      latest = grade;
+    }
+  }
+  return latest?.value ?? null;
+}

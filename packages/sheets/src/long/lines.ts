@@ -1,0 +1,110 @@
+import { EntryNote, GoalInput, GoalText, ObjectiveText, OptionalText, StudentInput } from '@iep/domain';
+import type * as v from 'valibot';
+import { readDirection, readGrade, readMastery, readMeasure } from '../cells/choices';
+import { dateOrderOf, readDate, type DateOrder } from '../cells/dates';
+import { missedReasonOf, readMark } from '../cells/marks';
+import { readName, type Name } from '../cells/names';
+import { hasDecimalComma, readMinutes } from '../cells/numbers';
+import { meansNothing } from '../cells/words';
+import { checked, readEach, refuse, type Cell } from '../problems';
+import type { TableRow } from '../table';
+import type { Column } from './columns';
+import type { Sheet } from './sheet';
+import type { Stated } from './stated';
+
+const DATE_COLUMNS = ['date', 'iepStart', 'iepEnd'] as const;
+const MARK_COLUMNS = ['score', 'baseline', 'target'] as const;
+
+const textOf =
+  <Schema extends v.GenericSchema>(schema: Schema) =>
+  (cell: Cell) =>
+    checked(cell, schema);
+
+/** A column whose dates could be either way round follows the sheet's other dates. */
+function dateOrdersOf(sheet: Sheet): DateOrder[] {
+  const shown = DATE_COLUMNS.map((column) => dateOrderOf(sheet.rows.map((row) => sheet.cell(row, column))));
+  const orders = shown.map((order) => order ?? shown.find(Boolean) ?? 'month first');
+  if (orders.includes('day first')) sheet.notices.push({ cell: null, message: 'Dates were read day first.' });
+  return orders;
+}
+
+function lineReader(sheet: Sheet, separator: string) {
+  const orders = dateOrdersOf(sheet);
+  const decimalCommas =
+    separator === ';' ||
+    sheet.rows.some((row) => MARK_COLUMNS.some((column) => hasDecimalComma(sheet.cell(row, column).text)));
+
+  /** Most cells repeat an earlier row's, so each text is read once. */
+  function column<Value>(name: Column, read: (cell: Cell) => Value | null) {
+    const values = new Map<string, Value | null>();
+    return (row: TableRow): Stated<Value> | null => {
+      if (!sheet.has(name)) return null;
+      const cell = sheet.cell(row, name);
+      if (!values.has(cell.text)) values.set(cell.text, meansNothing(cell.text) ? null : read(cell));
+      const value = values.get(cell.text) ?? null;
+      return value === null ? null : { value, cell };
+    };
+  }
+  const dates = (name: (typeof DATE_COLUMNS)[number]) =>
+    column(name, (cell) => readDate(cell, orders[DATE_COLUMNS.indexOf(name)] ?? 'month first'));
+  const mark = (cell: Cell) => readMark(cell, decimalCommas);
+
+  const readers = {
+    externalId: column('externalId', textOf(StudentInput.entries.externalId)),
+    grade: column('grade', readGrade),
+    school: column('school', textOf(StudentInput.entries.school)),
+    iepStart: dates('iepStart'),
+    iepEnd: dates('iepEnd'),
+    goal: column('goal', textOf(GoalText)),
+    objective: column('objective', textOf(ObjectiveText)),
+    measure: column('measure', readMeasure),
+    unit: column('unit', textOf(GoalInput.entries.unit)),
+    direction: column('direction', readDirection),
+    baseline: column('baseline', mark),
+    target: column('target', mark),
+    mastery: column('mastery', readMastery),
+    date: dates('date'),
+    score: column('score', (cell) => (missedReasonOf(cell.text) ? null : mark(cell))),
+    missed: column('score', (cell) => missedReasonOf(cell.text) ?? null),
+    minutes: column('minutes', readMinutes),
+    note: column('note', textOf(EntryNote)),
+    recordedBy: column('recordedBy', textOf(OptionalText({ max: 60 }))),
+  };
+  const attempts = column('attempts', ({ text }) => text);
+
+  const names = new Map<string, Name>();
+  function nameIn(row: TableRow): Stated<Name> | null {
+    const isSplit = sheet.has('firstName') && (sheet.has('surname') || !sheet.has('student'));
+    const [cell, surname] = [
+      sheet.cell(row, isSplit ? 'firstName' : 'student'),
+      sheet.cell(row, 'surname').text,
+    ];
+    if (cell.text === '') return surname ? refuse(cell, 'Enter a first name.') : null;
+    const typed = `${cell.text}\n${surname}`;
+    const value = names.get(typed) ?? readName(cell, surname);
+    names.set(typed, value);
+    return { value, cell };
+  }
+
+  return (row: TableRow) => {
+    const stated: Record<string, unknown> = {};
+    for (const [name, read] of Object.entries(readers)) stated[name] = read(row);
+    const line = stated as { [Key in keyof typeof readers]: ReturnType<(typeof readers)[Key]> };
+    const outOf = attempts(row);
+    if (outOf && line.score?.value.kind === 'number') {
+      const cell = { ...line.score.cell, text: `${line.score.cell.text} of ${outOf.value}` };
+      line.score = { cell, value: mark(cell) };
+    }
+    return { ...line, name: nameIn(row), cell: (name: Column) => sheet.cell(row, name) };
+  };
+}
+
+/** One row with each of its cells read. A cell that is empty is null. */
+export type Line = ReturnType<ReturnType<typeof lineReader>>;
+
+/** A row with a date and nothing else is a lesson still to come, and a note with no date is not about one. */
+export const isEntry = (line: Line): boolean =>
+  Boolean(line.score || line.missed || line.minutes?.value || (line.date && line.note));
+
+export const linesOf = (sheet: Sheet, separator: string): Line[] =>
+  readEach(sheet.rows, lineReader(sheet, separator));
