@@ -11,6 +11,8 @@ const CATCH_UP_INTERVAL = 15_000;
 /** SWR only decides when to refresh. The records themselves live in the device's encrypted copy. */
 const SCHEDULE: Parameters<typeof SWRConfig>[0]['value'] = {
   provider: () => new Map(),
+  dedupingInterval: 0,
+  loadingTimeout: 0,
   // A server on this computer is reachable with no network at all.
   isOnline: () => true,
   isVisible: () => AppState.currentState !== 'background',
@@ -18,7 +20,7 @@ const SCHEDULE: Parameters<typeof SWRConfig>[0]['value'] = {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
     return () => subscription.remove();
   },
-  // `Refresher` watches the network itself, since SWR would skip a reconnect soon after a failed try.
+  // `Refresher` watches the network itself, since SWR skips a reconnect during a try that is about to fail.
   initReconnect: () => undefined,
 };
 
@@ -31,9 +33,13 @@ function Refresher({ client, workspace }: { client: Client; workspace?: Workspac
       sync !== undefined && sync.state !== 'expired' && (sync.state === 'offline' || sync.pendingIds.size > 0)
     );
   });
-  useSWR(['caseload', workspace?.id], client.refresh, {
-    refreshInterval: isBehind ? CATCH_UP_INTERVAL : CASELOAD_INTERVAL,
-    refreshWhenHidden: isBehind,
+  useSWR(['caseload', workspace?.id], client.refresh, { refreshInterval: CASELOAD_INTERVAL });
+  // Apart from the above, since changing an interval restarts it, and every new entry changes this one.
+  useSWR('catch up', client.refresh, {
+    refreshInterval: isBehind ? CATCH_UP_INTERVAL : 0,
+    refreshWhenHidden: true,
+    revalidateOnMount: false,
+    revalidateOnFocus: false,
   });
   useEffect(() => watchNetwork(client.refresh), [client]);
   return null;

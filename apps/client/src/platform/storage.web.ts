@@ -1,5 +1,5 @@
 import { ApiError, type Storage } from '@iep/sync';
-import { openDB, type DBSchema } from 'idb';
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 
 interface Sealed {
   iv: Uint8Array<ArrayBuffer>;
@@ -26,12 +26,16 @@ const cipher = (vault: string, name: string, iv: Sealed['iv']) => ({
 
 export async function openStorage(): Promise<Storage> {
   if (!isSecureContext) throw new ApiError('unavailable', INSECURE);
-  const database = await openDB<Schema>('iep-tracker', 1, {
-    upgrade(created) {
-      created.createObjectStore('keys');
-      created.createObjectStore('items');
-    },
-  });
+  const connect = (): Promise<IDBPDatabase<Schema>> =>
+    openDB<Schema>('iep-tracker', 1, {
+      upgrade(created) {
+        created.createObjectStore('keys');
+        created.createObjectStore('items');
+      },
+      // A browser may drop the connection, as when its site data is cleared.
+      terminated: () => void connect().then((reopened) => (database = reopened)),
+    });
+  let database = await connect();
   const begin = () => database.transaction(['keys', 'items'], 'readwrite', { durability: 'strict' });
 
   // Keys are read each time, because another tab may have destroyed and remade the vault.

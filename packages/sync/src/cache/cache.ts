@@ -71,6 +71,8 @@ export function createCache(store: UserStore) {
     /** Says whether the copy is on disk. */
     save: (id: string, copy: Copy) =>
       store.whileSignedIn(async () => {
+        // A link may open a student before the first list has arrived.
+        if (!contact()) await keep(contacts, LAST, { listedAt: device.clock.now(), syncedAt: null });
         missing.delete(id);
         if (await keep(records, id, copy)) unsaved.delete(id);
         else unsaved.add(id);

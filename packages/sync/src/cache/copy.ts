@@ -2,6 +2,7 @@ import { compareEntries, PlanSchema, type ChangesReply, type Entry, type Student
 import * as v from 'valibot';
 import { unreachable } from '../api/error';
 import type { ShelfKind } from '../store/shelf';
+import { PackedEntries, packEntries } from './packed-entries';
 
 /** A student's record as of a cursor. They are stored as one item, so that they always agree. */
 export interface Copy {
@@ -14,8 +15,9 @@ export const COPIES: ShelfKind<Copy> = {
   format: 1,
   schema: v.object({
     cursor: v.string(),
-    record: v.object({ ...PlanSchema.entries, entries: v.custom<Entry[]>(Array.isArray) }),
+    record: v.object({ ...PlanSchema.entries, entries: PackedEntries }),
   }),
+  pack: ({ cursor, record }) => ({ cursor, record: { ...record, entries: packEntries(record.entries) } }),
 };
 
 export function replaceEntries(entries: Entry[], changed: Entry[], deletedIds: string[]): Entry[] {

@@ -80,7 +80,7 @@ export function createQueue(store: UserStore, cached: CachedRecords) {
       await change(entryId, (log) => planSave(context, { studentId, entryId, log }, parsed.output));
     },
     delete: (studentId: string, entryId: string) =>
-      change(entryId, (log) => planDelete(context, { studentId, entryId, log })),
+      change(entryId, (log) => planDelete(context, { studentId: log?.studentId ?? studentId, entryId, log })),
     retry: (entryId: string) => update(entryId, (log) => (log.refusal ? { ...log, refusal: null } : log)),
     discard: (entryId: string) => update(entryId, (log) => (log.refusal ? withoutUnsent(log) : log)),
 

@@ -77,8 +77,7 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
       // Wiping comes first: it frees space, and an app killed halfway has not yet said "signed out".
       if (current) await wipe(device, current.account.id);
     } finally {
-      const signedOut = { current: null, toEnd: current ? [...toEnd, current.token] : toEnd };
-      await sessions.write(signedOut).catch(() => sessions.write(null));
+      await sessions.signOut(current ? [...toEnd, current.token] : toEnd);
       await follow();
     }
   }

@@ -21,7 +21,7 @@ const StoredSession = v.object({
   /** The tokens of sign-ins that the server has yet to end; null for the cookie's. */
   toEnd: v.array(v.nullable(v.string())),
 });
-export type StoredSession = v.InferOutput<typeof StoredSession>;
+type StoredSession = v.InferOutput<typeof StoredSession>;
 
 const SESSIONS: ShelfKind<StoredSession> = { prefix: 'session/', format: 1, schema: StoredSession };
 const KEY = 'current';
@@ -38,7 +38,13 @@ export function createSessionStore(device: Device) {
       await shelf.reread([KEY]);
       return shelf.items.get(KEY) ?? NOBODY;
     },
-    write: (session: StoredSession | null) => shelf.commit([[KEY, session]]),
+    write: (session: StoredSession) => shelf.commit([[KEY, session]]),
+    /** Works with a full disk too, which still lets the item go. What is left to end is then only in memory. */
+    signOut: (toEnd: StoredSession['toEnd']) =>
+      shelf.commit([[KEY, { current: null, toEnd }]]).catch(async () => {
+        await shelf.commit([[KEY, null]]);
+        shelf.items.set(KEY, { current: null, toEnd });
+      }),
     isAbout: (change: StoredChange) => shelf.keysIn(change).length > 0,
   };
 }

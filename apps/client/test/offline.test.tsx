@@ -1,0 +1,91 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { auth, newId } from '@/data';
+import { addSam, launch, signIn } from './testing/data-layer';
+import { newEmail } from './testing/inbox';
+import { phone } from './testing/phone';
+
+const NOTE = 'Señora Núñez helped 🙂';
+
+async function aTeacher() {
+  const [email, samId] = [newEmail(), newId()];
+  const app = await launch(samId);
+  await signIn(app, email);
+  return { app, email, samId, record: await addSam(app, samId) };
+}
+
+it('keeps an entry made offline through a restart, and sends it on reconnecting', async () => {
+  const { app, email, samId, record } = await aTeacher();
+  await act(async () => {
+    phone.setConnected(false);
+    app.drafts.set('timer', 5, samId);
+    await record(app, NOTE);
+  });
+  await app.quit();
+
+  const restarted = await launch(samId);
+  expect(restarted.student.record.entries).toMatchObject([{ value: 70, note: NOTE }]);
+  expect([restarted.sync.pendingIds.size, restarted.timer]).toEqual([1, 5]);
+  await waitFor(() => expect(restarted.sync.state).toBe('offline'));
+  for (const secret of ['Reads aloud', 'helped', email]) expect(phone.storedText()).not.toContain(secret);
+
+  await act(async () => phone.setConnected(true));
+  await waitFor(() => expect(restarted.sync).toMatchObject({ state: 'online', pendingIds: new Set() }));
+  await restarted.quit();
+
+  phone.reinstall();
+  const reinstalled = await launch(samId);
+  expect(reinstalled.session.status).toBe('signed-out');
+  await signIn(reinstalled, email);
+  expect(reinstalled.student.record.entries).toMatchObject([{ value: 70, note: NOTE }]);
+});
+
+it('destroys the cache and its key at sign-out, and keeps the queue’s', async () => {
+  const { app, record } = await aTeacher();
+  await act(async () => {
+    phone.setConnected(false);
+    await record(app);
+  });
+  const vaults = (table) =>
+    phone.query(`select distinct vault from ${table} order by 1`).map(([name]) => name.split('/')[0]);
+  expect([vaults('keys'), phone.keychain.items.size]).toEqual([['cache', 'device', 'queue'], 3]);
+  await act(auth.signOut);
+  expect(app.session.status).toBe('signed-out');
+  expect([vaults('items'), phone.keychain.items.size]).toEqual([['device', 'queue'], 2]);
+});
+
+it('asks for a sign-in when its keys cannot be read, and loses no entry', async () => {
+  const { app, email, samId, record } = await aTeacher();
+  await act(async () => {
+    phone.setConnected(false);
+    await record(app);
+  });
+  await app.quit();
+
+  phone.keychain.unreadable = new Set(phone.keychain.items.keys());
+  phone.setConnected(true);
+  const restarted = await launch(samId);
+  expect(restarted.session.status).toBe('signed-out');
+  await signIn(restarted, email);
+  await act(() => record(restarted));
+  expect(restarted.sync.unreadableCount).toBe(1);
+
+  phone.keychain.unreadable.clear();
+  await act(restarted.actions.refresh);
+  expect(restarted.student.record.entries).toHaveLength(2);
+  expect(restarted.sync).toMatchObject({ unreadableCount: 0, pendingIds: new Set() });
+});
+
+it('says so when the disk is full, and holds every entry that it called saved', async () => {
+  const { app, samId, record } = await aTeacher();
+  let saved = 0;
+  await act(async () => {
+    phone.setConnected(false);
+    phone.fillDisk();
+    const filling = (async () => {
+      for (; saved < 100; saved++) await record(app, NOTE);
+    })();
+    await expect(filling).rejects.toThrow('Free up some space');
+  });
+  await app.quit();
+  expect((await launch(samId)).student.record.entries).toHaveLength(saved);
+});

@@ -1,0 +1,28 @@
+/** The phone that the tests run on. Each test starts with a new one; unmounting the app keeps what it stored. */
+import { network } from './native/network';
+import { keychain } from './native/secure-store';
+import { databases } from './native/sqlite';
+
+const query = (sql) => [...databases.values()].flatMap((database) => database.exec(sql)[0]?.values ?? []);
+
+export const phone = {
+  keychain,
+  query,
+  setConnected: network.setConnected,
+  /** Every stored byte outside the keychain. */
+  storedText: () =>
+    query('select * from items')
+      .flat()
+      .map((cell) => Buffer.from(cell).toString())
+      .join('\n'),
+  /** Stops the database from growing, as a full disk does. */
+  fillDisk: () => query(`pragma max_page_count = ${query('pragma page_count')[0][0]}`),
+  /** iOS keeps the keychain when an app is deleted. */
+  reinstall: () => databases.clear(),
+  erase() {
+    databases.clear();
+    keychain.items.clear();
+    keychain.unreadable.clear();
+    network.isConnected = true;
+  },
+};

@@ -1,0 +1,31 @@
+/** Replaces only the native half of each module, so that Expo's JavaScript and the app's own both run. */
+import { ExpoCrypto, ExpoCryptoAES } from './native/crypto';
+import { ExpoNetwork, network } from './native/network';
+import { ExpoSecureStore } from './native/secure-store';
+import { ExpoSQLite } from './native/sqlite';
+import { phone } from './phone';
+
+const nativeModule = (module) => ({ __esModule: true, default: module });
+const inPackage = (name, file) => require.resolve(name).replace(/[^/\\]+$/, file);
+
+for (const [name, file, module] of [
+  ['expo-crypto', 'ExpoCrypto.js', ExpoCrypto],
+  ['expo-crypto', 'aes/ExpoCryptoAES.js', ExpoCryptoAES],
+  ['expo-network', 'ExpoNetwork.js', ExpoNetwork],
+  ['expo-secure-store', 'ExpoSecureStore.js', ExpoSecureStore],
+  ['expo-sqlite', 'ExpoSQLite.js', ExpoSQLite],
+]) {
+  jest.doMock(inPackage(name, file), () => nativeModule(module));
+}
+// This would look for Expo's development server.
+jest.doMock(inPackage('expo-sqlite', 'SQLiteDevToolsClient.js'), () => ({
+  registerDatabaseForDevToolsAsync() {},
+}));
+
+globalThis.AbortController = fromNode.AbortController;
+globalThis.fetch = async (url, request) => {
+  if (!network.isConnected) throw new TypeError('Network request failed');
+  return fromNode.fetch(url, request);
+};
+
+beforeEach(phone.erase);
