@@ -61,6 +61,7 @@ export const WORDS = {
   mean: 'Mean',
   latest: 'Latest',
   sdiMinutes: 'SDI minutes',
+  scoresIn: (unit: string) => `Scores are in ${unit}.`,
   notSet: 'Not set',
   noScore: 'No score',
   scored: (count: number) => `${formatNumber(count)} scored`,
@@ -88,13 +89,12 @@ export const WORDS = {
 
   keyHeading: 'How to read this report',
   key: {
-    sdi: '**SDI minutes** are minutes of specially designed instruction: teaching planned for this student.',
-    levels: '**Baseline** is where the student started. **Target** is the level that the goal aims for.',
-    mean: '**Mean** is the average of the scores in the report’s dates. An entry with no score is not a zero.',
-    aimLine: '**Aim line** is the steady path from the baseline to the target on the day that it is due.',
-    earlier:
-      '**Hollow points** are scores from before the report’s dates. Only the mastery rule counts them.',
-    voided: '**Score voided** means that the case manager set the score aside. Its minutes still count.',
+    sdi: '**SDI minutes** are minutes of specially designed instruction.',
+    levels: '**Baseline** is where the student started. **Target** is the level to reach.',
+    mean: '**Mean** is the average score. An entry with no score is not a zero.',
+    aimLine: '**Aim line** is the steady path from the baseline to the target on its due date.',
+    earlier: '**Hollow points** are earlier scores, which count only toward mastery.',
+    voided: '**Score voided** means that it was set aside. Its minutes still count.',
     unprintable: '**A code such as [U+0915]** stands for a typed character that this report cannot print.',
   },
 

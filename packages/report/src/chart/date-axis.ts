@@ -9,9 +9,9 @@ import {
   type CalendarDate,
   type DateRange,
 } from '@iep/domain';
-import { scaleLinear } from 'd3-scale';
 import type { Chart } from './chart-data';
 import { label, lineHeightOf, type Box, type Label, type Lettering } from './drawing';
+import { linearScale } from './scale';
 
 /** From the goal's start to its due date, widened to take in any score outside them. */
 export function datesOf({ aim, points }: Chart): DateRange {
@@ -22,7 +22,7 @@ export function datesOf({ aim, points }: Chart): DateRange {
 }
 
 export function dateScale({ from, to }: DateRange, left: number, right: number) {
-  const scale = scaleLinear([dayNumber(from), dayNumber(to)], [left, right]);
+  const scale = linearScale([dayNumber(from), dayNumber(to)], [left, right]);
   return (date: CalendarDate): number => scale(dayNumber(date));
 }
 

@@ -1,5 +1,4 @@
 /** A chart as plain strokes and labels, which the screen and the PDF each draw as they are. */
-import { line } from 'd3-shape';
 
 /** Named as in the app's theme. */
 export type Ink = 'text' | 'muted' | 'line' | 'accent' | 'surface';
@@ -54,18 +53,18 @@ export const PENS = {
   scores: { ink: 'accent', width: 1.5 },
 } satisfies Record<string, Pen>;
 
-const pathThrough = line().digits(1);
+const coordinates = ([x, y]: Position) => `${x.toFixed(1)},${y.toFixed(1)}`;
 
 export const lines = (pen: Pen, ...runs: Position[][]): Stroke => ({
   ...pen,
-  path: runs.map((positions) => pathThrough(positions) ?? '').join(''),
+  path: runs.flatMap((run) => run.map((at, index) => (index === 0 ? 'M' : 'L') + coordinates(at))).join(''),
 });
 
 /** A very short line with round ends is a dot, so a thousand dots are still one path. */
 export const dots = (ink: Ink, diameter: number, centers: Position[]): Stroke => ({
   ink,
   width: diameter,
-  path: centers.map(([x, y]) => `M${x.toFixed(1)},${y.toFixed(1)}h0.01`).join(''),
+  path: centers.map((center) => `M${coordinates(center)}h0.01`).join(''),
 });
 
 export const visible = (strokes: Stroke[]): Stroke[] => strokes.filter(({ path }) => path !== '');

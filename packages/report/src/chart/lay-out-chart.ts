@@ -1,5 +1,4 @@
 import type { Aim } from '@iep/domain';
-import { scaleLinear } from 'd3-scale';
 import { WORDS } from '../words';
 import { aimLineOf, type Chart, type ChartPoint } from './chart-data';
 import { dateAxis, dateScale, datesOf } from './date-axis';
@@ -17,6 +16,7 @@ import {
   type Stroke,
 } from './drawing';
 import { aimLabel, levelLabels } from './line-labels';
+import { linearScale } from './scale';
 import { formatLevel, valueAxis } from './value-axis';
 
 export interface ChartFrame {
@@ -72,7 +72,7 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
   const plot = { left, top, right, bottom };
 
   const dates = datesOf(chart);
-  const [x, y] = [dateScale(dates, left, right), scaleLinear([lowest, highest], [bottom, top])];
+  const [x, y] = [dateScale(dates, left, right), linearScale([lowest, highest], [bottom, top])];
   const place = ({ date, value }: Pick<ChartPoint, 'date' | 'value'>): Position => [x(date), y(value)];
   const across = (value: number) => [dates.from, dates.to].map((date) => place({ date, value }));
   const positions = points.map(place);
@@ -92,7 +92,11 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
     ...scoreStrokes(points, positions),
   ];
   const captionText = shortenToFit(caption.filter(Boolean).join(' · '), right, widthOf);
-  const otherLines = [positions, ...levels.map(({ value }) => across(value))];
+  const otherLines = {
+    scores: [positions],
+    levels: levels.map(({ value }) => across(value)),
+    grid: ticks.map(across),
+  };
   const levelLines = levels.map(({ value, rows, pen }) => ({ y: y(value), rows, ink: pen.ink }));
   const labels = [
     label(lettering, captionText, [0, lineHeight / 2], 'start'),

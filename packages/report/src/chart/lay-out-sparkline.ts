@@ -1,7 +1,7 @@
-import { scaleLinear } from 'd3-scale';
 import { aimLineOf, extentOf, valuesOf, type Chart, type ChartPoint } from './chart-data';
 import { dateScale, datesOf } from './date-axis';
 import { dots, lines, PENS, visible, type Position, type Stroke } from './drawing';
+import { linearScale } from './scale';
 
 const DOT = 5;
 
@@ -9,7 +9,7 @@ const DOT = 5;
 export function layOutSparkline(chart: Chart, width: number, height: number): Stroke[] {
   const { lowest, highest } = extentOf(valuesOf(chart));
   const x = dateScale(datesOf(chart), DOT / 2, width - DOT / 2);
-  const y = scaleLinear([lowest, highest], [height - DOT / 2, DOT / 2]);
+  const y = linearScale([lowest, highest], [height - DOT / 2, DOT / 2]);
   const place = ({ date, value }: Pick<ChartPoint, 'date' | 'value'>): Position => [x(date), y(value)];
   const positions = chart.points.map(place);
   return visible([

@@ -43,19 +43,19 @@ function crosses(box: Box, [x1, y1]: Position, [x2, y2]: Position): boolean {
 }
 
 /** How many pieces of these lines, each running left to right, pass through the box. */
-export const crossings = (box: Box, lines: Position[][]): number =>
+const crossings = (box: Box, lines: Position[][]): number =>
   lines.reduce(
     (total, line) => total + line.filter((end, index) => crosses(box, line[index - 1] ?? end, end)).length,
     0,
   );
 
 /** How far along the aim line its label may sit, best first: scores seldom fill the later part. */
-const PLACES = [0.7, 0.6, 0.8, 0.5, 0.4, 0.9, 0.3, 0.2, 0.1];
+const PLACES = [0.7, 0.65, 0.75, 0.6, 0.8, 0.55, 0.5, 0.85, 0.45, 0.4, 0.9, 0.3, 0.2, 0.1];
 
 /** Puts the label against the aim line where the other lines leave it clearest. */
 export function aimLabel(
   [[x1, y1], [x2, y2]]: [Position, Position],
-  otherLines: Position[][],
+  { scores, levels, grid }: Record<'scores' | 'levels' | 'grid', Position[][]>,
   plot: Box,
   lettering: Lettering,
 ): Label[] {
@@ -77,7 +77,11 @@ export function aimLabel(
       ];
       const candidate = label(lettering, text, inside, 'middle');
       const pushed = Math.hypot(x - inside[0], y - inside[1]);
-      return { candidate, cost: crossings(candidate.box, otherLines) + pushed / CLEARANCE };
+      const { box } = candidate;
+      const covered = crossings(box, scores) + crossings(box, levels) + crossings(box, grid) / 4;
+      // Right after the last score, it would read as the name of the scores' line.
+      const misleads = crossings({ ...box, left: box.left - 2 * halfWidth }, scores) > 0;
+      return { candidate, cost: covered + Number(misleads) / 2 + pushed / CLEARANCE };
     }),
   )
     .sort((a, b) => a.cost - b.cost)

@@ -44,8 +44,6 @@ export interface Table {
   rows: Row[];
   /** Whether each row's first cell names it. */
   rowHeaders?: boolean;
-  /** Says whose table it is at the top of each later page. */
-  continued?: string;
 }
 
 export interface Figure {
@@ -61,6 +59,8 @@ export interface Content {
   /** At the foot of each page. */
   footer: string;
   blocks: Block[];
+  /** Explains the terms. It goes on the first page if that has room to spare, and otherwise last. */
+  key: Block[];
 }
 
 export const plain = (text: string): TextSpan[] => [{ text, bold: false, italic: false }];

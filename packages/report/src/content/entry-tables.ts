@@ -3,16 +3,10 @@ import type { ReportEntry } from '../model';
 import { WORDS } from '../words';
 import { joined, type Cell, type Table } from './blocks';
 
-function entryTable(
-  entries: ReportEntry[],
-  owner: string,
-  caption: string,
-  outcomeOf: (entry: ReportEntry) => Cell,
-): Table {
+function entryTable(entries: ReportEntry[], caption: string, outcomeOf: (entry: ReportEntry) => Cell): Table {
   return {
     kind: 'table',
     look: 'ruled',
-    continued: WORDS.continued(owner),
     columns: [
       { caption: WORDS.date, share: 23 },
       { caption, share: 30 },
@@ -36,12 +30,12 @@ function entryTable(
   };
 }
 
-export const scoresTable = (entries: ReportEntry[], scale: Scale, owner: string): Table =>
-  entryTable(entries, owner, WORDS.score, ({ score, voided }) =>
+export const scoresTable = (entries: ReportEntry[], scale: Scale): Table =>
+  entryTable(entries, WORDS.score, ({ score, voided }) =>
     score.value === null
       ? { text: voided ? WORDS.voided : WORDS.noScore, muted: true }
       : { text: formatScore(scale, score) },
   );
 
 export const sessionsTable = (entries: ReportEntry[]): Table =>
-  entryTable(entries, WORDS.withoutGoal, WORDS.session, () => ({ text: WORDS.held }));
+  entryTable(entries, WORDS.session, () => ({ text: WORDS.held }));

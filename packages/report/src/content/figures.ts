@@ -1,12 +1,15 @@
-import { formatDate, formatMean, formatNumber, formatValue, MEASURES, type Aim } from '@iep/domain';
+import { formatDate, formatMean, formatNumber, formatValue, MEASURES, sum, type Aim } from '@iep/domain';
 import type { ReportProgress } from '../model';
 import { WORDS } from '../words';
 import { joined, paragraph, plain, type Block, type Cell, type Table } from './blocks';
 
 type Figure = Cell & { caption: string };
 
-/** Past this many characters in a value, six figures no longer fit side by side. */
-const LONGEST_IN_ONE_ROW = 9;
+/** A longer unit is said once, under the figures. */
+const LONGEST_REPEATED_UNIT = 5;
+
+/** In characters: past either, six figures no longer fit side by side. */
+const ONE_ROW = { longest: 9, together: 35 };
 
 const level = ({ measure, unit }: Aim, caption: string, value: number | null): Figure =>
   value === null
@@ -31,22 +34,25 @@ function scoreFigures({ aim, count, scored, mean, latest }: ReportProgress): Fig
   ];
 }
 
-const panel = (figures: Figure[]): Table => ({
+const panel = (figures: Figure[], note?: string): Table => ({
   kind: 'table',
   look: 'panel',
   columns: figures.map(({ caption }) => ({ caption, share: 1 })),
-  rows: [{ cells: figures.map(({ caption, ...cell }) => ({ ...cell, bold: !cell.muted })) }],
+  rows: [{ note, cells: figures.map(({ caption, ...cell }) => ({ ...cell, bold: !cell.muted })) }],
 });
 
 export function figurePanels(progress: ReportProgress, minutes: number): Table[] {
-  const { aim } = progress;
+  const { unit } = progress.aim;
+  const unitNote = unit && unit.length > LONGEST_REPEATED_UNIT ? WORDS.scoresIn(unit) : undefined;
+  const aim = { ...progress.aim, unit: unitNote ? null : unit };
   const levels = [level(aim, WORDS.baseline, aim.baseline), level(aim, WORDS.target, aim.target)];
-  const scores = progress.count > 0 ? scoreFigures(progress) : [];
+  const scores = progress.count > 0 ? scoreFigures({ ...progress, aim }) : [];
   const sdi = { caption: WORDS.sdiMinutes, text: formatNumber(minutes) };
   const all = [...levels, ...scores, sdi];
-  return scores.length === 0 || all.every(({ text }) => text.length <= LONGEST_IN_ONE_ROW)
-    ? [panel(all)]
-    : [panel([...levels, sdi]), panel(scores)];
+  const lengths = all.map(({ text }) => text.length);
+  return scores.length === 0 || (Math.max(...lengths) <= ONE_ROW.longest && sum(lengths) <= ONE_ROW.together)
+    ? [panel(all, unitNote)]
+    : [panel([...levels, sdi]), panel(scores, unitNote)];
 }
 
 function masteryOutcome({ points, mastery: { firstMetOn, stillMeeting } }: ReportProgress): string | null {
@@ -62,6 +68,6 @@ export function figureNotes(progress: ReportProgress, minutes: number): Block[] 
     minutes > sdiMinutes && WORDS.minutesOnObjectives(minutes - sdiMinutes),
   ]);
   const mastery =
-    aim.target !== null && joined(' ', [WORDS.masteryRule(aim.mastery), masteryOutcome(progress)]);
+    aim.target !== null && joined('\n', [WORDS.masteryRule(aim.mastery), masteryOutcome(progress)]);
   return paragraph(plain(joined('\n', [totals, mastery])));
 }

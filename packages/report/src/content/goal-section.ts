@@ -31,12 +31,12 @@ function partBlocks({ name, level, progress, labels, notices, minutes, chartHeig
   return [
     heading(level, name),
     ...paragraph(plain(about), { tone: 'muted', leadsIn: true }),
-    ...paragraph(parseRichText(progress.text), { leadsIn: progress.scored === 0 }),
+    ...paragraph(parseRichText(progress.text), { leadsIn: true }),
     ...paragraph(plain(joined(' ', notices)), { tone: 'notice', leadsIn: true }),
     ...(progress.scored > 0 ? [chart] : []),
     ...figurePanels(progress, minutes),
     ...figureNotes(progress, minutes),
-    ...(entries.length > 0 ? [scoresTable(entries, aim, name)] : []),
+    ...(entries.length > 0 ? [scoresTable(entries, aim)] : []),
   ];
 }
 

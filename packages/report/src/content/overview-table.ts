@@ -16,12 +16,12 @@ function whyNoLatest({ count, objectives }: ReportGoal): string {
 
 function goalRow(model: ReportModel, goal: ReportGoal, number: number): Row {
   const { aim, latest } = goal;
-  // The unit is said once, beside the title, since it may be long.
+  // The unit is said once, under the title, since it may be long.
   const level = (value: number | null): Cell =>
     value === null
       ? { text: WORDS.notSet, muted: true }
       : { text: formatValue({ ...aim, unit: null }, value) };
-  const detail = joined('\n', [
+  const note = joined(' · ', [
     aim.unit && WORDS.inUnit(aim.unit),
     aim.direction === 'decrease' && WORDS.lowerIsBetter,
     goal.needsSetup && WORDS.needsSetup,
@@ -29,8 +29,9 @@ function goalRow(model: ReportModel, goal: ReportGoal, number: number): Row {
     iepLabel(model, goal),
   ]);
   return {
+    note,
     cells: [
-      { text: `${number}. ${goal.title}`, detail },
+      { text: `${number}. ${goal.title}` },
       level(aim.baseline),
       latest ? { ...level(latest.value), bold: true } : { text: whyNoLatest(goal), muted: true },
       level(aim.target),
@@ -49,7 +50,6 @@ export function overviewTable(model: ReportModel): Table {
     kind: 'table',
     look: 'ruled',
     rowHeaders: true,
-    continued: WORDS.continued(WORDS.overview),
     columns: [
       { caption: WORDS.goal, share: 3 },
       ...[WORDS.baseline, WORDS.latest, WORDS.target, WORDS.sdiMinutes].map((caption) => ({

@@ -36,7 +36,7 @@ function opening(model: ReportModel, name: string): Block[] {
   ];
 }
 
-/** Explains only what this report shows. */
+/** Explains only what this report shows, on one page. */
 function key({ goals }: ReportModel): Block[] {
   const parts = goals.flatMap((goal) => [goal, ...goal.objectives]);
   const charted = parts.filter(({ scored }) => scored > 0);
@@ -48,7 +48,10 @@ function key({ goals }: ReportModel): Block[] {
     charted.some(({ points }) => points[0]?.earlier) && WORDS.key.earlier,
     parts.some(({ entries }) => entries.some(({ voided }) => voided)) && WORDS.key.voided,
   ].filter((term) => term !== false);
-  return [heading(2, WORDS.keyHeading), ...terms.flatMap((term) => paragraph(parseRichText(term)))];
+  return [
+    heading(2, WORDS.keyHeading),
+    ...terms.flatMap((term) => paragraph(parseRichText(term), { leadsIn: true })),
+  ];
 }
 
 export function reportContent(model: ReportModel): Content {
@@ -68,7 +71,7 @@ export function reportContent(model: ReportModel): Content {
       ...(entriesWithoutGoal.length > 0
         ? [heading(2, WORDS.withoutGoal), sessionsTable(entriesWithoutGoal)]
         : []),
-      ...key(model),
     ],
+    key: key(model),
   };
 }

@@ -62,7 +62,7 @@ export interface Faces {
 /** Loads only the faces that the text needs. */
 export async function loadFaces(text: string, loadFont: LoadFont): Promise<Faces> {
   const families: Family[] = [];
-  let missing = [...new Set(text.replace(INVISIBLE, '').replace(/\s/g, ' '))];
+  let missing = [...new Set(` ${text.replace(/[ -~\s]+/g, '').replace(INVISIBLE, '')}`)];
   for (const { names, mayHave } of FAMILIES) {
     if (!missing.some((character) => mayHave.test(character))) continue;
     const family = await Promise.all(
@@ -71,9 +71,9 @@ export async function loadFaces(text: string, loadFont: LoadFont): Promise<Faces
     families.push(family);
     missing = missing.filter((character) => !family.every((face) => hasAll(face, character)));
   }
+  const byStyle = STYLES.map((_, style) => families.flatMap((family) => family[style] ?? family));
   return {
-    inStyle: ({ bold, italic }) =>
-      families.flatMap((family) => family[Number(bold) + 2 * Number(italic)] ?? family),
+    inStyle: ({ bold, italic }) => byStyle[Number(bold) + 2 * Number(italic)] ?? [],
     incomplete: missing.length > 0,
   };
 }

@@ -1,3 +1,4 @@
+import { sum } from '@iep/domain';
 import { PAGE } from './page';
 
 /** A slice across the page that is never split: a line of text, a table's row, a chart. */
@@ -8,6 +9,9 @@ export interface Strip {
   keepWithNext?: boolean;
   /** Goes above the strip when it opens a page. */
   repeatedHeader?: Strip;
+  /** Set on a heading: it opens each later page of the heading's section. */
+  runningTitle?: Strip;
+  opensSection?: boolean;
   draw(top: number): void;
 }
 
@@ -18,8 +22,13 @@ const TALLEST_GROUP = (PAGE.bottom - PAGE.top) * 0.55;
 
 const roomFor = (strip: Strip) => (strip.spaceBefore ?? 0) + strip.height;
 
-function groupsOf(strips: Strip[]): { strips: Strip[]; height: number }[] {
-  const groups: ReturnType<typeof groupsOf> = [];
+interface Group {
+  strips: Strip[];
+  height: number;
+}
+
+function groupsOf(strips: Strip[]): Group[] {
+  const groups: Group[] = [];
   for (const strip of strips) {
     const group = groups.at(-1);
     if (group?.strips.at(-1)?.keepWithNext && group.height + roomFor(strip) <= TALLEST_GROUP) {
@@ -30,24 +39,41 @@ function groupsOf(strips: Strip[]): { strips: Strip[]; height: number }[] {
   return groups;
 }
 
-export function paginate(strips: Strip[]): Page[] {
+/** `closing` fills the first page if a new section would leave room for it there, and otherwise comes last. */
+export function paginate(strips: Strip[], closing: Strip[]): Page[] {
   let page: Page = [];
   let y = PAGE.top;
+  let runningTitle: Strip | undefined;
   const pages = [page];
-  const place = (strip: Strip) => {
+  const fits = (height: number) => y + height <= PAGE.bottom;
+
+  function place(strip: Strip) {
     const top = page.length > 0 ? y + (strip.spaceBefore ?? 0) : PAGE.top;
     page.push({ strip, top });
     y = top + strip.height;
-  };
+    runningTitle = strip.runningTitle ?? runningTitle;
+  }
 
-  for (const group of groupsOf(strips)) {
-    if (y + group.height > PAGE.bottom) {
+  function placeGroup({ strips: together, height }: Group) {
+    if (!fits(height)) {
       page = [];
       pages.push(page);
-      const header = group.strips[0]?.repeatedHeader;
-      if (header) place(header);
+      const [first] = together;
+      if (runningTitle && !first?.runningTitle) place(runningTitle);
+      if (first?.repeatedHeader) place(first.repeatedHeader);
     }
-    group.strips.forEach(place);
+    together.forEach(place);
   }
+
+  let unplaced = closing;
+  for (const group of groupsOf(strips)) {
+    const endsFirstPage = pages.length === 1 && !fits(group.height);
+    if (endsFirstPage && group.strips[0]?.opensSection && fits(sum(closing.map(roomFor)))) {
+      closing.forEach(place);
+      unplaced = [];
+    }
+    placeGroup(group);
+  }
+  groupsOf(unplaced).forEach(placeGroup);
   return pages;
 }

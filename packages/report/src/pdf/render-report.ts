@@ -36,9 +36,9 @@ function stripsOf(sheet: Sheet, block: Block): Strip[] {
 
 /** The same model always gives the same pages. */
 export async function renderReport(model: ReportModel, loadFont: LoadFont): Promise<Uint8Array> {
-  const { title, footer, blocks } = reportContent(model);
+  const { title, footer, blocks, key } = reportContent(model);
   const faces = await loadFaces(JSON.stringify(blocks), loadFont);
-  if (faces.incomplete) blocks.push(...paragraph(parseRichText(WORDS.key.unprintable)));
+  if (faces.incomplete) key.push(...paragraph(parseRichText(WORDS.key.unprintable)));
 
   const doc = new PDFDocument({
     size: [PAGE.width, PAGE.height],
@@ -56,7 +56,8 @@ export async function renderReport(model: ReportModel, loadFont: LoadFont): Prom
   const sheet = { doc, type: createTypesetter(doc, faces), root: doc.struct('Document') };
   doc.addStructure(sheet.root);
 
-  const pages = paginate(blocks.flatMap((block) => stripsOf(sheet, block)));
+  const layOut = (some: Block[]) => some.flatMap((block) => stripsOf(sheet, block));
+  const pages = paginate(layOut(blocks), layOut(key));
   const drawFooter = footerOf(sheet, footer);
   pages.forEach((page, index) => {
     doc.addPage();

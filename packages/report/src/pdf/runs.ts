@@ -12,7 +12,7 @@ export interface Letter extends TextSpan {
   level: number;
 }
 
-export type Run = Letter & { letters: string[] };
+export type Run = Omit<Letter, 'offset'> & { letters: string[] };
 
 const bidi = bidiFactory();
 const LETTER = /[^][\p{M}\u200c\u200d]*/gu;
@@ -32,6 +32,14 @@ function printable(letter: string, faces: Face[]): { text: string; face: Face; i
   const characters = [...shown];
   if (characters.length > 1) return characters.flatMap((character) => printable(character, faces));
   return printable(codeOf(shown), faces).map((code) => ({ ...code, isCode: true }));
+}
+
+/** Nearly all of a report is plain keyboard text, which is one run and needs no look at each letter. */
+export function plainRun([span, ...others]: TextSpan[], faces: Faces): Run | null {
+  if (!span || others.length > 0 || !/^[ -~]*[!-~]$/.test(span.text)) return null;
+  const { text, bold, italic } = span;
+  const [face] = faces.inStyle(span);
+  return face ? { text, bold, italic, face, level: 0, letters: [] } : null;
 }
 
 export function lettersOf(spans: TextSpan[], faces: Faces, direction: 'ltr' | 'auto') {
@@ -64,7 +72,7 @@ export function runsOf(letters: Letter[]): Run[] {
     if (run?.face === face && run.level === level && run.bold === bold && run.italic === italic) {
       run.text += text;
       run.letters.push(text);
-    } else runs.push({ ...letter, letters: [text] });
+    } else runs.push({ text, bold, italic, face, level, letters: [text] });
   }
   return runs;
 }

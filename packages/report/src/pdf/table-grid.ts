@@ -15,23 +15,23 @@ const GAP = 14;
 const NOTE_INDENT = 14;
 
 export function tableGrid(type: Typesetter, { columns, rows }: Table, inset: number) {
-  // Most cells repeat, and setting text is the slow part of a long table.
-  const known = new Map<string, Line[]>();
-  function wrap(text: string | undefined, bold: boolean, size: number, width: number): Line[] {
-    if (!text) return [];
-    const key = `${size} ${bold} ${text}`;
-    const whole = known.get(key) ?? type.wrap([{ text, bold, italic: false }], size, Infinity);
-    known.set(key, whole);
-    const fits = whole.every((line) => line.width <= width + 0.01);
-    return fits ? whole : type.wrap([{ text, bold, italic: false }], size, width);
-  }
+  const wrap = (text: string | undefined, bold: boolean, size: number, width: number): Line[] =>
+    text ? type.wrap([{ text, bold, italic: false }], size, width) : [];
 
-  const linesOf = ({ text, bold = false, muted, detail }: Cell, size: number, width: number) => [
-    ...wrap(text, bold, size, width).map((line) => ({ line, color: muted ? COLORS.muted : COLORS.text })),
-    ...wrap(detail, false, size, width).map((line) => ({ line, color: COLORS.muted })),
-  ];
+  // Most cells repeat, and setting text is the slow part of a long table.
+  const known = new Map<string, Omit<PlacedLine, 'x'>[]>();
+  function linesOf({ text, bold = false, muted, detail }: Cell, size: number, width: number) {
+    const setAt = (room: number) => [
+      ...wrap(text, bold, size, room).map((line) => ({ line, color: muted ? COLORS.muted : COLORS.text })),
+      ...wrap(detail, false, size, room).map((line) => ({ line, color: COLORS.muted })),
+    ];
+    const key = `${size} ${bold} ${muted} ${text}\0${detail}`;
+    const whole = known.get(key) ?? setAt(Infinity);
+    known.set(key, whole);
+    return whole.every(({ line }) => line.width <= width + 0.01) ? whole : setAt(width);
+  }
   const neededFor = (cell: Cell | undefined, size: number) =>
-    cell ? Math.max(0, ...linesOf(cell, size, Infinity).map(({ line }) => line.width)) : 0;
+    cell ? linesOf(cell, size, Infinity).reduce((widest, { line }) => Math.max(widest, line.width), 0) : 0;
 
   const captions = columns.map(({ caption = '' }) => ({ text: caption, muted: true }));
   // Text that follows figures needs more air, or the two read as one.
@@ -62,14 +62,15 @@ export function tableGrid(type: Typesetter, { columns, rows }: Table, inset: num
         x: alignRight ? left + width - line.width : left,
       })),
     );
+  const noteIndent = inset || NOTE_INDENT;
   return {
     captions: place(captions, SMALL_TEXT.size),
     cells: (cells: Cell[]) => place(cells, TEXT.size),
     note: (text: string): PlacedLine[] =>
-      wrap(text, false, TEXT.size, COLUMN_WIDTH - NOTE_INDENT).map((line) => ({
+      wrap(text, false, TEXT.size, COLUMN_WIDTH - noteIndent - inset).map((line) => ({
         line,
         color: COLORS.muted,
-        x: PAGE.left + NOTE_INDENT,
+        x: PAGE.left + noteIndent,
       })),
   };
 }

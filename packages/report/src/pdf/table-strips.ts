@@ -1,10 +1,8 @@
-import { shortenToFit } from '../chart/drawing';
-import { bold, type Row, type Table } from '../content/blocks';
+import type { Row, Table } from '../content/blocks';
 import {
   addTag,
   baselineIn,
   COLORS,
-  COLUMN_WIDTH,
   drawArtifact,
   drawBand,
   drawTagged,
@@ -35,7 +33,7 @@ interface TaggedCell {
 const lineCount = (cells: PlacedLine[][]) => Math.max(1, ...cells.map((lines) => lines.length));
 
 export function tableStrips(sheet: Sheet, table: Table): Strip[] {
-  const { look, rows, columns, continued } = table;
+  const { look, rows, columns } = table;
   const spacing = LOOKS[look];
   const grid = tableGrid(sheet.type, table, spacing.inset);
   const tableTag = addTag(sheet, sheet.root, 'Table');
@@ -73,23 +71,13 @@ export function tableStrips(sheet: Sheet, table: Table): Strip[] {
     };
   }
 
-  function continuationStrip(title: string): Strip {
-    const linesOf = (text: string) => sheet.type.wrap(bold(text), TEXT.size, Infinity);
-    const titleHeight = TEXT.lineHeight + 6;
-    return {
-      height: titleHeight + captionsHeight,
-      draw(top) {
-        const shown = shortenToFit(title, COLUMN_WIDTH, (text) => linesOf(text)[0]?.width ?? 0);
-        drawBand(sheet, top + titleHeight + captionsHeight - 0.75, 0.75, COLORS.muted);
-        drawArtifact(sheet, () => {
-          for (const line of linesOf(shown))
-            sheet.type.draw(line, PAGE.left, baselineIn(top, TEXT), COLORS.text);
-          for (const lines of grid.captions) drawLines(lines, top + titleHeight, SMALL_TEXT);
-        });
-      },
-    };
-  }
-  const repeatedHeader = continued ? continuationStrip(continued) : undefined;
+  const repeatedHeader: Strip = {
+    height: captionsHeight,
+    draw(top) {
+      drawBand(sheet, top + captionsHeight - 0.75, 0.75, COLORS.muted);
+      drawArtifact(sheet, () => grid.captions.forEach((lines) => drawLines(lines, top, SMALL_TEXT)));
+    },
+  };
 
   function slices(cells: TaggedCell[], endsRow: boolean): Strip[] {
     const count = lineCount(cells.map(({ lines }) => lines));
@@ -101,7 +89,7 @@ export function tableStrips(sheet: Sheet, table: Table): Strip[] {
       const height = above + (to - from) * TEXT.lineHeight + (isLast ? spacing.below : 0);
       return {
         height,
-        repeatedHeader,
+        repeatedHeader: look === 'ruled' ? repeatedHeader : undefined,
         keepWithNext: !endsRow,
         draw(top) {
           if (look === 'panel') drawBand(sheet, top, height, COLORS.panel);

@@ -1,11 +1,11 @@
 import type { TextSpan } from '@iep/domain';
 import { LineBreaker } from 'linebreak';
 import type { Faces } from './faces';
-import { inVisualOrder, lettersOf, runsOf, textToSet, type Letter, type Run } from './runs';
+import { inVisualOrder, lettersOf, plainRun, runsOf, textToSet, type Letter, type Run } from './runs';
 
 export interface Line {
   /** In reading order, each with its distance from the line's left end. */
-  runs: (Run & { x: number; width: number })[];
+  runs: { run: Run; text: string; x: number }[];
   width: number;
   size: number;
   rightToLeft: boolean;
@@ -30,8 +30,10 @@ function paragraphsOf(spans: TextSpan[]): TextSpan[][] {
 
 /** The pieces between which a line may break, each with its trailing spaces. */
 function wordsOf(spans: TextSpan[], letters: Letter[]): Letter[][] {
-  const breaks = new LineBreaker(spans.map(({ text }) => text).join(''));
-  const starts = new Set([...breaks].map(({ position }) => position));
+  const text = spans.map((span) => span.text).join('');
+  const starts = new Set([...new LineBreaker(text)].map(({ position }) => position));
+  // Speech goals write sounds between slashes, and the first slash of /r/ must not end a line.
+  for (const { index } of text.matchAll(/[\s(]\/(?=\S)/g)) starts.delete(index + 2);
   const words: Letter[][] = [[]];
   for (const letter of letters) {
     if (starts.delete(letter.offset)) words.push([]);
@@ -53,21 +55,27 @@ export function createTypesetter(doc: PDFKit.PDFDocument, faces: Faces): Typeset
   // pdfkit takes a parsed font, which its types do not know yet.
   const select = ({ face }: Run, size: number) => doc.font(face.font as unknown as string, size);
 
-  function lineOf(letters: Letter[], size: number, rightToLeft = false): Line {
-    const runs = runsOf(letters).map((run) => {
-      const text = textToSet(run);
-      return { ...run, text, x: 0, width: select(run, size).widthOfString(text, shaping(run)) };
-    });
+  function lineOf(runs: Run[], size: number, rightToLeft = false): Line {
+    const placed = runs.map((run) => ({ run, level: run.level, text: textToSet(run), x: 0 }));
     let width = 0;
-    for (const run of inVisualOrder(runs)) {
-      run.x = width;
-      width += run.width;
+    for (const piece of inVisualOrder(placed)) {
+      piece.x = width;
+      width += select(piece.run, size).widthOfString(piece.text, shaping(piece.run));
     }
-    return { runs, width, size, rightToLeft };
+    return { runs: placed, width, size, rightToLeft };
+  }
+
+  function wrappedLine(letters: Letter[], size: number, rightToLeft: boolean): Line {
+    const shown = withoutTrailingSpaces(letters);
+    const line = lineOf(runsOf(shown), size, rightToLeft);
+    const last = line.runs.at(-1);
+    // The space at a break takes no room, but without it a screen reader joins the two words.
+    if (shown.length < letters.length && last?.run.level === 0 && last.run.face.styled) last.text += ' ';
+    return line;
   }
 
   function fill(words: Letter[][], size: number, width: number): Letter[][] {
-    const widthOf = (letters: Letter[]) => lineOf(letters, size).width;
+    const widthOf = (letters: Letter[]) => lineOf(runsOf(letters), size).width;
     const fits = (word: Letter[], room: number) => widthOf(withoutTrailingSpaces(word)) <= room + 0.01;
     const lines: Letter[][] = [[]];
     let used = 0;
@@ -85,19 +93,23 @@ export function createTypesetter(doc: PDFKit.PDFDocument, faces: Faces): Typeset
   return {
     wrap: (spans, size, width, direction = 'ltr') =>
       paragraphsOf(spans).flatMap((paragraph) => {
+        const run = plainRun(paragraph, faces);
+        const plainLine = run && lineOf([run], size);
+        if (plainLine && plainLine.width <= width) return plainLine;
+
         const { letters, rightToLeft } = lettersOf(paragraph, faces, direction);
-        const lineWith = (some: Letter[]) => lineOf(withoutTrailingSpaces(some), size, rightToLeft);
+        const lineWith = (some: Letter[]) => wrappedLine(some, size, rightToLeft);
         const whole = lineWith(letters);
         return whole.width <= width ? whole : fill(wordsOf(paragraph, letters), size, width).map(lineWith);
       }),
 
-    draw({ runs, size }, x, baseline, color) {
+    draw({ runs, size }, left, baseline, color) {
       doc.fillColor(color);
-      for (const run of runs) {
+      for (const { run, text, x } of runs) {
         const thickened = run.bold && !run.face.styled;
         if (thickened) doc.strokeColor(color).lineWidth(size / 30);
-        select(run, size).text(run.text, x + run.x, baseline, {
-          ...shaping(run),
+        select(run, size).text(text, left + x, baseline, {
+          features: shaping(run).features,
           lineBreak: false,
           baseline: 'alphabetic',
           oblique: run.italic && !run.face.styled,
