@@ -22,7 +22,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#0b6b6b, #6fd0c8);
         outline-offset: 2px;
       }

@@ -1,10 +1,11 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Notice } from '@/ui/status';
-import { useLayout } from '@/ui/theme';
+import { space, useLayout } from '@/ui/theme';
 import { useShortcut } from '@/ui/useShortcut';
 import type { SaveFailure } from './useSchemaForm';
 
@@ -27,6 +28,8 @@ interface FormScreenProps {
   beforeSave?: () => boolean;
   /** Saves over what someone else saved meanwhile. */
   onOverwrite?: () => void;
+  /** Shown beside the form on screens wide enough for two panes. */
+  aside?: ReactNode;
   children: ReactNode;
 }
 
@@ -36,11 +39,12 @@ export function FormScreen({
   saveLabel,
   beforeSave,
   onOverwrite,
+  aside,
   children,
   ...screen
 }: FormScreenProps) {
   const { busy, failure, draftWasRestored, discardDraft } = state;
-  const { wide } = useLayout();
+  const { wide, twoPanes } = useLayout();
   const submit = () => beforeSave?.() !== false && state.submit();
   useShortcut('mod+enter', submit);
   const footer = (
@@ -68,7 +72,19 @@ export function FormScreen({
     </>
   );
   return (
-    <Screen {...screen} width="form" footer={footer}>
+    <Screen
+      {...screen}
+      width="form"
+      footer={footer}
+      aside={
+        twoPanes &&
+        aside && (
+          <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.xxl }}>
+            {aside}
+          </ScrollView>
+        )
+      }
+    >
       <ScreenBody width="form">
         {draftWasRestored && (
           <Notice tone="accent" message="This is the draft you had not saved yet.">

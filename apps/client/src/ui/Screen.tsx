@@ -14,7 +14,12 @@ type Width = keyof typeof WIDTHS;
 /** The side margins and greatest width that line a screen's header, content and footer up. */
 export function useGutter(width: Width = 'page'): ViewStyle {
   const { wide } = useLayout();
-  return { width: '100%', maxWidth: WIDTHS[width], paddingHorizontal: wide ? space.xxl : space.lg };
+  return {
+    width: '100%',
+    alignSelf: 'center',
+    maxWidth: WIDTHS[width],
+    paddingHorizontal: wide ? space.xxl : space.lg,
+  };
 }
 
 /** Goes back or, on a page that was opened by its address, up to `parent`. */
@@ -39,45 +44,64 @@ interface ScreenProps {
   /** Stays at the bottom, within reach of a thumb and above the keyboard. */
   footer?: ReactNode;
   width?: Width;
+  /** A second pane, to the right of everything else. */
+  aside?: ReactNode;
   children: ReactNode;
 }
 
 /** A fixed header and footer around content that scrolls by itself, usually a `ScreenBody`. */
-export function Screen({ title, subtitle, detail, parent, actions, footer, width, children }: ScreenProps) {
+export function Screen({
+  title,
+  subtitle,
+  detail,
+  parent,
+  actions,
+  footer,
+  width,
+  aside,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const gutter = useGutter(width);
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.screen}>
-      <Row style={[gutter, styles.header, wide && styles.wideHeader]}>
-        {parent && <BackButton parent={parent} />}
-        <Column grow gap="none">
-          <Text variant={parent && !wide ? 'subtitle' : 'title'} level={1} numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="small" color="muted" numberOfLines={2}>
-              {wide && detail ? `${subtitle} · ${detail}` : subtitle}
+    <View style={styles.panes}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.screen}>
+        <Row style={[gutter, styles.header, wide && styles.wideHeader]}>
+          {parent && <BackButton parent={parent} />}
+          <Column grow gap="none">
+            <Text variant={parent && !wide ? 'subtitle' : 'title'} level={1} numberOfLines={2}>
+              {title}
             </Text>
-          ) : null}
-        </Column>
-        {actions}
-      </Row>
-      {detail && !wide ? (
-        <Text variant="small" color="muted" style={gutter}>
-          {detail}
-        </Text>
-      ) : null}
-      <View style={{ flex: 1 }}>{children}</View>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
-          <Column gap="sm" style={gutter}>
-            {footer}
+            {subtitle ? (
+              <Text variant="small" color="muted" numberOfLines={2}>
+                {wide && detail ? `${subtitle} · ${detail}` : subtitle}
+              </Text>
+            ) : null}
           </Column>
+          {actions}
+        </Row>
+        {detail && !wide ? (
+          <Text variant="small" color="muted" style={gutter}>
+            {detail}
+          </Text>
+        ) : null}
+        <View style={{ flex: 1 }}>{children}</View>
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+            <Column gap="sm" style={gutter}>
+              {footer}
+            </Column>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+      {aside && (
+        <View role="complementary" style={styles.aside}>
+          {aside}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -92,6 +116,8 @@ export function ScreenBody({ width, children }: { width?: Width; children: React
 }
 
 const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  aside: { flex: 1, backgroundColor: colors.sunken },
   screen: { flex: 1, backgroundColor: colors.ground },
   header: { minHeight: 72, paddingVertical: space.sm },
   wideHeader: { paddingTop: space.xl, paddingBottom: space.lg },

@@ -6,7 +6,7 @@ import { Row } from './layout';
 import { themedStyles } from './styles';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { radius, space, touch, useLayout } from './theme';
+import { radius, space, touch } from './theme';
 
 interface Toast {
   message: string;
@@ -24,12 +24,12 @@ export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.';
 
 // Clear of a tab bar or a screen's primary button.
-const PHONE_CLEARANCE = 84;
+const CLEARANCE = 84;
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const { wide } = useLayout();
-  const bottom = useSafeAreaInsets().bottom + (wide ? space.xl : PHONE_CLEARANCE);
+  
+  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import { Badge } from '@/ui/status';
 import { Cell } from '@/ui/table';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
-import { space, useLayout } from '@/ui/theme';
+import { space, useColors, useLayout } from '@/ui/theme';
 
 export const ACTIVITY_COLUMNS = {
   date: { caption: 'Date', size: { width: 108 } },
@@ -41,6 +41,7 @@ export const EntryRow = memo(function EntryRow({
   pending: boolean;
 }) {
   const { twoPanes: asTable } = useLayout();
+  const { surface } = useColors();
   const editable = canChangeEntry(record, entry, useAccount().id);
   const goal = record.goals.find(({ id }) => id === entry.goalId);
   const [date, subject, author] = [
@@ -109,7 +110,7 @@ export const EntryRow = memo(function EntryRow({
     <Tap
       href={paths.entry(record.student.id, entry.id)}
       accessibilityHint="Edit or delete this entry"
-      style={ROW}
+      style={[ROW, { backgroundColor: surface }]}
     >
       {cells}
     </Tap>

@@ -20,7 +20,7 @@ import { space, useLayout } from '@/ui/theme';
 import { StandingBadges } from './StandingBadges';
 
 export const CASELOAD_COLUMNS = {
-  student: { caption: 'Student', size: { flex: 3 } },
+  student: { caption: 'Student', size: { flex: 4 } },
   goals: { caption: 'Goals', size: { flex: 4 } },
   lastEntry: { caption: 'Last entry', size: { width: 112 } },
   iepEnds: { caption: 'IEP ends', size: { width: 112 } },
@@ -43,7 +43,7 @@ export const StudentRow = memo(function StudentRow({
   const lastDate = entries.at(-1)?.sessionDate;
   const lastEntry = lastDate && formatRecentDate(lastDate, today);
   const iep = currentIep(record);
-  const badges = <StandingBadges record={record} today={today} most={wide ? 4 : 2} />;
+  const badges = <StandingBadges record={record} today={today} most={wide ? 4 : 1} />;
   const identity = (detail: string) => (
     <Row gap="md" grow={!asTable}>
       <Avatar initials={initialsOf(studentName(student))} />
@@ -67,6 +67,7 @@ export const StudentRow = memo(function StudentRow({
             <Cell column={CASELOAD_COLUMNS.goals}>{badges}</Cell>
             <Cell column={CASELOAD_COLUMNS.lastEntry}>{lastEntry ? capitalized(lastEntry) : 'None yet'}</Cell>
             <Cell column={CASELOAD_COLUMNS.iepEnds}>{iep && formatDate(iep.endDate)}</Cell>
+            <Cell column={CASELOAD_COLUMNS.record} />
           </>
         ) : (
           identity(joinDetails(gradeOf(student), lastEntry ? `last entry ${lastEntry}` : 'no entries yet'))
@@ -87,7 +88,7 @@ export const StudentRow = memo(function StudentRow({
   );
 });
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles((colors) => ({
   link: {
     flex: 1,
     flexDirection: 'row',
@@ -96,8 +97,14 @@ const useStyles = themedStyles(() => ({
     paddingRight: space.sm,
     outlineOffset: -2,
   },
-  tableLink: { gap: space.lg, paddingLeft: space.lg, paddingRight: space.lg },
+  tableLink: {
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingRight: space.lg,
+    backgroundColor: colors.surface,
+  },
   action: { marginRight: space.md },
-  tableAction: { ...CASELOAD_COLUMNS.record.size, marginRight: space.lg },
+  // Over the link's last cell, since one link may not hold another.
+  tableAction: { ...CASELOAD_COLUMNS.record.size, position: 'absolute', right: space.lg },
   record: { paddingHorizontal: space.md },
 }));

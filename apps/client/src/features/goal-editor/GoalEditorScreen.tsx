@@ -21,6 +21,7 @@ import { Card } from '@/ui/layout';
 import { useGoBack } from '@/ui/Screen';
 import { useToast } from '@/ui/Toast';
 import { goalValues, toGoalInput } from './goal-values';
+import { GoalPreview } from './GoalPreview';
 import { MeasureFields } from './MeasureFields';
 import { MoreOptions } from './MoreOptions';
 import { ObjectiveList } from './ObjectiveList';
@@ -65,6 +66,7 @@ function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
       state={state}
       saveLabel="Save goal"
       onOverwrite={overwrite}
+      aside={<GoalPreview record={record} control={control} />}
     >
       <Card>
         <RichTextField

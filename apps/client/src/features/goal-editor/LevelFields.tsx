@@ -7,9 +7,10 @@ import type { GoalControl } from './goal-values';
 
 /** The baseline and the target of the goal, or of the objective at `index`, in the goal's measure. */
 export function LevelFields({ control, index }: { control: GoalControl; index?: number }) {
-  const [measure, unit] = useWatch({ control, name: ['measure', 'unit'] });
-  const { valueNames, format, hasUnit } = MEASURES[measure || 'number'];
-  const suffix = hasUnit ? measure && unit : format(0, null).slice(1).trim();
+  const measure = useWatch({ control, name: 'measure' });
+  const { valueNames, format } = MEASURES[measure || 'number'];
+  // What follows the number, such as % or “of 4”.
+  const suffix = format(0, null).slice(1).trim();
   const field = (level: 'baseline' | 'target', label: string) => {
     const shared = {
       control,

@@ -1,12 +1,14 @@
 import {
   DEFAULT_MASTERY,
   directionOf,
+  GoalInput,
   parseNumber,
   type Goal,
   type Measure,
   type Objective,
 } from '@iep/domain';
 import type { Control } from 'react-hook-form';
+import * as v from 'valibot';
 import { newId } from '@/data';
 import { asTyped, orNull } from '@/forms/typed-values';
 
@@ -65,3 +67,17 @@ export const toGoalInput = (values: GoalValues) => ({
   mastery: { ...values.mastery, n: parseNumber(values.mastery.n), of: parseNumber(values.mastery.of) },
   objectives: values.objectives.map((objective) => ({ ...objective, ...levelsOf(objective) })),
 });
+
+/** The goal that the form would save, without its objectives, or null while it is incomplete. */
+export function previewOf(values: GoalValues): Goal | null {
+  const { success, output } = v.safeParse(GoalInput, toGoalInput({ ...values, objectives: [] }));
+  if (!success) return null;
+  return {
+    ...output,
+    id: values.id,
+    direction: directionOf(output),
+    objectives: [],
+    carriedFromId: null,
+    updatedAt: '',
+  };
+}

@@ -7,7 +7,6 @@ import {
   formatMastery,
   goalProgress,
   goalTitle,
-  MEASURES,
   type Progress,
 } from '@iep/domain';
 import { useMemo } from 'react';
@@ -71,7 +70,7 @@ function GoalDetail({ record, goal }: GoalProps) {
             <Text variant="small" color="muted" style={{ flexShrink: 1 }}>
               {joinDetails(
                 goal.area && AREA_LABELS[goal.area],
-                goal.unit ?? (goal.measure && MEASURES[goal.measure].label),
+
                 DIRECTION_LABELS[goal.direction],
               )}
             </Text>

@@ -60,7 +60,7 @@ export function MinutesInput({ form, timer }: { form: EntryFormApi; timer?: Minu
         <Row gap="xs">
           <Icon name="timer" color="accent" size={18} />
           <Text variant="small" color="accent" style={{ flex: 1 }}>
-            <Elapsed since={startedAt} /> running. It is added when you stop or save.
+            <Elapsed since={startedAt} /> · added when you stop or save
           </Text>
         </Row>
       )}

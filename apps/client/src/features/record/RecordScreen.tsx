@@ -14,6 +14,7 @@ import { useToast } from '@/ui/Toast';
 import { entryFormRules } from './entry-form';
 import { entryValues, hasData, recordableGoals, suggestedSubject } from './entry-values';
 import { EntryFields } from './EntryFields';
+import { GoalSoFar } from './GoalSoFar';
 import { useMinutesTimer } from './useMinutesTimer';
 
 function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
@@ -56,6 +57,7 @@ function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
       state={state}
       saveLabel="Save entry"
       beforeSave={timer.stop}
+      aside={<GoalSoFar record={record} control={form.control} />}
     >
       <EntryFields form={form} iep={iep} goals={goals} timer={timer} />
     </FormScreen>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import * as v from 'valibot';
 import { PdfPages } from '@/ui/pdf/PdfPages';
 import { EmptyState, Loading } from '@/ui/status';
-import { useColors } from '@/ui/theme';
+
 import { messageOf } from '@/ui/Toast';
 import { toReportOptions, type ReportControl, type ReportValues } from './report-values';
 import { useMakeReport } from './useMakeReport';
@@ -34,7 +34,7 @@ export function LivePreview({ record, control }: { record: StudentRecord; contro
   }, [makeReport, record, values]);
 
   return (
-    <View role="region" aria-label="Preview" style={{ flex: 1, backgroundColor: useColors().sunken }}>
+    <View role="region" aria-label="Preview" style={{ flex: 1 }}>
       {!preview && <Loading label="Preparing the preview" />}
       {preview &&
         ('bytes' in preview ? (

@@ -1,7 +1,7 @@
 import { ReportOptions } from '@iep/domain';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+
 import { useDrafts } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useSchemaForm } from '@/forms/useSchemaForm';
@@ -51,22 +51,18 @@ function ReportBuilder({ record }: RecordProps) {
   );
 
   return (
-    <View style={{ flex: 1, flexDirection: 'row' }}>
-      <View style={twoPanes ? { width: 500 } : { flex: 1 }}>
-        <Screen
-          title={useStudentLabel(record.student)}
-          subtitle="Progress report"
-          parent={paths.student(studentId)}
-          width="form"
-          footer={<SubmitButton state={state} label="Generate report" />}
-        >
-          <ScreenBody width="form">
-            <ReportFields record={record} control={control} setValue={form.setValue} />
-          </ScreenBody>
-        </Screen>
-      </View>
-      {twoPanes && <LivePreview record={record} control={control} />}
-    </View>
+    <Screen
+      title={useStudentLabel(record.student)}
+      subtitle="Progress report"
+      parent={paths.student(studentId)}
+      width="form"
+      aside={twoPanes && <LivePreview record={record} control={control} />}
+      footer={<SubmitButton state={state} label="Generate report" />}
+    >
+      <ScreenBody width="form">
+        <ReportFields record={record} control={control} setValue={form.setValue} />
+      </ScreenBody>
+    </Screen>
   );
 }
 

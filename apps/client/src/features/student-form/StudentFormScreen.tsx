@@ -100,7 +100,7 @@ function StudentForm({ record }: { record?: StudentRecord }) {
           </Column>
         </Row>
         <NamesakeNotice control={control} />
-        <ChoiceField control={control} name="grade" label="Grade" options={GRADE_OPTIONS} />
+        <ChoiceField control={control} name="grade" label="Grade" size="key" options={GRADE_OPTIONS} />
         <SideBySide minWidth={220}>
           <TextField control={control} name="school" label="School" optional autoCapitalize="words" />
           <TextField

@@ -33,7 +33,6 @@ export function GoalCard({
   const progress = useMemo(() => goalProgress(record, goal), [record, goal]);
   const { latest } = progress.summary;
   const details = joinDetails(
-    wide && goal.unit,
     goal.objectives.length > 0 && countOf(goal.objectives.length, 'objective'),
     goal.direction === 'decrease' && DIRECTION_LABELS.decrease,
   );
@@ -65,7 +64,9 @@ export function GoalCard({
       </Row>
       <Row wrap>
         {badges}
-        {!wide && latest && <Text variant="label">Latest {formatValue(goal, latest.value)}</Text>}
+        {!wide && latest && (
+          <Text variant="label">Latest {formatValue({ ...goal, unit: null }, latest.value)}</Text>
+        )}
         {details !== '' && (
           <Text variant="small" color="muted">
             {details}

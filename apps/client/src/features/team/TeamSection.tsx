@@ -9,7 +9,7 @@ import { ScreenBody } from '@/ui/Screen';
 function Team({ record }: RecordProps) {
   const me = useAccount().id;
   return (
-    <ScreenBody width="form">
+    <ScreenBody>
       <RowGroup>
         {record.members
           .filter(({ leftAt }) => leftAt === null)

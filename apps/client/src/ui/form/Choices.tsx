@@ -22,6 +22,7 @@ export const optionsOf = (labels: Record<string, string>): Option[] =>
 
 const SIZES = {
   chip: {},
+key: { flexGrow: 1, paddingHorizontal: space.sm },
   tile: { flexGrow: 1, flexBasis: '31%', minWidth: 136, alignItems: 'flex-start' },
   even: { flex: 1 },
   tally: { flex: 1, minHeight: touch.tally },
@@ -46,7 +47,7 @@ export function Choices(props: ChoicesProps) {
   const { label, options, value, onChange, size = 'chip', clearable, focusRef, ...aria } = props;
   const styles = useStyles();
   return (
-    <Row wrap align="stretch" role="radiogroup" aria-label={label} {...aria}>
+    <Row wrap gap={size === 'key' ? 'xs' : 'sm'} align="stretch" role="radiogroup" aria-label={label} {...aria}>
       {options.map((option, index) => {
         const chosen = option.value === value;
         return (
@@ -65,7 +66,7 @@ export function Choices(props: ChoicesProps) {
               >
                 {option.label}
               </Text>
-              {chosen && size !== 'chip' && <Icon name="check" color="accent" size={18} />}
+              {chosen && size !== 'chip' && size !== 'key' && <Icon name="check" color="accent" size={18} />}
             </Row>
             {option.detail && (
               <Text variant="small" color="muted">

@@ -23,7 +23,8 @@ function TypedInput({ form, measure, unit }: ScoreInputProps) {
       name="value"
       label="Score"
       inputMode="decimal"
-      suffix={MEASURES[measure].hasUnit ? unit : '%'}
+      hint={unit ? `In ${unit}` : undefined}
+      suffix={MEASURES[measure].hasUnit ? null : '%'}
       style={LARGE}
     />
   );

@@ -63,8 +63,7 @@ export function TrialsInput({ form }: { form: EntryFormApi }) {
       <Row gap="md">
         <Button tally icon="close" label="Incorrect" onPress={() => count('-', 1)} style={{ flex: 1 }} />
         <Button
-          tally
-          kind="soft"
+          tally kind="primary"
           icon="check"
           label="Correct"
           onPress={() => count('+', 1)}

@@ -1,0 +1,40 @@
+import { formatDate, goalProgress, type StudentRecord } from '@iep/domain';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { outcomeOf, subjectOf } from '@/parts/entry-labels';
+import { ProgressFigures } from '@/parts/ProgressFigures';
+import { GoalChart } from '@/ui/chart/GoalChart';
+import { Card, Column, Divider, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import type { EntryControl } from './entry-values';
+
+const RECENT_ENTRIES = 4;
+
+/** The chosen goal's chart and last entries, beside the form where there is room. */
+export function GoalSoFar({ record, control }: { record: StudentRecord; control: EntryControl }) {
+  const [goalId, objectiveId] = useWatch({ control, name: ['goalId', 'objectiveId'] });
+  const goal = record.goals.find(({ id }) => id === goalId);
+  const whole = useMemo(() => goal && goalProgress(record, goal), [record, goal]);
+  if (!whole) return null;
+  const progress = whole.objectives.find(({ objective }) => objective.id === objectiveId) ?? whole;
+  const recent = progress.entries.slice(-RECENT_ENTRIES).reverse();
+  return (
+    <Card title={`${subjectOf({ objectiveId }, goal)} so far`}>
+      <GoalChart progress={progress} height={220} />
+      <ProgressFigures progress={progress} />
+      {recent.length > 0 && <Divider />}
+      <Column gap="sm">
+        {recent.map((entry) => (
+          <Row key={entry.id} gap="lg">
+            <Text color="muted" style={{ width: 108 }}>
+              {formatDate(entry.sessionDate)}
+            </Text>
+            <Text style={{ flex: 1 }}>
+              {entry.voidReason === null ? outcomeOf(entry, whole.goal.unit) : 'Voided'}
+            </Text>
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  );
+}
