@@ -1,0 +1,70 @@
+import { execFile, execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, readdirSync } from 'node:fs';
+import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
+
+const DEBIAN = '/usr/lib/postgresql';
+
+/** The folder of Postgres's programs, or undefined if there is none. */
+export function findPostgres({ POSTGRES_BIN, PATH = '' } = process.env): string | undefined {
+  const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN).sort((a, b) => Number(b) - Number(a)) : [];
+  const usual = [...PATH.split(delimiter), ...versions.map((version) => join(DEBIAN, version, 'bin'))];
+  return (POSTGRES_BIN ? [POSTGRES_BIN] : usual).find((folder) =>
+    ['initdb', 'postgres'].every((program) => existsSync(join(folder, program))),
+  );
+}
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** Postgres refuses to run as root. */
+function unprivilegedUser() {
+  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
+  return process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
+}
+
+/** A throw-away cluster on loopback. `url` signs in as its superuser. */
+export async function startCluster(bin: string) {
+  const folder = await mkdtemp(join(tmpdir(), 'iep-postgres-'));
+  const [data, passwordFile, password] = [join(folder, 'data'), join(folder, 'password'), randomUUID()];
+  const user = unprivilegedUser();
+  await writeFile(passwordFile, password);
+  if (user) for (const path of [folder, passwordFile]) await chown(path, user.uid, user.gid);
+  const options = { ...user, cwd: folder, env: { ...process.env, LC_ALL: 'C' } };
+  const init = ['-D', data, '-U', 'postgres', '-E', 'UTF8', '-A', 'scram-sha-256', '--pwfile', passwordFile];
+  await promisify(execFile)(join(bin, 'initdb'), [...init, '--no-sync'], options);
+
+  const port = await freePort();
+  // A zone far from UTC shows up any query that depends on the database's own.
+  const settings = ['max_connections=300', 'unix_socket_directories=', 'timezone=Pacific/Kiritimati'];
+  const postgres = spawn(
+    join(bin, 'postgres'),
+    ['-D', data, '-h', '127.0.0.1', '-p', String(port), '-F', ...settings.flatMap((each) => ['-c', each])],
+    { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
+  );
+  const exited = once(postgres, 'exit');
+  await new Promise<void>((resolve, reject) => {
+    let log = '';
+    postgres.stderr.on('data', (text) => (log += text).includes('ready to accept connections') && resolve());
+    exited.then(() => reject(new Error(`Postgres did not start:\n${log}`)), reject);
+  });
+
+  return {
+    url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    async stop() {
+      postgres.kill('SIGINT');
+      await exited;
+      await rm(folder, { recursive: true, force: true });
+    },
+  };
+}
