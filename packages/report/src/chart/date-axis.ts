@@ -54,7 +54,7 @@ export function dateAxis(range: DateRange, plot: Box, width: number, lettering: 
   const labels = dates.flatMap((date, index): Label[] => {
     const year = date.slice(0, 4);
     return [format(date), ...(dates[index - 1]?.startsWith(year) ? [] : [year])].map((text, row) =>
-      label(lettering, text, [x(date), plot.bottom + 6 + (row + 0.5) * lineHeightOf(lettering)], 'middle'),
+      label(lettering, text, [x(date), plot.bottom + (row + 1) * lineHeightOf(lettering)], 'middle'),
     );
   });
   return { ticks: dates.map(x), labels };

@@ -47,8 +47,9 @@ function levelsOf(aim: Aim, stacked: boolean) {
 }
 
 function scoreStrokes(points: ChartPoint[], positions: Position[]): Stroke[] {
-  const spacing = ((positions.at(-1)?.[0] ?? 0) - (positions[0]?.[0] ?? 0)) / (positions.length - 1);
-  const diameter = positions.length < 8 ? 7 : Math.min(Math.max(spacing, 4), 7);
+  const gaps = positions.slice(1).map(([x], index) => x - (positions[index]?.[0] ?? x));
+  const usualGap = gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 2)] ?? 0;
+  const diameter = positions.length < 8 ? 7 : Math.min(Math.max(usualGap, 4.5), 7);
   const earlier = positions.filter((_, index) => points[index]?.earlier);
   return [
     lines({ ...PENS.scores, width: (PENS.scores.width * diameter) / 7 }, positions),
@@ -64,7 +65,7 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
   const lineHeight = lineHeightOf(lettering);
   const widest = (texts: string[]) => Math.max(GAP, ...texts.map(widthOf));
 
-  const [top, bottom] = [lineHeight * 2.1, height - lineHeight * 2 - GAP];
+  const [top, bottom] = [lineHeight * 2.1, height - lineHeight * 2.5];
   const { lowest, highest, ticks } = valueAxis(chart, (bottom - top) / (lineHeight * 1.5));
   const levels = levelsOf(aim, width < NARROW);
   const left = widest(ticks.map((tick) => formatLevel(aim, tick))) + GAP;
@@ -102,7 +103,7 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
     label(lettering, captionText, [0, lineHeight / 2], 'start'),
     ...ticks.map((tick) => label(lettering, formatLevel(aim, tick), [left - GAP, y(tick)], 'end')),
     ...months.labels,
-    ...levelLabels(levelLines, right + GAP, bottom + GAP, lettering),
+    ...levelLabels(levelLines, right + GAP, bottom + lineHeight / 2, lettering),
     ...(aimLine ? aimLabel([place(aimLine[0]), place(aimLine[1])], otherLines, plot, lettering) : []),
   ];
   return { strokes: visible(strokes), labels };

@@ -17,6 +17,8 @@ export type Run = Omit<Letter, 'offset'> & { letters: string[] };
 const bidi = bidiFactory();
 const LETTER = /[^][\p{M}\u200c\u200d]*/gu;
 const RIGHT_TO_LEFT = /[\u0590-\u077f\ufb1d-\ufb4f]/;
+/** Hidden marks that would print words and numbers backward. They are not obeyed. */
+const OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
 
 const codeOf = (character: string) =>
   `[U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}]`;
@@ -43,7 +45,7 @@ export function plainRun([span, ...others]: TextSpan[], faces: Faces): Run | nul
 }
 
 export function lettersOf(spans: TextSpan[], faces: Faces, direction: 'ltr' | 'auto') {
-  const whole = spans.map(({ text }) => text).join('');
+  const whole = spans.map(({ text }) => text.replace(OVERRIDES, '\u200b')).join('');
   const embedding = RIGHT_TO_LEFT.test(whole) ? bidi.getEmbeddingLevels(whole, direction) : null;
   const letters: Letter[] = [];
   let start = 0;

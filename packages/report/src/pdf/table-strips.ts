@@ -6,7 +6,6 @@ import {
   drawArtifact,
   drawBand,
   drawTagged,
-  PAGE,
   SMALL_TEXT,
   TEXT,
   type Sheet,
