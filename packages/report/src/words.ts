@@ -77,7 +77,6 @@ export const WORDS = {
   date: 'Date',
   score: 'Score',
   session: 'Session',
-  minutes: 'Minutes',
   recordedBy: 'Recorded by',
   missedReasons: MISSED_REASON_LABELS,
   voided: 'Score voided',

@@ -24,7 +24,7 @@ export interface Cell {
   detail?: string;
 }
 
-export interface Column {
+interface Column {
   caption?: string;
   /** The part of the table's width that it takes when every cell fits. */
   share: number;

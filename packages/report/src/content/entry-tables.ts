@@ -10,8 +10,8 @@ function entryTable(entries: ReportEntry[], caption: string, outcomeOf: (entry: 
     columns: [
       { caption: WORDS.date, share: 23 },
       { caption, share: 30 },
-      { caption: WORDS.minutes, share: 13, alignRight: true },
-      { caption: WORDS.recordedBy, share: 34 },
+      { caption: WORDS.sdiMinutes, share: 15, alignRight: true },
+      { caption: WORDS.recordedBy, share: 32 },
     ],
     rows: entries.map((entry) => ({
       cells: [

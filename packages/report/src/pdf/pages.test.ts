@@ -26,7 +26,7 @@ describe('a long report', async () => {
     const [, ...later] = pages.filter((page) => page.includes('of 10) 5 Dana'));
     expect(later.length).toBeGreaterThan(2);
     for (const page of later)
-      expect(page).toMatch(/^1\. Decoding \(continued\) Date Score Minutes Recorded by Mar/);
+      expect(page).toMatch(/^1\. Decoding \(continued\) Date Score SDI minutes Recorded by Mar/);
   });
 
   test('sets text at 14 pt, and nothing below 12', async () => {
