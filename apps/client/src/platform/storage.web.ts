@@ -24,78 +24,92 @@ const cipher = (vault: string, name: string, iv: Sealed['iv']) => ({
   additionalData: bytesOf(`${vault}/${name}`),
 });
 
+let connection: Promise<IDBPDatabase<Schema>> | undefined;
+
+/** Connects again after a browser has dropped the connection, as it does when site data is cleared. */
+const connect = () =>
+  (connection ??= openDB<Schema>('iep-tracker', 1, {
+    upgrade(database) {
+      database.createObjectStore('keys');
+      database.createObjectStore('items');
+    },
+    terminated: () => (connection = undefined),
+  }).catch((error: unknown) => {
+    connection = undefined;
+    throw error;
+  }));
+
+const begin = (database: IDBPDatabase<Schema>) =>
+  database.transaction(['keys', 'items'], 'readwrite', { durability: 'strict' });
+
+// Keys are read each time, because another tab may have destroyed and remade the vault.
+async function keyForWriting(vault: string): Promise<CryptoKey> {
+  const database = await connect();
+  const held = await database.get('keys', vault);
+  if (held) return held;
+  const key = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, [
+    'encrypt',
+    'decrypt',
+  ]);
+  const transaction = begin(database);
+  await Promise.all([transaction.objectStore('keys').put(key, vault), transaction.done]);
+  // Not awaited: some browsers ask the user, and storage works whatever the answer.
+  navigator.storage.persist().catch(() => undefined);
+  return key;
+}
+
+async function seal(vault: string, name: string, text: string): Promise<Sealed> {
+  const iv = crypto.getRandomValues(new Uint8Array(12));
+  const key = await keyForWriting(vault);
+  return { iv, data: await crypto.subtle.encrypt(cipher(vault, name, iv), key, bytesOf(text)) };
+}
+
+const storage: Storage = {
+  async names(vault) {
+    const database = await connect();
+    return (await database.getAllKeys('items', wholeVault(vault))).map(([, name]) => name);
+  },
+
+  async read(vault, name) {
+    const database = await connect();
+    const [key, sealed] = await Promise.all([
+      database.get('keys', vault),
+      database.get('items', [vault, name]),
+    ]);
+    if (!sealed) return undefined;
+    if (!key) throw new Error('The key to this item is gone.');
+    return new TextDecoder().decode(
+      await crypto.subtle.decrypt(cipher(vault, name, sealed.iv), key, sealed.data),
+    );
+  },
+
+  async write(vault, items) {
+    // Sealed first, since a transaction ends as soon as it waits for anything else.
+    const rows: { name: string; sealed: Sealed | null }[] = [];
+    for (const [name, text] of items)
+      rows.push({ name, sealed: text === null ? null : await seal(vault, name, text) });
+    const transaction = begin(await connect());
+    const store = transaction.objectStore('items');
+    await Promise.all([
+      ...rows.map(({ name, sealed }) =>
+        sealed ? store.put(sealed, [vault, name]) : store.delete([vault, name]),
+      ),
+      transaction.done,
+    ]);
+  },
+
+  async destroy(vault) {
+    const transaction = begin(await connect());
+    await Promise.all([
+      transaction.objectStore('keys').delete(vault),
+      transaction.objectStore('items').delete(wholeVault(vault)),
+      transaction.done,
+    ]);
+  },
+};
+
 export async function openStorage(): Promise<Storage> {
   if (!isSecureContext) throw new ApiError('unavailable', INSECURE);
-  const connect = (): Promise<IDBPDatabase<Schema>> =>
-    openDB<Schema>('iep-tracker', 1, {
-      upgrade(created) {
-        created.createObjectStore('keys');
-        created.createObjectStore('items');
-      },
-      // A browser may drop the connection, as when its site data is cleared.
-      terminated: () => void connect().then((reopened) => (database = reopened)),
-    });
-  let database = await connect();
-  const begin = () => database.transaction(['keys', 'items'], 'readwrite', { durability: 'strict' });
-
-  // Keys are read each time, because another tab may have destroyed and remade the vault.
-  async function keyForWriting(vault: string): Promise<CryptoKey> {
-    const held = await database.get('keys', vault);
-    if (held) return held;
-    const key = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, [
-      'encrypt',
-      'decrypt',
-    ]);
-    const transaction = begin();
-    await Promise.all([transaction.objectStore('keys').put(key, vault), transaction.done]);
-    // Not awaited: some browsers ask the user, and storage works whatever the answer.
-    navigator.storage.persist().catch(() => undefined);
-    return key;
-  }
-
-  async function seal(vault: string, name: string, text: string): Promise<Sealed> {
-    const iv = crypto.getRandomValues(new Uint8Array(12));
-    const key = await keyForWriting(vault);
-    return { iv, data: await crypto.subtle.encrypt(cipher(vault, name, iv), key, bytesOf(text)) };
-  }
-
-  return {
-    names: async (vault) => (await database.getAllKeys('items', wholeVault(vault))).map(([, name]) => name),
-
-    async read(vault, name) {
-      const [key, sealed] = await Promise.all([
-        database.get('keys', vault),
-        database.get('items', [vault, name]),
-      ]);
-      if (!sealed) return undefined;
-      if (!key) throw new Error('The key to this item is gone.');
-      return new TextDecoder().decode(
-        await crypto.subtle.decrypt(cipher(vault, name, sealed.iv), key, sealed.data),
-      );
-    },
-
-    async write(vault, items) {
-      // Sealed first, since a transaction ends as soon as it waits for anything else.
-      const rows: { name: string; sealed: Sealed | null }[] = [];
-      for (const [name, text] of items)
-        rows.push({ name, sealed: text === null ? null : await seal(vault, name, text) });
-      const transaction = begin();
-      const store = transaction.objectStore('items');
-      await Promise.all([
-        ...rows.map(({ name, sealed }) =>
-          sealed ? store.put(sealed, [vault, name]) : store.delete([vault, name]),
-        ),
-        transaction.done,
-      ]);
-    },
-
-    async destroy(vault) {
-      const transaction = begin();
-      await Promise.all([
-        transaction.objectStore('keys').delete(vault),
-        transaction.objectStore('items').delete(wholeVault(vault)),
-        transaction.done,
-      ]);
-    },
-  };
+  await connect();
+  return storage;
 }

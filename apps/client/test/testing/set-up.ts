@@ -1,4 +1,5 @@
 /** Replaces only the native half of each module, so that Expo's JavaScript and the app's own both run. */
+import { configure } from '@testing-library/react-native';
 import { ExpoCrypto, ExpoCryptoAES } from './native/crypto';
 import { ExpoNetwork, network } from './native/network';
 import { ExpoSecureStore } from './native/secure-store';
@@ -28,4 +29,11 @@ globalThis.fetch = async (url, request) => {
   return fromNode.fetch(url, request);
 };
 
-beforeEach(phone.erase);
+// The server is real, and the machine may be busy.
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+  phone.erase();
+  // Replies arrive when they will, outside any `act`, so tests wait for what they expect to see.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

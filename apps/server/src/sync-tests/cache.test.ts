@@ -73,7 +73,7 @@ it('neither hides a saved entry nor shows a deleted one while an older reply lan
   await sam.record(app, 7);
   const shown = new Set();
   app.workspace().view.subscribe(() => shown.add(String(app.entries(sam.id).map(({ correct }) => correct))));
-  await expect.poll(() => app.view().sync.pendingIds.size).toBe(0);
+  await expect.poll(() => app.view().sync.pendingIds.size, { timeout: 20_000 }).toBe(0);
   release();
   await polling;
   await device.settled();

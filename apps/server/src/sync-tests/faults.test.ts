@@ -88,7 +88,9 @@ async function run(plan, weather) {
       if (!isDiskFull) throw error;
     });
     await new Promise(setImmediate);
-    await expect.poll(() => tabs.map(shownIn), { interval: 1 }).toEqual([expected(), expected()]);
+    await expect
+      .poll(() => tabs.map(shownIn), { interval: 1, timeout: 20_000 })
+      .toEqual([expected(), expected()]);
   }
 
   await device.settled();
@@ -103,5 +105,8 @@ async function run(plan, weather) {
   for (const [id, history] of histories) expect(await school.historyOf(id)).toEqual(history);
 }
 
-it('shows and stores exactly what was saved, whatever the network, the disk and restarts do', () =>
-  fc.assert(fc.asyncProperty(steps, networks, run), { seed: 2027, numRuns: 40 }));
+it(
+  'shows and stores exactly what was saved, whatever the network, the disk and restarts do',
+  () => fc.assert(fc.asyncProperty(steps, networks, run), { seed: 2027, numRuns: 40 }),
+  240_000,
+);
