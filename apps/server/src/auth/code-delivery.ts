@@ -13,10 +13,11 @@ const PATIENCE_MS = 10_000;
 export function codeDelivery({ mail }: Settings): CodeDelivery {
   if (!mail)
     return { kind: 'terminal', send: (email, code) => console.log(`Sign-in code for ${email}: ${code}`) };
+  const { hostname, searchParams } = new URL(mail.url);
   const transport = createTransport({
     url: mail.url,
     // Codes and the mail password never cross a network in the clear, unless SMTP_URL says so.
-    requireTLS: !isLoopback(new URL(mail.url).hostname),
+    requireTLS: !isLoopback(hostname) && searchParams.get('requireTLS') !== 'false',
     connectionTimeout: PATIENCE_MS,
     greetingTimeout: PATIENCE_MS,
     socketTimeout: PATIENCE_MS,

@@ -13,6 +13,6 @@ export const lacksPrivilege = (error: unknown): boolean => codeOf(error) === '42
 
 /** Lost connections, timeouts, a full disk, a shutdown, a standby, a deadlock: all worth trying again. */
 export const isTemporary = (error: unknown): boolean =>
-  /^(08|40|53|57|58|25006|CONNECT|QUEUE_TIMEOUT|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/.test(
+  /^(08|40|53|55|57|58|25006|CONNECT|QUEUE_TIMEOUT|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/.test(
     codeOf(error),
   );

@@ -71,13 +71,14 @@ describeOnPostgres('a shared Postgres', () => {
     const sam = await addStudent(await server.signIn());
     const entry = sam.anEntry();
 
-    await administer(clusterUrl, `alter database ${name} connection limit 0`);
+    await administer(clusterUrl, `alter database ${name} allow_connections false`);
     await administer(
       clusterUrl,
       `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
     );
     expect([await entry.send(sam.owner), await sam.edit({})]).toEqual(['503 unavailable', '503 unavailable']);
-    await administer(clusterUrl, `alter database ${name} connection limit -1`);
-    expect([await entry.send(sam.owner), await sam.edit({})]).toEqual(['200', '200']);
+    await administer(clusterUrl, `alter database ${name} allow_connections true`);
+    await expect.poll(() => entry.send(sam.owner), { timeout: 30_000 }).toBe('200');
+    expect(await sam.edit({})).toBe('200');
   });
 });

@@ -20,7 +20,7 @@ async function connect(url: string) {
       types,
       connect_timeout: 10,
       queue_timeout: 15,
-      // The default grows to 20 seconds, long after a restarted database is back.
+      // Queries fail until the next attempt to connect, and the default wait grows with each failure.
       backoff: 0.25,
       onnotice: () => {},
       connection: { application_name: 'iep-tracker', DateStyle: 'ISO' },
