@@ -16,7 +16,11 @@ import { describe, expect, it } from 'vitest';
 import { demoCaseload } from './caseload';
 import { STORIES } from './stories';
 
-const TODAYS = [...Array.from({ length: 74 }, (_, step) => addDays('2027-01-06', step * 5)), '2028-02-29'];
+const TODAYS = [
+  ...Array.from({ length: 74 }, (_, step) => addDays('2027-01-06', step * 5)),
+  '2028-02-29',
+  '2028-07-10',
+];
 const CASELOADS = TODAYS.map((today) => ({ today, ...demoCaseload(today) }));
 const { people, records } = demoCaseload('2027-03-10');
 

@@ -7,7 +7,7 @@ export const STAFF = {
   ot: { email: 'marcus.bell@example.org', displayName: 'Marcus Bell' },
   aide: { email: 'elena.soto@example.org', displayName: 'Elena Soto' },
 };
-export type StaffRole = keyof typeof STAFF;
+type StaffRole = keyof typeof STAFF;
 
 export const SCHOOL = 'Alder Creek Elementary';
 
