@@ -18,3 +18,6 @@ export const meansNothing = (text: string): boolean =>
   /^(?:[-–—.?]*|#?n\/?a|n\.a\.?|nan|null|nd|tbd|no data|no score|not (?:scored|probed|tested|assessed))$/i.test(
     text,
   );
+
+/** What people write in place of repeating the student or goal above. */
+export const isDitto = (text: string): boolean => /^(?:["'“”〃^]+|ditto|same(?: as above)?)$/i.test(text);

@@ -68,3 +68,8 @@ it('gives an objective its own levels and entries', () => {
     'Row 4, Objective (empty): Repeat the objective',
   );
 });
+
+it('reads ditto marks as the student and goal above', () => {
+  const records = recordsOf('Student,Goal,Date,Score', 'Sam,Reads,3/1/26,4', '〃,same,3/2/26,5');
+  expect(records).toMatchObject([{ goals: [{ text: 'Reads' }], entries: [{ value: 4 }, { value: 5 }] }]);
+});

@@ -5,7 +5,7 @@ import { dateOrderOf, readDate, type DateOrder } from '../cells/dates';
 import { missedReasonOf, readMark } from '../cells/marks';
 import { readName, type Name } from '../cells/names';
 import { hasDecimalComma, readMinutes } from '../cells/numbers';
-import { meansNothing } from '../cells/words';
+import { isDitto, meansNothing } from '../cells/words';
 import { checked, readEach, refuse, type Cell } from '../problems';
 import type { TableRow } from '../table';
 import type { Column } from './columns';
@@ -55,7 +55,7 @@ function lineReader(sheet: Sheet, separator: string) {
     school: column('school', textOf(StudentInput.entries.school)),
     iepStart: dates('iepStart'),
     iepEnd: dates('iepEnd'),
-    goal: column('goal', textOf(GoalText)),
+    goal: column('goal', (cell) => (isDitto(cell.text) ? null : checked(cell, GoalText))),
     objective: column('objective', textOf(ObjectiveText)),
     measure: column('measure', readMeasure),
     unit: column('unit', textOf(GoalInput.entries.unit)),
@@ -79,7 +79,7 @@ function lineReader(sheet: Sheet, separator: string) {
       sheet.cell(row, isSplit ? 'firstName' : 'student'),
       sheet.cell(row, 'surname').text,
     ];
-    if (cell.text === '') return surname ? refuse(cell, 'Enter a first name.') : null;
+    if (cell.text === '' || isDitto(cell.text)) return surname ? refuse(cell, 'Enter a first name.') : null;
     const typed = `${cell.text}\n${surname}`;
     const value = names.get(typed) ?? readName(cell, surname);
     names.set(typed, value);

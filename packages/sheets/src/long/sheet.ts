@@ -1,5 +1,5 @@
 import { looksLikeDate } from '../cells/dates';
-import { meansNothing, wordKey } from '../cells/words';
+import { meansNothing } from '../cells/words';
 import { quote, readEach, refuse, type Cell, type SheetProblem } from '../problems';
 import type { TableRow } from '../table';
 import { findHeader, headingOf, type Column, type Header } from './columns';
@@ -56,8 +56,7 @@ export function sheetOf(table: TableRow[], notices: SheetProblem[]): Sheet {
   const namePosition = positions.student ?? positions.firstName ?? 0;
   const nameHeading = header.cells[namePosition] ?? '';
   const repeatsHeader = ({ cells }: TableRow) =>
-    cells[namePosition]?.length === nameHeading.length &&
-    wordKey(cells.join('')) === wordKey(header.cells.join(''));
+    cells[namePosition] === nameHeading && cells.every((text, at) => !text || text === header.cells[at]);
   const rows = table.filter((row) => row.number > header.number && !repeatsHeader(row));
   readEach(rows, (row) => checkWidth(row, header));
   checkFooters(rows, namePosition, nameHeading);
