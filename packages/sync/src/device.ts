@@ -25,20 +25,20 @@ export interface Tabs {
   listen(listener: (change: StoredChange) => void): () => void;
 }
 
-export interface Clock {
+interface Clock {
   now(): number;
   /** Returns a function that cancels the call. */
   after(milliseconds: number, callback: () => void): () => void;
 }
 
-export interface HttpRequest {
+interface HttpRequest {
   method: string;
   headers: Record<string, string>;
   body?: string;
   signal: AbortSignal;
 }
 
-export interface HttpReply {
+interface HttpReply {
   status: number;
   headers: { get(name: string): string | null };
   text(): Promise<string>;

@@ -6,6 +6,16 @@ import { useSignIn } from './session';
 
 const OPEN_STUDENT_INTERVAL = 15_000;
 
+let lastPoll = { key: '', at: 0 };
+
+/** Several screens of one student may be mounted, each with its own timer. One poll serves them all. */
+async function pollOnce(workspace: Workspace, studentId: string) {
+  const poll = { key: `${workspace.id}/${studentId}`, at: Date.now() };
+  if (poll.key === lastPoll.key && Math.abs(poll.at - lastPoll.at) < OPEN_STUDENT_INTERVAL / 2) return;
+  lastPoll = poll;
+  await workspace.pollStudent(studentId);
+}
+
 function useWorkspace<Value>(read: (workspace: Workspace) => Value): Value {
   const { workspace } = useSignIn();
   return useSyncExternalStore(workspace.view.subscribe, () => read(workspace));
@@ -18,7 +28,7 @@ export const useCaseload = (): Caseload => useWorkspace(({ view }) => view.get()
 /** Also keeps the record fresh for as long as it is mounted. */
 export function useRecord(studentId: string): RecordState {
   const { workspace } = useSignIn();
-  useSWR(['record', workspace.id, studentId], () => workspace.pollStudent(studentId), {
+  useSWR(['record', workspace.id, studentId], () => pollOnce(workspace, studentId), {
     refreshInterval: OPEN_STUDENT_INTERVAL,
   });
   return useWorkspace(({ view }) => view.get().record(studentId));

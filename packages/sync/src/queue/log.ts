@@ -37,7 +37,7 @@ export const inputOf = ({ id, authorId, authorRole, authorLabel, voidReason, ...
 
 export const isCreation = ({ action, entry }: Write) => action === 'save' && entry.version === 1;
 
-export const withVersion = (write: Write, version: number): Write => ({
+const withVersion = (write: Write, version: number): Write => ({
   ...write,
   entry: { ...write.entry, version },
 });
