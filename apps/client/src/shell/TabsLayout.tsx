@@ -1,4 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useNavigationState, useRoute } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/Icon';
@@ -37,11 +39,18 @@ function TabBar({ currentRoute }: { currentRoute?: string }) {
   );
 }
 
+/** The tabs are drawn on top of each other, where a keyboard could still reach those behind. */
+function Scene({ children }: { children: ReactNode }) {
+  const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.key) === useRoute().key;
+  return <View style={{ flex: 1, display: isCurrent ? 'flex' : 'none' }}>{children}</View>;
+}
+
 export function TabsLayout() {
   const { wide } = useLayout();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={({ state }) => !wide && <TabBar currentRoute={state.routes[state.index]?.name} />}
     >
       {DESTINATIONS.map(({ route }) => (

@@ -28,7 +28,7 @@ const CLEARANCE = 84;
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  
+
   const bottom = useSafeAreaInsets().bottom + CLEARANCE;
   const [toast, setToast] = useState<Toast | null>(null);
 

@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { localNoonOf } from '@iep/domain';
-import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 import { launchApp } from './app';
 import { codeFor, newEmail } from './inbox';
+import { datePicker, RNCDatePicker } from './native/date-picker';
 
 // The presets turn every asset into the same number, and have no web view.
 jest.mock('@/platform/report-fonts', () => ({
@@ -14,6 +15,12 @@ jest.mock('@/platform/report-fonts', () => ({
     ),
 }));
 jest.mock('@/ui/pdf/PdfWebView', () => 'PdfWebView');
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`,
+    () => RNCDatePicker,
+  );
+}
 
 const PRESSABLE = /^(button|link|radio|checkbox)$/;
 
@@ -25,7 +32,7 @@ const firstText = async (words) => (await screen.findAllByText(words))[0];
 
 async function chooseDate(label, date) {
   const chosen = localNoonOf(date);
-  if (Platform.OS === 'android') mockAndroidDialogDateChange(chosen);
+  datePicker.choice = chosen;
   await press(new RegExp(`^${label}:`));
   if (Platform.OS === 'ios') {
     await fireEvent(await screen.findByTestId('date-picker'), 'change', {

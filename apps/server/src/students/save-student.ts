@@ -1,4 +1,4 @@
-import { goalDatesProblem, goalsOf, type GoalInput, type Plan, type StudentInput } from '@iep/domain';
+import { goalDatesProblem, goalsOf, type Plan, type StudentInput } from '@iep/domain';
 import { sql } from 'kysely';
 import type { Queries } from '../db/database';
 import { invalid, refusal } from '../http/refusals';
@@ -27,7 +27,7 @@ async function changeIepDates(queries: Queries, plan: Plan, { id, ...dates }: St
     .execute();
 
   // A goal's blank date follows the IEP's, so the new dates could turn its aim line backward.
-  const squeezed = goalsOf(plan, id).find((goal) => goalDatesProblem(goal as GoalInput, dates));
+  const squeezed = goalsOf(plan, id).find((goal) => goalDatesProblem(goal, dates));
   if (!squeezed) return;
   throw invalid(
     squeezed.startDate === null

@@ -106,7 +106,7 @@ export type GoalInput = v.InferOutput<typeof GoalInput>;
 
 /** Checks the dates that need the IEP to be known, since a blank date follows the IEP's. */
 export function goalDatesProblem(
-  goal: GoalInput,
+  goal: Pick<GoalInput, 'startDate' | 'dueDate'> & { objectives: { dueDate: string | null }[] },
   iep: Pick<Iep, 'startDate' | 'endDate'>,
 ): FieldProblem | null {
   const start = goal.startDate ?? iep.startDate;

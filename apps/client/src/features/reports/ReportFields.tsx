@@ -39,7 +39,8 @@ export function ReportFields({ record, control, setValue }: ReportFieldsProps) {
     <>
       <Card title="Session dates" gap="md">
         <Choices
-          label="Common ranges" size="key"
+          label="Common ranges"
+          size="key"
           options={Object.keys(presets).map((name) => ({ value: name, label: name }))}
           value={
             Object.entries(presets).find(([, range]) => range.from === from && range.to === to)?.[0] ?? ''

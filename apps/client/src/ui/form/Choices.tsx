@@ -22,7 +22,7 @@ export const optionsOf = (labels: Record<string, string>): Option[] =>
 
 const SIZES = {
   chip: {},
-key: { flexGrow: 1, paddingHorizontal: space.sm },
+  key: { flexGrow: 1, paddingHorizontal: space.sm },
   tile: { flexGrow: 1, flexBasis: '31%', minWidth: 136, alignItems: 'flex-start' },
   even: { flex: 1 },
   tally: { flex: 1, minHeight: touch.tally },
@@ -47,7 +47,14 @@ export function Choices(props: ChoicesProps) {
   const { label, options, value, onChange, size = 'chip', clearable, focusRef, ...aria } = props;
   const styles = useStyles();
   return (
-    <Row wrap gap={size === 'key' ? 'xs' : 'sm'} align="stretch" role="radiogroup" aria-label={label} {...aria}>
+    <Row
+      wrap
+      gap={size === 'key' ? 'xs' : 'sm'}
+      align="stretch"
+      role="radiogroup"
+      aria-label={label}
+      {...aria}
+    >
       {options.map((option, index) => {
         const chosen = option.value === value;
         return (

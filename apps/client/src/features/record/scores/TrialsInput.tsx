@@ -63,7 +63,8 @@ export function TrialsInput({ form }: { form: EntryFormApi }) {
       <Row gap="md">
         <Button tally icon="close" label="Incorrect" onPress={() => count('-', 1)} style={{ flex: 1 }} />
         <Button
-          tally kind="primary"
+          tally
+          kind="primary"
           icon="check"
           label="Correct"
           onPress={() => count('+', 1)}

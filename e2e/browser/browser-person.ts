@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { pdfRuns, pdfText } from '@iep/report/testing';
+import { expect, type Page } from '@playwright/test';
+import type { Person } from '../journeys/person';
+
+const PRESSABLE = ['button', 'link', 'radio', 'checkbox'] as const;
+
+export function browserPerson(page: Page, server, email = `${randomUUID()}@school.example`) {
+  // Screens further down the stack stay in the page, hidden.
+  const shown = (locator) => locator.filter({ visible: true });
+  const text = (words) => shown(page.getByText(words, { exact: true }));
+  const input = (label) =>
+    shown(page.getByLabel(label, { exact: true })).and(page.locator('input, textarea'));
+  const control = (name) =>
+    PRESSABLE.map((role) => page.getByRole(role, { name, exact: true }))
+      .reduce((all, each) => all.or(each))
+      // An open dialog comes last, and covers the rest.
+      .last();
+
+  const person: Person = {
+    email,
+    emailedCode: () => server.codeFor(email),
+    press: (name) => control(name).click(),
+    type: (label, typed) => input(label).fill(typed),
+    chooseDate: (label, date) => input(label).fill(date),
+    see: (words) => expect(text(words).first()).toBeVisible(),
+    notSee: (words) => expect(text(words)).toHaveCount(0),
+    styleOf: (words) =>
+      text(words)
+        .first()
+        .evaluate((element) => {
+          const { fontWeight, fontStyle } = getComputedStyle(element);
+          return { bold: Number(fontWeight) >= 700, italic: fontStyle === 'italic' };
+        }),
+    field: (label) =>
+      input(label).evaluate((element) => ({
+        value: element.value,
+        message: document.getElementById(element.getAttribute('aria-describedby'))?.textContent ?? '',
+      })),
+    async readPdf() {
+      await expect(control('Save PDF')).toBeVisible();
+      const viewer = shown(page.getByTestId('pdf-pages'));
+      await expect(viewer.locator('canvas').first()).toBeVisible();
+      await expect(viewer).toContainText('IEP progress report');
+      const [download] = await Promise.all([page.waitForEvent('download'), person.press('Save PDF')]);
+      const bytes = await readFile(await download.path());
+      return { text: await pdfText(bytes), runs: await pdfRuns(bytes) };
+    },
+  };
+  return { ...person, page, input, control };
+}

@@ -1,0 +1,44 @@
+import { test as base, expect } from '@playwright/test';
+import { spawnServer } from '../../apps/server/src/testing/spawn-server';
+import { browserPerson } from './browser-person';
+
+const serverFixture = (options) => [
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async ({}, provide) => {
+    const server = await spawnServer(options);
+    await provide(server);
+    await server.stop();
+  },
+  { scope: 'worker', timeout: 120_000 },
+];
+
+export const LAPTOP = { width: 1366, height: 768 };
+
+/** Each person has a browser profile of their own. A script error or a request to another host fails the test. */
+export const test = base.extend({
+  server: serverFixture({}),
+  demoServer: serverFixture({ demo: true }),
+
+  async visit({ browser, viewport, colorScheme }, provide) {
+    const contexts = [];
+    const faults = [];
+    await provide(async (server, { email, ...options } = {}) => {
+      const context = await browser.newContext({ viewport, colorScheme, baseURL: server.url, ...options });
+      contexts.push(context);
+      context.on('weberror', (fault) => faults.push(fault.error().message));
+      context.on('request', (request) => {
+        if (/^https?:/.test(request.url()) && !request.url().startsWith(server.url))
+          faults.push(request.url());
+      });
+      const page = await context.newPage();
+      await page.goto('/');
+      return browserPerson(page, server, email);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+
+  newPerson: ({ visit, server }, provide) => provide((options) => visit(server, options)),
+});
+
+export { expect };

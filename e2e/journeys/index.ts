@@ -1,0 +1,4 @@
+import { mainJob } from './main-job';
+import type { Journeys } from './person';
+
+export const ACCEPTANCE_CHECKS: Journeys = { ...mainJob };
