@@ -131,6 +131,8 @@ return (
     'displayName', nullif(u.name, ''),
     'hasPassword', exists (select from private.credentials c where c.user_id = u.id and c.password is not null),
     'entitlement', (app.entitlement()).status,
+    'plan', null,
+    'entitledUntil', app.instant((app.entitlement()).ends_at),
     'trialEndsAt', app.instant(u.trial_ends_at))
   from private.users u where u.id = app.user_id());
 

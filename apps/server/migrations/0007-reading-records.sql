@@ -27,6 +27,8 @@ begin
         select user_id as "userId", display_name as "displayName", role,
           app.instant(joined_at) as "joinedAt", app.instant(left_at) as "leftAt"
         from app.members where student_id = student order by joined_at, role <> 'owner', user_id) m),
+    'invites', '[]'::json,
+    'handoverTo', null,
     'ieps', array(
       select to_json(i) from (
         select id, start_date as "startDate", end_date as "endDate", dates_assumed as "datesAssumed",

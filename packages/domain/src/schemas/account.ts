@@ -6,7 +6,7 @@ export const SHORTEST_PASSWORD = 10;
 export const LONGEST_PASSWORD = 128;
 export const TRIAL_DAYS = 30;
 
-const Email = v.pipe(
+export const Email = v.pipe(
   v.string('Enter your email address.'),
   v.trim(),
   v.toLowerCase(),
@@ -58,6 +58,10 @@ export const AccountSchema = v.object({
   displayName: v.nullable(v.string()),
   hasPassword: v.boolean(),
   entitlement: v.picklist(['trial', 'active', 'lapsed']),
+  /** What gives an active entitlement, or last gave a lapsed one; null for the trial. */
+  plan: v.nullable(v.picklist(['monthly', 'yearly', 'license'])),
+  /** When the entitlement ends, or ended. */
+  entitledUntil: v.string(),
   trialEndsAt: v.string(),
 });
 export type Account = v.InferOutput<typeof AccountSchema>;

@@ -45,6 +45,15 @@ const MemberSchema = v.object({
 });
 export type Member = v.InferOutput<typeof MemberSchema>;
 
+const InviteSchema = v.object({
+  id: text,
+  email: text,
+  role,
+  code: text,
+  expiresAt: text,
+});
+export type Invite = v.InferOutput<typeof InviteSchema>;
+
 const IepSchema = v.object({
   id: text,
   startDate: text,
@@ -128,6 +137,10 @@ export const PlanSchema = v.object({
   /** The reader's own role on this student's team. */
   role,
   members: v.array(MemberSchema),
+  /** Neither accepted nor canceled, though perhaps expired. Always empty for anyone but the owner. */
+  invites: v.array(InviteSchema),
+  /** The member who has been asked to take over as owner, and has not answered. */
+  handoverTo: maybeText,
   /** Oldest first. */
   ieps: v.array(IepSchema),
   /** The goals of every IEP, in the order that they were added. */

@@ -13,6 +13,7 @@ export const ERROR_STATUSES = {
   future_date: 400,
   wrong_credentials: 400,
   signed_out: 401,
+  stale_sign_in: 403,
   lapsed: 402,
   forbidden: 403,
   not_found: 404,
@@ -56,6 +57,9 @@ export type ChangesReply = v.InferOutput<typeof ChangesReply>;
 /** Acknowledges a write by naming it, which a Wi-Fi sign-in page that answers 200 cannot do. */
 export const SavedReply = v.object({ id: v.string(), version: v.number() });
 export type SavedReply = v.InferOutput<typeof SavedReply>;
+
+/** Acknowledges a change to something that has no version. */
+export const DoneReply = v.object({ id: v.string() });
 
 export const DeletedReply = v.object({ id: v.string(), deleted: v.literal(true) });
 export type DeletedReply = v.InferOutput<typeof DeletedReply>;

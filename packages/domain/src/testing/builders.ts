@@ -95,6 +95,8 @@ export const aRecord = (fields: Partial<StudentRecord> = {}): StudentRecord => (
   student: aStudent(),
   role: 'owner',
   members: [{ userId: OWNER_ID, displayName: 'Dana Rivera', role: 'owner', joinedAt: CREATED, leftAt: null }],
+  invites: [],
+  handoverTo: null,
   ieps: [anIep()],
   goals: [],
   ...fields,

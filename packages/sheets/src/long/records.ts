@@ -53,6 +53,8 @@ function recordOf(lines: Group<NamedLine>, hasGoalColumn: boolean, reading: Read
       createdAt: reading.now,
     },
     role: 'owner',
+    invites: [],
+    handoverTo: null,
     members: [],
     ieps: years.map(({ iep }) => iep),
     goals: years.flatMap(({ goals }) => goals),

@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+import { IEP_STATUS_LABELS, namesOf } from '../vocabulary';
+import { DateField, fieldRules, Fields, Id, NumberField, Optional } from './fields';
+
+export const IepStatusInput = Fields({
+  status: v.picklist(namesOf(IEP_STATUS_LABELS), 'Use active or archived.'),
+});
+export type IepStatusInput = v.InferOutput<typeof IepStatusInput>;
+
+/** Archives the previous IEP if it is still active, and starts the next with copies of the chosen goals. */
+export const NextIepInput = v.pipe(
+  Fields({
+    previousIepId: Id,
+    startDate: DateField,
+    endDate: DateField,
+    carriedGoals: v.pipe(
+      v.array(Fields({ goalId: Id, baseline: Optional(NumberField()) }), 'Send a list.'),
+      v.maxLength(200, 'Carry over at most 200 goals.'),
+    ),
+  }),
+  fieldRules(({ startDate, endDate }) => [
+    endDate <= startDate && { field: 'endDate', message: 'Choose a date after the start.' },
+  ]),
+);
+export type NextIepInput = v.InferOutput<typeof NextIepInput>;
