@@ -25,6 +25,7 @@ export * from './schemas/team';
 export * from './students';
 export * from './text/numbers';
 export * from './text/rich-text';
+export * from './text/student-name';
 export * from './text/toggle-style';
 export * from './timer';
 export * from './vocabulary';

@@ -1,0 +1,97 @@
+import type { Area } from '@iep/domain';
+import { SKILL_AREAS } from '../templates';
+import type { ScoredBy, Skill } from '../templates/skill';
+import type { GoalWords } from './read-goal';
+
+export interface MatchedSkill extends Skill {
+  area: Area;
+  scoredBy: ScoredBy;
+}
+
+/** Lowercase words and single spaces, with any speech sound such as /r/ as the word "SOUND". */
+const wordsOf = (text: string) =>
+  text
+    .toLowerCase()
+    .replace(/\/[^\s/\d]{1,4}\//g, ' SOUND ')
+    .replace(/['’]s\b/g, '')
+    .replace(/[^a-zA-Z\d]+/g, ' ')
+    .trim();
+
+function anyForm(word: string): string {
+  if (word === '_') return '\\w+(?: \\w+)?';
+  if (word.length < 3 && !/^[gd]o$/.test(word)) return word;
+  if (word.endsWith('e')) return `${word.slice(0, -1)}(?:e|es|ed|ing)`;
+  if (/[^aeiou]y$/.test(word)) return `${word.slice(0, -1)}(?:y|ies|ied|ying)`;
+  return `${word}(?:s|es|${word.slice(-1)}?(?:ed|ing))?`;
+}
+
+const anyOf = (phrases: string) =>
+  `(?:${phrases
+    .split('|')
+    .map((phrase) => phrase.trim().split(' ').map(anyForm).join(' '))
+    .join('|')})\\b`;
+
+export const mentions = (text: string, phrases: string) =>
+  new RegExp(`\\b${anyOf(phrases)}`).test(wordsOf(text));
+
+const MATCHERS = SKILL_AREAS.flatMap(({ area, scoredBy, skills }) =>
+  skills.map((skill) => ({
+    skill: { area, scoredBy, ...skill },
+    unless: skill.unless ? new RegExp(`\\b${anyOf(skill.unless)}`) : null,
+    cues: skill.cues.map((cue) => {
+      const [verbs = '', ...objects] = cue.split('>').map((part) => part.trim());
+      return {
+        // "Divide and read" has two main verbs.
+        verb: new RegExp(`^(?:\\w+ (?:and|or) )?${anyOf(verbs)}`),
+        objects: objects.map((words) => new RegExp(`\\b${anyOf(words)}`)),
+      };
+    }),
+  })),
+);
+
+/** Where the skill ends and its setting, purpose or topic begins. */
+const ASIDE =
+  /\b(?:instead of|rather than|without|during|when|whenever|while|after|before|given|in order to|so that|about|regarding|related to|needed|following (?:an?|the) |across|for (?:a|an|the|his|her|their)\b|(?:in|at|for) (?:\w+ )?(?:class|math|reading|science|art|music|gym|pe|lunch|recess)\b(?! (?:problem|fact|passage)))/;
+const LEAD_IN =
+  /^(?:(?!(?:app|multip|rep)ly)\w+ly (?:and )?|(?:demonstrate|show|improve|increase) (?:\w+ )?ability to |continue to )+/;
+/** An object that only points back to the material in the condition: "read them", "solve the problems". */
+const POINTS_BACK =
+  /^(?:\w+ (?:and|or) )?\w+(?: (?:\d+|of|out|at least|the|all|aloud))* (?:them|it|each|these|words?|problems|items|with \d|in \d)|^\w+$/;
+
+function focusOf(words: string): string {
+  const task = words.replace(LEAD_IN, '');
+  const end = task.slice(1).search(ASIDE);
+  return (end < 0 ? task : task.slice(0, end + 1)).trim().split(' ').slice(0, 18).join(' ');
+}
+
+/** The skill is decided by the goal's main verb and what it acts on. Conditions never decide it. */
+export function matchSkill(
+  { text, condition, behavior }: GoalWords,
+  unit: string | null,
+): MatchedSkill | null {
+  const words = behavior ? wordsOf(behavior) : `improve ${wordsOf(text)}`;
+  const everything = wordsOf(text);
+  // In "improve fine motor skills by cutting", and "use a number line to add", the skill comes second.
+  const [, means] =
+    /^(?:\w+ly )?(?:improve|increase|demonstrate|develop|show)\b.{0,80}? by (\w+(?:ing|ly) .*)/.exec(words) ??
+    [];
+  const [, purpose] = /^(?:\w+ly )?(?:use|apply)\b.{0,60}? to (.*)/.exec(words) ?? [];
+  for (const focus of [means ?? words, purpose].flatMap((part) => (part ? [focusOf(part)] : []))) {
+    const material =
+      POINTS_BACK.test(focus) && /^(?:given|shown|when (?:given|shown|presented)|presented)/.test(condition);
+    const reaches = [
+      `${focus} ${wordsOf(unit ?? '')}`,
+      ...(material ? [`${focus} ${wordsOf(condition)}`] : []),
+    ];
+    for (const reach of reaches) {
+      const found = MATCHERS.find(
+        ({ cues, unless }) =>
+          cues.some(
+            ({ verb, objects }) => verb.test(focus) && objects.every((object) => object.test(reach)),
+          ) && !unless?.test(everything),
+      );
+      if (found) return found.skill;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { SkillArea } from './skill';
+
+export const SKILL_AREAS: SkillArea[] = [];
