@@ -11,6 +11,8 @@ interface Mail {
   isRead?: true;
 }
 
+const SIGN_IN_CODE = /^Your sign-in code is (\d{6})$/m;
+
 /** A real mail server on loopback. Set `isFailing` to make it turn messages away. */
 export async function startInbox() {
   const messages: Mail[] = [];
@@ -33,21 +35,31 @@ export async function startInbox() {
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
+  async function waitFor<Found>(find: () => Found | undefined, missing: string): Promise<Found> {
+    for (let tries = 0; tries < 600; tries++, await sleep(25)) {
+      const found = find();
+      if (found) return found;
+    }
+    throw new Error(missing);
+  }
+  const sentTo = (email: string) => messages.filter(({ to }) => to === email.toLowerCase());
+
   const inbox = {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
     isFailing: false,
-    /** The newest code sent to this address, waiting for one if the last was already taken. */
-    async codeFor(email: string): Promise<string> {
-      for (let tries = 0; tries < 600; tries++, await sleep(25)) {
-        const mail = messages.filter(({ to }) => to === email.toLowerCase()).at(-1);
-        const code = mail && !mail.isRead && /\b\d{6}\b/.exec(mail.text)?.[0];
-        if (!code) continue;
+    /** The newest sign-in code sent to this address, waiting for one if the last was already taken. */
+    codeFor: (email: string) =>
+      waitFor(() => {
+        const mail = sentTo(email)
+          .filter(({ text }) => SIGN_IN_CODE.test(text))
+          .at(-1);
+        if (!mail || mail.isRead) return undefined;
         mail.isRead = true;
-        return code;
-      }
-      throw new Error(`No new code was sent to ${email}.`);
-    },
+        return SIGN_IN_CODE.exec(mail.text)?.[1];
+      }, `No new code was sent to ${email}.`),
+    /** The text of the newest message to this address, waiting for one if there is none. */
+    mailFor: (email: string) => waitFor(() => sentTo(email).at(-1)?.text, `Nothing was sent to ${email}.`),
     stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
   return inbox;

@@ -1,9 +1,10 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 import { startInbox } from './inbox';
 
 // Not import.meta, which Jest cannot load.
@@ -11,9 +12,16 @@ const SERVER = dirname(
   createRequire(join(process.cwd(), 'package.json')).resolve('@iep/server/package.json'),
 );
 const COMMAND = join(SERVER, '../../bin/iep-tracker.js');
+const BUILT_WEBSITE = join(SERVER, '../client/dist/web');
 
 /** Blank, so that the settings of whoever runs the tests cannot point them at real data. */
 const NO_SETTINGS = { HOST: '', DATABASE_URL: '', SMTP_URL: '', MAIL_FROM: '', PUBLIC_URL: '' };
+
+/** Runs the real command to its end, and returns what it printed. A failure rejects with its message. */
+export async function runCommand(env: Record<string, string>, ...args: string[]): Promise<string> {
+  const options = { env: { ...process.env, ...NO_SETTINGS, ...env } };
+  return (await promisify(execFile)(process.execPath, [COMMAND, ...args], options)).stdout;
+}
 
 async function launch(args: string[], env: Record<string, string>) {
   const child = spawn(process.execPath, [COMMAND, ...args], {
@@ -43,9 +51,10 @@ interface SpawnOptions {
 }
 
 /** Runs the real command on a free port, with a temporary store and a mail server on loopback. */
-export async function spawnServer({ demo, websiteFolder, env }: SpawnOptions = {}) {
+export async function spawnServer({ demo, websiteFolder = BUILT_WEBSITE, env }: SpawnOptions = {}) {
   const [dataDir, inbox] = await Promise.all([mkdtemp(join(tmpdir(), 'iep-test-')), startInbox()]);
-  const args = ['serve', ...(demo ? ['--demo'] : []), ...(websiteFolder ? ['--website', websiteFolder] : [])];
+  // Naming the folder keeps the command from building the website.
+  const args = ['serve', '--website', websiteFolder, ...(demo ? ['--demo'] : [])];
   const settings = { PORT: '0', DATA_DIR: dataDir, SMTP_URL: inbox.url, ...env };
   const cleanUp = () => Promise.all([inbox.stop(), rm(dataDir, { recursive: true, force: true })]);
 
@@ -64,6 +73,12 @@ export async function spawnServer({ demo, websiteFolder, env }: SpawnOptions = {
   return {
     url,
     codeFor: inbox.codeFor,
+    mailFor: inbox.mailFor,
+    /** Runs another command, such as `grant`, against this server's store. */
+    command(...commandArgs: string[]) {
+      const demoDir = /set DATA_DIR to (.+)\n/.exec(running.output())?.[1];
+      return runCommand(demo && demoDir ? { DATA_DIR: demoDir } : settings, ...commandArgs);
+    },
     output: () => running.output(),
     pid: () => running.child.pid,
     kill,
