@@ -2,9 +2,11 @@ import type { Account } from '@iep/domain';
 import type { Device } from './device';
 import { createObservable, type Observable } from './observable';
 import { createAuth } from './session/auth';
+import { createOwner } from './session/owner';
 import { createSessionStore, type SignIn } from './session/stored';
 import { STORE_LOCK } from './store/shelf';
-import { createWorkspace, type Owner, type Workspace } from './workspace';
+import { createUpdates } from './updates';
+import { createWorkspace, type Workspace } from './workspace';
 
 export type ClientSession =
   { status: 'signed-out' } | { status: 'signed-in'; account: Account; workspace: Workspace };
@@ -12,7 +14,6 @@ export type ClientSession =
 export type Client = Awaited<ReturnType<typeof openClient>>;
 
 const SIGNED_OUT: ClientSession = { status: 'signed-out' };
-const areEqual = (a: Account, b: Account) => JSON.stringify(a) === JSON.stringify(b);
 
 /** Resolves once everything stored is in memory. It sets no timers: the app says when to refresh. */
 export async function openClient(device: Device) {
@@ -21,24 +22,8 @@ export async function openClient(device: Device) {
   const locked = (work: () => Promise<void>) => device.lock(STORE_LOCK, work);
   let open: { signIn: SignIn; workspace: Workspace } | null = null;
   let isClosed = false;
-
-  const ownerOf = ({ stayId, account, token }: SignIn): Owner => ({
-    userId: account.id,
-    token,
-    isSignedIn: async () => (await sessions.read()).current?.stayId === stayId,
-    async updateAccount(fetchAccount, kind) {
-      const before = open?.signIn.account;
-      const fetched = await fetchAccount();
-      await locked(async () => {
-        const { current, toEnd } = await sessions.read();
-        if (current?.stayId !== stayId || areEqual(current.account, fetched)) return;
-        // A poll that was overtaken by an edit would bring the old name back.
-        if (kind === 'poll' && !(before && areEqual(current.account, before))) return;
-        await sessions.write({ current: { ...current, account: fetched }, toEnd });
-        await follow();
-      });
-    },
-  });
+  const updates = createUpdates(device);
+  const { finishSignOuts, forgetUser, ...auth } = createAuth(device, sessions, follow);
 
   /** Shows the stored session, whichever tab stored it. The caller holds the store's lock. */
   async function follow() {
@@ -50,7 +35,9 @@ export async function openClient(device: Device) {
       session.set(SIGNED_OUT);
     }
     if (!signIn || signIn === open?.signIn) return;
-    const workspace = open?.workspace ?? createWorkspace(device, ownerOf(signIn));
+    const workspace =
+      open?.workspace ??
+      createWorkspace(device, createOwner(device, sessions, signIn, { follow, forgetUser }));
     if (!open) await workspace.load();
     else if (open.signIn.id !== signIn.id) {
       workspace.renew(signIn.token);
@@ -60,7 +47,6 @@ export async function openClient(device: Device) {
     session.set({ status: 'signed-in', account: signIn.account, workspace });
   }
 
-  const { finishSignOuts, ...auth } = createAuth(device, sessions, follow);
   const stopListening = device.tabs.listen((change) => {
     const takeIn = async () => (sessions.isAbout(change) ? follow() : open?.workspace.takeIn(change));
     // The next refresh makes up for a failure here.
@@ -70,10 +56,11 @@ export async function openClient(device: Device) {
   function close() {
     isClosed = true;
     stopListening();
+    updates.close();
     open?.workspace.close();
   }
 
-  await locked(follow).catch((error: unknown) => {
+  await locked(() => updates.load().then(follow)).catch((error: unknown) => {
     close();
     throw error;
   });
@@ -81,6 +68,7 @@ export async function openClient(device: Device) {
   return {
     session: session as Observable<ClientSession>,
     auth,
+    updates,
     /** Does everything that is waiting for the server. Never rejects. */
     async refresh() {
       await locked(follow).catch(() => undefined);

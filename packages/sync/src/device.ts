@@ -1,5 +1,7 @@
 /** Everything that sync needs from the outside, so that a phone, a browser or a test can supply it. */
 
+import type { AppPlatform } from '@iep/domain';
+
 /** Named texts in vaults. Each vault is encrypted with a key of its own; the names are not secret. */
 export interface Storage {
   names(vault: string): Promise<string[]>;
@@ -45,6 +47,7 @@ interface HttpReply {
 }
 
 export interface Device {
+  app: { platform: AppPlatform; version: string };
   storage: Storage;
   lock: Lock;
   tabs: Tabs;

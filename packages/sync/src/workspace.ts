@@ -1,7 +1,13 @@
-import type { Account, EntryInput, GoalInput, ProfileInput, StudentInput } from '@iep/domain';
+import type { EntryInput } from '@iep/domain';
+import { accountActions } from './actions/account';
+import { createBilling } from './actions/billing';
+import { createOnline } from './actions/online';
+import { studentActions } from './actions/students';
+import { teamActions } from './actions/team';
+import type { Send } from './api/api';
 import { createConnection } from './api/connection';
 import { ApiError, hasCode } from './api/error';
-import { routes, type Call } from './api/routes';
+import { routes } from './api/routes';
 import { createCache } from './cache/cache';
 import { createRefresher } from './cache/refresh';
 import { coalesce } from './coalesce';
@@ -10,18 +16,10 @@ import { createDrafts } from './drafts';
 import { createObservable, type Observable } from './observable';
 import { drain } from './queue/drain';
 import { createQueue } from './queue/queue';
+import type { Owner } from './session/owner';
 import { STORE_LOCK } from './store/shelf';
 import type { UserStore } from './store/user-store';
 import { createViewer, EMPTY_VIEW, type View } from './view';
-
-/** The sign-in that a workspace belongs to. */
-export interface Owner {
-  userId: string;
-  token: string | null;
-  /** Asks the disk, since another tab may have signed out. The caller holds the store's lock. */
-  isSignedIn(): Promise<boolean>;
-  updateAccount(fetchAccount: () => Promise<Account>, kind: 'poll' | 'edit'): Promise<void>;
-}
 
 export type Workspace = ReturnType<typeof createWorkspace>;
 
@@ -45,7 +43,13 @@ export function createWorkspace(device: Device, owner: Owner) {
       }),
   };
   const connection = createConnection(device, owner.userId, owner.token, store.publish);
-  const { send } = connection;
+  const send: Send = (call) =>
+    connection.send(call).catch(async (error: unknown) => {
+      // The screens then offer the paywall, and not the same change again.
+      if (hasCode(error, 'lapsed'))
+        await owner.updateAccount(() => connection.send(routes.account()), 'poll').catch(ignore);
+      throw error;
+    });
   const cache = createCache(store);
   const queue = createQueue(store, {
     get: (id) => cache.copies.get(id)?.record,
@@ -62,6 +66,8 @@ export function createWorkspace(device: Device, owner: Owner) {
   });
   const showSent = coalesce(() => refresher.refreshStudents(queue.studentsAwaitingRefresh()));
   const sendSoon = () => void sendQueue().then(showSent).catch(ignore);
+  const online = createOnline(send, refresher, queue, sendQueue);
+  const billing = createBilling(device, owner, send, queue, sendSoon);
 
   const refresh = coalesce(async () => {
     try {
@@ -73,32 +79,23 @@ export function createWorkspace(device: Device, owner: Owner) {
       });
       await refresher.refreshCaseload();
       refreshFailed = false;
-      await owner.updateAccount(() => send(routes.account()), 'poll').catch(ignore);
+      await billing.checkEntitlements().catch(ignore);
     } catch {
       refreshFailed = true;
     }
     store.publish();
   });
 
-  async function saveOnline(studentId: string, call: Call<unknown>) {
-    await send(call).catch(async (error: unknown) => {
-      if (hasCode(error, 'conflict', 'archived', 'not_found'))
-        await refresher.refreshStudent(studentId).catch(ignore);
-      throw error;
-    });
-    await refresher.refreshStudent(studentId);
-  }
-
   return {
     id: device.newId(),
     view: view as Observable<View>,
+    billing,
+    entitlement: owner.entitlement,
     drafts: { get: drafts.get, set: drafts.set, remove: drafts.remove },
     actions: {
-      saveProfile: (input: ProfileInput) =>
-        owner.updateAccount(() => send(routes.saveProfile(input)), 'edit'),
-      saveStudent: (id: string, input: StudentInput) => saveOnline(id, routes.saveStudent(id, input)),
-      saveGoal: (studentId: string, goalId: string, input: GoalInput) =>
-        saveOnline(studentId, routes.saveGoal(studentId, goalId, input)),
+      ...accountActions(owner, { ...connection, send }, sendQueue),
+      ...studentActions(online),
+      ...teamActions(online, owner.userId),
       saveEntry: (studentId: string, entryId: string, input: EntryInput) =>
         queue.save(studentId, entryId, input).then(sendSoon),
       deleteEntry: (studentId: string, entryId: string) => queue.delete(studentId, entryId).then(sendSoon),

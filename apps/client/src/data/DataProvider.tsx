@@ -7,6 +7,8 @@ import { start, useAppState } from './session';
 
 const CASELOAD_INTERVAL = 60_000;
 const CATCH_UP_INTERVAL = 15_000;
+/** How often to see whether the daily version check is due. */
+const VERSION_INTERVAL = 15 * 60_000;
 
 /** SWR only decides when to refresh. The records themselves live in the device's encrypted copy. */
 const SCHEDULE: Parameters<typeof SWRConfig>[0]['value'] = {
@@ -41,7 +43,8 @@ function Refresher({ client, workspace }: { client: Client; workspace?: Workspac
     revalidateOnMount: false,
     revalidateOnFocus: false,
   });
-  useEffect(() => watchNetwork(client.refresh), [client]);
+  useSWR('version', client.updates.check, { refreshInterval: VERSION_INTERVAL });
+  useEffect(() => watchNetwork(() => void Promise.all([client.refresh(), client.updates.check()])), [client]);
   return null;
 }
 

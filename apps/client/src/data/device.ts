@@ -1,4 +1,5 @@
 import type { Device } from '@iep/sync';
+import { APP_PLATFORM, APP_VERSION } from '@/platform/app-version';
 import { clearSharedFiles } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import { hasNetwork } from '@/platform/network';
@@ -7,6 +8,7 @@ import { openStorage } from '@/platform/storage';
 import { lock, tabs } from '@/platform/tabs';
 
 export const openDevice = async (): Promise<Device> => ({
+  app: { platform: APP_PLATFORM, version: APP_VERSION },
   storage: await openStorage(),
   lock,
   tabs,

@@ -1,5 +1,5 @@
 import type { Account } from '@iep/domain';
-import type { Caseload, RecordState, SyncStatus, Workspace } from '@iep/sync';
+import type { Billing, Caseload, Entitlement, RecordState, SyncStatus, Workspace } from '@iep/sync';
 import { useSyncExternalStore } from 'react';
 import useSWR from 'swr';
 import { useSignIn } from './session';
@@ -37,6 +37,10 @@ export function useRecord(studentId: string): RecordState {
 export const useSyncStatus = (): SyncStatus => useWorkspace(({ view }) => view.get().sync);
 
 export const useActions = () => useSignIn().workspace.actions;
+
+export const useBilling = (): Billing => useSignIn().workspace.billing;
+
+export const useEntitlement = (): Entitlement => useWorkspace(({ entitlement }) => entitlement());
 
 export const useDrafts = () => useSignIn().workspace.drafts;
 

@@ -1,5 +1,19 @@
 export { ApiError, type RefusedEntry } from '@iep/sync';
+export { APP_VERSION } from '@/platform/app-version';
 export { newId } from '@/platform/ids';
+export { SITE_URL } from '@/platform/server';
 export { DataProvider } from './DataProvider';
-export { useAccount, useActions, useCaseload, useDraft, useDrafts, useRecord, useSyncStatus } from './hooks';
+export { exportCaseload } from './export';
+export {
+  useAccount,
+  useActions,
+  useBilling,
+  useCaseload,
+  useDraft,
+  useDrafts,
+  useEntitlement,
+  useRecord,
+  useSyncStatus,
+} from './hooks';
 export { auth, useSession } from './session';
+export { useUpdate } from './update';

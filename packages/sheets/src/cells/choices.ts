@@ -1,4 +1,6 @@
 import {
+  AREA_LABELS,
+  GOAL_STATUS_LABELS,
   GRADES,
   MasteryInput,
   type Direction,
@@ -53,6 +55,15 @@ const namedDirection = spelledAs<Direction>({
 
 export const readDirection = (cell: Cell): Direction =>
   namedDirection(cell.text) ?? refuse(cell, 'Write increase or decrease.');
+
+function labelReader<Name extends string>(labels: Record<Name, string>) {
+  const named = spelledAs(labels);
+  return (cell: Cell): Name =>
+    named(cell.text) ?? refuse(cell, `Write one of: ${Object.values(labels).join(', ')}.`);
+}
+
+export const readArea = labelReader(AREA_LABELS);
+export const readStatus = labelReader(GOAL_STATUS_LABELS);
 
 const MASTERY =
   /^(\d+) ?(?:(?:\/|(?:out )?of(?: the last)?) ?(\d+)(?: consecutive)?|consecutive|in a row)(?: (days?)| (?:sessions?|probes?|trials?|entries))?$/i;

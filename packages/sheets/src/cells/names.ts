@@ -51,3 +51,11 @@ export function readName(cell: Cell, separateSurname = ''): Name {
   const shortKeys = [keyOf(given, lastInitial), keyOf(given)].filter((short) => short !== key);
   return { firstName, lastInitial, key, shortKeys };
 }
+
+/** A name that the app exported, which needs no taking apart. */
+export const readExportedName = (cell: Cell, initial: string): Name => ({
+  firstName: checked(cell, FirstName),
+  lastInitial: initial && checked(cell, LastInitial, initial),
+  key: keyOf(cell.text, initial),
+  shortKeys: [],
+});

@@ -4,6 +4,20 @@ import { groupBy } from '../grouping';
 import { refuse } from '../problems';
 import type { TableRow } from '../table';
 
+/** Read only beside a Student key, since people's own sheets use some of these headings for other things. */
+const EXPORT_HEADINGS = {
+  studentKey: 'Student key',
+  iepKey: 'IEP key',
+  goalKey: 'Goal key',
+  objectiveKey: 'Objective key',
+  goalTitle: 'Goal title',
+  area: 'Area',
+  status: 'Status',
+  goalStart: 'Goal start',
+  dueDate: 'Due date',
+  voidReason: 'Void reason',
+};
+
 /** Each column's headings. The first is the one that messages and the docs use. */
 const HEADINGS = {
   student: 'Student, Student name, Name, Full name, Child, Pupil',
@@ -28,6 +42,7 @@ const HEADINGS = {
   minutes: 'Minutes, SDI minutes, Service minutes, Mins, Min',
   note: 'Note, Notes, Comment, Comments',
   recordedBy: 'Recorded by, Provider, Staff',
+  ...EXPORT_HEADINGS,
 };
 export type Column = keyof typeof HEADINGS;
 
@@ -67,6 +82,7 @@ export function findHeader(rows: TableRow[]): Header {
   const found = groupBy(row.cells.entries(), ([, heading]) => columnOf(heading));
   const positions: Header['positions'] = {};
   for (const column of namesOf(HEADINGS)) {
+    if (column in EXPORT_HEADINGS && !found.has('studentKey')) continue;
     const candidates = found.get(column) ?? [];
     // "Student" outranks a "Name" beside it, which may be the teacher's.
     const exact = candidates.filter(([, heading]) => wordKey(heading) === wordKey(headingOf(column)));

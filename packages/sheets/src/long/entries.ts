@@ -31,7 +31,7 @@ export function entryOf(line: Line, place: Place, score: Score, reading: Reading
     authorId: null,
     authorRole: 'owner',
     authorLabel: line.recordedBy?.value ?? null,
-    voidReason: null,
+    voidReason: line.voidReason?.value ?? null,
     version: 1,
   };
   // Each cell has passed its own rule. A missed session alone has rules across cells.

@@ -12,9 +12,10 @@ import {
 import { groupBy } from '../grouping';
 import { readEach, refuse } from '../problems';
 import { entryOf, type Reading } from './entries';
+import { areExported, keyOf } from './keys';
 import { isEntry, type Line } from './lines';
 import { ONE_GOAL_FIX, scaleOf } from './scale';
-import { agreed } from './stated';
+import { agreed, type Stated } from './stated';
 import { valueReader, type ValueReader } from './values';
 
 /** A target below this, among scores such as 7/10, is more likely a count than a percentage. */
@@ -22,6 +23,7 @@ const LOW_TARGET = 50;
 
 /** Groups rows by their wording, however it is styled, capitalized or spaced. Rows with none come under ''. */
 function byWording(lines: Line[], column: 'goal' | 'objective'): Map<string, Line[]> {
+  if (areExported(lines)) return groupBy(lines, (line) => (line[column] ? keyOf(line, `${column}Key`) : ''));
   const texts = new Set(lines.map((line) => line[column]?.value ?? ''));
   const keys = new Map(
     [...texts].map((text) => [
@@ -32,12 +34,17 @@ function byWording(lines: Line[], column: 'goal' | 'objective'): Map<string, Lin
   return groupBy(lines, (line) => keys.get(line[column]?.value ?? '') ?? '');
 }
 
+const said = <Value>(lines: Line[], read: (line: Line) => Stated<Value> | null) =>
+  agreed(lines.map(read), ONE_GOAL_FIX)?.value ?? null;
+
+const standingOf = (lines: Line[]) => ({
+  dueDate: said(lines, (line) => line.dueDate),
+  status: said(lines, (line) => line.status) ?? 'active',
+});
+
 function levelsOf(lines: Line[], values: ValueReader) {
   const level = (column: 'baseline' | 'target') =>
-    agreed(
-      lines.map(({ [column]: mark }) => mark && { cell: mark.cell, value: values.level(mark) }),
-      ONE_GOAL_FIX,
-    )?.value ?? null;
+    said(lines, ({ [column]: mark }) => mark && { cell: mark.cell, value: values.level(mark) });
   return { baseline: level('baseline'), target: level('target') };
 }
 
@@ -51,6 +58,7 @@ function goalOf(
   const values = valueReader(
     scale.measure,
     lines.flatMap((line) => line.score?.value ?? []),
+    !areExported(lines),
   );
   const parts = byWording(lines, 'objective');
   const own = parts.get('') ?? [];
@@ -67,18 +75,14 @@ function goalOf(
       id,
       text: stated?.value ?? '',
       ...levelsOf(part, values),
-      dueDate: null,
+      ...standingOf(part),
       source: 'manual',
-      status: 'active',
     };
   });
 
   const levels = levelsOf(own, values);
   const aim = levels.target === null ? (objectives.find(({ target }) => target !== null) ?? levels) : levels;
-  const statedDirection = agreed(
-    lines.map((line) => line.direction),
-    ONE_GOAL_FIX,
-  )?.value;
+  const statedDirection = said(lines, (line) => line.direction);
   const direction = directionOf({ ...aim, direction: statedDirection });
   const target = lines.find((line) => line.target)?.target;
   if (target && direction === 'increase' && values.level(target) < LOW_TARGET) values.checkNotCount(target);
@@ -98,9 +102,9 @@ function goalOf(
   const goal: Goal = {
     id: reading.newId(),
     iepId,
-    title: null,
+    title: said(lines, (line) => line.goalTitle),
     text,
-    area: null,
+    area: said(lines, (line) => line.area),
     ...scale,
     direction,
     ...levels,
@@ -112,9 +116,8 @@ function goalOf(
       )?.value ?? DEFAULT_MASTERY,
     instructions: null,
     dataSchedule: 'weekly',
-    startDate: null,
-    dueDate: null,
-    status: 'active',
+    startDate: said(lines, (line) => line.goalStart),
+    ...standingOf(own),
     carriedFromId: null,
     objectives,
     version: 1,

@@ -9,6 +9,7 @@ import {
 } from '@iep/domain';
 import { groupBy } from '../grouping';
 import { refuse } from '../problems';
+import { areExported, byKey } from './keys';
 import { isEntry, type Line } from './lines';
 import { agreed, TWO_STUDENTS_FIX } from './stated';
 
@@ -53,6 +54,7 @@ function checkSequence(earlier: IepLines, later: IepLines): void {
 
 /** One student's IEPs, oldest first. A row that names none goes by its date, or else by the row above. */
 export function iepsOf(lines: Line[], today: CalendarDate): IepLines[] {
+  if (areExported(lines)) return byKey(lines, 'iepKey').map((group) => iepOf(group, today));
   const startsByEnd = new Map(
     lines.filter((line) => line.iepStart).map((line) => [line.iepEnd?.value, line.iepStart?.value]),
   );

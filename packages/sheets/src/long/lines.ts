@@ -1,9 +1,17 @@
-import { EntryNote, GoalInput, GoalText, ObjectiveText, OptionalText, StudentInput } from '@iep/domain';
+import {
+  EntryNote,
+  GoalInput,
+  GoalText,
+  ObjectiveText,
+  OptionalText,
+  StudentInput,
+  VoidInput,
+} from '@iep/domain';
 import type * as v from 'valibot';
-import { readDirection, readGrade, readMastery, readMeasure } from '../cells/choices';
+import { readArea, readDirection, readGrade, readMastery, readMeasure, readStatus } from '../cells/choices';
 import { dateOrderOf, readDate, type DateOrder } from '../cells/dates';
 import { missedReasonOf, readMark } from '../cells/marks';
-import { readName, type Name } from '../cells/names';
+import { readExportedName, readName, type Name } from '../cells/names';
 import { hasDecimalComma, readMinutes } from '../cells/numbers';
 import { isDitto, meansNothing } from '../cells/words';
 import { checked, readEach, refuse, type Cell } from '../problems';
@@ -12,7 +20,7 @@ import type { Column } from './columns';
 import type { Sheet } from './sheet';
 import type { Stated } from './stated';
 
-const DATE_COLUMNS = ['date', 'iepStart', 'iepEnd'] as const;
+const DATE_COLUMNS = ['date', 'iepStart', 'iepEnd', 'goalStart', 'dueDate'] as const;
 const MARK_COLUMNS = ['score', 'baseline', 'target'] as const;
 
 const textOf =
@@ -33,6 +41,9 @@ function lineReader(sheet: Sheet, separator: string) {
   const decimalCommas =
     separator === ';' ||
     sheet.rows.some((row) => MARK_COLUMNS.some((column) => hasDecimalComma(sheet.cell(row, column).text)));
+  // In an export, a note that says “N/A” or a goal that says “Same” is what somebody typed.
+  const isBlank = (text: string) => (sheet.isExport ? text === '' : meansNothing(text));
+  const meansAbove = (text: string) => !sheet.isExport && isDitto(text);
 
   /** Most cells repeat an earlier row's, so each text is read once. */
   function column<Value>(name: Column, read: (cell: Cell) => Value | null) {
@@ -40,7 +51,7 @@ function lineReader(sheet: Sheet, separator: string) {
     return (row: TableRow): Stated<Value> | null => {
       if (!sheet.has(name)) return null;
       const cell = sheet.cell(row, name);
-      if (!values.has(cell.text)) values.set(cell.text, meansNothing(cell.text) ? null : read(cell));
+      if (!values.has(cell.text)) values.set(cell.text, isBlank(cell.text) ? null : read(cell));
       const value = values.get(cell.text) ?? null;
       return value === null ? null : { value, cell };
     };
@@ -48,6 +59,7 @@ function lineReader(sheet: Sheet, separator: string) {
   const dates = (name: (typeof DATE_COLUMNS)[number]) =>
     column(name, (cell) => readDate(cell, orders[DATE_COLUMNS.indexOf(name)] ?? 'month first'));
   const mark = (cell: Cell) => readMark(cell, decimalCommas);
+  const asWritten = ({ text }: Cell) => text;
 
   const readers = {
     externalId: column('externalId', textOf(StudentInput.entries.externalId)),
@@ -55,7 +67,7 @@ function lineReader(sheet: Sheet, separator: string) {
     school: column('school', textOf(StudentInput.entries.school)),
     iepStart: dates('iepStart'),
     iepEnd: dates('iepEnd'),
-    goal: column('goal', (cell) => (isDitto(cell.text) ? null : checked(cell, GoalText))),
+    goal: column('goal', (cell) => (meansAbove(cell.text) ? null : checked(cell, GoalText))),
     objective: column('objective', textOf(ObjectiveText)),
     measure: column('measure', readMeasure),
     unit: column('unit', textOf(GoalInput.entries.unit)),
@@ -69,8 +81,18 @@ function lineReader(sheet: Sheet, separator: string) {
     minutes: column('minutes', readMinutes),
     note: column('note', textOf(EntryNote)),
     recordedBy: column('recordedBy', textOf(OptionalText({ max: 60 }))),
+    studentKey: column('studentKey', asWritten),
+    iepKey: column('iepKey', asWritten),
+    goalKey: column('goalKey', asWritten),
+    objectiveKey: column('objectiveKey', asWritten),
+    goalTitle: column('goalTitle', textOf(GoalInput.entries.title)),
+    area: column('area', readArea),
+    status: column('status', readStatus),
+    goalStart: dates('goalStart'),
+    dueDate: dates('dueDate'),
+    voidReason: column('voidReason', textOf(VoidInput.entries.reason)),
   };
-  const attempts = column('attempts', ({ text }) => text);
+  const attempts = column('attempts', asWritten);
 
   const names = new Map<string, Name>();
   function nameIn(row: TableRow): Stated<Name> | null {
@@ -79,9 +101,10 @@ function lineReader(sheet: Sheet, separator: string) {
       sheet.cell(row, isSplit ? 'firstName' : 'student'),
       sheet.cell(row, 'surname').text,
     ];
-    if (cell.text === '' || isDitto(cell.text)) return surname ? refuse(cell, 'Enter a first name.') : null;
+    if (cell.text === '' || meansAbove(cell.text))
+      return surname ? refuse(cell, 'Enter a first name.') : null;
     const typed = `${cell.text}\n${surname}`;
-    const value = names.get(typed) ?? readName(cell, surname);
+    const value = names.get(typed) ?? (sheet.isExport ? readExportedName : readName)(cell, surname);
     names.set(typed, value);
     return { value, cell };
   }

@@ -1,4 +1,5 @@
 import { looksLikeDate } from '../cells/dates';
+import { unguardText } from '../cells/guarded-text';
 import { meansNothing } from '../cells/words';
 import { quote, readEach, refuse, type Cell, type SheetProblem } from '../problems';
 import type { TableRow } from '../table';
@@ -7,6 +8,8 @@ import { findHeader, headingOf, type Column, type Header } from './columns';
 /** The rows below the headings, with their cells found by column. */
 export interface Sheet {
   rows: TableRow[];
+  /** Whether the app wrote it, in which case each row says all that it means. */
+  isExport: boolean;
   has(column: Column): boolean;
   cell(row: TableRow, column: Column): Cell;
   notices: SheetProblem[];
@@ -77,13 +80,20 @@ export function sheetOf(table: TableRow[], notices: SheetProblem[]): Sheet {
   for (const { heading } of unused)
     notices.push({ cell: null, message: `The column ${quote(heading)} was not used.` });
 
+  const isExport = positions.studentKey !== undefined;
   return {
     rows,
+    isExport,
     has: (column) => positions[column] !== undefined,
     cell(row, column) {
       const position = positions[column];
       if (position === undefined) return { row: row.number, column: headingOf(column), text: '' };
-      return { row: row.number, column: header.cells[position] ?? '', text: row.cells[position] ?? '' };
+      const text = row.cells[position] ?? '';
+      return {
+        row: row.number,
+        column: header.cells[position] ?? '',
+        text: isExport ? unguardText(text) : text,
+      };
     },
     notices,
   };

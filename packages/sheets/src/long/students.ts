@@ -1,6 +1,7 @@
 import type { Name } from '../cells/names';
 import { groupBy, type Group } from '../grouping';
 import { quote, readEach, refuse } from '../problems';
+import { areExported, byKey } from './keys';
 import type { Line } from './lines';
 import { contradict, type Stated } from './stated';
 
@@ -80,6 +81,7 @@ function checkShortNames(students: Group<NamedLine>[]): void {
 
 /** Each student's rows, in the sheet's order. */
 export function studentsOf(lines: Line[]): Group<NamedLine>[] {
+  if (areExported(lines)) return byKey(withNames(lines), 'studentKey');
   const identify = ({ externalId, name }: NamedLine) =>
     externalId ? `id ${externalId.value}` : `name ${name.value.key}`;
   const students = [...groupBy(withIds(withNames(lines)), identify).values()];

@@ -22,7 +22,7 @@ export interface ValueReader {
 /** The numbers under which a spreadsheet stores the dates from 2020 to 2040. */
 const DATE_SERIALS = { from: 43_831, to: 51_501 };
 
-export function valueReader(measure: Measure | null, scores: Mark[]): ValueReader {
+export function valueReader(measure: Measure | null, scores: Mark[], mayHoldDates: boolean): ValueReader {
   const isPercentage = measure === 'trials' || measure === 'percent';
   const mostAttempts = scores.reduce(
     (most, mark) => Math.max(most, mark.kind === 'trials' ? mark.attempts : 0),
@@ -39,7 +39,7 @@ export function valueReader(measure: Measure | null, scores: Mark[]): ValueReade
           `This could be ${value}% or ${Number((value * 100).toFixed(6))}%. Write it with a % sign.`,
         );
       }
-      if (measure !== 'number' && value >= DATE_SERIALS.from && value <= DATE_SERIALS.to) {
+      if (mayHoldDates && measure !== 'number' && value >= DATE_SERIALS.from && value <= DATE_SERIALS.to) {
         refuse(
           cell,
           'This is how a spreadsheet stores a date, which it makes of a score like 7/10. Retype it like “7 of 10”.',

@@ -45,6 +45,7 @@ export function createApi({ fetch, clock, hasNetwork }: Device, headersNow: () =
   }
 
   const send: Send = async (call) => {
+    if (call.aside) return attempt(call);
     // When the device is plainly offline, retrying would only keep a person waiting.
     const delays = call.method === 'POST' || lastCallFailed ? [] : [...RETRY_DELAYS];
     for (;;) {

@@ -29,8 +29,8 @@ export function createConnection(device: Device, userId: string, token: string |
     } catch (error) {
       // A late 401 says nothing about a newer sign-in.
       if (hasCode(error, 'signed_out')) become(sentWith === signIn ? 'expired' : state);
-      else if (isRefusal(error)) become('online');
-      else if (state !== 'expired') become('offline');
+      else if (isRefusal(error) || hasCode(error, 'rate_limited')) become('online');
+      else if (state !== 'expired' && !call.aside) become('offline');
       throw error;
     }
   };

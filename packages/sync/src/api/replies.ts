@@ -17,6 +17,7 @@ export function readReply<Reply>(call: Call<Reply>, status: number, text: string
   const { error } = parse(ErrorReply, text);
   // A newer server may have codes that this app lacks; the status then says what kind each is.
   const candidates = namesOf(ERROR_STATUSES).filter((code) => ERROR_STATUSES[code] === status);
-  const code = candidates.find((known) => known === error.code) ?? candidates[0] ?? 'unavailable';
+  const general = status === ERROR_STATUSES.forbidden ? 'forbidden' : candidates[0];
+  const code = candidates.find((known) => known === error.code) ?? general ?? 'unavailable';
   throw new ApiError(code, error.message, error.field);
 }

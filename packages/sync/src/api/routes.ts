@@ -5,16 +5,32 @@ import {
   ChangesReply,
   CodeReply,
   DeletedReply,
+  DoneReply,
+  InviteReply,
   SavedReply,
   SignInReply,
+  StudentsReply,
+  SUGGESTION_TIMEOUT_MS,
+  SuggestionReply,
+  VersionReply,
+  type AcceptInviteInput,
+  type AppPlatform,
   type CodeRequest,
   type CodeSignIn,
   type EntryInput,
+  type FeedbackInput,
   type GoalInput,
+  type HandoverInput,
+  type IepStatusInput,
+  type InviteInput,
+  type NextIepInput,
   type PasswordReset,
   type PasswordSignIn,
   type ProfileInput,
+  type PurchaseInput,
   type StudentInput,
+  type SuggestionRequest,
+  type VoidInput,
 } from '@iep/domain';
 import * as v from 'valibot';
 
@@ -28,13 +44,15 @@ export interface Call<Reply> {
   /** Makes the request conditional on the last reply to this path, which is reused if unchanged. */
   revalidate?: true;
   timeout?: number;
+  /** Tried once, and its failure says nothing about whether records can sync. */
+  aside?: true;
 }
 
 const call = <Reply>(
   method: Call<Reply>['method'],
   path: string,
   reply: Call<Reply>['reply'],
-  options?: Pick<Call<Reply>, 'body' | 'revalidate' | 'timeout'>,
+  options?: Pick<Call<Reply>, 'body' | 'revalidate' | 'timeout' | 'aside'>,
 ): Call<Reply> => ({ method, path: `/api/${path}`, reply, ...options });
 
 const student = (id: string) => `students/${encodeURIComponent(id)}`;
@@ -51,8 +69,11 @@ const deleted = (id: string) =>
     v.check((reply) => reply.id === id),
   );
 
+/** The server may wait for its mail server before it answers. */
+const MAIL_TIMEOUT = 30_000;
+
 export const routes = {
-  requestCode: (body: CodeRequest) => call('POST', 'auth/code', CodeReply, { body, timeout: 30_000 }),
+  requestCode: (body: CodeRequest) => call('POST', 'auth/code', CodeReply, { body, timeout: MAIL_TIMEOUT }),
   signInWithCode: (body: CodeSignIn) => call('POST', 'auth/sign-in/code', SignInReply, { body }),
   signInWithPassword: (body: PasswordSignIn) => call('POST', 'auth/sign-in/password', SignInReply, { body }),
   setPassword: (body: PasswordReset) => call('POST', 'auth/password', SignInReply, { body }),
@@ -60,6 +81,18 @@ export const routes = {
 
   account: () => call('GET', 'account', AccountSchema),
   saveProfile: (body: ProfileInput) => call('PUT', 'account', AccountSchema, { body }),
+  deleteAccount: (id: string) => call('DELETE', 'account', deleted(id)),
+  purchase: (id: string, body: PurchaseInput) =>
+    call('PUT', `billing/purchases/${id}`, AccountSchema, { body }),
+  sendFeedback: (id: string, body: FeedbackInput) => call('PUT', `feedback/${id}`, DoneReply, { body }),
+  version: (platform: AppPlatform) =>
+    call('GET', `version?platform=${platform}`, VersionReply, { aside: true }),
+  suggestObjectives: (body: SuggestionRequest) =>
+    call('POST', 'suggest-objectives', SuggestionReply, {
+      body,
+      timeout: SUGGESTION_TIMEOUT_MS,
+      aside: true,
+    }),
 
   caseload: () => call('GET', 'caseload', CaseloadReply, { revalidate: true }),
   changes: (studentId: string, since: string | undefined) =>
@@ -77,4 +110,27 @@ export const routes = {
     call('PUT', `${student(studentId)}/entries/${id}`, saved(id, body), { body }),
   deleteEntry: (studentId: string, id: string) =>
     call('DELETE', `${student(studentId)}/entries/${id}`, deleted(id)),
+  voidEntry: (studentId: string, id: string, body: VoidInput) =>
+    call('PUT', `${student(studentId)}/entries/${id}/void`, DoneReply, { body }),
+  unvoidEntry: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/entries/${id}/void`, DoneReply),
+  setIepStatus: (studentId: string, id: string, body: IepStatusInput) =>
+    call('PUT', `${student(studentId)}/ieps/${id}/status`, DoneReply, { body }),
+  startNextIep: (studentId: string, id: string, body: NextIepInput) =>
+    call('PUT', `${student(studentId)}/ieps/${id}`, DoneReply, { body }),
+  deleteGoal: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/goals/${id}`, deleted(id)),
+  deleteStudent: (id: string) => call('DELETE', student(id), deleted(id)),
+
+  invite: (id: string, body: InviteInput) =>
+    call('PUT', `invites/${id}`, InviteReply, { body, timeout: MAIL_TIMEOUT }),
+  cancelInvite: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/invites/${id}`, deleted(id)),
+  acceptInvite: (body: AcceptInviteInput) => call('POST', 'invites/accept', StudentsReply, { body }),
+  removeMember: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/members/${id}`, deleted(id)),
+  offerHandover: (body: HandoverInput) => call('PUT', 'handovers', StudentsReply, { body }),
+  acceptHandover: (studentIds: string[]) =>
+    call('PUT', 'handovers/accept', StudentsReply, { body: { studentIds } }),
+  endHandover: (studentId: string) => call('DELETE', `${student(studentId)}/handover`, deleted(studentId)),
 };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { StoredChange } from '../device';
-import { cacheVault, createShelf, type Shelf, type ShelfKind } from '../store/shelf';
+import { cacheVault, createShelf, type ShelfKind } from '../store/shelf';
 import type { UserStore } from '../store/user-store';
 import { COPIES, type Copy } from './copy';
 
@@ -25,16 +25,6 @@ export function createCache(store: UserStore) {
   const unsaved = new Set<string>();
   const missing = new Set<string>();
   const contact = () => contacts.items.get(LAST);
-
-  /** With a full disk, what the server sent is still shown, from memory. Says whether it was stored. */
-  const keep = <Value>(shelf: Shelf<Value>, key: string, value: Value) =>
-    shelf.commit([[key, value]]).then(
-      () => true,
-      () => {
-        shelf.items.set(key, value);
-        return false;
-      },
-    );
 
   async function reread(studentIds: string[]) {
     const held = studentIds.filter((id) => records.items.has(id));
@@ -72,9 +62,9 @@ export function createCache(store: UserStore) {
     save: (id: string, copy: Copy) =>
       store.whileSignedIn(async () => {
         // A link may open a student before the first list has arrived.
-        if (!contact()) await keep(contacts, LAST, { listedAt: device.clock.now(), syncedAt: null });
+        if (!contact()) await contacts.keep(LAST, { listedAt: device.clock.now(), syncedAt: null });
         missing.delete(id);
-        if (await keep(records, id, copy)) unsaved.delete(id);
+        if (await records.keep(id, copy)) unsaved.delete(id);
         else unsaved.add(id);
         return !unsaved.has(id);
       }),
@@ -91,7 +81,7 @@ export function createCache(store: UserStore) {
 
     noteContact: (listedAt: number, isWhole: boolean) =>
       store.whileSignedIn(() =>
-        keep(contacts, LAST, { listedAt, syncedAt: isWhole ? listedAt : (contact()?.syncedAt ?? null) }),
+        contacts.keep(LAST, { listedAt, syncedAt: isWhole ? listedAt : (contact()?.syncedAt ?? null) }),
       ),
   };
 }

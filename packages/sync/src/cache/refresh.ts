@@ -9,6 +9,8 @@ import { applyChanges } from './copy';
 
 const REQUESTS_AT_ONCE = 4;
 
+export type Refresher = ReturnType<typeof createRefresher>;
+
 export function createRefresher(store: UserStore, send: Send, cache: Cache, queue: Queue, drafts: Drafts) {
   const { device, userId } = store;
   const purge = (id: string) => cache.purge(id, () => drafts.purge(id));
@@ -37,6 +39,8 @@ export function createRefresher(store: UserStore, send: Send, cache: Cache, queu
       }
     });
 
+  const purgeStudent = (id: string) => inTurn(id, () => purge(id).then(() => true));
+
   async function refreshStudents(ids: Iterable<string>) {
     const waiting = [...new Set(ids)];
     const failures: unknown[] = [];
@@ -59,14 +63,12 @@ export function createRefresher(store: UserStore, send: Send, cache: Cache, queu
     const askedAt = device.clock.now();
     const { students } = await send(routes.caseload());
     const listed = new Set(students.map(({ id }) => id));
-    for (const id of heldBefore.filter((held) => !listed.has(held))) {
-      await inTurn(id, () => purge(id).then(() => true));
-    }
+    for (const id of heldBefore.filter((held) => !listed.has(held))) await purgeStudent(id);
     const stale = students.filter(({ id, cursor }) => !cache.isStoredAt(id, cursor)).map(({ id }) => id);
     if (stale.length > 0) await cache.noteContact(askedAt, false);
     await refreshStudents([...stale, ...queue.studentsAwaitingRefresh()]);
     await cache.noteContact(askedAt, true);
   }
 
-  return { refreshStudent, refreshStudents, refreshCaseload };
+  return { refreshStudent, refreshStudents, refreshCaseload, purgeStudent };
 }

@@ -5,7 +5,7 @@ import type { StoredChange } from '../device';
 import { createShelf, queueVault } from '../store/shelf';
 import type { UserStore } from '../store/user-store';
 import { planDelete, planSave, type EditContext, type LogChanges } from './edits';
-import { afterRefresh, ENTRY_LOGS, withoutUnsent, type EntryLog } from './log';
+import { afterRefresh, ENTRY_LOGS, isPending, withoutUnsent, type EntryLog } from './log';
 
 const NOT_SAVED = 'This device couldn’t store the change. Free up some space, then try again.';
 const UNREADABLE = 'This device can’t read its earlier changes to this entry. Restart the app and try again.';
@@ -84,6 +84,9 @@ export function createQueue(store: UserStore, cached: CachedRecords) {
     retry: (entryId: string) => update(entryId, (log) => (log.refusal ? { ...log, refusal: null } : log)),
     discard: (entryId: string) => update(entryId, (log) => (log.refusal ? withoutUnsent(log) : log)),
 
+    hasPending: (studentId: string) =>
+      [...logs.values()].some((log) => log.studentId === studentId && isPending(log)),
+    refusedAs: (code: string) => [...logs].filter(([, log]) => log.refusal?.code === code).map(([id]) => id),
     studentsAwaitingRefresh: () =>
       new Set([...logs.values()].filter((log) => log.acknowledged).map((log) => log.studentId)),
 

@@ -11,7 +11,7 @@ import { credentialHeaders } from '../api/connection';
 import { ApiError, hasCode } from '../api/error';
 import { routes, type Call } from '../api/routes';
 import type { Device } from '../device';
-import { STORE_LOCK } from '../store/shelf';
+import { queueVault, STORE_LOCK } from '../store/shelf';
 import { wipe, type SessionStore } from './stored';
 
 /** Held while a request may change the cookie, so that an old sign-out cannot end a new sign-in. */
@@ -50,7 +50,13 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
     if (current && !isSameUser) await wipe(device, current.account.id);
     const id = device.newId();
     await sessions.write({
-      current: { stayId: isSameUser ? current.stayId : id, id, account, token: token ?? null },
+      current: {
+        stayId: isSameUser ? current.stayId : id,
+        id,
+        account,
+        checkedAt: device.clock.now(),
+        token: token ?? null,
+      },
       // The new cookie has replaced the old one, so only tokens are left to end.
       toEnd: [...toEnd, current?.token].filter((old) => typeof old === 'string'),
     });
@@ -82,15 +88,27 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
     }
   }
 
+  /** The server has already ended every sign-in of a deleted account. */
+  async function storeDeletion(userId: string) {
+    const { current, toEnd } = await sessions.read();
+    try {
+      await wipe(device, userId).finally(() => device.storage.destroy(queueVault(userId)));
+    } finally {
+      if (current?.account.id === userId) await sessions.signOut(toEnd);
+      await follow();
+    }
+  }
+
+  const wiping = (work: () => Promise<void>) =>
+    locked(work).catch(() => Promise.reject(new ApiError('internal', NOT_WIPED)));
+
   return {
     requestCode: (input: CodeRequest) => post(routes.requestCode(input)),
     signInWithCode: (input: CodeSignIn) => signIn(routes.signInWithCode(input)),
     signInWithPassword: (input: PasswordSignIn) => signIn(routes.signInWithPassword(input)),
     setPassword: (input: PasswordReset) => signIn(routes.setPassword(input)),
-    signOut: () =>
-      locked(storeSignOut)
-        .catch(() => Promise.reject(new ApiError('internal', NOT_WIPED)))
-        .finally(() => void finishSignOuts()),
+    signOut: () => wiping(storeSignOut).finally(() => void finishSignOuts()),
     finishSignOuts,
+    forgetUser: (userId: string) => wiping(() => storeDeletion(userId)),
   };
 }

@@ -3,7 +3,7 @@ import { AccountSchema } from '@iep/domain';
 import * as v from 'valibot';
 import type { Device, StoredChange } from '../device';
 import { wipeDrafts } from '../drafts';
-import { cacheVault, createShelf, type ShelfKind } from '../store/shelf';
+import { cacheVault, createShelf, DEVICE_VAULT, type ShelfKind } from '../store/shelf';
 
 const SignIn = v.object({
   /** The same from sign-in to sign-out, also when an expired sign-in is renewed. */
@@ -11,6 +11,8 @@ const SignIn = v.object({
   /** New with each sign-in. */
   id: v.string(),
   account: AccountSchema,
+  /** When the server last confirmed the account, to within an hour. */
+  checkedAt: v.number(),
   /** Null on the website, where a cookie stands for it. */
   token: v.nullable(v.string()),
 });
@@ -31,14 +33,17 @@ export type SessionStore = ReturnType<typeof createSessionStore>;
 
 /** Callers hold the store's lock. */
 export function createSessionStore(device: Device) {
-  const shelf = createShelf(device, 'device', SESSIONS);
+  const shelf = createShelf(device, DEVICE_VAULT, SESSIONS);
   return {
+    /** As last read or written. Needs no lock. */
+    held: () => shelf.items.get(KEY)?.current,
     /** A session that was never readable is no session. */
     async read(): Promise<StoredSession> {
       await shelf.reread([KEY]);
       return shelf.items.get(KEY) ?? NOBODY;
     },
     write: (session: StoredSession) => shelf.commit([[KEY, session]]),
+    keep: (session: StoredSession) => shelf.keep(KEY, session),
     /** Works with a full disk too, which still lets the item go. What is left to end is then only in memory. */
     signOut: (toEnd: StoredSession['toEnd']) =>
       shelf.commit([[KEY, { current: null, toEnd }]]).catch(async () => {

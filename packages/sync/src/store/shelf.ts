@@ -4,6 +4,7 @@ import type { Device, StoredChange } from '../device';
 /** Held for every read or write that memory must agree with. Never held during a request. */
 export const STORE_LOCK = 'store';
 
+export const DEVICE_VAULT = 'device';
 export const cacheVault = (userId: string) => `cache/${userId}`;
 export const queueVault = (userId: string) => `queue/${userId}`;
 
@@ -19,8 +20,6 @@ export interface ShelfKind<Value> {
 
 const Envelope = v.object({ format: v.number(), stamp: v.string(), value: v.unknown() });
 const READS_AT_ONCE = 16;
-
-export type Shelf<Value> = ReturnType<typeof createShelf<Value>>;
 
 /** One kind of item in a vault, mirrored in memory. Callers hold `STORE_LOCK`. */
 export function createShelf<Value>({ storage, tabs, newId }: Device, vault: string, kind: ShelfKind<Value>) {
@@ -70,6 +69,24 @@ export function createShelf<Value>({ storage, tabs, newId }: Device, vault: stri
     }
   }
 
+  /** Writes to disk, and only then to memory. Null removes an item. */
+  async function commit(changes: [key: string, value: Value | null][]) {
+    if (changes.length === 0) return;
+    const stamp = newId();
+    const textOf = (value: Value) => JSON.stringify({ format, stamp, value: pack ? pack(value) : value });
+    await storage.write(
+      vault,
+      changes.map(([key, value]) => [prefix + key, value === null ? null : textOf(value)]),
+    );
+    for (const [key, value] of changes) {
+      forget(key);
+      if (value === null) continue;
+      items.set(key, value);
+      stamps.set(key, stamp);
+    }
+    tabs.tell({ vault, names: changes.map(([key]) => prefix + key) });
+  }
+
   return {
     items,
     unreadable: unreadable as ReadonlySet<string>,
@@ -77,23 +94,15 @@ export function createShelf<Value>({ storage, tabs, newId }: Device, vault: stri
     /** The keys on disk, and those in memory that may have left it. */
     allKeys: async () => [...new Set([...keysAmong(await storage.names(vault)), ...stamps.keys()])],
     keysIn: (change: StoredChange) => (change.vault === vault ? keysAmong(change.names) : []),
-
-    /** Writes to disk, and only then to memory. Null removes an item. */
-    async commit(changes: [key: string, value: Value | null][]) {
-      if (changes.length === 0) return;
-      const stamp = newId();
-      const textOf = (value: Value) => JSON.stringify({ format, stamp, value: pack ? pack(value) : value });
-      await storage.write(
-        vault,
-        changes.map(([key, value]) => [prefix + key, value === null ? null : textOf(value)]),
-      );
-      for (const [key, value] of changes) {
-        forget(key);
-        if (value === null) continue;
-        items.set(key, value);
-        stamps.set(key, stamp);
-      }
-      tabs.tell({ vault, names: changes.map(([key]) => prefix + key) });
-    },
+    commit,
+    /** For what the server can say again: with a full disk it is held in memory. Says whether it was stored. */
+    keep: (key: string, value: Value) =>
+      commit([[key, value]]).then(
+        () => true,
+        () => {
+          items.set(key, value);
+          return false;
+        },
+      ),
   };
 }

@@ -10,6 +10,7 @@ const SHORTEST_TIMEOUT = 5000;
 /** A phone, or a browser with its tabs, whose network, disk and clock a test controls. */
 export class TestDevice {
   disk = new TestDisk();
+  appVersion = '1.0.0';
   clockOffset = 0;
   hasNetwork = true;
   /** Stands between the app and the server: `(request, deliver) => reply`. */
@@ -73,6 +74,7 @@ export class TestDevice {
     const { names, read, write, destroy } = this.disk;
     return {
       kill: () => (isAlive = false),
+      app: { platform: this.sessionKind === 'cookie' ? 'web' : 'android', version: this.appVersion },
       storage: {
         names: whileAlive(names),
         read: whileAlive(read),

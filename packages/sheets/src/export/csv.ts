@@ -1,0 +1,46 @@
+import type { StudentRecord } from '@iep/domain';
+import Papa from 'papaparse';
+import { headingOf, type Column } from '../long/columns';
+import { rowsOf } from './rows';
+
+const COLUMNS: Column[] = [
+  'firstName',
+  'surname',
+  'externalId',
+  'grade',
+  'school',
+  'iepStart',
+  'iepEnd',
+  'goalTitle',
+  'area',
+  'goal',
+  'objective',
+  'status',
+  'measure',
+  'unit',
+  'direction',
+  'baseline',
+  'target',
+  'mastery',
+  'goalStart',
+  'dueDate',
+  'date',
+  'score',
+  'voidReason',
+  'minutes',
+  'note',
+  'recordedBy',
+  'studentKey',
+  'iepKey',
+  'goalKey',
+  'objectiveKey',
+];
+
+/** Without it, Excel reads UTF-8 as Windows-1252. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** One row an entry, in the layout that `readSheet` reads. */
+export function caseloadCsv(records: StudentRecord[]): string {
+  const rows = records.flatMap(rowsOf).map((row) => COLUMNS.map((column) => row[column] ?? ''));
+  return `${BYTE_ORDER_MARK}${Papa.unparse([COLUMNS.map(headingOf), ...rows])}\r\n`;
+}

@@ -1,0 +1,2 @@
+export { caseloadCsv } from './csv';
+export { caseloadJson } from './json';

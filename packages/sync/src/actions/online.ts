@@ -1,0 +1,52 @@
+import type { Send } from '../api/api';
+import { hasCode } from '../api/error';
+import type { Call } from '../api/routes';
+import type { Refresher } from '../cache/refresh';
+import type { Queue } from '../queue/queue';
+
+export type Online = ReturnType<typeof createOnline>;
+
+/** What the changes that need a connection share. Each resolves once the device's copy shows its result. */
+export function createOnline(send: Send, refresher: Refresher, queue: Queue, sendQueue: () => Promise<void>) {
+  // A change that the server took has succeeded, whatever happens here. The next refresh catches up.
+  const show = (studentIds: string[]) => refresher.refreshStudents(studentIds).catch(() => undefined);
+
+  async function attempt<Reply>(studentIds: string[], call: Call<Reply>) {
+    try {
+      return await send(call);
+    } catch (error) {
+      // These mean that the device's copy is behind.
+      if (hasCode(error, 'conflict', 'archived', 'forbidden', 'not_found')) await show(studentIds);
+      throw error;
+    }
+  }
+
+  /** What is already gone counts as removed, as when the reply to a first try was lost. */
+  const attemptRemoval = (studentId: string, call: Call<unknown>) =>
+    attempt([studentId], call).catch((error: unknown) => {
+      if (!hasCode(error, 'not_found')) throw error;
+    });
+
+  return {
+    show,
+    async change<Reply>(studentIds: string[], call: Call<Reply>) {
+      const reply = await attempt(studentIds, call);
+      await show(studentIds);
+      return reply;
+    },
+    async remove(studentId: string, call: Call<unknown>) {
+      await attemptRemoval(studentId, call);
+      await show([studentId]);
+    },
+    /** For a call that ends this user's access. The purge needs no further reply. */
+    async giveUp(studentId: string, call: Call<unknown>) {
+      await attemptRemoval(studentId, call);
+      await refresher.purgeStudent(studentId).catch(() => undefined);
+    },
+    /** Call before a change after which the server might refuse the student's unsent entries. */
+    sendEntries: (studentId: string) =>
+      sendQueue().catch((error: unknown) => {
+        if (queue.hasPending(studentId)) throw error;
+      }),
+  };
+}

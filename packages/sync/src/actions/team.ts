@@ -1,0 +1,30 @@
+import type { AcceptInviteInput, HandoverInput, InviteInput } from '@iep/domain';
+import { routes } from '../api/routes';
+import type { Online } from './online';
+
+export const teamActions = ({ change, remove, giveUp, sendEntries, show }: Online, ownId: string) => ({
+  invite: (inviteId: string, input: InviteInput) => change(input.studentIds, routes.invite(inviteId, input)),
+  cancelInvite: (studentId: string, inviteId: string) =>
+    remove(studentId, routes.cancelInvite(studentId, inviteId)),
+  /** Resolves with the students whose teams were joined. */
+  async acceptInvite(input: AcceptInviteInput) {
+    const { studentIds } = await change([], routes.acceptInvite(input));
+    await show(studentIds);
+    return studentIds;
+  },
+  /** With the user's own id, leaves the team. */
+  async removeMember(studentId: string, userId: string) {
+    const call = routes.removeMember(studentId, userId);
+    if (userId !== ownId) return remove(studentId, call);
+    await sendEntries(studentId);
+    await giveUp(studentId, call);
+  },
+
+  async offerHandover(input: HandoverInput) {
+    await change(input.studentIds, routes.offerHandover(input));
+  },
+  async acceptHandover(studentIds: string[]) {
+    await change(studentIds, routes.acceptHandover(studentIds));
+  },
+  endHandover: (studentId: string) => remove(studentId, routes.endHandover(studentId)),
+});
