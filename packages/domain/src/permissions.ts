@@ -11,3 +11,8 @@ export const canRecord = (plan: Plan): boolean => activeIep(plan) !== undefined;
 
 export const canChangeEntry = (plan: Plan, entry: Entry, userId: string): boolean =>
   entry.authorId === userId && entry.voidReason === null && activeIep(plan)?.id === entry.iepId;
+
+/** The owner voids other people's scores, and lifts any void. Their own entries they edit. */
+export const canVoidEntry = (plan: Plan, entry: Entry, userId: string): boolean =>
+  canEditGoals(plan, entry.iepId) &&
+  (entry.voidReason !== null || (entry.value !== null && entry.authorId !== userId));

@@ -1,5 +1,5 @@
 import { addDays, addMonths, formatDate, localDateOf, type CalendarDate, type DateRange } from './dates';
-import type { Entry, Iep, Plan, Student } from './schemas/record';
+import type { Entry, Iep, Member, Plan, Student } from './schemas/record';
 import { gradeLabel, ROLE_LABELS } from './vocabulary';
 
 type Named = Pick<Student, 'firstName' | 'lastInitial'>;
@@ -45,6 +45,11 @@ export const iepRange = ({ startDate, endDate }: Pick<Iep, 'startDate' | 'endDat
 /** An IEP runs for a year: one that starts on September 8 ends on September 7. */
 export const defaultIepEnd = (start: CalendarDate): CalendarDate =>
   addDays(addMonths(start, 12), start.endsWith('-02-29') ? 0 : -1);
+
+export const currentMembers = ({ members }: Plan): Member[] =>
+  members.filter(({ leftAt }) => leftAt === null);
+
+export const memberName = ({ displayName, role }: Member): string => displayName ?? ROLE_LABELS[role];
 
 export function authorName({ members }: Plan, entry: Entry): string {
   const member = members.find(({ userId }) => userId === entry.authorId);

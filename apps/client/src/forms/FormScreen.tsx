@@ -1,20 +1,19 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useSyncStatus } from '@/data';
+import { paths } from '@/parts/paths';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Notice } from '@/ui/status';
 import { space, useLayout } from '@/ui/theme';
 import { useShortcut } from '@/ui/useShortcut';
-import type { SaveFailure } from './useSchemaForm';
+import type { Task } from './useTask';
 
-interface FormState {
-  submit: () => void;
-  busy: boolean;
-  failure: SaveFailure | null;
-  draftWasRestored: boolean;
-  discardDraft: () => void;
+interface FormState extends Task {
+  draftWasRestored?: boolean;
+  discardDraft?: () => void;
 }
 
 interface FormScreenProps {
@@ -24,6 +23,8 @@ interface FormScreenProps {
   actions?: ReactNode;
   state: FormState;
   saveLabel: string;
+  /** True of entries, which go through the queue. */
+  savesOffline?: boolean;
   /** May change the form first, and returns false to hold the save back. */
   beforeSave?: () => boolean;
   /** Saves over what someone else saved meanwhile. */
@@ -37,6 +38,7 @@ interface FormScreenProps {
 export function FormScreen({
   state,
   saveLabel,
+  savesOffline,
   beforeSave,
   onOverwrite,
   aside,
@@ -45,11 +47,12 @@ export function FormScreen({
 }: FormScreenProps) {
   const { busy, failure, draftWasRestored, discardDraft } = state;
   const { wide, twoPanes } = useLayout();
+  const isOffline = useSyncStatus().state === 'offline';
   const submit = () => beforeSave?.() !== false && state.submit();
   useShortcut('mod+enter', submit);
   const footer = (
     <>
-      {failure?.conflict && onOverwrite ? (
+      {failure?.code === 'conflict' && onOverwrite ? (
         <Notice
           tone="danger"
           message="This was changed somewhere else while you were editing. Your draft is still here."
@@ -60,7 +63,11 @@ export function FormScreen({
           </Row>
         </Notice>
       ) : (
-        failure && <Notice tone="danger" message={failure.message} />
+        failure && (
+          <Notice tone="danger" message={failure.message}>
+            {failure.code === 'lapsed' && <Button label="See plans" href={paths.subscription} />}
+          </Notice>
+        )
       )}
       <Button
         kind="primary"
@@ -86,6 +93,7 @@ export function FormScreen({
       }
     >
       <ScreenBody width="form">
+        {isOffline && !savesOffline && <Notice icon="offline" message="Saving this needs a connection." />}
         {draftWasRestored && (
           <Notice tone="accent" message="This is the draft you had not saved yet.">
             <Button kind="plain" label="Discard draft" onPress={discardDraft} />

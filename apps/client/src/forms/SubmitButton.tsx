@@ -1,13 +1,9 @@
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Notice } from '@/ui/status';
-import type { SaveFailure } from './useSchemaForm';
+import type { Task } from './useTask';
 
-interface SubmitButtonProps extends ButtonProps {
-  state: { submit: () => void; busy: boolean; failure: SaveFailure | null };
-}
-
-/** A form's primary button, with the reason above it when a save has failed. */
-export function SubmitButton({ state, ...button }: SubmitButtonProps) {
+/** A form's primary button, with the reason above it when it has failed. */
+export function SubmitButton({ state, ...button }: ButtonProps & { state: Task }) {
   return (
     <>
       {state.failure && <Notice tone="danger" message={state.failure.message} />}

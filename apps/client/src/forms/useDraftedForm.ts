@@ -15,7 +15,7 @@ interface DraftedFormOptions<Values extends FieldValues, Output> extends Omit<
   /** By default, any change is. */
   isWorthKeeping?: (values: Values) => boolean;
   /** Runs once the draft is gone; usually it leaves the screen. */
-  onSaved: (input: Output, values: Values) => void;
+  onSaved?: (input: Output, values: Values) => void;
 }
 
 /** A form whose typing is kept on the device until it is saved, so that leaving or restarting loses nothing. */
@@ -42,7 +42,7 @@ export function useDraftedForm<Values extends FieldValues, Output>(
       await save(input, values);
       saved.current = true;
       drafts.remove(draftKey);
-      onSaved(input, values);
+      onSaved?.(input, values);
     },
   });
   const { form, setFailure } = schemaForm;

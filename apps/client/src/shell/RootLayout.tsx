@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { DataProvider, useSession } from '@/data';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { WelcomeScreen } from '@/features/sign-in/WelcomeScreen';
+import { UpdatePrompt } from '@/features/update/UpdatePrompt';
 import { EmptyState, Loading } from '@/ui/status';
 import { useColors } from '@/ui/theme';
 import { Workspace } from './Workspace';
@@ -26,7 +27,9 @@ export function RootLayout() {
       <StatusBar style="auto" />
       <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: ground }}>
         <DataProvider>
-          <Gate />
+          <UpdatePrompt>
+            <Gate />
+          </UpdatePrompt>
         </DataProvider>
       </SafeAreaView>
     </ThemeProvider>

@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useAccount } from '@/data';
 import { Brand } from '@/parts/Brand';
 import { Avatar, initialsOf } from '@/parts/student-labels';
+import { useSyncSummary } from '@/parts/sync-labels';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { themedStyles } from '@/ui/styles';
@@ -40,9 +41,14 @@ export function Sidebar() {
       </Column>
       <Row gap="md" style={styles.inset}>
         <Avatar initials={initialsOf(name)} />
-        <Text variant="label" numberOfLines={2} style={{ flex: 1 }}>
-          {name}
-        </Text>
+        <Column grow gap="none">
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="small" color="muted">
+            {useSyncSummary().label}
+          </Text>
+        </Column>
       </Row>
     </Column>
   );

@@ -5,16 +5,17 @@ import { View } from 'react-native';
 import { useAccount, useSyncStatus } from '@/data';
 import { SignInForm } from '@/features/sign-in/SignInForm';
 import { paths } from '@/parts/paths';
+import { useSyncSummary } from '@/parts/sync-labels';
 import { Dialog } from '@/ui/Dialog';
 import { Banner } from './Banner';
 
-function SignInAgain({ waiting }: { waiting: string }) {
+function SignInAgain({ label }: { label: string }) {
   const [open, setOpen] = useState(false);
   const { email } = useAccount();
   return (
     <>
       <Banner icon="alert" tone="caution" onPress={() => setOpen(true)}>
-        Sign in again to sync{waiting}
+        {label}
       </Banner>
       {open && (
         <Dialog title="Sign in again" onClose={() => setOpen(false)}>
@@ -26,20 +27,21 @@ function SignInAgain({ waiting }: { waiting: string }) {
 }
 
 export function SyncBanners() {
-  const { state, pendingIds, refused } = useSyncStatus();
+  const { state, refused, unreadableCount } = useSyncStatus();
+  const { label } = useSyncSummary();
   const pathname = usePathname();
-  const waiting = pendingIds.size > 0 ? ` · ${countOf(pendingIds.size, 'entry', 'entries')} waiting` : '';
+  const stuck = refused.length + unreadableCount;
   return (
     <View aria-live="polite">
       {state === 'offline' && (
         <Banner icon="offline" tone="neutral">
-          Offline{waiting || ' · you can still record'}
+          {label}
         </Banner>
       )}
-      {state === 'expired' && <SignInAgain waiting={waiting} />}
-      {refused.length > 0 && pathname !== paths.attention && (
+      {state === 'expired' && <SignInAgain label={label} />}
+      {stuck > 0 && pathname !== paths.attention && (
         <Banner icon="alert" tone="danger" href={paths.attention}>
-          {countOf(refused.length, 'entry needs', 'entries need')} attention
+          {countOf(stuck, 'entry needs', 'entries need')} attention
         </Banner>
       )}
     </View>

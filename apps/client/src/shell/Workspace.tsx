@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useLayout } from '@/ui/theme';
 import { ToastProvider } from '@/ui/Toast';
 import { Sidebar } from './Sidebar';
+import { SubscriptionBanner } from './SubscriptionBanner';
 import { SyncBanners } from './SyncBanners';
 import { TimerBanners } from './TimerBanners';
 
@@ -16,6 +17,7 @@ export function Workspace() {
         <ToastProvider>
           <SyncBanners />
           <TimerBanners />
+          <SubscriptionBanner />
           <Stack screenOptions={{ headerShown: false }} />
         </ToastProvider>
       </View>

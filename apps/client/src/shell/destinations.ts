@@ -9,5 +9,7 @@ export const DESTINATIONS = [
 /** The destination that an address belongs to. */
 export function destinationOf(pathname: string): string {
   if (pathname.includes('/report')) return paths.reports;
-  return pathname === paths.settings ? paths.settings : paths.caseload;
+  return [paths.settings, paths.subscription, paths.help, paths.deleteAccount].includes(pathname)
+    ? paths.settings
+    : paths.caseload;
 }

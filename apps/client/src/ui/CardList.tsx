@@ -14,10 +14,19 @@ interface CardListProps<Item> {
   /** A table's column names, as the card's first row. */
   captions?: ReactElement | null;
   empty: ReactElement;
+  footer?: ReactElement;
 }
 
 /** A long list that looks like one card, and draws only the rows near the view. */
-export function CardList<Item>({ items, keyOf, renderItem, header, captions, empty }: CardListProps<Item>) {
+export function CardList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  captions,
+  empty,
+  footer,
+}: CardListProps<Item>) {
   const styles = useStyles();
   const gutter = useGutter();
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
@@ -30,6 +39,8 @@ export function CardList<Item>({ items, keyOf, renderItem, header, captions, emp
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[gutter, { paddingTop: space.xs, paddingBottom }]}
       ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={{ marginTop: space.sm, alignItems: 'center' }}
       ListHeaderComponent={
         <>
           {header}

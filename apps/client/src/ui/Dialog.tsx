@@ -51,12 +51,12 @@ export function Dialog({ title, onClose, flush, children }: DialogProps) {
 export interface MenuItem {
   title: string;
   icon: IconName;
-  detail?: string;
+
   danger?: boolean;
   onPress: () => void;
 }
 
-export function MoreMenu({ title, items }: { title: string; items: MenuItem[] }) {
+export function MoreMenu({ label, title, items }: { label: string; title: string; items: MenuItem[] }) {
   const [open, setOpen] = useState(false);
   const choose = (item: MenuItem) => {
     setOpen(false);
@@ -64,7 +64,7 @@ export function MoreMenu({ title, items }: { title: string; items: MenuItem[] })
   };
   return (
     <>
-      <Button label="More" icon="more" iconOnly onPress={() => setOpen(true)} />
+      <Button label={label} icon="more" iconOnly onPress={() => setOpen(true)} />
       {open && (
         <Dialog flush title={title} onClose={() => setOpen(false)}>
           {items.map((item) => (

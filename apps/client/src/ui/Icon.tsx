@@ -1,7 +1,9 @@
 // One import an icon: Metro would bundle the whole set from the package's index.
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Ban from 'lucide-react-native/icons/ban';
 import Bold from 'lucide-react-native/icons/bold';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -17,19 +19,23 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Copy from 'lucide-react-native/icons/copy';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
+import Globe from 'lucide-react-native/icons/globe';
 import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import List from 'lucide-react-native/icons/list';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -40,6 +46,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -59,6 +67,7 @@ const ICONS = {
   clock: Clock,
   close: X,
   collapse: ChevronUp,
+  copy: Copy,
   delete: Trash2,
   down: ArrowDown,
   edit: Pencil,
@@ -66,7 +75,9 @@ const ICONS = {
   falling: TrendingDown,
   forward: ChevronRight,
   goal: Target,
+  handOver: ArrowRightLeft,
   info: Info,
+  invite: UserPlus,
   italic: Italic,
   logo: ChartLine,
   mail: Mail,
@@ -76,6 +87,7 @@ const ICONS = {
   password: KeyRound,
   pending: CloudUpload,
   print: Printer,
+  removeMember: UserMinus,
   report: FileText,
   rising: TrendingUp,
   save: Download,
@@ -84,12 +96,16 @@ const ICONS = {
   share: Share,
   signOut: LogOut,
   stop: Square,
-  subtract: Minus,
+  subscription: CreditCard,
+  suggest: Lightbulb,
   synced: CloudCheck,
   timer: Timer,
   unclear: CircleQuestionMark,
   undo: Undo2,
   up: ArrowUp,
+  update: RefreshCw,
+  void: Ban,
+  web: Globe,
   zoomIn: ZoomIn,
   zoomOut: ZoomOut,
 };

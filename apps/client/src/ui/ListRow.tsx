@@ -13,11 +13,13 @@ interface ListRowProps extends Omit<TapProps, 'children' | 'style'> {
   leading?: ReactNode;
   /** Replaces the arrow that a link shows. */
   trailing?: ReactNode;
+  /** Shows that arrow on a row that opens a dialog. */
+  opens?: boolean;
   danger?: boolean;
 }
 
 /** One line of a list or a menu. It can be pressed if it has `href` or `onPress`. */
-export function ListRow({ title, detail, icon, leading, trailing, danger, ...tap }: ListRowProps) {
+export function ListRow({ title, detail, icon, leading, trailing, opens, danger, ...tap }: ListRowProps) {
   const styles = useStyles();
   const content = (
     <>
@@ -30,7 +32,7 @@ export function ListRow({ title, detail, icon, leading, trailing, danger, ...tap
           </Text>
         ) : null}
       </Column>
-      {trailing ?? (tap.href && <Icon name="forward" color="muted" />)}
+      {trailing ?? ((opens ?? tap.href) && <Icon name="forward" color="muted" />)}
     </>
   );
   if (!tap.href && !tap.onPress) return <Row style={styles.row}>{content}</Row>;

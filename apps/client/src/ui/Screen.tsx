@@ -105,11 +105,18 @@ export function Screen({
   );
 }
 
-export function ScreenBody({ width, children }: { width?: Width; children: ReactNode }) {
+interface ScreenBodyProps {
+  width?: Width;
+  /** Lets a keyboard scroll a body that has no control to move to. */
+  focusable?: boolean;
+  children: ReactNode;
+}
+
+export function ScreenBody({ width, focusable, children }: ScreenBodyProps) {
   const gutter = useGutter(width);
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={focusable ? 0 : undefined}>
       <Column style={[gutter, { paddingTop: space.xs, paddingBottom }]}>{children}</Column>
     </ScrollView>
   );

@@ -18,7 +18,17 @@ const ToastContext = createContext<(toast: Toast) => void>(() => {});
 
 export const useToast = () => use(ToastContext);
 
-export const failureToast = (error: unknown): Toast => ({ message: messageOf(error), failed: true });
+/** Follows work that has no place of its own to show a failure. */
+export function useAttempt() {
+  const toast = useToast();
+  return (work: Promise<unknown>, success?: string) =>
+    work.then(
+      () => success && toast({ message: success }),
+      (error: unknown) => toast(failureToast(error)),
+    );
+}
+
+const failureToast = (error: unknown): Toast => ({ message: messageOf(error), failed: true });
 
 export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.';

@@ -1,4 +1,4 @@
-import { goalTitle, ROLE_LABELS, type Entry, type StudentRecord } from '@iep/domain';
+import { goalTitle, memberName, ROLE_LABELS, type Entry, type StudentRecord } from '@iep/domain';
 import type { Control } from 'react-hook-form';
 import { DateField } from '@/ui/form/DateField';
 import { SelectField } from '@/ui/form/Select';
@@ -28,10 +28,10 @@ export function ActivityFilters({ record, control }: { record: StudentRecord; co
   ];
   const members = [
     { value: '', label: 'Everyone' },
-    ...record.members.map(({ userId, displayName, role }) => ({
-      value: userId,
-      label: displayName ?? ROLE_LABELS[role],
-      detail: ROLE_LABELS[role],
+    ...record.members.map((member) => ({
+      value: member.userId,
+      label: memberName(member),
+      detail: ROLE_LABELS[member.role],
     })),
   ];
   return (

@@ -1,7 +1,8 @@
-import { countOf, totalMinutes } from '@iep/domain';
+import { countOf, totalMinutes, type Entry } from '@iep/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSyncStatus } from '@/data';
+import { usePaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/CardList';
@@ -13,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { space, touch, useLayout } from '@/ui/theme';
 import { ActivityFilters, NO_FILTERS, passes } from './ActivityFilters';
 import { ACTIVITY_COLUMNS, EntryRow } from './EntryRow';
+import { VoidDialog } from './VoidDialog';
 
 function Activity({ record }: RecordProps) {
   const { twoPanes, wide } = useLayout();
@@ -20,6 +22,8 @@ function Activity({ record }: RecordProps) {
   const { control, reset } = useForm({ defaultValues: NO_FILTERS });
   const filters = useWatch({ control });
   const [filtersOpen, setFiltersOpen] = useState(false);
+  const [voiding, setVoiding] = useState<Entry | null>(null);
+  const paid = usePaywall();
   const isFiltered = Object.values(filters).some(Boolean);
   const entries = record.entries.filter((entry) => passes(entry, filters)).reverse();
 
@@ -35,38 +39,52 @@ function Activity({ record }: RecordProps) {
     );
   }
   return (
-    <CardList
-      items={entries}
-      keyOf={(entry) => entry.id}
-      renderItem={(entry) => <EntryRow record={record} entry={entry} pending={pendingIds.has(entry.id)} />}
-      captions={twoPanes ? <TableCaptions columns={ACTIVITY_COLUMNS} /> : null}
-      empty={
-        <EmptyState icon="search" title="No entries match" message="Widen the dates, or clear the filters." />
-      }
-      header={
-        <Column gap="xs" style={{ marginBottom: space.xs }}>
-          {(wide || filtersOpen || isFiltered) && <ActivityFilters record={record} control={control} />}
-          <Row style={{ minHeight: touch.target }}>
-            <Text aria-live="polite" variant="label" style={{ flex: 1 }}>
-              {countOf(entries.length, 'entry', 'entries')} · {countOf(totalMinutes(entries), 'SDI minute')}
-            </Text>
-            {isFiltered ? (
-              <Button kind="plain" label="Clear filters" onPress={() => reset()} />
-            ) : (
-              !wide && (
-                <Button
-                  kind="plain"
-                  icon={filtersOpen ? 'collapse' : 'expand'}
-                  label="Filter"
-                  aria-expanded={filtersOpen}
-                  onPress={() => setFiltersOpen(!filtersOpen)}
-                />
-              )
-            )}
-          </Row>
-        </Column>
-      }
-    />
+    <>
+      {voiding && <VoidDialog record={record} entry={voiding} onClose={() => setVoiding(null)} />}
+      <CardList
+        items={entries}
+        keyOf={(entry) => entry.id}
+        renderItem={(entry) => (
+          <EntryRow
+            record={record}
+            entry={entry}
+            pending={pendingIds.has(entry.id)}
+            onVoid={(chosen) => paid(() => setVoiding(chosen))()}
+          />
+        )}
+        captions={twoPanes ? <TableCaptions columns={ACTIVITY_COLUMNS} /> : null}
+        empty={
+          <EmptyState
+            icon="search"
+            title="No entries match"
+            message="Widen the dates, or clear the filters."
+          />
+        }
+        header={
+          <Column gap="xs" style={{ marginBottom: space.xs }}>
+            {(wide || filtersOpen || isFiltered) && <ActivityFilters record={record} control={control} />}
+            <Row style={{ minHeight: touch.target }}>
+              <Text aria-live="polite" variant="label" style={{ flex: 1 }}>
+                {countOf(entries.length, 'entry', 'entries')} · {countOf(totalMinutes(entries), 'SDI minute')}
+              </Text>
+              {isFiltered ? (
+                <Button kind="plain" label="Clear filters" onPress={() => reset()} />
+              ) : (
+                !wide && (
+                  <Button
+                    kind="plain"
+                    icon={filtersOpen ? 'collapse' : 'expand'}
+                    label="Filter"
+                    aria-expanded={filtersOpen}
+                    onPress={() => setFiltersOpen(!filtersOpen)}
+                  />
+                )
+              )}
+            </Row>
+          </Column>
+        }
+      />
+    </>
   );
 }
 

@@ -1,4 +1,11 @@
-import { authorName, canChangeEntry, formatDate, type Entry, type StudentRecord } from '@iep/domain';
+import {
+  authorName,
+  canChangeEntry,
+  canVoidEntry,
+  formatDate,
+  type Entry,
+  type StudentRecord,
+} from '@iep/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '@/data';
@@ -35,14 +42,18 @@ export const EntryRow = memo(function EntryRow({
   record,
   entry,
   pending,
+  onVoid,
 }: {
   record: StudentRecord;
   entry: Entry;
   pending: boolean;
+  onVoid: (entry: Entry) => void;
 }) {
   const { twoPanes: asTable } = useLayout();
   const { surface } = useColors();
-  const editable = canChangeEntry(record, entry, useAccount().id);
+  const userId = useAccount().id;
+  const editable = canChangeEntry(record, entry, userId);
+  const voidable = canVoidEntry(record, entry, userId);
   const goal = record.goals.find(({ id }) => id === entry.goalId);
   const [date, subject, author] = [
     formatDate(entry.sessionDate),
@@ -102,14 +113,17 @@ export const EntryRow = memo(function EntryRow({
           {remarks}
         </Column>
       )}
-      <Cell column={ACTIVITY_COLUMNS.edit}>{editable && <Icon name="edit" color="muted" size={18} />}</Cell>
+      <Cell column={ACTIVITY_COLUMNS.edit}>
+        {(editable || voidable) && <Icon name={editable ? 'edit' : 'more'} color="muted" size={18} />}
+      </Cell>
     </>
   );
-  if (!editable) return <View style={ROW}>{cells}</View>;
+  if (!editable && !voidable) return <View style={ROW}>{cells}</View>;
   return (
     <Tap
-      href={paths.entry(record.student.id, entry.id)}
-      accessibilityHint="Edit or delete this entry"
+      {...(editable
+        ? { href: paths.entry(record.student.id, entry.id), accessibilityHint: 'Edit or delete this entry' }
+        : { onPress: () => onVoid(entry), accessibilityHint: 'Void this score, or count it again' })}
       style={[ROW, { backgroundColor: surface }]}
     >
       {cells}

@@ -1,6 +1,7 @@
 import { activeIep, countOf } from '@iep/domain';
 import { useState } from 'react';
 import { useCaseload, useSyncStatus } from '@/data';
+import { HandoverOffers } from '@/parts/HandoverOffers';
 import { paths } from '@/parts/paths';
 import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
 import { joinDetails } from '@/parts/student-labels';
@@ -18,6 +19,8 @@ import { useLayout } from '@/ui/theme';
 import { CASELOAD_COLUMNS, StudentRow } from './StudentRow';
 
 const addButton = <Button kind="primary" icon="add" label="Add student" href={paths.newStudent} />;
+
+const joinButton = <Button kind="plain" label="Join a team with a code" href={paths.join} />;
 
 function NoMatches({ query, archived }: { query: string; archived: boolean }) {
   if (query.trim())
@@ -61,6 +64,7 @@ export function CaseloadScreen() {
             message="Add a student, write a goal, and you’re ready to record."
           >
             {addButton}
+            {joinButton}
           </EmptyState>
         ) : (
           <RecordsUnavailable status={status} />
@@ -80,10 +84,14 @@ export function CaseloadScreen() {
         keyOf={(record) => record.student.id}
         renderItem={(record) => <StudentRow record={record} today={today} />}
         captions={twoPanes ? <TableCaptions columns={CASELOAD_COLUMNS} /> : null}
+        footer={joinButton}
         empty={<NoMatches query={query} archived={archived} />}
         header={
           <Column gap="none">
-            <StudentSearch query={query} onChange={setQuery} />
+            <Column>
+              <HandoverOffers records={records} />
+              <StudentSearch query={query} onChange={setQuery} />
+            </Column>
             <Row>
               <Text variant="small" color="muted" style={{ flex: 1 }}>
                 {joinDetails(

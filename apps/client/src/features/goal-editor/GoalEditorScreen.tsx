@@ -13,6 +13,7 @@ import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
+import { behindPaywall } from '@/parts/subscription';
 import { withGoal } from '@/parts/withGoal';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { RichTextField } from '@/ui/form/RichTextField';
@@ -89,8 +90,8 @@ function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
         <MeasureFields control={control} locked={entries.length > 0 && goal?.measure !== null} />
       </Card>
       <ObjectiveList
-        control={control}
-        getValues={form.getValues}
+        form={form}
+        student={record.student}
         recordedIds={new Set(entries.map(({ objectiveId }) => objectiveId))}
       />
       <MoreOptions control={control} />
@@ -107,5 +108,5 @@ function GoalEditor({ record, goal }: EditorProps) {
   return <GoalForm record={record} goal={goal} iep={iep} />;
 }
 
-export const NewGoalScreen = withRecord(GoalEditor);
-export const EditGoalScreen = withGoal(GoalEditor);
+export const NewGoalScreen = behindPaywall(withRecord(GoalEditor));
+export const EditGoalScreen = behindPaywall(withGoal(GoalEditor));

@@ -1,9 +1,10 @@
 import { DIRECTION_LABELS, directionOf, MEASURE_NAMES, MEASURES } from '@iep/domain';
 import { useWatch } from 'react-hook-form';
+import { toLevel } from '@/forms/typed-values';
 import { ChoiceField } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Notice } from '@/ui/status';
-import { toLevel, type GoalControl } from './goal-values';
+import { type GoalControl } from './goal-values';
 import { LevelFields } from './LevelFields';
 
 const MEASURE_OPTIONS = MEASURE_NAMES.map((value) => ({

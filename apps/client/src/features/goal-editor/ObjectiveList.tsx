@@ -1,22 +1,26 @@
-import { MOST_OBJECTIVES, OBJECTIVE_TEXT_LIMIT } from '@iep/domain';
-import { useFieldArray, type UseFormGetValues } from 'react-hook-form';
+import { GOAL_STATUS_LABELS, MOST_OBJECTIVES, OBJECTIVE_TEXT_LIMIT, type Student } from '@iep/domain';
+import { useFieldArray } from 'react-hook-form';
 import { Button } from '@/ui/Button';
+import { optionsOf } from '@/ui/form/Choices';
 import { DateField } from '@/ui/form/DateField';
 import { RichTextField } from '@/ui/form/RichTextField';
+import { SelectField } from '@/ui/form/Select';
 import { Card, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
-import { objectiveValues, type GoalControl, type GoalValues } from './goal-values';
+import { objectiveValues } from './goal-values';
 import { LevelFields } from './LevelFields';
+import { Suggestions, type GoalFormApi, type Suggestion } from './Suggestions';
 
 interface ObjectiveListProps {
-  control: GoalControl;
-  getValues: UseFormGetValues<GoalValues>;
-  /** The objectives that have entries, and so cannot be removed. */
+  form: GoalFormApi;
+  student: Student;
+  /** The objectives that have entries, and so are retired, never removed. */
   recordedIds: Set<string | null>;
 }
 
-export function ObjectiveList({ control, getValues, recordedIds }: ObjectiveListProps) {
+export function ObjectiveList({ form, student, recordedIds }: ObjectiveListProps) {
+  const { control, getValues } = form;
   const { fields, append, insert, move, remove } = useFieldArray({
     control,
     name: 'objectives',
@@ -24,17 +28,20 @@ export function ObjectiveList({ control, getValues, recordedIds }: ObjectiveList
   });
   const toast = useToast();
 
+  const hasRoom = fields.length < MOST_OBJECTIVES;
+  const addSuggestion = (suggestion: Suggestion) =>
+    append(objectiveValues({ ...suggestion, source: 'ai' }), { shouldFocus: false });
+
   function removeAt(index: number) {
     const removed = getValues(`objectives.${index}`);
-    if (recordedIds.has(removed.id))
-      return toast({ failed: true, message: 'This objective has entries, so it can’t be removed.' });
+
     remove(index);
     toast({ message: 'Objective removed', undo: () => insert(index, removed, { shouldFocus: false }) });
   }
 
   return (
     <>
-      {fields.map(({ key }, index) => {
+      {fields.map(({ key, id, status }, index) => {
         const name = `objective ${index + 1}`;
         return (
           <Card key={key} gap="md">
@@ -60,13 +67,15 @@ export function ObjectiveList({ control, getValues, recordedIds }: ObjectiveList
                   onPress={() => move(index, index + 1)}
                 />
               )}
-              <Button
-                kind="plain"
-                iconOnly
-                icon="delete"
-                label={`Remove ${name}`}
-                onPress={() => removeAt(index)}
-              />
+              {!recordedIds.has(id) && (
+                <Button
+                  kind="plain"
+                  iconOnly
+                  icon="delete"
+                  label={`Remove ${name}`}
+                  onPress={() => removeAt(index)}
+                />
+              )}
             </Row>
             <RichTextField
               control={control}
@@ -83,10 +92,19 @@ export function ObjectiveList({ control, getValues, recordedIds }: ObjectiveList
               optional
               placeholder="When the goal is due"
             />
+            {(recordedIds.has(id) || status !== 'active') && (
+              <SelectField
+                control={control}
+                name={`objectives.${index}.status`}
+                label="Status"
+                hint="An objective with entries is retired, not removed."
+                options={optionsOf(GOAL_STATUS_LABELS)}
+              />
+            )}
           </Card>
         );
       })}
-      {fields.length < MOST_OBJECTIVES && (
+      {hasRoom && (
         <Button
           kind="soft"
           icon="add"
@@ -94,6 +112,7 @@ export function ObjectiveList({ control, getValues, recordedIds }: ObjectiveList
           onPress={() => append(objectiveValues(), { focusName: `objectives.${fields.length}.text` })}
         />
       )}
+      <Suggestions form={form} student={student} onAdd={hasRoom ? addSuggestion : undefined} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import {
 import type { Control } from 'react-hook-form';
 import * as v from 'valibot';
 import { newId } from '@/data';
-import { asTyped, orNull } from '@/forms/typed-values';
+import { asTyped, orNull, toLevel } from '@/forms/typed-values';
 
 export const objectiveValues = (objective?: Partial<Objective>) => ({
   id: objective?.id ?? newId(),
@@ -49,8 +49,6 @@ export function goalValues(iepId: string, goal?: Goal) {
 
 export type GoalValues = ReturnType<typeof goalValues>;
 export type GoalControl = Control<GoalValues, unknown, unknown>;
-
-export const toLevel = (typed: string) => parseNumber(typed.replace(/%\s*$/, ''));
 
 const levelsOf = (typed: Record<'baseline' | 'target' | 'dueDate', string>) => ({
   baseline: toLevel(typed.baseline),

@@ -22,6 +22,7 @@ import { Card, Divider, Row } from '@/ui/layout';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { RichText, Text } from '@/ui/Text';
 import { useLayout } from '@/ui/theme';
+import { GoalMenu } from './GoalMenu';
 import { ObjectiveCard } from './ObjectiveCard';
 
 function masterySentence({ aim, mastery: { firstMetOn, stillMeeting } }: Progress): string {
@@ -58,11 +59,12 @@ function GoalDetail({ record, goal }: GoalProps) {
               href={paths.editGoal(studentId, goal.id)}
             />
           )}
+          {canEditGoals(record, goal.iepId) && <GoalMenu record={record} goal={goal} />}
           {wide && recordButton}
         </>
       }
     >
-      <ScreenBody>
+      <ScreenBody focusable>
         <Card>
           <RichText markup={goal.text} selectable />
           <Row wrap>

@@ -7,10 +7,11 @@ import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
+import { behindPaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
 import { useGoBack } from '@/ui/Screen';
-import { failureToast, useToast } from '@/ui/Toast';
+import { useAttempt, useToast } from '@/ui/Toast';
 import { entryFormRules } from './entry-form';
 import { entryValues, recordableGoals } from './entry-values';
 import { EntryFields } from './EntryFields';
@@ -24,6 +25,7 @@ interface EditProps extends RecordProps {
 function EditEntryForm({ record, entry, iep, refused }: EditProps) {
   const { saveEntry, deleteEntry } = useActions();
   const toast = useToast();
+  const attempt = useAttempt();
   const studentId = record.student.id;
   const parent = refused ? paths.attention : paths.activity(studentId);
   const goBack = useGoBack(parent);
@@ -45,18 +47,14 @@ function EditEntryForm({ record, entry, iep, refused }: EditProps) {
   });
 
   async function remove() {
-    try {
-      await deleteEntry(studentId, entry.id);
-      state.discardDraft();
-      // A deleted entry never comes back, so Undo records the same thing anew.
-      toast({
-        message: 'Entry deleted',
-        undo: () => saveEntry(studentId, newId(), { ...entry, version: 1 }),
-      });
-      goBack();
-    } catch (error) {
-      toast(failureToast(error));
-    }
+    await deleteEntry(studentId, entry.id);
+    state.discardDraft();
+    // A deleted entry never comes back, so Undo records the same thing anew.
+    toast({
+      message: 'Entry deleted',
+      undo: () => saveEntry(studentId, newId(), { ...entry, version: 1 }),
+    });
+    goBack();
   }
 
   return (
@@ -66,9 +64,16 @@ function EditEntryForm({ record, entry, iep, refused }: EditProps) {
       parent={parent}
       state={state}
       saveLabel="Save entry"
+      savesOffline
       actions={
         !refused && (
-          <Button kind="danger" icon="delete" label="Delete" aria-label="Delete entry" onPress={remove} />
+          <Button
+            kind="danger"
+            icon="delete"
+            label="Delete"
+            aria-label="Delete entry"
+            onPress={() => attempt(remove())}
+          />
         )
       }
     >
@@ -80,16 +85,24 @@ function EditEntryForm({ record, entry, iep, refused }: EditProps) {
 function EditEntry({ record }: RecordProps) {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const userId = useAccount().id;
-  const { refused } = useSyncStatus();
+  const { state, pendingIds, refused } = useSyncStatus();
   // Held from the start, so that the form stays put while it is being saved or deleted.
   const [refusedEntry] = useState(() => refused.find(({ entry }) => entry.id === entryId)?.entry);
   const [entry] = useState(() => refusedEntry ?? record.entries.find(({ id }) => id === entryId));
+  const [isOutOfReach] = useState(state !== 'online' && !pendingIds.has(entryId) && !refusedEntry);
   const iep = activeIep(record);
   if (!entry) return <DeadEnd title="Entry not found" message="This entry has been deleted." />;
   if (!iep || !(refusedEntry ?? canChangeEntry(record, entry, userId))) {
     return <DeadEnd title="Read-only" message="You can change only your own entries, on an active IEP." />;
   }
+  if (isOutOfReach)
+    return (
+      <DeadEnd
+        title="Needs a connection"
+        message="This entry has been sent, so it can be changed only while you are online."
+      />
+    );
   return <EditEntryForm record={record} entry={entry} iep={iep} refused={refusedEntry !== undefined} />;
 }
 
-export const EditEntryScreen = withRecord(EditEntry);
+export const EditEntryScreen = behindPaywall(withRecord(EditEntry));

@@ -8,6 +8,7 @@ import { DeadEnd } from '@/parts/DeadEnd';
 import { outcomeOf } from '@/parts/entry-labels';
 import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
+import { behindPaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { useGoBack } from '@/ui/Screen';
 import { useToast } from '@/ui/Toast';
@@ -56,6 +57,7 @@ function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
       parent={paths.student(studentId)}
       state={state}
       saveLabel="Save entry"
+      savesOffline
       beforeSave={timer.stop}
       aside={<GoalSoFar record={record} control={form.control} />}
     >
@@ -64,11 +66,13 @@ function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
   );
 }
 
-export const RecordScreen = withRecord(({ record }) => {
+function RecordProgress({ record }: RecordProps) {
   const iep = activeIep(record);
   return iep ? (
     <RecordForm key={iep.id} record={record} iep={iep} />
   ) : (
     <DeadEnd title="Read-only" message="This IEP is archived, so nothing can be recorded on it." />
   );
-});
+}
+
+export const RecordScreen = behindPaywall(withRecord(RecordProgress));

@@ -12,7 +12,7 @@ import {
 } from '@iep/domain';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { newId } from '@/data';
-import { asTyped, orNull } from '@/forms/typed-values';
+import { asTyped, orNull, toLevel } from '@/forms/typed-values';
 import { today } from '@/parts/useToday';
 
 export const recordableGoals = (record: StudentRecord, iepId: string): Goal[] =>
@@ -68,8 +68,7 @@ export const hasData = (values: EntryValues): boolean =>
 
 function scoreOf({ measure, ...typed }: EntryValues): Score {
   if (measure === '') return NO_SCORE;
-  if (!MEASURES[measure].hasTrials)
-    return { ...NO_SCORE, value: parseNumber(typed.value.replace(/%\s*$/, '')) };
+  if (!MEASURES[measure].hasTrials) return { ...NO_SCORE, value: toLevel(typed.value) };
   const [correct, attempts] = [parseNumber(typed.correct), parseNumber(typed.attempts)];
   const isComplete = correct !== null && Number.isFinite(correct) && attempts !== null && attempts > 0;
   return { correct, attempts, value: isComplete ? trialsPercent(correct, attempts) : null };

@@ -10,7 +10,7 @@ import { Row } from '@/ui/layout';
 import { PdfPages } from '@/ui/pdf/PdfPages';
 import { Screen } from '@/ui/Screen';
 import { useColors, useLayout } from '@/ui/theme';
-import { failureToast, useToast } from '@/ui/Toast';
+import { useAttempt, useToast } from '@/ui/Toast';
 import { useGeneratedReport } from './ReportLayout';
 
 const ZOOM_STEP = 0.5;
@@ -19,18 +19,17 @@ const MOST_ZOOM = 3;
 function FileActions({ file }: { file: OutputFile }) {
   const toast = useToast();
   const { wide } = useLayout();
-  const attempt = (work: (file: OutputFile) => Promise<unknown>) => () =>
-    work(file).catch((error: unknown) => toast(failureToast(error)));
+  const attempt = useAttempt();
   const save = async () => (await saveFile(file)) && toast({ message: 'Report saved' });
   return (
     <Row>
-      <Button icon="print" label="Print" iconOnly={!wide} onPress={attempt(printPdf)} />
-      {canShareFiles() && <Button icon="share" label="Share" onPress={attempt(shareFile)} />}
+      <Button icon="print" label="Print" iconOnly={!wide} onPress={() => attempt(printPdf(file))} />
+      {canShareFiles() && <Button icon="share" label="Share" onPress={() => attempt(shareFile(file))} />}
       <Button
         kind="primary"
         icon="save"
         label="Save PDF"
-        onPress={attempt(save)}
+        onPress={() => attempt(save())}
         style={!wide && { flex: 1 }}
       />
     </Row>

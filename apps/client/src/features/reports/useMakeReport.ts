@@ -2,18 +2,17 @@ import type { ReportOptions, StudentRecord } from '@iep/domain';
 import { buildReport, reportFileName } from '@iep/report';
 import { useCallback } from 'react';
 import { useAccount, useSyncStatus } from '@/data';
+import { formatTime } from '@/parts/sync-labels';
 import { today } from '@/parts/useToday';
 import type { OutputFile } from '@/platform/files';
 import { makeReportPdf } from '@/platform/report-pdf';
-
-const formatTime = (instant: string) =>
-  new Date(instant).toLocaleString('en-US', { dateStyle: 'medium', timeStyle: 'short' });
 
 /** Makes the PDF on the device. Without contact with the server it is marked as a draft. */
 export function useMakeReport(record: StudentRecord) {
   const preparedBy = useAccount().displayName;
   const { state, lastSyncedAt } = useSyncStatus();
-  const draftAsOf = state !== 'online' && lastSyncedAt ? formatTime(lastSyncedAt) : undefined;
+  const dataTime = lastSyncedAt ? formatTime(lastSyncedAt) : 'an unfinished sync';
+  const draftAsOf = state === 'online' ? undefined : dataTime;
   return useCallback(
     async (options: ReportOptions): Promise<OutputFile> => {
       const model = buildReport(record, options, { preparedOn: today(), preparedBy, draftAsOf });

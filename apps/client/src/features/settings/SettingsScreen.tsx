@@ -1,54 +1,122 @@
-import { formatDate, localDateOf } from '@iep/domain';
+import { countOf } from '@iep/domain';
 import { useState } from 'react';
-import { useAccount } from '@/data';
+import { APP_VERSION, SITE_URL, useAccount, useActions, useCaseload, useSyncStatus } from '@/data';
 import { NameForm } from '@/parts/account/NameForm';
+import { describeEntitlement } from '@/parts/entitlement-labels';
+import { ExportButtons } from '@/parts/ExportButtons';
+import { paths } from '@/parts/paths';
+import { formatTime, useSyncSummary } from '@/parts/sync-labels';
+
+import { useTask } from '@/forms/useTask';
+import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
-import { Icon } from '@/ui/Icon';
 import { RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen, ScreenBody } from '@/ui/Screen';
-import { PasswordDialog } from './PasswordDialog';
+import { Notice } from '@/ui/status';
+import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
+import { ProveAddress } from './ProveAddress';
 import { SignOutDialog } from './SignOutDialog';
 
+function SyncRow() {
+  const { label, icon } = useSyncSummary();
+  const { lastSyncedAt } = useSyncStatus();
+  const sync = useTask(useActions().refresh);
+  return (
+    <ListRow
+      icon={icon}
+      title={label}
+      detail={lastSyncedAt && `Last synced ${formatTime(lastSyncedAt)}`}
+      trailing={<Button kind="plain" label="Sync now" busy={sync.busy} onPress={sync.submit} />}
+    />
+  );
+}
+
+function ExportDialog({ onClose }: { onClose: () => void }) {
+  const { status, records } = useCaseload();
+  const { state, lastSyncedAt } = useSyncStatus();
+  return (
+    <Dialog title="Export everything" onClose={onClose}>
+      <Text>
+        The goals and entries of {countOf(records.length, 'student')}, archived IEPs included. CSV opens in a
+        spreadsheet, and JSON holds every detail. The file is not encrypted, so keep it somewhere safe.
+      </Text>
+      {(state !== 'online' || !lastSyncedAt) && (
+        <Notice
+          tone="caution"
+          message="This device is not up to date, so the file holds only what is here."
+        />
+      )}
+      {status === 'ready' && <ExportButtons records={records} />}
+    </Dialog>
+  );
+}
+
 export function SettingsScreen() {
-  const { displayName, email, hasPassword, trialEndsAt } = useAccount();
-  const [dialog, setDialog] = useState<'name' | 'password' | 'sign-out' | null>(null);
+  const account = useAccount();
+  const toast = useToast();
+  const [dialog, setDialog] = useState<'name' | 'password' | 'export' | 'sign-out' | null>(null);
   const close = () => setDialog(null);
-  const arrow = <Icon name="forward" color="muted" />;
+  const passwordTitle = account.hasPassword ? 'Change password' : 'Set a password';
   return (
     <Screen title="Settings" width="form">
       <ScreenBody width="form">
         <RowGroup>
+          <ListRow icon="mail" title="Email" detail={account.email} />
           <ListRow
+            opens
             icon="edit"
             title="Name"
-            detail={displayName}
-            trailing={arrow}
+            detail={account.displayName}
             onPress={() => setDialog('name')}
           />
-          <ListRow icon="mail" title="Email" detail={email} />
+          <ListRow opens icon="password" title={passwordTitle} onPress={() => setDialog('password')} />
           <ListRow
-            icon="password"
-            title={hasPassword ? 'Change password' : 'Set a password'}
-            trailing={arrow}
-            onPress={() => setDialog('password')}
-          />
-          <ListRow
-            icon="clock"
-            title="Free trial"
-            detail={`Until ${formatDate(localDateOf(new Date(trialEndsAt)))}`}
+            icon="subscription"
+            title="Subscription"
+            detail={describeEntitlement(account)}
+            href={paths.subscription}
           />
         </RowGroup>
         <RowGroup>
-          <ListRow icon="signOut" title="Sign out" onPress={() => setDialog('sign-out')} />
+          <SyncRow />
+          <ListRow
+            icon="web"
+            title="On the web and on your phone"
+            detail={`Sign in at ${SITE_URL} or in the app with this email to see the same records.`}
+          />
+          <ListRow icon="invite" title="Join a team" href={paths.join} />
+          <ListRow icon="handOver" title="Hand over students" href={paths.handover()} />
+          <ListRow opens icon="save" title="Export everything" onPress={() => setDialog('export')} />
         </RowGroup>
+        <RowGroup>
+          <ListRow icon="unclear" title="Help and feedback" href={paths.help} />
+          <ListRow icon="signOut" title="Sign out" onPress={() => setDialog('sign-out')} />
+          <ListRow danger icon="delete" title="Delete account" href={paths.deleteAccount} />
+        </RowGroup>
+        <Text variant="small" color="muted" style={{ textAlign: 'center' }}>
+          IEP Tracker {APP_VERSION}
+        </Text>
       </ScreenBody>
       {dialog === 'name' && (
         <Dialog title="Change name" onClose={close}>
           <NameForm saveLabel="Save name" onSaved={close} />
         </Dialog>
       )}
-      {dialog === 'password' && <PasswordDialog onClose={close} />}
+      {dialog === 'password' && (
+        <Dialog title={passwordTitle} onClose={close}>
+          <ProveAddress
+            setsPassword
+            submitLabel="Save password"
+            onSignedIn={() => {
+              toast({ message: 'Password saved' });
+              close();
+            }}
+          />
+        </Dialog>
+      )}
+      {dialog === 'export' && <ExportDialog onClose={close} />}
       {dialog === 'sign-out' && <SignOutDialog onClose={close} />}
     </Screen>
   );

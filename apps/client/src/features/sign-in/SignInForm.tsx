@@ -38,7 +38,11 @@ export function SignInForm({ email = '' }: { email?: string }) {
   if (sent) {
     return (
       <>
-        <CodeForm sent={sent} setsPassword={method === 'reset'} />
+        <CodeForm
+          sent={sent}
+          setsPassword={method === 'reset'}
+          submitLabel={method === 'reset' ? 'Save password' : 'Sign in'}
+        />
         <Button
           kind="plain"
           label="Use a different address"

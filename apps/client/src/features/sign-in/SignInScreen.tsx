@@ -1,15 +1,24 @@
 import { TRIAL_DAYS } from '@iep/domain';
+import { usePathname } from 'expo-router';
+import { OpenInApp } from '@/parts/OpenInApp';
+import { paths } from '@/parts/paths';
 import { Doorway } from './Doorway';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen() {
+  const isInvited = usePathname().startsWith(`${paths.join}/`);
   return (
     <Doorway
       title="Sign in"
-      message="Record IEP progress during the lesson, and turn it into reports for parents."
+      message={
+        isInvited
+          ? 'You’re invited to an IEP team. Sign in with the address that the invite was sent to.'
+          : 'Record IEP progress during the lesson, and turn it into reports for parents.'
+      }
       footnote={`New here? Signing in with a code creates your account and starts a free ${TRIAL_DAYS}-day trial.`}
     >
       <SignInForm />
+      {isInvited && <OpenInApp />}
     </Doorway>
   );
 }

@@ -1,23 +1,21 @@
 import {
   activeIep,
   canEditStudent,
-  defaultIepEnd,
   gradeLabel,
   GRADES,
-  isCalendarDate,
   StudentInput,
   studentName,
   type StudentRecord,
 } from '@iep/domain';
-import { useEffect } from 'react';
 import { useActions, useCaseload } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
+import { IepDateFields } from '@/parts/IepDateFields';
 import { paths } from '@/parts/paths';
+import { behindPaywall } from '@/parts/subscription';
 import { withRecord } from '@/parts/withRecord';
 import { ChoiceField } from '@/ui/form/Choices';
-import { DateField } from '@/ui/form/DateField';
 import { TextField } from '@/ui/form/TextField';
 import { Card, Column, Row, SideBySide } from '@/ui/layout';
 import { useGoBack } from '@/ui/Screen';
@@ -48,21 +46,6 @@ function StudentForm({ record }: { record?: StudentRecord }) {
     },
   });
   const { form, control } = state;
-
-  // The end follows the start, a year on, until it is set by hand.
-  useEffect(() => {
-    let endInStep = defaultIepEnd(form.getValues('iep.startDate') || '2000-01-01');
-    return form.subscribe({
-      name: 'iep.startDate',
-      formState: { values: true },
-      callback({ values: { iep } }) {
-        if (!isCalendarDate(iep.startDate)) return;
-        const wasInStep = iep.endDate === endInStep;
-        endInStep = defaultIepEnd(iep.startDate);
-        if (wasInStep && iep.endDate !== endInStep) form.setValue('iep.endDate', endInStep);
-      },
-    });
-  }, [form]);
 
   function overwrite() {
     const stored = records.find(({ student }) => student.id === form.getValues('id'));
@@ -113,17 +96,14 @@ function StudentForm({ record }: { record?: StudentRecord }) {
           />
         </SideBySide>
         {(!record || activeIep(record)) && (
-          <SideBySide>
-            <DateField control={control} name="iep.startDate" label="IEP starts" />
-            <DateField control={control} name="iep.endDate" label="IEP ends" />
-          </SideBySide>
+          <IepDateFields control={control} start="iep.startDate" end="iep.endDate" />
         )}
         <TextField
           control={control}
           name="note"
           label="Note"
           optional
-          hint="Only you can see this."
+          hint="Only the case manager can see this."
           lines={2}
         />
       </Card>
@@ -131,12 +111,14 @@ function StudentForm({ record }: { record?: StudentRecord }) {
   );
 }
 
-export const NewStudentScreen = () => <StudentForm />;
+export const NewStudentScreen = behindPaywall(() => <StudentForm />);
 
-export const EditStudentScreen = withRecord(({ record }) =>
-  canEditStudent(record) ? (
-    <StudentForm record={record} />
-  ) : (
-    <DeadEnd title="Read-only" message="Only the case manager can edit this student." />
+export const EditStudentScreen = behindPaywall(
+  withRecord(({ record }) =>
+    canEditStudent(record) ? (
+      <StudentForm record={record} />
+    ) : (
+      <DeadEnd title="Read-only" message="Only the case manager can edit this student." />
+    ),
   ),
 );

@@ -49,7 +49,9 @@ function Goals({ record }: RecordProps) {
   return (
     <ScreenBody>
       {iep.status === 'active' && iep.endDate < today && (
-        <Notice tone="caution" message={`This IEP ended on ${formatDate(iep.endDate)}.`} />
+        <Notice tone="caution" message={`This IEP ended on ${formatDate(iep.endDate)}.`}>
+          {canAdd && <Button label="Start next IEP" href={paths.nextIep(student.id)} />}
+        </Notice>
       )}
       {goalsOf(record, iep.id).length === 0 ? (
         <EmptyState

@@ -6,19 +6,18 @@ import {
   IEP_STATUS_LABELS,
   iepRange,
 } from '@iep/domain';
-import { Slot, useRouter } from 'expo-router';
+import { Slot } from 'expo-router';
 import { paths } from '@/parts/paths';
 import { RecordButton } from '@/parts/RecordButton';
 import { gradeOf, joinDetails, useStudentLabel } from '@/parts/student-labels';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
-import { MoreMenu } from '@/ui/Dialog';
 import { Screen } from '@/ui/Screen';
 import { useLayout } from '@/ui/theme';
 import { SectionTabs } from './SectionTabs';
+import { StudentMenu } from './StudentMenu';
 
 function StudentFrame({ record }: RecordProps) {
-  const router = useRouter();
   const { wide } = useLayout();
   const { student } = record;
   const name = useStudentLabel(student);
@@ -41,18 +40,7 @@ function StudentFrame({ record }: RecordProps) {
             icon={wide ? 'report' : undefined}
             href={paths.report(student.id)}
           />
-          {canEditStudent(record) && (
-            <MoreMenu
-              title={name}
-              items={[
-                {
-                  title: 'Edit student',
-                  icon: 'edit',
-                  onPress: () => router.push(paths.editStudent(student.id)),
-                },
-              ]}
-            />
-          )}
+          {canEditStudent(record) && <StudentMenu record={record} name={name} />}
           {wide && recordButton}
         </>
       }

@@ -1,30 +1,47 @@
-import { ROLE_LABELS } from '@iep/domain';
-import { useAccount } from '@/data';
-import { Avatar, initialsOf } from '@/parts/student-labels';
+import { canEditStudent, currentMembers } from '@iep/domain';
+import { HandoverOffers } from '@/parts/HandoverOffers';
+import { paths } from '@/parts/paths';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
-import { RowGroup } from '@/ui/layout';
-import { ListRow } from '@/ui/ListRow';
+import { Button } from '@/ui/Button';
+import { Column, RowGroup } from '@/ui/layout';
 import { ScreenBody } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { useLayout } from '@/ui/theme';
+import { InviteRow } from './InviteRow';
+import { MemberRow } from './MemberRow';
 
 function Team({ record }: RecordProps) {
-  const me = useAccount().id;
+  const { wide } = useLayout();
+  const studentId = record.student.id;
   return (
     <ScreenBody>
+      <HandoverOffers records={[record]} />
       <RowGroup>
-        {record.members
-          .filter(({ leftAt }) => leftAt === null)
-          .map(({ userId, displayName, role }) => {
-            const name = displayName ?? ROLE_LABELS[role];
-            return (
-              <ListRow
-                key={userId}
-                leading={<Avatar initials={initialsOf(name)} />}
-                title={userId === me ? `${name} (you)` : name}
-                detail={ROLE_LABELS[role]}
-              />
-            );
-          })}
+        {currentMembers(record).map((member) => (
+          <MemberRow key={member.userId} record={record} member={member} />
+        ))}
       </RowGroup>
+      {record.invites.length > 0 && (
+        <Column gap="sm">
+          <Text variant="label" color="muted" level={2}>
+            Invited
+          </Text>
+          <RowGroup>
+            {record.invites.map((invite) => (
+              <InviteRow key={invite.id} studentId={studentId} invite={invite} />
+            ))}
+          </RowGroup>
+        </Column>
+      )}
+      {canEditStudent(record) && (
+        <Button
+          kind="soft"
+          icon="invite"
+          label="Invite"
+          href={paths.invite(studentId)}
+          style={wide && { alignSelf: 'flex-start' }}
+        />
+      )}
     </ScreenBody>
   );
 }

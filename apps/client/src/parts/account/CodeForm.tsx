@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { auth } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useSchemaForm } from '@/forms/useSchemaForm';
+import { failureOf } from '@/forms/useTask';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/form/TextField';
 import { Notice } from '@/ui/status';
-import { messageOf } from '@/ui/Toast';
 
 export interface SentCode extends CodeReply {
   email: string;
@@ -28,11 +28,12 @@ interface CodeFormProps {
   sent: SentCode;
   /** Whether the code also sets a new password. */
   setsPassword?: boolean;
+  submitLabel: string;
   onSignedIn?: () => void;
 }
 
 /** The second step of anything that proves an email address. */
-export function CodeForm({ sent, setsPassword, onSignedIn }: CodeFormProps) {
+export function CodeForm({ sent, setsPassword, submitLabel, onSignedIn }: CodeFormProps) {
   const [sentAgain, setSentAgain] = useState(false);
   const state = useSchemaForm<{ email: string; code: string; password: string }, CodeSignIn | PasswordReset>({
     schema: setsPassword ? PasswordReset : CodeSignIn,
@@ -45,7 +46,7 @@ export function CodeForm({ sent, setsPassword, onSignedIn }: CodeFormProps) {
   const sendAgain = () =>
     sendCode(sent.email).then(
       () => setSentAgain(true),
-      (error: unknown) => state.setFailure({ message: messageOf(error), conflict: false }),
+      (error: unknown) => state.setFailure(failureOf(error)),
     );
   return (
     <>
@@ -71,7 +72,7 @@ export function CodeForm({ sent, setsPassword, onSignedIn }: CodeFormProps) {
           onSubmitEditing={state.submit}
         />
       )}
-      <SubmitButton state={state} label={setsPassword ? 'Save password' : 'Sign in'} />
+      <SubmitButton state={state} label={submitLabel} />
       <Button kind="plain" label="Send a new code" onPress={sendAgain} />
     </>
   );

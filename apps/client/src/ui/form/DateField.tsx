@@ -7,10 +7,10 @@ import { Field, type FieldLabels } from './Field';
 import { useField, type FieldName } from './useField';
 
 type DateFieldProps<Values extends FieldValues> = FieldName<Values> &
-  FieldLabels & { placeholder?: string; latest?: CalendarDate };
+  FieldLabels & { placeholder?: string; latest?: CalendarDate; onChange?: (date: CalendarDate) => void };
 
 export function DateField<Values extends FieldValues>(props: DateFieldProps<Values>) {
-  const { control, name, placeholder, latest, ...labels } = props;
+  const { control, name, placeholder, latest, onChange, ...labels } = props;
   const { setValue, ...field } = useField<CalendarDate, Values>({ control, name });
   return (
     <Field {...labels} messageId={field.messageId} error={field.error}>
@@ -19,7 +19,10 @@ export function DateField<Values extends FieldValues>(props: DateFieldProps<Valu
           <DatePicker
             {...field}
             label={labels.label}
-            onChange={setValue}
+            onChange={(date) => {
+              setValue(date);
+              onChange?.(date);
+            }}
             placeholder={placeholder}
             latest={latest}
           />

@@ -1,0 +1,1 @@
+export { NextIepScreen as default } from '@/features/next-iep/NextIepScreen';

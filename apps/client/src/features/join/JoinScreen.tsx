@@ -1,0 +1,44 @@
+import { AcceptInviteInput, countOf } from '@iep/domain';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useAccount, useActions } from '@/data';
+import { FormScreen } from '@/forms/FormScreen';
+import { useSchemaForm } from '@/forms/useSchemaForm';
+import { OpenInApp } from '@/parts/OpenInApp';
+import { paths } from '@/parts/paths';
+import { TextField } from '@/ui/form/TextField';
+import { Card } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
+
+export function JoinScreen() {
+  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  const router = useRouter();
+  const toast = useToast();
+  const { acceptInvite } = useActions();
+  const state = useSchemaForm({
+    schema: AcceptInviteInput,
+    initial: { code },
+    async save(input) {
+      const studentIds = await acceptInvite(input);
+      toast({ message: `${countOf(studentIds.length, 'student')} added to your caseload` });
+      router.dismissTo(paths.caseload);
+    },
+  });
+  return (
+    <FormScreen title="Join a team" parent={paths.caseload} state={state} saveLabel="Accept invite">
+      <Card>
+        <Text>Accepting adds the invite’s students to your caseload, so that you can record for them.</Text>
+        <TextField
+          control={state.control}
+          name="code"
+          label="Invite code"
+          hint={`It works only if it was sent to ${useAccount().email}.`}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={state.submit}
+        />
+      </Card>
+      {code !== '' && <OpenInApp />}
+    </FormScreen>
+  );
+}

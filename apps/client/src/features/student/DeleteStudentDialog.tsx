@@ -1,0 +1,49 @@
+import { countOf, searchKey, studentName } from '@iep/domain';
+import { useRouter } from 'expo-router';
+import * as v from 'valibot';
+import { useActions } from '@/data';
+import { SubmitButton } from '@/forms/SubmitButton';
+import { useSchemaForm } from '@/forms/useSchemaForm';
+import { ExportButtons } from '@/parts/ExportButtons';
+import { paths } from '@/parts/paths';
+import type { RecordProps } from '@/parts/withRecord';
+import { Dialog } from '@/ui/Dialog';
+import { TextField } from '@/ui/form/TextField';
+import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
+
+export function DeleteStudentDialog({ record, onClose }: RecordProps & { onClose: () => void }) {
+  const { student, goals, entries } = record;
+  const router = useRouter();
+  const toast = useToast();
+  const { deleteStudent } = useActions();
+  const isTheName = (typed: string) => searchKey(typed.trim()) === searchKey(student.firstName);
+  const state = useSchemaForm({
+    schema: v.object({
+      name: v.pipe(v.string(), v.check(isTheName, `Type ${student.firstName} to confirm.`)),
+    }),
+    initial: { name: '' },
+    async save() {
+      await deleteStudent(student.id);
+      toast({ message: 'Student deleted' });
+      router.dismissTo(paths.caseload);
+    },
+  });
+  return (
+    <Dialog title={`Delete ${studentName(student)}?`} onClose={onClose}>
+      <Text>
+        This removes {countOf(goals.length, 'goal')} and {countOf(entries.length, 'entry', 'entries')} for the
+        whole team, for good. To keep them, archive the IEP instead, or export a copy first.
+      </Text>
+      <ExportButtons records={[record]} />
+      <TextField
+        control={state.control}
+        name="name"
+        label="Student’s first name"
+        hint={`Type ${student.firstName} to confirm.`}
+        autoCorrect={false}
+      />
+      <SubmitButton state={state} kind="danger" label="Delete for good" />
+    </Dialog>
+  );
+}

@@ -1,0 +1,25 @@
+import type { StudentRecord } from '@iep/domain';
+import { exportCaseload, useAccount } from '@/data';
+import { SubmitButton } from '@/forms/SubmitButton';
+import { useTask } from '@/forms/useTask';
+import { saveFile } from '@/platform/files';
+import { Column, SideBySide } from '@/ui/layout';
+
+function ExportButton({ format, records }: { format: 'csv' | 'json'; records: StudentRecord[] }) {
+  const account = useAccount();
+  const task = useTask(async () => saveFile(await exportCaseload(format, records, account)));
+  return (
+    <Column gap="sm">
+      <SubmitButton state={task} kind="secondary" icon="save" label={`Export ${format.toUpperCase()}`} />
+    </Column>
+  );
+}
+
+export function ExportButtons({ records }: { records: StudentRecord[] }) {
+  return (
+    <SideBySide minWidth={150}>
+      <ExportButton format="csv" records={records} />
+      <ExportButton format="json" records={records} />
+    </SideBySide>
+  );
+}

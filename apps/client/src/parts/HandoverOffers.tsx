@@ -1,0 +1,44 @@
+import { currentMembers, ROLE_LABELS, studentName, type StudentRecord } from '@iep/domain';
+import { useAccount, useActions } from '@/data';
+import { useTask } from '@/forms/useTask';
+import { Button } from '@/ui/Button';
+import { Card, Row } from '@/ui/layout';
+import { Notice } from '@/ui/status';
+import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
+
+const ownerName = (record: StudentRecord) =>
+  currentMembers(record).find(({ role }) => role === 'owner')?.displayName ?? ROLE_LABELS.owner;
+
+function Offer({ from, records }: { from: string; records: StudentRecord[] }) {
+  const { acceptHandover, endHandover } = useActions();
+  const toast = useToast();
+  const studentIds = records.map(({ student }) => student.id);
+  const accept = useTask(() =>
+    acceptHandover(studentIds).then(() => toast({ message: 'You are now the case manager' })),
+  );
+  const decline = useTask(() => Promise.all(studentIds.map(endHandover)));
+  const failure = accept.failure ?? decline.failure;
+  return (
+    <Card gap="md">
+      <Text>
+        {from} asks you to take over as case manager for{' '}
+        <Text variant="strong">{records.map(({ student }) => studentName(student)).join(', ')}</Text>
+      </Text>
+      {failure && <Notice tone="danger" message={failure.message} />}
+      <Row>
+        <Button kind="soft" label="Take over" busy={accept.busy} onPress={accept.submit} />
+        <Button label="Decline" busy={decline.busy} onPress={decline.submit} />
+      </Row>
+    </Card>
+  );
+}
+
+/** The hand-overs among these students that wait for this user's answer, one card a case manager. */
+export function HandoverOffers({ records }: { records: StudentRecord[] }) {
+  const me = useAccount().id;
+  const offered = records.filter(({ handoverTo }) => handoverTo === me);
+  return [...new Set(offered.map(ownerName))].map((from) => (
+    <Offer key={from} from={from} records={offered.filter((record) => ownerName(record) === from)} />
+  ));
+}

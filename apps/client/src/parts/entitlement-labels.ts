@@ -1,0 +1,17 @@
+import { countOf, formatDate, localDateOf, PLANS, type Account } from '@iep/domain';
+
+const MS_PER_DAY = 86_400_000;
+
+export const daysLeft = ({ entitledUntil }: Account): number =>
+  Math.max(0, Math.ceil((Date.parse(entitledUntil) - Date.now()) / MS_PER_DAY));
+
+export function describeEntitlement(account: Account): string {
+  const { entitlement, plan, entitledUntil } = account;
+  const date = formatDate(localDateOf(new Date(entitledUntil)));
+  const name =
+    plan === null ? 'Free trial' : plan === 'license' ? 'School license' : `${PLANS[plan].label} plan`;
+  if (entitlement === 'lapsed') return `${name} ended on ${date}`;
+  return entitlement === 'trial'
+    ? `${name}: ${countOf(daysLeft(account), 'day')} left`
+    : `${name} until ${date}`;
+}
