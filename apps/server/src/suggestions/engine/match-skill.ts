@@ -64,34 +64,35 @@ function focusOf(words: string): string {
   return (end < 0 ? task : task.slice(0, end + 1)).trim().split(' ').slice(0, 18).join(' ');
 }
 
+/** Where skills of several areas fit, the area that the goal names first is taken. */
+function nearestSkill(focus: string, reach: string, wholeGoal: string): MatchedSkill | undefined {
+  const fits = MATCHERS.flatMap(({ skill, cues, unless }) => {
+    const places = cues
+      .filter(({ verb }) => verb.test(focus))
+      .map(({ objects }) => objects.map((object) => reach.search(object)))
+      .filter((found) => !found.includes(-1))
+      .map((found) => Math.min(reach.length, ...found));
+    return places.length && !unless?.test(wholeGoal) ? [{ skill, place: Math.min(...places) }] : [];
+  });
+  const [nearest] = [...fits].sort((a, b) => a.place - b.place);
+  // Within an area, the templates' own order says which skill is the narrower.
+  return fits.find(({ skill }) => skill.area === nearest?.skill.area)?.skill;
+}
+
 /** The skill is decided by the goal's main verb and what it acts on. Conditions never decide it. */
-export function matchSkill(
-  { text, condition, behavior }: GoalWords,
-  unit: string | null,
-): MatchedSkill | null {
+export function matchSkill({ text, condition, behavior }: GoalWords, unit: string | null): MatchedSkill | null {
   const words = behavior ? wordsOf(behavior) : `improve ${wordsOf(text)}`;
-  const everything = wordsOf(text);
+  const wholeGoal = wordsOf(text);
   // In "improve fine motor skills by cutting", and "use a number line to add", the skill comes second.
-  const [, means] =
-    /^(?:\w+ly )?(?:improve|increase|demonstrate|develop|show)\b.{0,80}? by (\w+(?:ing|ly) .*)/.exec(words) ??
-    [];
+  const [, means] = /^(?:\w+ly )?(?:improve|increase|demonstrate|develop|show)\b.{0,80}? by (\w+(?:ing|ly) .*)/.exec(words) ?? [];
   const [, purpose] = /^(?:\w+ly )?(?:use|apply)\b.{0,60}? to (.*)/.exec(words) ?? [];
-  for (const focus of [means ?? words, purpose].flatMap((part) => (part ? [focusOf(part)] : []))) {
-    const material =
-      POINTS_BACK.test(focus) && /^(?:given|shown|when (?:given|shown|presented)|presented)/.test(condition);
-    const reaches = [
-      `${focus} ${wordsOf(unit ?? '')}`,
-      ...(material ? [`${focus} ${wordsOf(condition)}`] : []),
-    ];
-    for (const reach of reaches) {
-      const found = MATCHERS.find(
-        ({ cues, unless }) =>
-          cues.some(
-            ({ verb, objects }) => verb.test(focus) && objects.every((object) => object.test(reach)),
-          ) && !unless?.test(everything),
-      );
-      if (found) return found.skill;
-    }
+  const givesMaterial = /^(?:when )?(?:given|shown|presented)/.test(condition);
+  for (const part of [means ?? words, purpose]) {
+    if (!part) continue;
+    const focus = focusOf(part);
+    const material = givesMaterial && POINTS_BACK.test(focus) ? wordsOf(condition) : '';
+    const skill = nearestSkill(focus, `${focus} ${wordsOf(unit ?? '')} ${material}`, wholeGoal);
+    if (skill) return skill;
   }
   return null;
 }

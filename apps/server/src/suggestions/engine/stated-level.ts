@@ -87,7 +87,7 @@ function ratingIn(mentions: Mention[]): Mention | undefined {
 }
 
 function amountIn(mentions: Mention[], { target, unit, measure }: SuggestionRequest): Mention | undefined {
-  const unitWords = unit?.toLowerCase().match(/[a-z]{2,}/g) ?? [];
+  const unitWords: string[] = unit?.toLowerCase().match(/[a-z]{2,}/g) ?? [];
   const stems = unitWords
     .slice(0, unitWords.includes('per') ? unitWords.indexOf('per') : 3)
     .map((word) => word.replace(/s$/, '').slice(0, 4));
@@ -97,7 +97,7 @@ function amountIn(mentions: Mention[], { target, unit, measure }: SuggestionRequ
     ...(measure === 'frequency' ? ['time', 'inciden', 'instance', 'occurrence', 'episode'] : []),
   ];
   const namesUnit = pattern(`^[ -](?:(?!in |on |per |for )[a-z-]+ ){0,2}(?:${units.join('|') || '$'})`);
-  const weigh = (one: Mention) => {
+  const weigh = (one: Mention): number => {
     const hasUnit = namesUnit.test(one.after.slice(0, 60));
     if (one.isPercent || follows(/\b(?:by|grade|level) $/i, one) || (OCCASIONS.test(one.after) && !hasUnit))
       return 0;
