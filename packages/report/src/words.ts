@@ -69,7 +69,7 @@ export const WORDS = {
   pooled: (correct: number, attempts: number) =>
     `All trials together: ${formatNumber(correct)} correct of ${formatNumber(attempts)}.`,
   minutesOnObjectives: (minutes: number) => `The SDI minutes include ${formatNumber(minutes)} on objectives.`,
-  masteryRule: (rule: MasteryRule) => `Mastery rule: the target is reached in ${formatMastery(rule)}.`,
+  masteryRule: (rule: MasteryRule) => `Counts as met once the target is reached in ${formatMastery(rule)}.`,
   notMet: 'Not met yet.',
   stillMeeting: (date: string) => `First met on ${date}, and still meeting it.`,
   noLongerMeeting: (date: string) => `First met on ${date}, but not still meeting it.`,
@@ -92,7 +92,7 @@ export const WORDS = {
     levels: '**Baseline** is where the student started. **Target** is the level to reach.',
     mean: '**Mean** is the average score. An entry with no score is not a zero.',
     aimLine: '**Aim line** is the steady path from the baseline to the target on its due date.',
-    earlier: '**Hollow points** are earlier scores, which count only toward mastery.',
+    earlier: '**Hollow points** are scores from before this report’s dates.',
     voided: '**Score voided** means that it was set aside. Its minutes still count.',
     unprintable: '**A code such as [U+0915]** stands for a typed character that this report cannot print.',
   },

@@ -31,7 +31,7 @@ describe('a long report', async () => {
 
   test('sets text at 14 pt, and nothing below 12', async () => {
     const runs = await pdfRuns(pdf);
-    const body = runs.filter(({ text }) => /of 10\)|^Dana Rivera|^Mastery rule|aloud|scored/.test(text));
+    const body = runs.filter(({ text }) => /of 10\)|^Dana Rivera|^Counts as met|aloud|scored/.test(text));
     expect(new Set(body.map(({ size }) => size))).toEqual(new Set([14]));
     expect(Math.min(...runs.map(({ size }) => size))).toBe(12);
   });
