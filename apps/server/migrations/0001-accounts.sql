@@ -108,33 +108,13 @@ begin
     update private.sessions set expires_at = now() + (expires_at - updated_at), updated_at = now()
     where id = found_session.id;
   end if;
-  perform set_config('app.user_id', found_session.user_id::text, true), set_config('role', :'app_role', true);
-end $$;
-
--- The one place that decides whether the user may write, and until when.
-create function app.entitlement(out status text, out ends_at timestamptz)
-language plpgsql stable security definer set search_path = '' as $$
-begin
-  select trial_ends_at into ends_at from private.users where id = app.user_id();
-  status := case when now() < ends_at then 'trial' else 'lapsed' end;
+  perform set_config('app.user_id', found_session.user_id::text, true),
+    set_config('app.session_id', found_session.id::text, true), set_config('role', :'app_role', true);
 end $$;
 
 -- A time as JavaScript writes it.
 create function app.instant(at timestamptz) returns text language sql stable
 return to_char(at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
-
-create function app.account() returns json language sql stable security definer set search_path = ''
-return (
-  select json_build_object(
-    'id', u.id,
-    'email', u.email,
-    'displayName', nullif(u.name, ''),
-    'hasPassword', exists (select from private.credentials c where c.user_id = u.id and c.password is not null),
-    'entitlement', (app.entitlement()).status,
-    'plan', null,
-    'entitledUntil', app.instant((app.entitlement()).ends_at),
-    'trialEndsAt', app.instant(u.trial_ends_at))
-  from private.users u where u.id = app.user_id());
 
 create function app.set_display_name(display_name text) returns void
 language sql security definer set search_path = ''
@@ -142,6 +122,5 @@ begin atomic
   update private.users set name = display_name, updated_at = now() where id = app.user_id();
 end;
 
-grant execute on function
-  app.refuse, app.user_id, app.is_request, app.entitlement, app.instant, app.account, app.set_display_name
+grant execute on function app.refuse, app.user_id, app.is_request, app.instant, app.set_display_name
 to :"app_role";

@@ -12,6 +12,12 @@ create table app.students (
   created_at timestamptz not null default now()
 );
 
+-- All that is left of a deleted student. It keeps a repeated request from adding them again.
+create table private.deleted_students (
+  id uuid primary key,
+  deleted_at timestamptz not null default now()
+);
+
 -- Apart from the student, since only the owner may read it.
 create table app.student_notes (
   student_id uuid primary key references app.students on delete cascade,
@@ -26,14 +32,39 @@ create table app.members (
   display_name text,
   joined_at timestamptz not null default now(),
   left_at timestamptz,
+  -- Whether this member has been asked to take over as owner. `ended` is declined or withdrawn.
+  handover text check (handover in ('asked', 'ended')),
+  check (handover is null or role <> 'owner' and left_at is null),
   primary key (student_id, user_id)
 );
 create index on app.members (user_id) include (student_id, role, left_at);
 create unique index one_owner_a_student on app.members (student_id) where role = 'owner' and left_at is null;
+create unique index one_handover_a_student on app.members (student_id) where handover = 'asked';
+
+-- One row for each student of an invite, so that no record says who else it covers.
+create table app.invites (
+  student_id uuid not null,
+  id uuid not null,
+  invited_by uuid not null,
+  email text not null,
+  role text not null check (role <> 'owner'),
+  code text not null,
+  status text not null default 'pending' check (status in ('pending', 'accepted', 'canceled')),
+  emailed boolean not null default false,
+  -- A fingerprint of the request, which tells a repeat from another use of its id.
+  digest text not null,
+  expires_at timestamptz not null,
+  primary key (student_id, id),
+  foreign key (student_id, invited_by) references app.members (student_id, user_id) on delete cascade
+);
+create index on app.invites (id);
+create index on app.invites (email);
+create unique index one_invite_an_address on app.invites (student_id, email) where status = 'pending';
 
 create table app.ieps (
   id uuid primary key,
   student_id uuid not null references app.students on delete cascade,
+  position bigint generated always as identity,
   start_date date not null,
   end_date date not null check (end_date > start_date),
   dates_assumed boolean not null default false,
@@ -66,6 +97,8 @@ create table app.goals (
   carried_from_id uuid,
   version integer not null default 1,
   updated_at timestamptz not null default now(),
+  -- The row stays, since history and deleted entries may name it.
+  removed_at timestamptz,
   unique (student_id, id),
   unique (student_id, iep_id, id),
   foreign key (student_id, iep_id) references app.ieps (student_id, id) on delete cascade,

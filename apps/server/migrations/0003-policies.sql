@@ -34,11 +34,18 @@ alter table app.members enable row level security;
 create policy team_reads on app.members for select using (student_id = any ((select app.team_students())::uuid[]));
 grant select on app.members to :"app_role";
 
+alter table app.invites enable row level security;
+create policy inviter_reads on app.invites for select
+  using (student_id = any ((select app.owned_students())::uuid[]) and invited_by = app.user_id());
+grant select on app.invites to :"app_role";
+
+alter table private.deleted_students enable row level security;
+
 alter table app.ieps enable row level security;
 create policy team_reads on app.ieps for select using (student_id = any ((select app.team_students())::uuid[]));
 create policy owner_adds on app.ieps for insert with check (student_id = any ((select app.owned_students())::uuid[]));
 create policy owner_edits on app.ieps for update using (student_id = any ((select app.owned_students())::uuid[]));
-grant select, insert (id, student_id, start_date, end_date), update (start_date, end_date, dates_assumed)
+grant select, insert (id, student_id, start_date, end_date), update (start_date, end_date, dates_assumed, archived_at)
 on app.ieps to :"app_role";
 
 alter table app.goals enable row level security;

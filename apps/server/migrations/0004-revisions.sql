@@ -3,6 +3,10 @@
 create function private.start_record() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
+  -- After the insert, which may have waited for the deletion to commit.
+  if exists (select from private.deleted_students where id = new.id) then
+    perform app.refuse('not_found');
+  end if;
   insert into app.revisions (student_id) values (new.id);
   if app.user_id() is not null then
     insert into app.members (student_id, user_id, role) values (new.id, app.user_id(), 'owner');
@@ -39,6 +43,8 @@ create trigger revise after insert or update or delete on app.objectives
   for each row execute function private.revise_plan('with history');
 create trigger revise after insert or update or delete on app.members
   for each row execute function private.revise_plan();
+create trigger revise after insert or update of status or delete on app.invites
+  for each row execute function private.revise_plan();
 create trigger revise after insert or update or delete on app.student_notes
   for each row execute function private.revise_plan();
 
@@ -64,6 +70,9 @@ create function private.name_member() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
   select nullif(name, '') into new.display_name from private.users where id = new.user_id for share;
+  if not found then
+    perform app.refuse('signed_out');
+  end if;
   return new;
 end $$;
 create trigger name_member before insert on app.members for each row execute function private.name_member();

@@ -13,12 +13,46 @@ begin
 end $$;
 grant execute on function app.lock_record to :"app_role";
 
--- The plan's guards run with the user's own rights, so they can reveal nothing that the policies hide.
-create function private.guard_entitlement() returns trigger language plpgsql as $$
+-- Locks several records, whoever's they are, in a fixed order so that two writers cannot deadlock.
+create function private.lock_records(students uuid[]) returns void language plpgsql as $$
+begin
+  perform from app.revisions where student_id = any (students) order by student_id for no key update;
+end $$;
+
+-- The next three begin the functions that work past the policies. This one returns the user's role.
+create function private.require_member(student uuid) returns text language plpgsql as $$
+declare
+  member_role text := app.lock_record(student);
+begin
+  if member_role is null then
+    perform app.refuse('not_found');
+  end if;
+  return member_role;
+end $$;
+
+create function private.require_owner(variadic students uuid[]) returns void language plpgsql as $$
+declare
+  student uuid;
+begin
+  for student in select unnest(students) order by 1 loop
+    if private.require_member(student) <> 'owner' then
+      perform app.refuse('not_owner');
+    end if;
+  end loop;
+end $$;
+
+create function app.require_entitlement() returns void language plpgsql as $$
 begin
   if (app.entitlement()).status = 'lapsed' then
     perform app.refuse('lapsed');
   end if;
+end $$;
+grant execute on function app.require_entitlement to :"app_role";
+
+-- The plan's guards run with the user's own rights, so they can reveal nothing that the policies hide.
+create function private.guard_entitlement() returns trigger language plpgsql as $$
+begin
+  perform app.require_entitlement();
   return new;
 end $$;
 create trigger guard_entitlement before insert or update on app.students
@@ -36,6 +70,9 @@ create function private.guard_iep() returns trigger language plpgsql as $$
 begin
   if old.archived_at is not null and new.archived_at is not null then
     perform app.refuse('archived');
+  elsif new.archived_at is not null then
+    -- Late entries are judged by this time, so the writer does not choose it.
+    new.archived_at := now();
   end if;
   return new;
 end $$;
@@ -87,12 +124,14 @@ declare
   entitlement record := app.entitlement();
   target record;
 begin
-  select i.archived_at, g.measure into target
+  select i.archived_at, g.measure, g.removed_at into target
   from app.ieps i
   left join app.goals g on g.id = new.goal_id and g.iep_id = i.id
   where i.id = new.iep_id and i.student_id = new.student_id and (new.goal_id is null or g.id is not null);
   if writer_role is null or not found then
     perform app.refuse('not_found');
+  elsif target.removed_at is not null then
+    perform app.refuse('goal_deleted');
   end if;
   if new.objective_id is not null then
     if not exists (

@@ -1,4 +1,4 @@
--- Saving and deleting an entry, each as one statement. They run with the user's rights, under the policies.
+-- Saving, deleting and voiding an entry, each as one statement. The first two run under the policies.
 
 -- Whether this user's write is already stored. It looks past the policies, because a repeat is acknowledged
 -- even after its author has left the team. `fields` holds columns of app.entries, `version` among them.
@@ -71,6 +71,28 @@ begin
   end if;
 end $$;
 
+-- A null reason lifts the void. The version stays, since it counts the author's writes, some perhaps unsent.
+create function app.void_entry(student uuid, entry uuid, reason text) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  stored record;
+begin
+  perform private.require_owner(student);
+  select e.void_reason, i.archived_at into stored
+  from app.entries e join app.ieps i on i.id = e.iep_id
+  where e.id = entry and e.student_id = student and e.deleted_at is null;
+  if not found then
+    perform app.refuse('not_found');
+  elsif stored.void_reason is not distinct from reason then
+    return;
+  elsif stored.archived_at is not null then
+    perform app.refuse('archived');
+  end if;
+  perform app.require_entitlement();
+  update app.entries set void_reason = reason where id = entry;
+end $$;
+
 grant execute on function
-  app.entry_was_saved, app.entry_was_deleted, app.refuse_entry_change, app.save_entry, app.delete_entry
+  app.entry_was_saved, app.entry_was_deleted, app.refuse_entry_change, app.save_entry, app.delete_entry,
+  app.void_entry
 to :"app_role";

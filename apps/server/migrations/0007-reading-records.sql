@@ -27,14 +27,17 @@ begin
         select user_id as "userId", display_name as "displayName", role,
           app.instant(joined_at) as "joinedAt", app.instant(left_at) as "leftAt"
         from app.members where student_id = student order by joined_at, role <> 'owner', user_id) m),
-    'invites', '[]'::json,
-    'handoverTo', null,
+    'invites', array(
+      select to_json(i) from (
+        select id, email, role, code, app.instant(expires_at) as "expiresAt"
+        from app.invites where student_id = student and status = 'pending' order by expires_at, id) i),
+    'handoverTo', (select user_id from app.members where student_id = student and handover = 'asked'),
     'ieps', array(
       select to_json(i) from (
         select id, start_date as "startDate", end_date as "endDate", dates_assumed as "datesAssumed",
           case when archived_at is null then 'active' else 'archived' end as status,
           app.instant(archived_at) as "archivedAt"
-        from app.ieps where student_id = student order by start_date, archived_at) i),
+        from app.ieps where student_id = student order by position) i),
     'goals', array(
       select to_json(g) from (
         select id, iep_id as "iepId", title, text, area, measure, unit, direction, baseline, target, mastery,
@@ -45,7 +48,7 @@ begin
               select id, text, baseline, target, due_date as "dueDate", source, status
               from app.objectives where student_id = student and goal_id = goals.id and removed_at is null
               order by position) o) as objectives
-        from app.goals where student_id = student order by position) g));
+        from app.goals where student_id = student and removed_at is null order by position) g));
 end $$;
 
 -- Null when the cursor is current.

@@ -4,9 +4,12 @@ import * as v from 'valibot';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { sessionCookie } from './auth/session-cookie';
+import { localBilling } from './billing/billing';
+import { billingRoutes } from './billing/routes';
 import { caseloadRoutes } from './caseload/routes';
 import type { Database } from './db/database';
 import { entryRoutes } from './entries/routes';
+import { feedbackRoutes } from './feedback/routes';
 import { goalRoutes } from './goals/routes';
 import { openApiRoute } from './http/openapi';
 import { refusal } from './http/refusals';
@@ -14,8 +17,13 @@ import { errorReply } from './http/replies';
 import { route } from './http/route';
 import { sameSiteOnly } from './http/same-site';
 import { serveRoute } from './http/serve-route';
+import { iepRoutes } from './ieps/routes';
 import type { Settings } from './settings';
 import { studentRoutes } from './students/routes';
+import { suggestionRoutes, type Suggestions } from './suggestions/routes';
+import { inviteRoutes } from './teams/invite-routes';
+import { memberRoutes } from './teams/member-routes';
+import { versionRoutes } from './versions/routes';
 import { website } from './website/website';
 
 const health = route({
@@ -33,22 +41,31 @@ const unknownRoute = route({
   handle: () => Promise.reject(refusal('no_route')),
 });
 
-interface AppOptions {
+export interface AppOptions {
   settings: Settings;
   database: Database;
   websiteFolder: string;
+  suggestions?: Suggestions;
 }
 
-export async function createApp({ settings, database, websiteFolder }: AppOptions) {
+export async function createApp({ settings, database, websiteFolder, suggestions }: AppOptions) {
+  const { owner } = database;
   const cookie = sessionCookie(settings);
   const routes = [
     health,
     ...(await authRoutes(settings, database, cookie)),
-    ...accountRoutes,
+    ...accountRoutes(cookie),
+    ...billingRoutes(localBilling(owner)),
     ...caseloadRoutes,
     ...studentRoutes,
+    ...iepRoutes,
     ...goalRoutes,
     ...entryRoutes,
+    ...inviteRoutes(settings, owner),
+    ...memberRoutes,
+    ...suggestionRoutes(owner, suggestions),
+    ...feedbackRoutes(owner),
+    ...versionRoutes(owner),
   ];
 
   const app = new Hono<{ Bindings: HttpBindings }>();

@@ -75,6 +75,13 @@ test('the demo serves its whole caseload from a store of its own, which it then 
     expect(body.entries).toEqual([...entries].sort(compareEntries));
   }
 
+  const [invite, ...others] = records.flatMap(({ invites }) => invites);
+  const invited = withToken(server.url, tokens[people.findIndex(({ email }) => email === invite.email)]);
+  expect(others).toEqual([]);
+  expect((await invited.post('/invites/accept', invite)).body.studentIds).toHaveLength(1);
+  await server.command('grant', invite.email, '--until', '2099-01-01');
+  expect((await invited.get('/account')).body.plan).toBe('license');
+
   expect(await demoStores()).toHaveLength(1);
   expect(await server.kill('SIGINT')).toBe(0);
   expect([...(await demoStores()), ...(await readdir(DATA_DIR))]).toEqual([]);

@@ -1,13 +1,14 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import { createApp } from './app';
+import { createApp, type AppOptions } from './app';
 import { deleteExpired } from './auth/expiry';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
 import { logFailure } from './log';
-import type { Settings } from './settings';
+import { listenForCommands } from './operator/socket';
+import { urlOf, type Settings } from './settings';
 import { StartupError } from './startup-error';
 
 const HOUR_MS = 3_600_000;
@@ -15,9 +16,7 @@ const GRACE_MS = 10_000;
 /** Longer than the app's poll and most proxies' idle time, so that a connection is not closed as it is reused. */
 const KEEP_ALIVE_MS = 65_000;
 
-interface ServerOptions {
-  settings: Settings;
-  websiteFolder: string;
+interface ServerOptions extends Omit<AppOptions, 'database'> {
   /** Runs after the migrations and before the first request. */
   prepare?(database: Database): Promise<void>;
 }
@@ -44,12 +43,6 @@ async function listen(server: Server, { host, port }: Settings): Promise<number>
   }
 }
 
-function urlOf({ host, publicUrl }: Settings, port: number): string {
-  if (publicUrl) return publicUrl.origin;
-  if (['127.0.0.1', '0.0.0.0', '::'].includes(host)) return `http://localhost:${port}`;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-}
-
 async function drain(server: Server): Promise<void> {
   const closed = once(server.close(), 'close');
   const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
@@ -59,17 +52,15 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(giveUp);
 }
 
-export async function startServer({
-  settings,
-  websiteFolder,
-  prepare,
-}: ServerOptions): Promise<RunningServer> {
+export async function startServer({ prepare, ...options }: ServerOptions): Promise<RunningServer> {
+  const { settings } = options;
   const database = await openDatabase(settings);
   try {
     await prepare?.(database);
-    const app = await createApp({ settings, database, websiteFolder });
+    const app = await createApp({ ...options, database });
     const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, getRequestListener(app.fetch));
     const port = await listen(server, settings);
+    const commands = settings.databaseUrl ? null : await listenForCommands(settings.dataDir, database.owner);
     const expiry = setInterval(() => {
       deleteExpired(database.owner).catch((error) => logFailure('Deleting expired sign-ins', error));
     }, HOUR_MS);
@@ -80,6 +71,7 @@ export async function startServer({
       async stop() {
         clearInterval(expiry);
         await drain(server);
+        await commands?.stop();
         await database.close();
       },
     };

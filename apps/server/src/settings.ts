@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
@@ -9,7 +9,7 @@ export interface Settings {
   host: string;
   dataDir: string;
   databaseUrl?: string;
-  /** Without it, sign-in codes are printed in the terminal. */
+  /** Without it, sign-in codes are printed in the terminal, and invites are not emailed. */
   mail?: { url: string; from: string };
   publicUrl?: URL;
 }
@@ -40,8 +40,7 @@ const Listening = v.object({
   ),
 });
 
-const Environment = v.object({
-  ...Listening.entries,
+const Store = v.object({
   DATA_DIR: v.optional(v.string(), () => envPaths('iep-tracker', { suffix: '' }).data),
   DATABASE_URL: v.optional(
     v.pipe(
@@ -50,6 +49,11 @@ const Environment = v.object({
       v.regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database'),
     ),
   ),
+});
+
+const Environment = v.object({
+  ...Listening.entries,
+  ...Store.entries,
   SMTP_URL: v.optional(UrlOf(['smtp:', 'smtps:'], 'smtps://user:password@mail.school.org')),
   MAIL_FROM: v.optional(v.pipe(v.string(), v.rfcEmail('must be an email address'))),
   PUBLIC_URL: v.optional(
@@ -93,8 +97,21 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
   };
 }
 
+/** The operator's commands read only where the records are. */
+export function readStoreSettings(env: NodeJS.ProcessEnv): Pick<Settings, 'dataDir' | 'databaseUrl'> {
+  const { DATA_DIR, DATABASE_URL } = read(Store, env);
+  return { dataDir: resolve(DATA_DIR), databaseUrl: DATABASE_URL };
+}
+
 /** The demo reads only where to listen, so it cannot touch real data or send mail. */
 export function readDemoSettings(env: NodeJS.ProcessEnv, dataDir: string): Settings {
   const { PORT, HOST } = read(Listening, env);
   return { port: PORT, host: HOST, dataDir };
+}
+
+/** The address that people open, given the port that the server was given. */
+export function urlOf({ host, publicUrl }: Settings, port: number): string {
+  if (publicUrl) return publicUrl.origin;
+  if (['127.0.0.1', '0.0.0.0', '::'].includes(host)) return `http://localhost:${port}`;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 }

@@ -1,10 +1,11 @@
-import { AccountSchema, ProfileInput, type Account } from '@iep/domain';
+import { AccountSchema, DeletedReply, ProfileInput, type Account } from '@iep/domain';
 import { sql } from 'kysely';
+import type { SessionCookie } from '../auth/session-cookie';
 import { route } from '../http/route';
 
 export const ACCOUNT = sql<{ result: Account }>`select app.account() as result`;
 
-export const accountRoutes = [
+export const accountRoutes = (cookie: SessionCookie) => [
   route({
     method: 'get',
     path: '/api/account',
@@ -21,6 +22,17 @@ export const accountRoutes = [
     async handle({ asUser, body }) {
       await asUser(sql`select app.set_display_name(${body.displayName})`);
       return asUser(ACCOUNT);
+    },
+  }),
+  route({
+    method: 'delete',
+    path: '/api/account',
+    summary: 'Delete your account and the students that you own, just after signing in',
+    reply: DeletedReply,
+    async handle({ asUser, replyHeaders }) {
+      const id = await asUser(sql<{ result: string }>`select app.delete_account() as result`);
+      replyHeaders['Set-Cookie'] = cookie.cleared;
+      return { id, deleted: true };
     },
   }),
 ];

@@ -1,14 +1,22 @@
-import { countOf } from '@iep/domain';
+import { countOf, SUGGESTIONS_A_DAY } from '@iep/domain';
 import { sql } from 'kysely';
 import type { Queries } from '../db/database';
 import { Refusal } from '../http/refusals';
 
-/** The tight limits are by email address, because a whole school may share one network address. */
+const DAY = 24 * 60;
+
+/** The tight limits are by email address or account, because a whole school may share one network address. */
 const LIMITS = {
   codesSent: { most: 10, minutes: 60 },
   codeGuesses: { most: 15, minutes: 60 },
   passwordGuesses: { most: 10, minutes: 15 },
   client: { most: 2000, minutes: 15 },
+  inviteGuesses: { most: 10, minutes: 60 },
+  invitesFromAccount: { most: 50, minutes: DAY },
+  invitesFromClient: { most: 500, minutes: DAY },
+  invitesToAddress: { most: 20, minutes: DAY },
+  feedback: { most: 20, minutes: DAY },
+  suggestions: { most: SUGGESTIONS_A_DAY, minutes: DAY },
 };
 export type Limit = keyof typeof LIMITS;
 
@@ -24,10 +32,22 @@ export async function spend(owner: Queries, limit: Limit, subject: string): Prom
     returning used, ceil(extract(epoch from resets_at - now())) as seconds`.execute(owner);
   const over = rows.find(({ used }) => used > most);
   if (!over) return;
-  const wait = countOf(Math.ceil(over.seconds / 60), 'minute');
-  throw new Refusal('rate_limited', `Too many tries. Try again in ${wait}.`, {
+  const [reason, wait] =
+    minutes === DAY
+      ? [`The limit is ${most} a day.`, countOf(Math.ceil(over.seconds / 3600), 'hour')]
+      : ['Too many tries.', countOf(Math.ceil(over.seconds / 60), 'minute')];
+  throw new Refusal('rate_limited', `${reason} Try again in ${wait}.`, {
     retryAfterSeconds: over.seconds,
   });
+}
+
+/** Takes back one use that was allowed. The refused ones, which are counted past the limit, go with it. */
+export async function refund(owner: Queries, limit: Limit, subject: string): Promise<void> {
+  await owner
+    .updateTable('private.rateLimits')
+    .set({ used: sql`greatest(least(used, ${LIMITS[limit].most}) - 1, 0)` })
+    .where('key', '=', `${limit}:${subject}`)
+    .execute();
 }
 
 export async function forgive(owner: Queries, limits: Limit[], subject: string): Promise<void> {

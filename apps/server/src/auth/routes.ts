@@ -1,4 +1,3 @@
-import { isIP } from 'node:net';
 import {
   CodeReply,
   CodeRequest,
@@ -13,6 +12,7 @@ import type * as v from 'valibot';
 import { ACCOUNT } from '../account/routes';
 import { asUser } from '../db/as-user';
 import type { Database } from '../db/database';
+import { clientOf } from '../http/client-address';
 import { refusal } from '../http/refusals';
 import { route, type HttpContext, type Route } from '../http/route';
 import { logFailure } from '../log';
@@ -22,13 +22,6 @@ import { forgive, spend, type Limit } from './rate-limits';
 import type { SessionCookie } from './session-cookie';
 import { createSignIn } from './sign-in';
 import { callerOf, hashOf } from './tokens';
-
-/** This server speaks no TLS, so an https address means a proxy, which adds the client to the header. */
-function clientOf(http: HttpContext, { publicUrl }: Settings): string {
-  const forwarded = http.req.header('X-Forwarded-For')?.split(',').at(-1)?.trim() ?? '';
-  if (publicUrl?.protocol === 'https:' && isIP(forwarded)) return forwarded;
-  return http.env.incoming.socket.remoteAddress ?? '';
-}
 
 export async function authRoutes(
   settings: Settings,

@@ -1,4 +1,7 @@
 import { Command } from 'commander';
+import { appVersionCommand } from './app-version';
+import { feedbackCommand } from './feedback';
+import { grantCommand } from './grant';
 import { reportCommand } from './report';
 import { serveCommand } from './serve';
 
@@ -8,7 +11,10 @@ const FAULTS = [TypeError, ReferenceError, RangeError, SyntaxError];
 const program = new Command('iep-tracker')
   .description('Record progress on IEP goals and service minutes, and turn them into reports for parents.')
   .addCommand(serveCommand, { isDefault: true })
-  .addCommand(reportCommand);
+  .addCommand(reportCommand)
+  .addCommand(grantCommand)
+  .addCommand(appVersionCommand)
+  .addCommand(feedbackCommand);
 
 try {
   await program.parseAsync();

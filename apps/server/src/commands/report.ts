@@ -1,17 +1,12 @@
-import { Command, InvalidArgumentError } from 'commander';
-import { ALL_TIME, DateField, type CalendarDate } from '@iep/domain';
-import * as v from 'valibot';
+import { Command } from 'commander';
+import { ALL_TIME, type CalendarDate } from '@iep/domain';
+import { parseDate } from './date-option';
 
 interface ReportFlags {
   from?: CalendarDate;
   to?: CalendarDate;
   out: string;
   json?: true;
-}
-
-function parseDate(typed: string): CalendarDate {
-  if (v.is(DateField, typed)) return typed;
-  throw new InvalidArgumentError('Use a date from 1990 to 2099, written like 2027-03-01.');
 }
 
 const HELP = `

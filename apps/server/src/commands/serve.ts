@@ -1,9 +1,12 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { Command, Option } from 'commander';
+import { Command } from 'commander';
 import { StartupError } from '../startup-error';
 
 const BUILT_WEBSITE = fileURLToPath(new URL('../../../client/dist/web', import.meta.url));
+const BUILD_SCRIPT = fileURLToPath(new URL('../../../../scripts/build-website.js', import.meta.url));
 
 const SETTINGS_HELP = `
 Settings, as environment variables:
@@ -11,20 +14,31 @@ Settings, as environment variables:
   HOST          the address to listen on (default: 127.0.0.1)
   DATA_DIR      the folder of the embedded database (default: your data folder)
   DATABASE_URL  a Postgres server to use instead
-  SMTP_URL      the mail server for sign-in codes (default: print them here)
-  MAIL_FROM     the address that codes are sent from
+  SMTP_URL      the mail server for sign-in codes and invites (default: print codes here)
+  MAIL_FROM     the address that mail is sent from
   PUBLIC_URL    the https address at which people reach this server`;
+
+/** In a checkout, first brings it up to date with the source, which takes no time if it already is. */
+function builtWebsite(): string {
+  if (
+    existsSync(BUILD_SCRIPT) &&
+    spawnSync(process.execPath, [BUILD_SCRIPT], { stdio: 'inherit' }).status !== 0
+  ) {
+    throw new StartupError('The website could not be built. To serve an earlier export, use --website.');
+  }
+  return BUILT_WEBSITE;
+}
 
 export const serveCommand = new Command('serve')
   .description('serve the website and the API')
   .option('--demo', 'use a throw-away store that holds a fictional caseload')
-  .addOption(new Option('--website <folder>', 'the exported website').default(BUILT_WEBSITE, 'the built one'))
+  .option('--website <folder>', 'an exported website (default: build it from the source)')
   .addHelpText('after', SETTINGS_HELP)
-  .action(async ({ demo, website }: { demo?: true; website: string }, command: Command) => {
+  .action(async ({ demo, website }: { demo?: true; website?: string }, command: Command) => {
     // Loaded here so that the other commands start without the server.
     const { runServer } = await import('../run');
     try {
-      await runServer({ isDemo: demo === true, websiteFolder: resolve(website) });
+      await runServer({ isDemo: demo === true, websiteFolder: resolve(website ?? builtWebsite()) });
     } catch (error) {
       if (error instanceof StartupError) command.error(error.message);
       throw error;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { describeServer } from '../testing/engines';
 import { addStudent } from '../testing/students';
+import { invite } from '../testing/teams';
 
 const DENIED = /permission denied|row-level security/;
 
@@ -15,6 +16,7 @@ describeServer('policies, in plain SQL', (server) => {
     await sam.addEntry(revoked);
     await server.revoke(revoked);
     await sam.editGoal({ target: 90 });
+    await invite([sam], 'new@school.example');
     const rows = await server.sql`select tablename from pg_tables where schemaname = 'app' order by 1`;
     tables = rows.map(({ tablename }) => tablename);
   });
@@ -98,6 +100,13 @@ describeServer('policies, in plain SQL', (server) => {
       `insert into app.members (student_id, user_id, role) values ('${sam.id}', '${stranger.id}', 'aide')`,
       `update app.entries set author_id = '${therapist.id}' where id = '${ownersEntry.id}'`,
       'update app.entries set void_reason = null',
+      "update app.members set handover = 'asked'",
+      "update app.invites set status = 'accepted'",
+      'insert into app.invites select * from app.invites',
+      'update app.goals set removed_at = now()',
+      `select private.erase_student('${sam.id}')`,
+      `select private.record_purchase('${sam.owner.id}', '${sam.id}', 'yearly', 12)`,
+      "insert into private.grants (grantee, ends_at) values ('school.example', 'infinity')",
       "update private.users set trial_ends_at = 'infinity'",
       'select * from private.sessions',
     ];

@@ -1,5 +1,16 @@
 /** The tables that the server's own queries name, with columns in camel case. */
-import type { Entry, Goal, Iep, Member, Objective, Student } from '@iep/domain';
+import type {
+  AppPlatform,
+  Entry,
+  FeedbackInput,
+  Goal,
+  Iep,
+  Invite,
+  Member,
+  Objective,
+  Student,
+  VersionReply,
+} from '@iep/domain';
 import type { ColumnType, Generated } from 'kysely';
 
 interface OfStudent {
@@ -21,16 +32,21 @@ export interface Tables {
   'private.sessions': { userId: string; token: string; expiresAt: Timestamp };
   'private.codes': { expiresAt: Timestamp };
   'private.rateLimits': { key: string; used: number; resetsAt: Timestamp };
+  'private.grants': { grantee: string; endsAt: Timestamp };
+  'private.feedback': FeedbackInput & { userId: string; id: string; createdAt: Timestamp };
+  'private.appVersions': VersionReply & { platform: AppPlatform };
   'app.students': Omit<Student, 'note' | 'createdAt'> & { createdAt: Timestamp };
   'app.studentNotes': OfStudent & Pick<Student, 'note'>;
   'app.members': OfStudent & Member;
+  'app.invites': OfStudent & Invite & { invitedBy: string; digest: string };
   'app.ieps': OfStudent &
     Pick<Iep, 'id' | 'startDate' | 'endDate'> & {
       datesAssumed: Generated<boolean>;
       archivedAt: MaybeTimestamp;
     };
   'app.goals': OfStudent & Omit<Goal, 'objectives' | 'updatedAt'> & { updatedAt: Timestamp };
-  'app.objectives': OfStudent & Objective & { goalId: string; position: number; removedAt: MaybeTimestamp };
+  'app.objectives': OfStudent &
+    Objective & { goalId: string; position: number; carriedFromId: string | null; removedAt: MaybeTimestamp };
   'app.entries': OfStudent & Entry;
   'app.receipts': OfStudent & { rowId: string; version: number; digest: string };
 }

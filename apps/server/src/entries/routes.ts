@@ -1,4 +1,4 @@
-import { DeletedReply, EntryInput, SavedReply } from '@iep/domain';
+import { DeletedReply, DoneReply, EntryInput, SavedReply, VoidInput } from '@iep/domain';
 import { sql } from 'kysely';
 import { route } from '../http/route';
 
@@ -27,6 +27,27 @@ export const entryRoutes = [
     async handle({ ids, asUser }) {
       await asUser(sql`select app.delete_entry(${ids.id}, ${ids.entryId})`);
       return { id: ids.entryId, deleted: true };
+    },
+  }),
+  route({
+    method: 'put',
+    path: '/api/students/{id}/entries/{entryId}/void',
+    summary: 'Void an entry’s score, with a reason',
+    body: VoidInput,
+    reply: DoneReply,
+    async handle({ ids, body, asUser }) {
+      await asUser(sql`select app.void_entry(${ids.id}, ${ids.entryId}, ${body.reason})`);
+      return { id: ids.entryId };
+    },
+  }),
+  route({
+    method: 'delete',
+    path: '/api/students/{id}/entries/{entryId}/void',
+    summary: 'Let a voided score count again',
+    reply: DoneReply,
+    async handle({ ids, asUser }) {
+      await asUser(sql`select app.void_entry(${ids.id}, ${ids.entryId}, null)`);
+      return { id: ids.entryId };
     },
   }),
 ];

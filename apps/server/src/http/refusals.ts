@@ -14,7 +14,9 @@ export class Refusal extends Error {
 /** The database gives these same reasons, through `app.refuse`. */
 const REASONS = {
   signed_out: ['signed_out', 'Sign in to continue.'],
+  stale_sign_in: ['stale_sign_in', 'Sign in again to confirm that it’s you.'],
   not_found: ['not_found', 'You no longer have access'],
+  goal_deleted: ['not_found', 'The case manager deleted this goal.'],
   not_owner: ['forbidden', 'Only the case manager can change this.'],
   not_author: ['forbidden', 'Only the person who recorded this entry can change it.'],
   entry_voided: ['forbidden', 'The case manager voided this entry, so it can’t be changed.'],
@@ -30,6 +32,23 @@ const REASONS = {
     'An objective with entries can’t be removed. Mark it mastered or discontinued instead.',
     'objectives',
   ],
+  goal_in_use: [
+    'conflict',
+    'A goal with entries can’t be deleted. Mark it mastered or discontinued instead.',
+  ],
+  other_iep_active: ['conflict', 'This student already has an active IEP. Archive that one first.'],
+  own_address: ['invalid', 'This is your own address.', 'email'],
+  already_member: ['invalid', 'This person is already on the team.', 'email'],
+  wrong_invite: [
+    'invalid',
+    'That code doesn’t work for this account. Check the code, and that the invite was sent to the address you signed in with.',
+    'code',
+  ],
+  invite_expired: ['invalid', 'This invite has expired. Ask the case manager for a new one.', 'code'],
+  invite_accepted: ['conflict', 'This invite was already accepted. Remove the person from the team instead.'],
+  owner_stays: ['forbidden', 'The case manager can’t leave the team. Hand the student over first.'],
+  not_on_team: ['invalid', 'Choose someone else who is on the team of every student chosen.', 'toUserId'],
+  not_asked: ['forbidden', 'There is no hand-over for you to accept. It may have been withdrawn.'],
   wrong_code: [
     'wrong_credentials',
     'That code is wrong or has expired. Check it, or ask for a new one.',
@@ -40,6 +59,7 @@ const REASONS = {
   other_host: ['forbidden', 'This server does not answer to that name. Open localhost, or set PUBLIC_URL.'],
   no_route: ['not_found', 'There is nothing at this address.'],
   mail_down: ['unavailable', 'The email could not be sent. Try again in a few minutes.'],
+  suggestions_down: ['unavailable', 'Suggestions unavailable, try later.'],
   database_down: ['unavailable', 'The server can’t reach its database. Try again in a moment.'],
   internal: ['internal', 'Something went wrong on the server. Try again.'],
 } satisfies Record<string, [code: ErrorCode, message: string, field?: string]>;

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { withToken } from '../testing/api-client';
 import { describeServer } from '../testing/engines';
 import { addStudent } from '../testing/students';
+import { invite } from '../testing/teams';
 
 const NOT_FOUND = { error: { code: 'not_found', message: 'You no longer have access' } };
 
@@ -21,16 +22,17 @@ describeServer('strangers', (server) => {
   }
   const fill = (path, idFor) => path.replace(/\{(\w+)\}/g, (_, name) => idFor(name));
 
-  test('only health and sign-in are open', async () => {
+  test('only health, the version and sign-in are open', async () => {
     const open = (await operations()).filter(({ security }) => security.length === 0);
     expect(open.filter(({ path }) => !path.startsWith('/auth/')).map(({ path }) => path)).toEqual([
       '/health',
+      '/version',
     ]);
   });
 
   test('every other route answers 401 before it checks anything else', async () => {
     const closed = (await operations()).filter(({ security }) => security.length > 0);
-    expect(closed.length).toBeGreaterThanOrEqual(8);
+    expect(closed.length).toBeGreaterThanOrEqual(25);
     const ended = await server.signIn();
     await ended.post('/auth/sign-out', {});
     for (const caller of [server.visitor, withToken(server.url, 'made-up'), ended]) {
@@ -50,15 +52,21 @@ describeServer('strangers', (server) => {
   test('every route about a student answers a stranger as if there were no such student', async () => {
     const [sam, stranger] = [await aStudent(), await server.signIn()];
     const entry = await sam.addEntry();
+    const [aide, invited] = [await server.join(sam), await invite([sam], 'new@school.example')];
+    await sam.owner.put('/handovers', { toUserId: aide.id, studentIds: [sam.id] });
     const before = await sam.read();
-    const ids = { id: sam.id, goalId: sam.goalId, entryId: entry.id };
+    const { id, goalId, iepId } = sam;
+    const ids = { id, goalId, iepId, entryId: entry.id, inviteId: invited.id, userId: aide.id };
     const bodies = {
       'PUT /students/{id}': sam.form,
       'PUT /students/{id}/goals/{goalId}': sam.goalForm,
       'PUT /students/{id}/entries/{entryId}': entry.body,
+      'PUT /students/{id}/entries/{entryId}/void': { reason: 'Wrong probe' },
+      'PUT /students/{id}/ieps/{iepId}': { ...sam.form.iep, previousIepId: iepId, carriedGoals: [] },
+      'PUT /students/{id}/ieps/{iepId}/status': { status: 'archived' },
     };
-    const withIds = (await operations()).filter(({ path }) => path.includes('{'));
-    expect(withIds.length).toBeGreaterThanOrEqual(5);
+    const withIds = (await operations()).filter(({ path }) => path.startsWith('/students/'));
+    expect(withIds.length).toBeGreaterThanOrEqual(14);
     for (const { method, path, requestBody } of withIds) {
       const name = `${method} ${path}`;
       expect(name in bodies, `${name} needs a body in this test`).toBe(Boolean(requestBody));
@@ -77,10 +85,33 @@ describeServer('strangers', (server) => {
     expect((await stranger.get('/caseload')).body.students).toEqual([]);
   });
 
+  test('so does every route that names students in its body, even beside one of the stranger’s own', async () => {
+    const [sam, own] = [await aStudent(), await aStudent()];
+    const aide = await server.join(own);
+    const before = [await sam.read(), await own.read()];
+    const naming = (await operations()).filter(
+      ({ requestBody }) => requestBody?.content['application/json'].schema.properties?.studentIds,
+    );
+    expect(naming).toHaveLength(3);
+    for (const { method, path } of naming) {
+      for (const studentIds of [[sam.id], [own.id, sam.id], [own.id, randomUUID()]]) {
+        const body = { studentIds, email: 'new@school.example', role: 'aide', toUserId: aide.id };
+        const reply = await own.owner.request(
+          method,
+          fill(path, () => randomUUID()),
+          body,
+        );
+        expect(reply.body, path).toEqual(NOT_FOUND);
+      }
+    }
+    expect([await sam.read(), await own.read()]).toEqual(before);
+  });
+
   test.each(['another team’s', 'another of my own'])('ids of %s student are 404 in mine', async (whose) => {
     const mine = await aStudent();
     const other = whose === 'another team’s' ? await aStudent() : await addStudent(mine.owner);
     const [me, myEntry, otherEntry] = [mine.owner, await mine.addEntry(), await other.addEntry()];
+    const otherInvite = await invite([other], 'new@school.example');
     const before = [await mine.read(), await other.read()];
     const put = async (path, body) => (await me.put(mine.path + path, body)).outcome;
 
@@ -98,7 +129,17 @@ describeServer('strangers', (server) => {
       outcomes.push(await mine.anEntry({ [field]: other[field] }).send(me));
       outcomes.push(await myEntry.send(me, { version: 2, [field]: other[field] }));
     }
-    expect(outcomes).toEqual(Array(14).fill('404 not_found'));
+    const next = { ...mine.form.iep, previousIepId: mine.iepId, carriedGoals: [] };
+    outcomes.push(
+      await put(`/entries/${otherEntry.id}/void`, { reason: 'Wrong probe' }),
+      await put(`/ieps/${other.iepId}/status`, { status: 'archived' }),
+      await put(`/ieps/${other.iepId}`, next),
+      await put(`/ieps/${randomUUID()}`, { ...next, previousIepId: other.iepId }),
+      await put(`/ieps/${randomUUID()}`, { ...next, carriedGoals: [{ goalId: other.goalId }] }),
+      (await me.delete(`${mine.path}/goals/${other.goalId}`)).outcome,
+      (await me.delete(`${mine.path}/invites/${otherInvite.id}`)).outcome,
+    );
+    expect(outcomes).toEqual(Array(21).fill('404 not_found'));
     expect([await mine.read(), await other.read()]).toEqual(before);
   });
 

@@ -1,4 +1,4 @@
-/** The steps that the student form and the goal form share. */
+/** The steps that the student, goal and IEP forms share. */
 import { createHash } from 'node:crypto';
 import type { Plan } from '@iep/domain';
 import { sql } from 'kysely';

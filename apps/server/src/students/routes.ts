@@ -1,4 +1,5 @@
-import { SavedReply, StudentInput } from '@iep/domain';
+import { DeletedReply, SavedReply, StudentInput } from '@iep/domain';
+import { sql } from 'kysely';
 import { route } from '../http/route';
 import { saveStudent } from './save-student';
 
@@ -12,6 +13,16 @@ export const studentRoutes = [
     async handle({ ids, body, asUser }) {
       await asUser((queries) => saveStudent(queries, ids.id, body));
       return { id: ids.id, version: body.version };
+    },
+  }),
+  route({
+    method: 'delete',
+    path: '/api/students/{id}',
+    summary: 'Delete a student and everything about them',
+    reply: DeletedReply,
+    async handle({ ids, asUser }) {
+      await asUser(sql`select app.delete_student(${ids.id})`);
+      return { id: ids.id, deleted: true };
     },
   }),
 ];

@@ -13,6 +13,7 @@ const [SCRIPT, FONT] = [
 const FILES = {
   '/index.html': '<title>IEP Tracker</title>',
   '/favicon.ico': 'icon',
+  '/sw.js': 'cache();',
   [SCRIPT]: 'start();'.repeat(1000),
   [FONT]: 'font',
   '/../outside.txt': 'private',
@@ -27,11 +28,11 @@ beforeAll(async () => {
     await mkdir(dirname(join(folder, path)), { recursive: true });
     await writeFile(join(folder, path), text);
   }
-  server = await startTestServer({ DATA_DIR: await newDataDir() }, folder);
+  server = await startTestServer({ DATA_DIR: await newDataDir() }, { websiteFolder: folder });
 });
 afterAll(() => server.stop());
 
-test.each(['/', '/students/1/goals/2', '/settings?tab=a.b'])(
+test.each(['/', '/students/1/goals/2', '/settings?tab=a.b', '/invite/TEAM2468', '/invite/team-2468/'])(
   '%s is the page, checked on each visit',
   async (path) => {
     const page = await get(path);
@@ -49,6 +50,13 @@ test('only files with a hash in their name are cached for good', async () => {
   for (const path of [SCRIPT, FONT])
     expect((await get(path)).headers.get('Cache-Control')).toContain('immutable');
   expect((await get('/favicon.ico')).headers.get('Cache-Control')).toBe('no-cache');
+});
+
+test('the service worker is a script, checked on each visit', async () => {
+  const worker = await get('/sw.js');
+  expect(await worker.text()).toBe(FILES['/sw.js']);
+  expect(worker.headers.get('Content-Type')).toContain('text/javascript');
+  expect(worker.headers.get('Cache-Control')).toBe('no-cache');
 });
 
 test('scripts are compressed', async () => {

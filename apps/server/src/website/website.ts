@@ -5,7 +5,7 @@ import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 
-export const NOT_BUILT = 'The website is not built yet. Run “npm start” in the project’s folder to build it.';
+export const NOT_BUILT = 'The website is not built yet. Run “npm start”, without --website, to build it.';
 
 export const isBuilt = (folder: string): boolean => existsSync(join(folder, 'index.html'));
 

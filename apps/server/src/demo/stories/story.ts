@@ -44,6 +44,8 @@ export interface IepStory {
 }
 
 export interface StudentStory {
+  /** Someone who has been invited to the team, and has not yet accepted. */
+  invited?: { role: StaffRole; code: string };
   firstName: string;
   lastInitial: string;
   grade: Grade;

@@ -1,0 +1,25 @@
+import { createTransport } from 'nodemailer';
+import { isLoopback, type Settings } from './settings';
+
+export type SendMail = (message: { to: string; subject: string; text: string }) => Promise<unknown>;
+
+/** Null when the server has no mail. */
+export function mailSender({ mail }: Settings, patienceMs = 10_000): SendMail | null {
+  if (!mail) return null;
+  const { hostname, searchParams } = new URL(mail.url);
+  const transport = createTransport({
+    url: mail.url,
+    // Codes and the mail password never cross a network in the clear, unless SMTP_URL says so.
+    requireTLS: !isLoopback(hostname) && searchParams.get('requireTLS') !== 'false',
+    connectionTimeout: patienceMs,
+    greetingTimeout: patienceMs,
+    socketTimeout: patienceMs,
+  });
+  return ({ to, subject, text }) =>
+    transport.sendMail({
+      from: { name: 'IEP Tracker', address: mail.from },
+      to: { name: '', address: to },
+      subject,
+      text,
+    });
+}

@@ -1,0 +1,69 @@
+import { randomInt } from 'node:crypto';
+import {
+  AcceptInviteInput,
+  DeletedReply,
+  INVITE_CODE_LENGTH,
+  INVITE_DAYS,
+  InviteInput,
+  InviteReply,
+  StudentsReply,
+} from '@iep/domain';
+import { sql } from 'kysely';
+import { ACCOUNT } from '../account/routes';
+import { refund, spend } from '../auth/rate-limits';
+import type { Queries } from '../db/database';
+import { idArray } from '../db/id-array';
+import { route } from '../http/route';
+import type { Settings } from '../settings';
+import { inviteMailer } from './invite-mail';
+
+/** Without 0, O, 1, I and L, which are misread, and U, which is taken for V. */
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+const newCode = () =>
+  Array.from({ length: INVITE_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+
+export function inviteRoutes(settings: Settings, owner: Queries) {
+  const emailInvite = inviteMailer(settings, owner);
+  return [
+    route({
+      method: 'put',
+      path: '/api/invites/{inviteId}',
+      summary: 'Invite someone to the teams of students that you own',
+      body: InviteInput,
+      reply: InviteReply,
+      async handle({ http, ids, body: { email, role, studentIds }, asUser }) {
+        const invite = await asUser(sql<{ result: InviteReply & { isNew: boolean } }>`
+          select app.invite(${ids.inviteId}, ${email}, ${role}, ${idArray(studentIds)}, ${newCode()}, ${INVITE_DAYS}) as result`);
+        if (!invite.isNew) return invite;
+        const emailed = await emailInvite(http, await asUser(ACCOUNT), email, invite.code);
+        if (emailed) await asUser(sql`select app.mark_invite_emailed(${invite.id})`);
+        return { ...invite, emailed };
+      },
+    }),
+    route({
+      method: 'delete',
+      path: '/api/students/{id}/invites/{inviteId}',
+      summary: 'Cancel an invite for this student',
+      reply: DeletedReply,
+      async handle({ ids, asUser }) {
+        await asUser(sql`select app.cancel_invite(${ids.id}, ${ids.inviteId})`);
+        return { id: ids.inviteId, deleted: true };
+      },
+    }),
+    route({
+      method: 'post',
+      path: '/api/invites/accept',
+      summary: 'Join the teams of an invite that was sent to your address',
+      body: AcceptInviteInput,
+      reply: StudentsReply,
+      async handle({ body, asUser }) {
+        const { id } = await asUser(ACCOUNT);
+        await spend(owner, 'inviteGuesses', id);
+        const studentIds = await asUser(sql`select app.accept_invite(${body.code}) as result`);
+        await refund(owner, 'inviteGuesses', id);
+        return { studentIds };
+      },
+    }),
+  ];
+}
