@@ -7,6 +7,7 @@ type Name = Pick<Student, 'firstName' | 'lastInitial'>;
 // Only scripts with capitals put spaces around every name, so only their letters bound a word.
 const LETTER = '[\\p{Ll}\\p{Lu}]';
 const IS_LETTER = new RegExp(LETTER, 'u');
+const BETWEEN_PARTS = '[\\s.,()"“”/·・-]';
 const ASTERISK_LOOKALIKE = '∗';
 const PLAIN_FORMS = new Map(
   Object.entries({ ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ' }),
@@ -46,8 +47,8 @@ const escaped = (text: string) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 /** The whole first name, however its parts are joined, or any one part of it. */
 function namePattern(name: string, initial: string): RegExp {
   const spelled = (part: string) => [...part.replaceAll("'", '')].map(escaped).join("'?");
-  const parts = name.split(/[\s\-.,()"“”/·・]+/).filter((part) => /[^']/.test(part));
-  const whole = parts.map(spelled).join('[\\s.-]{0,3}') || escaped(name);
+  const parts = name.split(new RegExp(BETWEEN_PARTS)).filter((part) => /[^']/.test(part));
+  const whole = parts.map(spelled).join(`${BETWEEN_PARTS}{0,3}`) || escaped(name);
   const alone = parts.filter((part) => part.length > 1 || !IS_LETTER.test(part));
   const names = [whole, ...alone.sort((a, b) => b.length - a.length).map(spelled)].join('|');
   if (IS_LETTER.test(name)) return new RegExp(`(?<!${LETTER})(?:${names})(s?)(?!${LETTER})`, 'gu');
@@ -80,6 +81,24 @@ function surnameLength(after: string, initial: string, isCapital: (offset: numbe
   return isSurname && !NEVER_A_SURNAME.test(word) ? found.length : 0;
 }
 
+/** How much before a first name is part of it: a surname as rosters print it, or "the student" again. */
+function leadLength(before: string, initial: string, isCapital: (back: number) => boolean): number {
+  const [label] = /\bthe student,? $/.exec(before) ?? [];
+  if (label) return label.length;
+  // After these, a capitalized word and a comma end a condition: "In Kindergarten, Sam will".
+  const [, opener, surname = ''] =
+    /(?:\b(in|on|at|by|during|of|for|using|given) )?([\p{L}'-]+, )$/u.exec(before) ?? [];
+  const isSurname =
+    !opener && surname.startsWith(initial) && isCapital(surname.length) && !/^student|ly, $/.test(surname);
+  return isSurname ? surname.length : 0;
+}
+
+/** The markers inside a replaced name that open or close a style outside it. */
+const unpairedMarkers = (replaced: string): string =>
+  ['***', '**', '*']
+    .filter((marker) => (replaced.match(/\*+/g) ?? []).filter((run) => run === marker).length % 2 === 1)
+    .join('');
+
 /** Replaces the student's name with "the student", so that the text can leave the device. */
 export function withoutName(text: string, { firstName, lastInitial }: Name): string {
   const name = fold(firstName).key.trim();
@@ -94,7 +113,7 @@ export function withoutName(text: string, { firstName, lastInitial }: Name): str
   let done = 0;
   for (const { 0: found, 1: plural, index: start } of matches) {
     if (start < done) continue;
-    const before = key.slice(Math.max(0, start - 20), start);
+    const before = key.slice(Math.max(0, start - 40), start);
     const after = key.slice(start + found.length, start + found.length + 80);
     const looksLikeName = isCapital(start) && !isShouted;
     const word = plural ? found.slice(0, -1) : found;
@@ -107,11 +126,12 @@ export function withoutName(text: string, { firstName, lastInitial }: Name): str
     end += surnameLength(after, initial, (offset) => isCapital(end + offset));
     const hasBareApostrophe = /^s'(?!\w)/.test(key.slice(end - 1, end + 2)) && !before.endsWith("'");
     if (hasBareApostrophe) end += 1;
-    const markers = text.slice(originOf(start), originOf(end)).replace(/[^*]/g, '');
-    const keptMarkers = firstName.includes('*') ? markers.slice(firstName.split('*').length - 1) : markers;
-    const article = /(?:^|[.!?]\s|\n)\s*$/.test(before) ? 'The' : 'the';
-    result += text.slice(done && originOf(done), originOf(start));
-    result += `${article} student${plural || hasBareApostrophe ? '’s' : ''}${keptMarkers}`;
+    const from = Math.max(done, start - leadLength(before, initial, (back) => isCapital(start - back)));
+    if (from < start && key[end] === ',' && before.includes('student,')) end += 1;
+    const article = /(?:^|[.!?]\s|\n)\s*$/.test(key.slice(Math.max(0, from - 20), from)) ? 'The' : 'the';
+    result += text.slice(done && originOf(done), originOf(from));
+    result += `${article} student${plural || hasBareApostrophe ? '’s' : ''}`;
+    result += unpairedMarkers(text.slice(originOf(from), originOf(end)));
     done = end;
   }
   return result + text.slice(done && originOf(done));

@@ -1,14 +1,14 @@
-import { formatNumber, type Direction, type SuggestionRequest } from '@iep/domain';
+import { formatNumber, trialsPercent, type Direction, type SuggestionRequest } from '@iep/domain';
 import type { ScoredBy } from '../templates/skill';
-import { agreeing, mended, NUMBER, pattern } from './grammar';
+import { agreeing, joinedAtArticle, mended, NUMBER, pattern } from './grammar';
 import { isShare, LESSENS } from './levels';
-import { restated, statedLevel } from './stated-level';
+import { statedLevel, type StatedLevel } from './stated-level';
 
 export interface Scoring {
   request: SuggestionRequest;
   direction: Direction;
   scoredBy: ScoredBy;
-  /** The 10 of "8 of 10 trials", where the goal counts that way. */
+  /** The 10 of "8 of 10 trials", where the goal counts that way and every step can. */
   outOf: number | null;
   /** The goal's "on 3 probes in a row", if it has one. */
   consistency: string | null;
@@ -24,6 +24,26 @@ const CONSISTENCY = pattern(
 
 export const consistencyIn = (words: string): string | null => words.match(CONSISTENCY)?.at(-1) ?? null;
 
+/** The 8 of "8 of 10" for 80%, or null where no whole number gives the level. */
+export function partOf(level: number, outOf: number | null): number | null {
+  if (!outOf) return null;
+  const part = Math.round((level * outOf) / 100);
+  return trialsPercent(part, outOf) === level ? part : null;
+}
+
+const shareOf = (level: number, outOf: number | null) =>
+  outOf ? `${partOf(level, outOf)} of ${outOf}` : `${formatNumber(level)}% of`;
+
+/** The goal's words with another level in place of its own. */
+function restated({ before, after, outOf }: StatedLevel, level: number, scoring: Scoring): string {
+  const written = formatNumber(level);
+  if (!isShare(scoring.request.measure)) return joinedAtArticle(before, written + agreeing(level, after));
+  if (!outOf) return joinedAtArticle(before, `${written}%${after}`);
+  if (scoring.outOf) return before + shareOf(level, scoring.outOf) + after;
+  const things = outOf > 10 ? ` the ${outOf}${after}` : after.replace(/^ times\b/, ' the time');
+  return before + shareOf(level, null) + (things || ' trials');
+}
+
 function levelPhrase(
   behavior: string,
   level: number,
@@ -36,12 +56,7 @@ function levelPhrase(
   switch (request.measure) {
     case 'trials':
     case 'percent': {
-      const share = restated(
-        { before: '', after: ' opportunities', outOf: outOf ?? 0, value: level, direction },
-        level,
-        true,
-      );
-      const ofOpportunities = outOf ? share : `${written}% of opportunities`;
+      const ofOpportunities = `${shareOf(level, outOf)} opportunities`;
       if (rises)
         return scoredBy === 'accuracy' && !outOf ? ` with ${written}% accuracy` : ` in ${ofOpportunities}`;
       return `${LESSENS.test(behavior) ? ceiling : `, with ${lapses} in no more than`} ${ofOpportunities}`;
@@ -75,16 +90,17 @@ export function withCriterion(behavior: string, level: number, scoring: Scoring)
       ? mended(behavior.replace(/\([^()]*\b(?:rubric|scale)\)/gi, ''))
       : behavior;
   const stated = statedLevel(own, request);
-  if (stated) return restated(stated, level, isShare(request.measure));
+  if (stated) return restated(stated, level, scoring);
 
   // "By 20 words" is the whole year's gain, which a step would contradict.
   const words = /^(?:increase|improve|reduce|decrease)\b/.test(own) ? own.replace(GAIN, '') : own;
-  const endsWithConsistency = consistency !== null && words.endsWith(consistency);
-  const task = endsWithConsistency ? mended(words.slice(0, -consistency.length)) : words;
-  const phrase = levelPhrase(task, level, scoring);
-  const usual = request.measure === 'yes_no' ? 'on 4 of 5 observed days' : 'across 3 sessions in a row';
-  const hasOwn =
-    consistencyIn(task) !== null || (request.measure === 'yes_no' && /%|\d (?:out )?of \d/.test(task));
-  const ending = hasOwn && !endsWithConsistency ? '' : ` ${consistency ?? usual}`;
-  return task + phrase + ending;
+  const [task, ending] =
+    consistency && words.endsWith(consistency)
+      ? [mended(words.slice(0, -consistency.length)), consistency]
+      : [words, consistencyIn(words) ? null : consistency];
+  if (request.measure !== 'yes_no')
+    return mended(`${task}${levelPhrase(task, level, scoring)} ${ending ?? ''}`);
+  return /%|\d (?:out )?of \d/.test(words) || consistencyIn(words)
+    ? words
+    : `${words} ${ending ?? 'on 4 of 5 observed days'}`;
 }

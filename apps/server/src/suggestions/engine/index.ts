@@ -1,11 +1,11 @@
 import { MEASURES, type SuggestionRequest } from '@iep/domain';
-import { consistencyIn, withCriterion, type Scoring } from './criterion';
+import { consistencyIn, partOf, withCriterion, type Scoring } from './criterion';
 import { capitalized, mended } from './grammar';
 import { courseOf, LESSENS, STEP_COUNT } from './levels';
 import { matchSkill } from './match-skill';
 import { readGoal } from './read-goal';
 import { statedLevel } from './stated-level';
-import { finalStep, leadUpSteps, supportedStep, type Step } from './steps';
+import { finalStep, inSetting, leadUpSteps, supportedStep, type Step } from './steps';
 
 function sentence({ condition, behavior }: Step, level: number, scoring: Scoring): string {
   const opening = condition ? `${condition}, the student` : 'the student';
@@ -23,7 +23,9 @@ export function suggestObjectives(given: SuggestionRequest): { text: string; tar
     request,
     direction,
     scoredBy: skill?.scoredBy ?? 'opportunities',
-    outOf: stated?.outOf ?? null,
+    outOf: levels.every((level) => partOf(level, stated?.outOf ?? null) !== null)
+      ? (stated?.outOf ?? null)
+      : null,
     consistency: consistencyIn((stated?.outOf ? stated.after : goal.behavior) ?? ''),
   };
 
@@ -35,10 +37,14 @@ export function suggestObjectives(given: SuggestionRequest): { text: string; tar
   const countsPrompts =
     /^(?: [\w-]+){0,4} (?:prompt|cue|reminder|redirection)/.test(stated?.after ?? '') && !bounded;
   const supported = ([0, 1] as const).map((fade) => supportedStep(task, skill, fade, !countsPrompts));
-  const steps = [...leadUps, ...supported.slice(leadUps.length > 1 ? 1 : 0), task, task].slice(0, STEP_COUNT);
+  const unaided = inSetting(task, skill);
+  const steps = [...leadUps, ...supported.slice(leadUps.length > 1 ? 1 : 0), unaided, unaided].slice(
+    0,
+    STEP_COUNT,
+  );
 
   const objectives = levels.map((target, index) => ({
-    text: sentence(steps[index] ?? task, target, scoring),
+    text: sentence(steps[index] ?? unaided, target, scoring),
     target,
   }));
   return objectives.filter(({ text }, index) => text !== objectives[index + 1]?.text);

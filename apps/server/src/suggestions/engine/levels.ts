@@ -48,7 +48,7 @@ function defaultBaseline(measure: Measure, target: number, direction: Direction)
 /** The roundest spacing that still gives each step a level of its own. */
 function spacingFor(measure: Measure, baseline: number, target: number, outOf: number | null): number {
   const stride = Math.abs(target - baseline) / STEP_COUNT;
-  if (outOf && 100 % outOf === 0 && 100 / outOf <= 2 * stride) return 100 / outOf;
+  if (outOf && 100 % outOf === 0 && 100 / outOf <= stride) return 100 / outOf;
   const mayBeFraction = !MEASURES[measure].wholeScores && ![baseline, target].every(Number.isInteger);
   const spacings = [1000, 100, 5, 1, ...(mayBeFraction ? [0.5, 0.1, 0.01] : [])];
   return spacings.find((spacing) => spacing * (spacing > 5 ? 2 : 1) <= stride) ?? Math.min(...spacings);

@@ -5,6 +5,7 @@ import type { GoalWords } from './read-goal';
 
 export interface MatchedSkill extends Skill {
   area: Area;
+  setting: string;
   scoredBy: ScoredBy;
 }
 
@@ -34,9 +35,9 @@ const anyOf = (phrases: string) =>
 export const mentions = (text: string, phrases: string) =>
   new RegExp(`\\b${anyOf(phrases)}`).test(wordsOf(text));
 
-const MATCHERS = SKILL_AREAS.flatMap(({ area, scoredBy, skills }) =>
+const MATCHERS = SKILL_AREAS.flatMap(({ skills, ...ofArea }) =>
   skills.map((skill) => ({
-    skill: { area, scoredBy, ...skill },
+    skill: { ...ofArea, ...skill },
     unless: skill.unless ? new RegExp(`\\b${anyOf(skill.unless)}`) : null,
     cues: skill.cues.map((cue) => {
       const [verbs = '', ...objects] = cue.split('>').map((part) => part.trim());
@@ -51,7 +52,7 @@ const MATCHERS = SKILL_AREAS.flatMap(({ area, scoredBy, skills }) =>
 
 /** Where the skill ends and its setting, purpose or topic begins. */
 const ASIDE =
-  /\b(?:instead of|rather than|without|during|when|whenever|while|after|before|given|in order to|so that|about|regarding|related to|needed|following (?:an?|the) |across|for (?:a|an|the|his|her|their)\b|(?:in|at|for) (?:\w+ )?(?:class|math|reading|science|art|music|gym|pe|lunch|recess)\b(?! (?:problem|fact|passage)))/;
+  /\b(?:instead of|rather than|without|during|when|whenever|while|after|before|given|in order to|so that|about|regarding|related to|needed|following (?:an?|the) |across|(?<!ask |wait |asking )for (?:a|an|the|his|her|their)\b|(?:in|at|for) (?:\w+ )?(?:class|math|reading|science|art|music|gym|pe|lunch|recess)\b(?! (?:problem|fact|passage)))/;
 const LEAD_IN =
   /^(?:(?!(?:app|multip|rep)ly)\w+ly (?:and )?|(?:demonstrate|show|improve|increase) (?:\w+ )?ability to |continue to )+/;
 /** An object that only points back to the material in the condition: "read them", "solve the problems". */
@@ -80,11 +81,16 @@ function nearestSkill(focus: string, reach: string, wholeGoal: string): MatchedS
 }
 
 /** The skill is decided by the goal's main verb and what it acts on. Conditions never decide it. */
-export function matchSkill({ text, condition, behavior }: GoalWords, unit: string | null): MatchedSkill | null {
+export function matchSkill(
+  { text, condition, behavior }: GoalWords,
+  unit: string | null,
+): MatchedSkill | null {
   const words = behavior ? wordsOf(behavior) : `improve ${wordsOf(text)}`;
   const wholeGoal = wordsOf(text);
   // In "improve fine motor skills by cutting", and "use a number line to add", the skill comes second.
-  const [, means] = /^(?:\w+ly )?(?:improve|increase|demonstrate|develop|show)\b.{0,80}? by (\w+(?:ing|ly) .*)/.exec(words) ?? [];
+  const [, means] =
+    /^(?:\w+ly )?(?:improve|increase|demonstrate|develop|show)\b.{0,80}? by (\w+(?:ing|ly) .*)/.exec(words) ??
+    [];
   const [, purpose] = /^(?:\w+ly )?(?:use|apply)\b.{0,60}? to (.*)/.exec(words) ?? [];
   const givesMaterial = /^(?:when )?(?:given|shown|presented)/.test(condition);
   for (const part of [means ?? words, purpose]) {

@@ -60,7 +60,7 @@ function modeIn(text: string): string {
       : /board|book|switch/.test(way)
         ? `a ${way}`
         : 'an AAC system';
-  return `, using ${/\b(?:spoken|speech or|verbal\w*|words? or|words,)/i.test(text) ? 'speech or ' : ''}${tool},`;
+  return `, and using ${/\b(?:spoken|speech or|verbal\w*|words? or|words,)/i.test(text) ? 'speech or ' : ''}${tool}`;
 }
 
 const PARTICULARS: Record<string, (text: string) => string> = {

@@ -1,5 +1,5 @@
-import { formatNumber, trialsPercent, type Direction, type SuggestionRequest } from '@iep/domain';
-import { agreeing, joinedAtArticle, NUMBER, pattern, readNumber } from './grammar';
+import { trialsPercent, type Direction, type SuggestionRequest } from '@iep/domain';
+import { NUMBER, pattern, readNumber } from './grammar';
 
 /** The place where a goal's own words give its level, so that a step's level can be written there. */
 export interface StatedLevel {
@@ -149,18 +149,4 @@ export function statedBaseline(text: string, isShare: boolean): number | null {
   const [value, whole] = [readNumber(found[1]), found[2] ? readNumber(found[2]) : 0];
   if (!isShare) return after.startsWith('%') ? null : value;
   return whole ? trialsPercent(value, whole) : after.startsWith('%') ? value : null;
-}
-
-/** The goal's words with another level in place of its own. */
-export function restated({ before, after, outOf }: StatedLevel, level: number, isShare: boolean): string {
-  const written = formatNumber(level);
-  if (!isShare)
-    return joinedAtArticle(
-      before,
-      written + (/^ (?:of|on|or)\b/.test(after) ? after : agreeing(level, after)),
-    );
-  if (!outOf) return joinedAtArticle(before, `${written}%${after}`);
-  const part = Math.round((level * outOf) / 100);
-  if (trialsPercent(part, outOf) === level) return `${before}${part} of ${outOf}${after}`;
-  return `${before}${written}% of${after.replace(/^ times\b/, ' the time') || ' trials'}`;
 }

@@ -25,20 +25,31 @@ function stepFrom(sentence: string, { text }: GoalWords): Step | null {
 export function finalStep(goal: GoalWords, skill: MatchedSkill | null, mayUseTemplate: boolean): Step {
   const usual = skill && stepFrom(skill.task, goal);
   const { condition, behavior } = goal;
-  if (usual && (!behavior || (mayUseTemplate && VAGUE.test(behavior)))) {
+  if (usual && mayUseTemplate && (!behavior || VAGUE.test(behavior))) {
     return { condition: condition || usual.condition, behavior: usual.behavior };
   }
-  if (!behavior) {
-    const words = [...goal.text];
-    const quote =
-      words.length > LONGEST_QUOTE ? `${words.slice(0, LONGEST_QUOTE).join('')}…` : mended(goal.text);
-    return { condition: 'given the opportunity', behavior: `show the skill described as “${quote}”` };
-  }
-  if (condition || HAS_CONDITION.test(behavior)) return { condition, behavior };
-  return { condition: usual?.condition ?? 'given the opportunity', behavior };
+  if (behavior) return { condition, behavior };
+  const words = [...goal.text];
+  const quote =
+    words.length > LONGEST_QUOTE ? `${words.slice(0, LONGEST_QUOTE).join('')}…` : mended(goal.text);
+  return { condition: '', behavior: `show the skill described as “${quote}”` };
 }
 
-const keyWords = (phrase: string) => phrase.match(/[a-z-]{5,}/g)?.filter((word) => word !== 'after') ?? [];
+/** Gives a condition to a task that has none. */
+export const inSetting = (task: Step, skill: MatchedSkill | null): Step =>
+  task.condition || HAS_CONDITION.test(task.behavior)
+    ? task
+    : { ...task, condition: skill?.setting ?? 'given the opportunity' };
+
+const added = (condition: string, help: string) =>
+  condition ? `${condition.replace(', and ', ', ')}, and ${help}` : help;
+
+const AIDS =
+  /\b(?:organizer|checklist|timer|[a-z-]{3,} (?:line|chart|card|map|blocks|strips|frames?|paper|bank|tiles))\b/g;
+
+/** Whether the goal already gives an aid that the support names, which would then be no added help. */
+const isGiven = (support: string, { condition, behavior }: Step) =>
+  support.match(AIDS)?.some((aid) => `${condition} ${behavior}`.toLowerCase().includes(aid));
 
 /** The goal's task with more help (0) or less (1). */
 export function supportedStep(
@@ -47,14 +58,12 @@ export function supportedStep(
   fade: 0 | 1,
   easePrompts: boolean,
 ): Step {
-  const own = `${task.condition} ${task.behavior}`.toLowerCase();
-  const words = keyWords(skill?.supports[fade] ?? '');
-  const isAlreadyGiven = 2 * words.filter((word) => own.includes(word)).length >= words.length;
-  const support = skill && !isAlreadyGiven ? skill.supports[fade] : GENERAL_SUPPORTS[fade];
+  const support =
+    skill && !isGiven(skill.supports[fade], task) ? skill.supports[fade] : GENERAL_SUPPORTS[fade];
   const ease = (part: string) =>
-    eased(/practice/.test(support) ? asPracticed(part) : part, easePrompts ? 2 - fade : 0);
-  const condition = ease(task.condition).replace(/^given the opportunity$/, '');
-  return { condition: condition ? `${condition}, and ${support}` : support, behavior: ease(task.behavior) };
+    eased(/practic/.test(support) ? asPracticed(part) : part, easePrompts ? 2 - fade : 0);
+
+  return { condition: added(ease(task.condition), support), behavior: ease(task.behavior) };
 }
 
 /** The two hardest of the skills that lead up to this goal. */
@@ -67,6 +76,6 @@ export function leadUpSteps(goal: GoalWords, skill: MatchedSkill): Step[] {
     .flatMap((sentence) => stepFrom(sentence, goal) ?? [])
     .slice(-2)
     .map((step, index) =>
-      help ? { ...step, condition: `${step.condition}, and ${eased(help, 3 - index)}` } : step,
+      help ? { ...step, condition: added(step.condition, eased(help, 3 - index)) } : step,
     );
 }

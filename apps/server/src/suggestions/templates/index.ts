@@ -10,4 +10,15 @@ import { TRANSITION } from './transition';
 import { WRITING } from './writing';
 import type { SkillArea } from './skill';
 
-export const SKILL_AREAS: SkillArea[] = [TRANSITION,MATH,WRITING,READING,SPEECH,FINE_MOTOR,GROSS_MOTOR,LIFE_SKILLS,BEHAVIOR,SOCIAL];
+export const SKILL_AREAS: SkillArea[] = [
+  TRANSITION,
+  MATH,
+  WRITING,
+  READING,
+  SPEECH,
+  FINE_MOTOR,
+  GROSS_MOTOR,
+  LIFE_SKILLS,
+  BEHAVIOR,
+  SOCIAL,
+];

@@ -11,7 +11,7 @@ export interface Skill {
   cues: string[];
   /** Words that rule the skill out, wherever they are in the goal. */
   unless?: string;
-  /** The skill at its usual level, for a goal that names no condition or nothing observable. */
+  /** The skill at its usual level, for a goal that names nothing observable. */
   task: Sentence;
   /** What comes before the skill, easiest first. `unless` lists words of goals that it would not lead to. */
   leadUps: (Sentence | { step: Sentence; unless: string })[];
@@ -22,6 +22,8 @@ export interface Skill {
 
 export interface SkillArea {
   area: Area;
+  /** The condition for a goal that names none. */
+  setting: string;
   scoredBy: ScoredBy;
   /** The first skill that matches is taken, so narrow skills come before broad ones. */
   skills: Skill[];
