@@ -30,6 +30,16 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await teacher.type('Password', 'demo-password');
     await open('Sign in', 'Aaliyah J.');
     await open('Settings', 'Change password');
+    await open(/^Subscription/, 'Subscribe');
+    await teacher.press('Back');
+    await open('Help and feedback', 'Common questions');
+    await teacher.press('Back');
+    await open('Delete account', 'Keep a copy');
+    await open('Hand over students', 'New case manager');
+    await teacher.press('Back');
+    await teacher.press('Back');
+    await open('Join a team', 'Invite code');
+    await teacher.press('Back');
     await open('Reports', 'Choose a student to report on.');
     await teacher.press('Caseload');
     await teacher.press('Add student');
@@ -44,6 +54,11 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await teacher.press('Back');
     await open('Activity', /SDI minutes$/);
     await open('Team', 'Dana Rivera (you)');
+    await open('Invite', 'Send invite');
+    await teacher.press('Back');
+    await open('More', 'Archive IEP');
+    await open('Start next IEP', 'Goals to carry over');
+    await teacher.press('Back');
     await teacher.press('Record progress');
     await open(/^Goal or objective/, 'No goal');
     await open('Two-syllable words', 'Incorrect');

@@ -18,10 +18,22 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
       // An open dialog comes last, and covers the rest.
       .last();
 
+  async function download(button) {
+    const [file] = await Promise.all([page.waitForEvent('download'), control(button).click()]);
+    return readFile(await file.path());
+  }
+
   const person: Person = {
     email,
     emailedCode: () => server.codeFor(email),
+    lastEmail: () => server.mailFor(email),
+    openApp: async () => void (await page.goto('/')),
+    setOnline: (online) => page.context().setOffline(!online),
     press: (name) => control(name).click(),
+    async stateOf(name) {
+      if ((await control(name).count()) === 0) return 'absent';
+      return (await control(name).isDisabled()) ? 'disabled' : 'enabled';
+    },
     type: (label, typed) => input(label).fill(typed),
     chooseDate: (label, date) => input(label).fill(date),
     see: (words) => expect(text(words).first()).toBeVisible(),
@@ -43,10 +55,9 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
       const viewer = shown(page.getByTestId('pdf-pages'));
       await expect(viewer.locator('canvas').first()).toBeVisible();
       await expect(viewer).toContainText('IEP progress report');
-      const [download] = await Promise.all([page.waitForEvent('download'), person.press('Save PDF')]);
-      const bytes = await readFile(await download.path());
+      const bytes = await download('Save PDF');
       return { text: await pdfText(bytes), runs: await pdfRuns(bytes) };
     },
   };
-  return { ...person, page, input, control };
+  return { ...person, page, input, control, download };
 }

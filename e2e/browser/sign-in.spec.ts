@@ -50,7 +50,8 @@ test('a password is set in Settings, used, and reset when forgotten', async ({ n
   await signOut(teacher);
   await teacher.press('Use a password');
   await signInWith(teacher, 'purple crayon box');
-  await signOut(teacher);
+await teacher.see('No students yet');
+await signOut(teacher);
 
   await teacher.press('Use a password');
   await teacher.press('Forgot password');

@@ -9,7 +9,12 @@ type Name = string | RegExp;
 export interface Person {
   email: string;
   emailedCode(): Promise<string>;
+  lastEmail(): Promise<string>;
+  /** Starts the app afresh at the caseload. A journey does this whenever it turns to another person. */
+  openApp(): Promise<void>;
+  setOnline(online: boolean): Promise<void>;
   press(name: Name): Promise<void>;
+  stateOf(name: Name): Promise<'enabled' | 'disabled' | 'absent'>;
   type(label: string, text: string): Promise<void>;
   chooseDate(label: string, date: string): Promise<void>;
   see(text: Name): Promise<void>;
@@ -24,6 +29,10 @@ export interface Person {
 export interface World {
   /** Someone new, at the sign-in screen of a device of their own. */
   newPerson(): Promise<Person>;
+  platform: 'ios' | 'android' | 'web';
+  /** Runs an `iep-tracker` command against the server. */
+  operator(...args: string[]): Promise<string>;
+  api(path: string, request: RequestInit): Promise<Response>;
   expect: typeof import('vitest').expect;
 }
 

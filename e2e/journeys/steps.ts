@@ -4,7 +4,7 @@ import type { Person, World } from './person';
 export const YEAR = new Date().getFullYear() - 1;
 const GOAL = 'Reads **20** words *aloud*';
 /** His row in the caseload. */
-const SAM = /Sam K\..*Grade 3/;
+export const SAM = /Sam K\..*Grade 3/;
 
 export async function signUp(person: Person, name = 'Dana Rivera') {
   await person.type('Email', person.email);
@@ -56,4 +56,32 @@ export async function recordTrials(person: Person, correct: number, { minutes = 
   if (date) await person.chooseDate('Session date', date);
   await person.press('Save entry');
   await person.see(new RegExp(`^Saved ${correct * 10}%`));
+}
+
+/** From the student's page. Returns the email that the person invited gets. */
+export async function invite(teacher: Person, invitee: Person) {
+  await teacher.press('Team');
+  await teacher.press('Invite');
+  await teacher.type('Email', invitee.email);
+  await teacher.press('Speech therapist');
+  await teacher.press('Send invite');
+  await teacher.see('Invite sent');
+  await teacher.press('Done');
+  return invitee.lastEmail();
+}
+
+/** Leaves a speech therapist at their caseload, on the team of Sam K. */
+export async function joinTeamOfSam(world: Pick<World, 'newPerson'>) {
+  const therapist = await world.newPerson();
+  await signUp(therapist, 'Priya Nair');
+  await therapist.see('No students yet');
+  const teacher = await teacherOfSam(world);
+  const message = await invite(teacher, therapist);
+
+  await therapist.openApp();
+  await therapist.press('Join a team with a code');
+  await therapist.type('Invite code', /code (\w{4}-\w{4})/.exec(message)[1].toLowerCase());
+  await therapist.press('Accept invite');
+  await therapist.see('Sam K.');
+  return { teacher, therapist };
 }

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { auth, newId } from '@/data';
 import { addSam, launch, signIn } from './testing/data-layer';
-import { newEmail } from './testing/inbox';
+import { newEmail } from './testing/backstage';
 import { phone } from './testing/phone';
 
 const NOTE = 'Señora Núñez helped 🙂';

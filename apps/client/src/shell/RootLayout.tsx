@@ -1,5 +1,6 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DataProvider, useSession } from '@/data';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
@@ -12,12 +13,14 @@ import { Workspace } from './Workspace';
 /** Sign-in takes the place of the screens and leaves the address alone, so that a link survives it. */
 function Gate() {
   const session = useSession();
+  const [sawSignIn, setSawSignIn] = useState(false);
+  if (session.status === 'signed-out' && !sawSignIn) setSawSignIn(true);
   if (session.status === 'starting') return <Loading label="Opening IEP Tracker" />;
   if (session.status === 'failed')
     return <EmptyState icon="alert" title="IEP Tracker can’t start" message={session.message} />;
   if (session.status === 'signed-out') return <SignInScreen />;
   if (session.account.displayName === null) return <WelcomeScreen />;
-  return <Workspace key={session.account.id} />;
+  return <Workspace key={session.account.id} justSignedIn={sawSignIn} />;
 }
 
 export function RootLayout() {

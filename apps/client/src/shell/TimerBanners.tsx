@@ -1,6 +1,6 @@
-import type { Student } from '@iep/domain';
+import { canRecord, type Student } from '@iep/domain';
 import { usePathname } from 'expo-router';
-import { useCaseload } from '@/data';
+import { useCaseload, useEntitlement } from '@/data';
 import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
 import { Elapsed, useTimers } from '@/parts/timers';
@@ -14,13 +14,16 @@ function TimerBanner({ student, startedAt }: { student: Student; startedAt: numb
   );
 }
 
-/** A running timer shows on every screen but its own. */
+/** A running timer shows on every screen but its own, for as long as its minutes could be recorded. */
 export function TimerBanners() {
   const timers = useTimers();
   const pathname = usePathname();
-  return useCaseload().records.map(({ student }) => {
-    const startedAt = timers[student.id];
-    const shown = startedAt !== undefined && pathname !== paths.record(student.id);
-    return shown && <TimerBanner key={student.id} student={student} startedAt={startedAt} />;
-  });
+  const lapsed = useEntitlement() === 'lapsed';
+  return useCaseload()
+    .records.filter(canRecord)
+    .map(({ student }) => {
+      const startedAt = timers[student.id];
+      const shown = startedAt !== undefined && !lapsed && pathname !== paths.record(student.id);
+      return shown && <TimerBanner key={student.id} student={student} startedAt={startedAt} />;
+    });
 }

@@ -11,7 +11,7 @@ import {
   useSession,
   useSyncStatus,
 } from '@/data';
-import { codeFor } from './inbox';
+import { codeFor } from './backstage';
 
 function SignedIn({ report, studentId }) {
   report({

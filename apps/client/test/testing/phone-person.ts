@@ -4,8 +4,9 @@ import { localNoonOf } from '@iep/domain';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 import { launchApp } from './app';
-import { codeFor, newEmail } from './inbox';
+import { codeFor, mailFor, newEmail } from './backstage';
 import { datePicker, RNCDatePicker } from './native/date-picker';
+import { phone } from './phone';
 
 // The presets turn every asset into the same number, and have no web view.
 jest.mock('@/platform/report-fonts', () => ({
@@ -43,12 +44,36 @@ async function chooseDate(label, date) {
   await control(`${label}: ${chosen.toLocaleDateString('en-US', { dateStyle: 'medium' })}`);
 }
 
-/** Starts the app, and drives it as `Person` in the journeys describes. */
-export async function phonePerson() {
-  const email = newEmail();
-  await launchApp();
+/** Only one app can run at a time, so each person's phone is put away while another's is in use. */
+export function phonePeople() {
+  const putAway = new Map();
+  let inUse;
+  async function openApp(email) {
+    if (inUse) {
+      await inUse.app.unmount();
+      putAway.set(inUse.email, phone.putAway());
+    }
+    putAway.get(email)?.();
+    const app = await launchApp();
+    inUse = { email, app };
+  }
+  return async function newPerson() {
+    const email = newEmail();
+    await openApp(email);
+    return { ...person(email), openApp: () => openApp(email) };
+  };
+}
+
+/** Drives the running app as `Person` in the journeys describes. */
+function person(email) {
   return {
     email,
+    lastEmail: () => mailFor(email),
+    setOnline: async (online) => phone.setConnected(online),
+    async stateOf(name) {
+      if (screen.queryByRole(PRESSABLE, { name, disabled: true })) return 'disabled';
+      return screen.queryByRole(PRESSABLE, { name }) ? 'enabled' : 'absent';
+    },
     emailedCode: () => codeFor(email),
     press,
     type: async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text),

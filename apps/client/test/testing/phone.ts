@@ -19,6 +19,12 @@ export const phone = {
   fillDisk: () => query(`pragma max_page_count = ${query('pragma page_count')[0][0]}`),
   /** iOS keeps the keychain when an app is deleted. */
   reinstall: () => databases.clear(),
+  /** Takes what this phone stores, and returns the way to put it back. */
+  putAway() {
+    const held = [databases, keychain.items].map((store) => [store, [...store]]);
+    phone.erase();
+    return () => held.forEach(([store, items]) => items.forEach(([key, item]) => store.set(key, item)));
+  },
   erase() {
     databases.clear();
     keychain.items.clear();

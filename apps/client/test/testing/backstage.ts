@@ -1,0 +1,14 @@
+/** The test server's inbox and command line. */
+const remote =
+  (name) =>
+  async (...args) => {
+    const request = { method: 'POST', body: JSON.stringify(args) };
+    const reply = await fromNode.fetch(`${process.env.TEST_BACKSTAGE_URL}/${name}`, request);
+    if (!reply.ok) throw new Error(await reply.text());
+    return reply.text();
+  };
+
+export const newEmail = () => `${crypto.randomUUID()}@school.example`;
+export const codeFor = remote('codeFor');
+export const mailFor = remote('mailFor');
+export const command = remote('command');
