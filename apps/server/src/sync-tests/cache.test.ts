@@ -97,13 +97,13 @@ it.each([
   ['the open student’s poll', (app, sam) => app.workspace().pollStudent(sam.id)],
 ])('purges a student no longer shared, and drafts about them, through %s', async (_how, contact) => {
   const { sam } = await school.aTeacher('Zebulon');
-  const { app, device, email } = await school.aTeacher();
-  await school.addAide(sam, email);
-  await app.refresh();
+  const aide = await school.aTeacher();
+  const { app, device } = aide;
+  await school.addAide(sam, aide);
   const { drafts } = app.workspace();
   drafts.set('note', 'Zebulon was tired', sam.id);
   drafts.set('new student', 'Ava');
-  await school.revoke(sam, email);
+  await school.revoke(sam, aide);
   await contact(app, sam);
   drafts.set('note', 'Zebulon, from a form that is still open', sam.id);
   await device.settled();

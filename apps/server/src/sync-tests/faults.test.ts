@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { failingWith, losingReplies, signInPage, working } from './testing/networks';
+import { down, failingWith, losingReplies, signInPage, working } from './testing/networks';
 import { openSchool } from './testing/school';
 
 const school = openSchool();
@@ -9,7 +9,7 @@ const NETWORKS = {
   working,
   losingReplies,
   signInPage,
-  down: () => Promise.reject(new TypeError('Network request failed')),
+  down,
   failing: failingWith(503, 'unavailable'),
   repeating: (request, deliver) => deliver(request).then(() => deliver(request)),
 };

@@ -9,14 +9,13 @@ const refused = (app) => app.view().sync.refused;
 async function aRevokedAide() {
   const { sam } = await school.aTeacher();
   const aide = await school.aTeacher('Ava');
-  await school.addAide(sam, aide.email);
-  await aide.app.refresh();
+  await school.addAide(sam, aide);
   aide.device.hasNetwork = false;
   const ids = [];
   for (const correct of [1, 2, 3]) ids.push(await sam.record(aide.app, correct));
   await aide.sam.record(aide.app, 9);
   await aide.device.settled();
-  await school.revoke(sam, aide.email);
+  await school.revoke(sam, aide);
   aide.device.hasNetwork = true;
   await aide.app.refresh();
   await aide.device.settled();
@@ -43,6 +42,14 @@ async function aConflict(
   return { ...teacher, id };
 }
 
+/** Saves as someone does who reads the warning and then saves again. */
+async function saveDespite(warning, device, save) {
+  await expect(save()).rejects.toMatchObject({ code: 'conflict', message: expect.stringContaining(warning) });
+  device.clockOffset += 5000;
+  await save();
+  await device.settled();
+}
+
 it('sets aside a revoked aide’s entries with their labels, and sends those behind them', async () => {
   const { app, device, sam, ava, ids } = await aRevokedAide();
   app.kill();
@@ -66,7 +73,7 @@ it('lets the author move, discard and retry refused entries', async () => {
   const { app, device, sam, ava, ids, email } = await aRevokedAide();
   await app.actions().saveEntry(ava.id, ids[0], ava.trials(1, { version: 2 }));
   await app.actions().discardRefused(ids[1]);
-  await school.addAide(sam, email);
+  await school.addAide(sam, { app, email });
   await app.actions().retryRefused(ids[2]);
   await device.settled();
   expect(refused(app)).toEqual([]);
@@ -107,15 +114,26 @@ it('overwrites another device’s edit only when the user saves again after bein
   await device.settled();
   expect(await school.historyOf(id)).toEqual([7, 8]);
 
-  await app.actions().saveEntry(sam.id, id, sam.trials(2, { version: 9 }));
-  await device.settled();
+  await saveDespite('80% (8 of 10), 15 min', device, () =>
+    app.actions().saveEntry(sam.id, id, sam.trials(2, { version: 9 })),
+  );
   expect(await school.historyOf(id)).toEqual([7, 8, 2]);
+});
+
+it('warns a form that was open before the conflict, and is not passed by a double tap', async () => {
+  const { app, device, sam, id } = await aConflict();
+  const save = () => app.actions().saveEntry(sam.id, id, sam.trials(3, { version: 4 }));
+  await Promise.all([1, 2].map(() => expect(save()).rejects.toThrow('changed on another device')));
+  await device.settled();
+  expect(await school.historyOf(id)).toEqual([7, 8]);
+  expect(refused(app)).toHaveLength(1);
 });
 
 it('saves an edit of an entry deleted elsewhere as a new entry, if asked', async () => {
   const { app, device, sam, id } = await aConflict((actions, sam, id) => actions.deleteEntry(sam.id, id));
-  await app.actions().saveEntry(sam.id, id, sam.trials(2, { version: 3 }));
-  await device.settled();
+  await saveDespite('deleted on another device', device, () =>
+    app.actions().saveEntry(sam.id, id, sam.trials(2, { version: 3 })),
+  );
   expect(refused(app)).toEqual([]);
   expect(await school.scoresOf(sam)).toEqual([2]);
   expect(app.entries(sam.id)[0].id).not.toBe(id);
@@ -124,7 +142,8 @@ it('saves an edit of an entry deleted elsewhere as a new entry, if asked', async
 it('counts a stored entry once after its refused edit is moved to another student', async () => {
   const { app, device, sam, id } = await aConflict();
   const ava = await school.addStudent(app, 'Ava');
-  await app.actions().saveEntry(ava.id, id, ava.trials(2, { version: 3 }));
-  await device.settled();
+  await saveDespite('changed on another device', device, () =>
+    app.actions().saveEntry(ava.id, id, ava.trials(2, { version: 3 })),
+  );
   expect([await school.scoresOf(sam), await school.scoresOf(ava), refused(app)]).toEqual([[], [2], []]);
 });

@@ -67,7 +67,7 @@ it('signs out every tab, and lets none write a record back', async () => {
 it('never sends a queue under another user’s cookie', async () => {
   const { app, device, sam } = await twoTabs();
   const aide = await school.aTeacher('Ava', 'cookie');
-  await school.addAide(sam, aide.email);
+  await school.addAide(sam, aide);
   device.cookie = aide.device.cookie;
   await sam.record(app, 7);
   await device.settled();

@@ -1,5 +1,12 @@
 /** What saving or deleting an entry does to the queue. */
-import { goalTitle, studentName, type Entry, type EntryInput, type StudentRecord } from '@iep/domain';
+import {
+  formatScore,
+  goalTitle,
+  studentName,
+  type Entry,
+  type EntryInput,
+  type StudentRecord,
+} from '@iep/domain';
 import { ApiError } from '../api/error';
 import { inputOf, isCreation, shownWrite, withoutUnsent, type EntryLog, type Write } from './log';
 
@@ -9,6 +16,8 @@ export interface EditContext {
   userId: string;
   cachedRecord(studentId: string): StudentRecord | undefined;
   newId(): string;
+  /** Whether the user has read the warning about replacing this version. If not, they are about to. */
+  wasWarnedOf(entryId: string, version: number | 'deleted'): boolean;
   newWrite(action: Write['action'], entry: Entry): Write;
 }
 
@@ -60,6 +69,24 @@ function appendSave(context: EditContext, target: Target, input: EntryInput): Lo
 const contentOf = ({ version, recordedAt, sessionId, ...content }: EntryInput) =>
   JSON.stringify(content, Object.keys(content).sort());
 
+/** The form may have been open since before the conflict, so the first save never goes over the other version. */
+function confirmReplacing(
+  context: EditContext,
+  entryId: string,
+  stored: Entry | undefined,
+  unit: string | null,
+) {
+  if (context.wasWarnedOf(entryId, stored?.version ?? 'deleted')) return;
+  const reads =
+    stored && `${formatScore({ measure: stored.measure, unit }, stored)}, ${stored.sdiMinutes} min`;
+  throw new ApiError(
+    'conflict',
+    reads
+      ? `This entry was changed on another device, where it reads: ${reads}. Save again to replace that with yours.`
+      : 'This entry was deleted on another device. Save again to record it anew.',
+  );
+}
+
 function replaceRefused(
   context: EditContext,
   target: Target,
@@ -72,8 +99,9 @@ function replaceRefused(
 
   const original = { ...target, studentId: log.studentId };
   const stored = currentEntry(context, original);
+  if (isConflict && !isCreation(refused) && context.cachedRecord(log.studentId))
+    confirmReplacing(context, target.entryId, stored, log.labels.unit);
   if (target.studentId === log.studentId) {
-    // Only someone who has been told of a conflict goes on top of the other version.
     if (refused.action === 'save' && !isConflict)
       return appendSave(context, target, { ...input, version: refused.entry.version });
     if (stored) return appendSave(context, target, { ...input, version: stored.version + 1 });

@@ -16,6 +16,8 @@ const account = {
   displayName: 'Dana',
   hasPassword: true,
   entitlement: 'trial',
+  plan: null,
+  entitledUntil: '2027-02-01T00:00:00.000Z',
   trialEndsAt: '2027-02-01T00:00:00.000Z',
 };
 

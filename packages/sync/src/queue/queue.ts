@@ -9,6 +9,8 @@ import { afterRefresh, ENTRY_LOGS, isPending, withoutUnsent, type EntryLog } fro
 
 const NOT_SAVED = 'This device couldn’t store the change. Free up some space, then try again.';
 const UNREADABLE = 'This device can’t read its earlier changes to this entry. Restart the app and try again.';
+/** A save that comes sooner after a warning is the second half of a double tap. */
+const TIME_TO_READ = 1000;
 
 interface CachedRecords {
   get(studentId: string): StudentRecord | undefined;
@@ -29,10 +31,18 @@ export function createQueue(store: UserStore, cached: CachedRecords) {
     return order;
   }
 
+  const warnings = new Map<string, number>();
+
   const context: EditContext = {
     userId,
     cachedRecord: cached.get,
     newId: device.newId,
+    wasWarnedOf(id, version) {
+      const now = device.clock.now();
+      const warnedAt = warnings.get(`${id}/${version}`) ?? now;
+      warnings.set(`${id}/${version}`, warnedAt);
+      return Math.abs(now - warnedAt) >= TIME_TO_READ;
+    },
     newWrite: (action, entry) => ({ id: device.newId(), order: nextOrder(), action, entry }),
   };
 

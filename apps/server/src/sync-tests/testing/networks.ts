@@ -34,3 +34,13 @@ export function holdNextReply(device, matches) {
   });
   return { answered, release };
 }
+
+export const down = () => Promise.reject(new TypeError('Network request failed'));
+
+/** The first matching request loses its reply, and then all is well. */
+export function loseNextReply(device, matches) {
+  device.network = only(matches, (request, deliver) => {
+    device.network = working;
+    return losingReplies(request, deliver);
+  });
+}

@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll } from 'vitest';
 import { startServer } from '../../server';
 import { startInbox } from '../../testing/inbox';
+import { runCommand } from '../../testing/spawn-server';
 
 export const TODAY = new Date().toISOString().slice(0, 10);
 
@@ -29,7 +30,7 @@ async function addStudent(app, firstName) {
     await recorder.actions().saveEntry(id, entryId, trials(correct, fields));
     return entryId;
   }
-  return { id, input, trials, record };
+  return { id, iepId, goalId, owner: app, input, trials, record };
 }
 
 /** The real server for one test file, with people and devices to use it and a look into its database. */
@@ -74,12 +75,20 @@ export function openSchool() {
       const teacher = await aDevice(`${randomUUID()}@school.example`, { sessionKind });
       return { ...teacher, sam: await addStudent(teacher.app, firstName) };
     },
-    addAide: (student, email) =>
-      run(sql`insert into app.members (student_id, user_id, role) values (${student.id}, ${userWith(email)}, 'aide')
-        on conflict (student_id, user_id) do update set left_at = null`),
-    revoke: (student, email) =>
+    async addAide({ id, owner }, { app, email }) {
+      const { code } = await owner.actions().invite(randomUUID(), { email, role: 'aide', studentIds: [id] });
+      await app.actions().acceptInvite({ code });
+    },
+    revoke: ({ id, owner }, { userId }) => owner.actions().removeMember(id, userId),
+    /** Runs a command of the operator's, such as `grant`. */
+    operator: (...args) => runCommand({ DATA_DIR: dataDir }, ...args),
+    endTrial: (email, daysAgo) =>
       run(
-        sql`update app.members set left_at = now() where student_id = ${student.id} and user_id = ${userWith(email)}`,
+        sql`update private.users set trial_ends_at = now() - make_interval(days => ${daysAgo}) where id = ${userWith(email)}`,
+      ),
+    ageSignIns: (email) =>
+      run(
+        sql`update private.sessions set created_at = now() - interval '1 hour' where user_id = ${userWith(email)}`,
       ),
     expireSignIns: (email) =>
       run(
