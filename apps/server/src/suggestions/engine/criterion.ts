@@ -2,7 +2,8 @@ import { formatNumber, trialsPercent, type Direction, type SuggestionRequest } f
 import type { ScoredBy } from '../templates/skill';
 import { agreeing, joinedAtArticle, mended, NUMBER, pattern } from './grammar';
 import { isShare, LESSENS } from './levels';
-import { statedLevel, type StatedLevel } from './stated-level';
+import type { StatedLevel } from './mentions';
+import { GAIN, statedLevel } from './stated-level';
 
 export interface Scoring {
   request: SuggestionRequest;
@@ -34,10 +35,26 @@ export function partOf(level: number, outOf: number | null): number | null {
 const shareOf = (level: number, outOf: number | null) =>
   outOf ? `${partOf(level, outOf)} of ${outOf}` : `${formatNumber(level)}% of`;
 
+const FROM_BASELINE =
+  /(?<=^(?:\w+ly )?(?:increase|improve|reduce|decrease)\b.*) from [^,]{1,60}?(?= to (?:\w+ ){0,3}$)/;
+
+/** The words before a level, without the year's baseline, and with a ceiling where lower is better. */
+function leadingUpTo({ before, direction }: StatedLevel, level: number, scoring: Scoring): string {
+  // A score equal to the target meets it, which "fewer than 3" would deny.
+  const words = before.replace(FROM_BASELINE, '').replace(/\b(?:fewer|less) than $/i, 'no more than ');
+  const needsCeiling = scoring.direction === 'decrease' && direction === null && level > 0;
+  return needsCeiling && !/\b(?:an?|scor\w+|earn\w*|of|by) $/i.test(words) ? `${words}no more than ` : words;
+}
+
 /** The goal's words with another level in place of its own. */
-function restated({ before, after, outOf }: StatedLevel, level: number, scoring: Scoring): string {
+function restated(stated: StatedLevel, level: number, scoring: Scoring): string {
+  const { after, outOf } = stated;
+  const before = leadingUpTo(stated, level, scoring);
   const written = formatNumber(level);
-  if (!isShare(scoring.request.measure)) return joinedAtArticle(before, written + agreeing(level, after));
+  if (!isShare(scoring.request.measure)) {
+    const rest = level === 1 ? after.replace(/ (for|of|about) each(?=$|,)/, ' $1 it') : after;
+    return joinedAtArticle(before, written + agreeing(level, rest));
+  }
   if (!outOf) return joinedAtArticle(before, `${written}%${after}`);
   if (scoring.outOf) return before + shareOf(level, scoring.outOf) + after;
   const things = outOf > 10 ? ` the ${outOf}${after}` : after.replace(/^ times\b/, ' the time');
@@ -52,7 +69,7 @@ function levelPhrase(
   const written = formatNumber(level);
   const rises = direction === 'increase';
   const lapses = scoredBy === 'accuracy' ? 'errors' : 'incidents';
-  const ceiling = LESSENS.test(behavior) ? ' to no more than' : ', with no more than';
+  const ceiling = `${LESSENS.test(behavior) ? ' to' : ', with'}${level > 0 ? ' no more than' : ''}`;
   switch (request.measure) {
     case 'trials':
     case 'percent': {
@@ -78,10 +95,6 @@ function levelPhrase(
   }
 }
 
-const GAIN = pattern(
-  ` by (?:at least )?${NUMBER}(?:%|(?: (?!(?:in|on|across|for|over|during|when)\\b)[a-z]+){1,4})`,
-);
-
 /** Words that state the given level, in the goal's own place for it or else in a phrase added for it. */
 export function withCriterion(behavior: string, level: number, scoring: Scoring): string {
   const { request, consistency } = scoring;
@@ -98,9 +111,18 @@ export function withCriterion(behavior: string, level: number, scoring: Scoring)
     consistency && words.endsWith(consistency)
       ? [mended(words.slice(0, -consistency.length)), consistency]
       : [words, consistencyIn(words) ? null : consistency];
+  if (
+    request.measure === 'frequency' &&
+    scoring.direction === 'decrease' &&
+    level > 0 &&
+    task.startsWith('not ')
+  ) {
+    const times = `${formatNumber(level)}${agreeing(level, ' times')}`;
+    return mended(`${task.slice('not '.length)} no more than ${times} per observation ${ending ?? ''}`);
+  }
   if (request.measure !== 'yes_no')
     return mended(`${task}${levelPhrase(task, level, scoring)} ${ending ?? ''}`);
   return /%|\d (?:out )?of \d/.test(words) || consistencyIn(words)
     ? words
-    : `${words} ${ending ?? 'on 4 of 5 observed days'}`;
+    : `${words} ${ending ?? 'on 4 of 5 occasions'}`;
 }

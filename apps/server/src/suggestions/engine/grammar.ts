@@ -57,7 +57,9 @@ export function agreeing(count: number, words: string): string {
   const isPlural = nouns.some((word) => singular(word) !== word);
   const changed = nouns.map((word, index) => {
     if (count === 1) return singular(word);
-    return !isPlural && index === nouns.length - 1 && !/^[^aeiou]+$/.test(word) ? plural(word) : word;
+    return !isPlural && index === nouns.length - 1 && !/^(?:[^aeiou]+|min|sec)$/.test(word)
+      ? plural(word)
+      : word;
   });
   return nouns.length ? ` ${changed.join(' ')}${words.slice(nouns.join(' ').length + 1)}` : words;
 }

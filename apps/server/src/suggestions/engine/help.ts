@@ -16,8 +16,8 @@ const GRADED_HELP = pattern(
 
 /** For a skill with no template, or whose own support the goal already gives. */
 export const GENERAL_SUPPORTS = [
-  'after an adult models what to do and guides one practice',
-  'with a reminder just beforehand of what to do',
+  'with adult coaching and immediate feedback',
+  'with a brief reminder of what to do',
 ] as const;
 
 /** The goal's words as they can stand beside added help: no "independently", and a few more prompts. */

@@ -19,13 +19,12 @@ export function suggestObjectives(given: SuggestionRequest): { text: string; tar
   const stated = statedLevel(goal.behavior ?? goal.text, request);
   const { direction, levels } = courseOf(goal, request, stated);
   const skill = matchSkill(goal, request.unit);
+  const outOf = stated?.outOf ?? null;
   const scoring: Scoring = {
     request,
     direction,
     scoredBy: skill?.scoredBy ?? 'opportunities',
-    outOf: levels.every((level) => partOf(level, stated?.outOf ?? null) !== null)
-      ? (stated?.outOf ?? null)
-      : null,
+    outOf: levels.every((level) => partOf(level, outOf) !== null) ? outOf : null,
     consistency: consistencyIn((stated?.outOf ? stated.after : goal.behavior) ?? ''),
   };
 
@@ -37,7 +36,7 @@ export function suggestObjectives(given: SuggestionRequest): { text: string; tar
   const countsPrompts =
     /^(?: [\w-]+){0,4} (?:prompt|cue|reminder|redirection)/.test(stated?.after ?? '') && !bounded;
   const supported = ([0, 1] as const).map((fade) => supportedStep(task, skill, fade, !countsPrompts));
-  const unaided = inSetting(task, skill);
+  const unaided = inSetting(task, skill, direction);
   const steps = [...leadUps, ...supported.slice(leadUps.length > 1 ? 1 : 0), unaided, unaided].slice(
     0,
     STEP_COUNT,

@@ -78,3 +78,11 @@ test('the request’s target replaces a different one in the text', () => {
     'Given the opportunity, the student will sort mail with 95% accuracy.',
   );
 });
+
+test.each([
+  ['increase reading fluency by 30 wcpm', 70],
+  ['reduce errors by 25%', 30],
+])('"%s" counts from the baseline', (words, target) => {
+  const request = requestFor(`The student will ${words}.`, 'number', { baseline: 40 });
+  expect(soundObjectives(request).at(-1)?.target).toBe(target);
+});

@@ -1,6 +1,7 @@
 import { directionSign, MEASURES, type Direction, type Measure, type SuggestionRequest } from '@iep/domain';
 import type { GoalWords } from './read-goal';
-import { statedBaseline, statedLevel, type StatedLevel } from './stated-level';
+import type { StatedLevel } from './mentions';
+import { statedBaseline, statedGain, statedLevel } from './stated-level';
 
 export const STEP_COUNT = 4;
 
@@ -73,7 +74,9 @@ export function courseOf(goal: GoalWords, request: SuggestionRequest, own: State
 
   let target = knownTarget ?? DEFAULT_TARGETS[measure][direction];
   if (knownTarget === null && known !== null) {
-    const beyond = MEASURES[measure].bounded ? known + (sign * max) / 5 : known * (1 + sign / 2);
+    const beyond = MEASURES[measure].bounded
+      ? known + (sign * max) / 5
+      : known + sign * (statedGain(goal.behavior ?? '', known) ?? known / 2);
     const further = sign > 0 ? Math.ceil(beyond) : Math.floor(beyond);
     const isDefaultFurther = sign * (target - further) > 0 && (MEASURES[measure].bounded || known === 0);
     if (!isDefaultFurther) target = further;

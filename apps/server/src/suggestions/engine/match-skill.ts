@@ -2,6 +2,7 @@ import type { Area } from '@iep/domain';
 import { SKILL_AREAS } from '../templates';
 import type { ScoredBy, Skill } from '../templates/skill';
 import type { GoalWords } from './read-goal';
+import { isVerb } from './verbs';
 
 export interface MatchedSkill extends Skill {
   area: Area;
@@ -13,7 +14,7 @@ export interface MatchedSkill extends Skill {
 const wordsOf = (text: string) =>
   text
     .toLowerCase()
-    .replace(/\/[^\s/\d]{1,4}\//g, ' SOUND ')
+    .replace(/(?<!\w)\/[^\s/\d]{1,4}\/(?!\w)/g, ' SOUND ')
     .replace(/['’]s\b/g, '')
     .replace(/[^a-zA-Z\d]+/g, ' ')
     .trim();
@@ -54,15 +55,24 @@ const MATCHERS = SKILL_AREAS.flatMap(({ skills, ...ofArea }) =>
 const ASIDE =
   /\b(?:instead of|rather than|without|during|when|whenever|while|after|before|given|in order to|so that|about|regarding|related to|needed|following (?:an?|the) |across|(?<!ask |wait |asking )for (?:a|an|the|his|her|their)\b|(?:in|at|for) (?:\w+ )?(?:class|math|reading|science|art|music|gym|pe|lunch|recess)\b(?! (?:problem|fact|passage)))/;
 const LEAD_IN =
-  /^(?:(?!(?:app|multip|rep)ly)\w+ly (?:and )?|(?:demonstrate|show|improve|increase) (?:\w+ )?ability to |continue to )+/;
+  /^(?:(?!(?:app|comp|multip|rep|supp|re|tal)ly)\w+ly (?:and )?|(?:demonstrate|show|improve|increase) (?:\w+ )?ability to |continue to )+/;
 /** An object that only points back to the material in the condition: "read them", "solve the problems". */
 const POINTS_BACK =
-  /^(?:\w+ (?:and|or) )?\w+(?: (?:\d+|of|out|at least|the|all|aloud))* (?:them|it|each|these|words?|problems|items|with \d|in \d)|^\w+$/;
+  /^(?:\w+ (?:and|or) )?\w+(?: (?:\d+|of|out|at least|the|all|aloud|and|or|wh\w*))* (?:them|it|each|these|words?|problems|items|questions|total|value|products?|quotients?|sums?|answers?|with(?:in)? \d|in \d)|^\w+$/;
 
 function focusOf(words: string): string {
   const task = words.replace(LEAD_IN, '');
   const end = task.slice(1).search(ASIDE);
-  return (end < 0 ? task : task.slice(0, end + 1)).trim().split(' ').slice(0, 18).join(' ');
+  const all = (end < 0 ? task : task.slice(0, end + 1)).trim().split(' ').slice(0, 18);
+  // A later verb's objects say nothing about the main verb: "count carbs and report the total".
+  const nextVerb = all.findIndex(
+    (word, index) =>
+      index > 2 &&
+      all[index - 1] === 'and' &&
+      isVerb(word) &&
+      !/^(?:order|answer|point|name|turn|work|play)$/.test(word),
+  );
+  return (nextVerb < 0 ? all : all.slice(0, nextVerb - 1)).join(' ');
 }
 
 /** Where skills of several areas fit, the area that the goal names first is taken. */
@@ -92,7 +102,7 @@ export function matchSkill(
     /^(?:\w+ly )?(?:improve|increase|demonstrate|develop|show)\b.{0,80}? by (\w+(?:ing|ly) .*)/.exec(words) ??
     [];
   const [, purpose] = /^(?:\w+ly )?(?:use|apply)\b.{0,60}? to (.*)/.exec(words) ?? [];
-  const givesMaterial = /^(?:when )?(?:given|shown|presented)/.test(condition);
+  const givesMaterial = /^(?:when )?(?:given|shown|presented)|^after (?:\w+ly )?reading/.test(condition);
   for (const part of [means ?? words, purpose]) {
     if (!part) continue;
     const focus = focusOf(part);

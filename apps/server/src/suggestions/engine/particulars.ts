@@ -1,6 +1,5 @@
-/** What a goal says that a template must repeat, by the name of its place in a template. */
 const SOUND =
-  /\/[^\s/\d]{1,4}\/|(?<=\b(?:the|of|produce) )["“'‘]?(?:[b-df-hj-np-tv-z]|sh|ch|th)["”'’]?(?= sounds?\b| in\b)/gi;
+  /(?<!\w)\/[^\s/\d]{1,4}\/(?!\w)|(?<=\b(?:the|of|produce) )["“'‘]?(?:[b-df-hj-np-tv-z]|sh|ch|th)["”'’]?(?= sounds?\b| in\b)/gi;
 const GRADE =
   /\b(?:(?:first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|\d{1,2}(?:st|nd|rd|th))[ -]grade|kindergarten|grade[ -]level|instructional[ -]level)\b/i;
 const NUMBERED_LEVEL = /\b(?:[Gg]rade \d{1,2}|[Ll]evel [A-Z\d]{1,2})\b/;
@@ -63,7 +62,25 @@ function modeIn(text: string): string {
   return `, and using ${/\b(?:spoken|speech or|verbal\w*|words? or|words,)/i.test(text) ? 'speech or ' : ''}${tool}`;
 }
 
+const termIn = (terms: RegExp, otherwise: string) => (text: string) =>
+  listed(text.toLowerCase().match(terms) ?? []) || otherwise;
+
+/** What a goal says that a template must repeat, by the name of its place in a template. */
 const PARTICULARS: Record<string, (text: string) => string> = {
+  form: termIn(
+    /\b(?:(?:ir)?regular |subjective |objective |possessive )?(?:(?:past|future|present) (?:tense|progressive)|pronouns|plurals)\b/g,
+    'the target form',
+  ),
+  vowels: termIn(
+    /\b(?:vowel teams|long vowels|silent e|r-controlled vowels|diphthongs)\b/g,
+    'the target vowel patterns',
+  ),
+  fasteners: (text) =>
+    listed(
+      (text.toLowerCase().match(/zip|button|snap|buckle/g) ?? []).map(
+        (kind) => `${kind.replace('zip', 'zipper')}s`,
+      ),
+    ) || 'fasteners',
   sound: soundIn,
   position: positionIn,
   passage: passageIn,

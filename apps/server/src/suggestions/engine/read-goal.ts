@@ -33,7 +33,7 @@ const NOT_FOR_OBJECTIVES = [
 const WILL = /\b(?:will|shall|should|is going to|is expected to)\b,?(?: be able to\b| learn to\b)?:?/i;
 const SUBJECT = /(?:\bthe )?\b(?:student|child|learner)\b(?!['’])|\b(?:s?he|they)\b/gi;
 const OPENS_A_CONDITION =
-  /^(?:\w+(?:ing|ed)|given|shown|told|when|whenever|after|before|in|on|at|with|without|within|while|upon|across|throughout|for|from|if|once|as|each|every|over|under|instead|rather)\b/i;
+  /^(?:\w+(?:ing|ed)|given|shown|told|when|whenever|after|before|in|on|at|with|without|within|while|upon|across|throughout|for|from|if|once|as|each|every|over|under|instead|rather|to)\b/i;
 
 function sentenceOf(text: string): string {
   const sentences = text.split(/(?<!\b(?:Mrs?|Ms|Dr|e\.g|i\.e|vs|[A-Z]))[.!?] (?=[A-Z])/);
@@ -70,7 +70,10 @@ function partsOf(sentence: string): [condition: string, behavior: string | null]
   if (!will) {
     const [, condition = '', rest = ''] =
       /^(?:((?:given|when|during|after|using)\b.*?), )?(.*)$/i.exec(sentence) ?? [];
-    return [uncapitalized(condition), asCommand(rest.replace(/^(?:(?:the )?student |to )/i, ''))];
+    return [
+      uncapitalized(condition),
+      asCommand(rest.replace(/^(?:(?:the )?student )?(?:can |(?:is able |needs )?to )?/i, '')),
+    ];
   }
   const condition = conditionIn(sentence.slice(0, from + will.index));
   const rest = uncapitalized(mended(sentence.slice(from + will.index + will[0].length)));

@@ -1,52 +1,13 @@
-import { trialsPercent, type Direction, type SuggestionRequest } from '@iep/domain';
+import { trialsPercent, type SuggestionRequest } from '@iep/domain';
 import { NUMBER, pattern, readNumber } from './grammar';
+import { follows, mentionsIn, type Mention, type StatedLevel } from './mentions';
 
-/** The place where a goal's own words give its level, so that a step's level can be written there. */
-export interface StatedLevel {
-  value: number;
-  direction: Direction | null;
-  /** The 10 of "8 of 10 trials". */
-  outOf: number | null;
-  before: string;
-  after: string;
-}
-
-const AT_MOST =
-  '(?:no more than|not more than|no longer than|at most|a maximum of|fewer than|less than|under|within)';
-const MENTION = pattern(
-  `(?<![\\w.$/:-])(${NUMBER})(?:(%)|(?: (?:out )?of (?:the |every )?| ?/ ?)(${NUMBER})|x\\b)?|\\b(once|twice)\\b(?! (?:the|s?he|they)\\b)`,
-  'gi',
-);
 const OCCASIONS =
   /^ (?:[\w-]+ ){0,2}(?:sessions|days|weeks|probes|observations|samples|timings|periods|occasions|months|data)\b/i;
 const HELP = /^ (?:[\w-]+ ){0,2}(?:prompt|cue|reminder|redirection)s?\b/i;
 const BASELINE = pattern(
   `\\b(?:from|baseline|currently)\\b[a-z :=]{0,24}?(${NUMBER})(?:(?: (?:out )?of |/)(${NUMBER}))?`,
 );
-
-interface Mention extends StatedLevel {
-  isPercent: boolean;
-}
-
-function mentionsIn(text: string): Mention[] {
-  return [...text.matchAll(MENTION)].map(({ 0: found, 1: number, 2: percent, 3: whole, 4: often, index }) => {
-    const before = text.slice(0, index);
-    const after = (often || found.endsWith('x') ? ' times' : '') + text.slice(index + found.length);
-    const isCeiling =
-      pattern(`\\b${AT_MOST} $`).test(before.slice(-20)) || /^(?: \w+){0,3} or (?:fewer|less)\b/i.test(after);
-    const isFloor = /\b(?:at least|a minimum of) $/i.test(before.slice(-20));
-    return {
-      value: number ? readNumber(number) : often?.toLowerCase() === 'once' ? 1 : 2,
-      isPercent: Boolean(percent),
-      outOf: whole ? readNumber(whole) : null,
-      direction: isCeiling ? 'decrease' : isFloor ? 'increase' : null,
-      before,
-      after,
-    };
-  });
-}
-
-const follows = (words: RegExp, { before }: Mention) => words.test(before.slice(-40));
 
 function shareIn(mentions: Mention[], { target, direction }: SuggestionRequest): Mention | undefined {
   const percents = mentions.filter(
@@ -86,6 +47,7 @@ function ratingIn(mentions: Mention[]): Mention | undefined {
   return found?.outOf ? { ...found, outOf: null, after: ` of ${found.outOf}${found.after}` } : found;
 }
 
+/** Of the numbers in a goal, the likeliest to be its target: by its value, its unit and any bound on it. */
 function amountIn(mentions: Mention[], { target, unit, measure }: SuggestionRequest): Mention | undefined {
   const unitWords: string[] = unit?.toLowerCase().match(/[a-z]{2,}/g) ?? [];
   const stems = unitWords
@@ -99,8 +61,9 @@ function amountIn(mentions: Mention[], { target, unit, measure }: SuggestionRequ
   const namesUnit = pattern(`^[ -](?:(?!in |on |per |for )[a-z-]+ ){0,2}(?:${units.join('|') || '$'})`);
   const weigh = (one: Mention): number => {
     const hasUnit = namesUnit.test(one.after.slice(0, 60));
-    if (one.isPercent || follows(/\b(?:by|grade|level) $/i, one) || (OCCASIONS.test(one.after) && !hasUnit))
-      return 0;
+    if (one.isPercent || follows(/\b(?:by|grade|level) $/i, one)) return 0;
+    if (OCCASIONS.test(one.after) && !hasUnit)
+      return one.value === target && /^ \w+ (?:per|a|each) /.test(one.after) ? 2 : 0;
     if (one.outOf && /^ (?:\w+ )?(?:trials|opportunities|times|attempts)/i.test(one.after)) return 0;
     if (hasUnit) return one.value === target ? 6 : 4;
     if (one.after.startsWith('-')) return 0;
@@ -114,10 +77,8 @@ function amountIn(mentions: Mention[], { target, unit, measure }: SuggestionRequ
   const found = mentions[weights.indexOf(best)];
   if (!found) return undefined;
   if (found.outOf) return { ...found, outOf: null, after: ` of ${found.outOf}${found.after}` };
-  // A score equal to the target meets it, which "fewer than 3" would deny.
-  const before = found.before.replace(/\b(?:fewer|less) than $/i, 'no more than ');
-  const isOneLess = before !== found.before && measure === 'frequency';
-  return { ...found, before, value: found.value - (isOneLess ? 1 : 0) };
+  const isOneLess = measure === 'frequency' && follows(/\b(?:fewer|less) than $/i, found);
+  return { ...found, value: found.value - (isOneLess ? 1 : 0) };
 }
 
 export function statedLevel(text: string, request: SuggestionRequest): StatedLevel | null {
@@ -149,4 +110,16 @@ export function statedBaseline(text: string, isShare: boolean): number | null {
   const [value, whole] = [readNumber(found[1]), found[2] ? readNumber(found[2]) : 0];
   if (!isShare) return after.startsWith('%') ? null : value;
   return whole ? trialsPercent(value, whole) : after.startsWith('%') ? value : null;
+}
+
+export const GAIN = pattern(
+  ` by (?:at least )?(${NUMBER})(?:(%)|(?: (?!(?:in|on|across|for|over|during|when)\\b)[a-z]+){1,4})`,
+);
+
+/** The change that a goal such as "increase fluency by 30 wcpm" asks for, from its baseline. */
+export function statedGain(behavior: string, baseline: number): number | null {
+  const [, amount, percent] =
+    (/^(?:increase|improve|reduce|decrease)\b/.test(behavior) && GAIN.exec(behavior)) || [];
+  if (!amount) return null;
+  return percent ? Math.round((baseline * readNumber(amount)) / 100) : readNumber(amount);
 }

@@ -1,3 +1,4 @@
+import type { Direction } from '@iep/domain';
 import { mended } from './grammar';
 import { asPracticed, eased, GENERAL_SUPPORTS, helpAllowed } from './help';
 import { mentions, type MatchedSkill } from './match-skill';
@@ -36,10 +37,14 @@ export function finalStep(goal: GoalWords, skill: MatchedSkill | null, mayUseTem
 }
 
 /** Gives a condition to a task that has none. */
-export const inSetting = (task: Step, skill: MatchedSkill | null): Step =>
+export const inSetting = (task: Step, skill: MatchedSkill | null, direction: Direction): Step =>
   task.condition || HAS_CONDITION.test(task.behavior)
     ? task
-    : { ...task, condition: skill?.setting ?? 'given the opportunity' };
+    : {
+        ...task,
+        condition:
+          skill?.setting ?? (direction === 'increase' ? 'given the opportunity' : 'during the school day'),
+      };
 
 const added = (condition: string, help: string) =>
   condition ? `${condition.replace(', and ', ', ')}, and ${help}` : help;

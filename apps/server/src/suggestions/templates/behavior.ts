@@ -185,7 +185,7 @@ export const BEHAVIOR: SkillArea = {
     {
       name: 'Accepting feedback or “no”',
       cues: [
-        'accept|respond to|tolerate > feedback|correction|told no|criticism|redirection|losing|no for an answer|denied',
+        'accept|respond to|tolerate > feedback|correction|told no|criticism|redirection|losing|no for an answer|accept no|accept the answer|denied',
       ],
       unless: 'supervisor|job|employer',
       task: 'When given feedback or a limit, the student will respond calmly',

@@ -92,7 +92,7 @@ export const FINE_MOTOR: SkillArea = {
         'cut|snip > scissors|line|shape|circle|square|paper|strip|curve',
         'use|improve > scissors|scissor',
       ],
-      unless: 'food|knife',
+      unless: 'food|knife|cut in line',
       task: 'Given scissors and paper, the student will cut along a line',
       leadUps: [
         'Given scissors and help placing the fingers, the student will open and close the blades',
@@ -114,8 +114,8 @@ export const FINE_MOTOR: SkillArea = {
       ],
       task: 'Given clothing with fasteners, the student will open and close them',
       leadUps: [
-        'Given large fasteners on a dressing board, the student will finish each one after an adult starts it',
-        'Given a garment laid on a table, the student will open and close its largest fastener',
+        'Given large {fasteners} on a dressing board, the student will finish each one after an adult starts it',
+        'Given a garment laid on a table, the student will open and close its {fasteners}',
       ],
       supports: [
         'with a demonstration and an adult holding the fabric taut',

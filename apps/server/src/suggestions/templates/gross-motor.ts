@@ -45,7 +45,7 @@ export const GROSS_MOTOR: SkillArea = {
     {
       name: 'Jumping and hopping',
       cues: ['jump|hop'],
-      unless: 'rope|jacks|jack',
+      unless: 'rope|jack|pool|trampoline',
       task: 'Given a clear, level space, the student will jump forward and land on both feet',
       leadUps: [
         'Given a demonstration and both hands held, the student will bend the knees and push up off the floor',
@@ -111,6 +111,7 @@ export const GROSS_MOTOR: SkillArea = {
       name: 'Standing up and transferring',
       cues: [
         'transfer|transition|move|rise|get up|stand up > sit to stand|sitting to standing|floor to stand|from the floor|half kneel|wheelchair|chair to',
+        'complete|perform > pivot transfer|wheelchair transfer|sit to stand|floor to stand',
       ],
       task: 'Given a stable surface, the student will move safely from one position to the other',
       leadUps: [

@@ -61,7 +61,11 @@ export const LIFE_SKILLS: SkillArea = {
     },
     {
       name: 'Eating with utensils',
-      cues: ['use|eat|scoop|feed|self feed > spoon|fork|eating utensil|utensils|self|himself|herself'],
+      cues: [
+        'use|eat|scoop|feed|self feed > spoon|fork|eating utensil|utensils',
+        'self feed',
+        'feed > self|himself|herself',
+      ],
       unless: 'self monitoring|self talk|self check|self regulation|writing|self advocacy|measuring',
       task: 'At a meal or snack, the student will eat with a utensil',
       leadUps: [
@@ -98,6 +102,7 @@ export const LIFE_SKILLS: SkillArea = {
       name: 'Turning in assignments',
       cues: [
         'turn in|submit|hand in|complete|return > homework|assignment|classwork',
+        'have|reduce|decrease > missing assignment|late assignment|missing work',
         'record|write|use|track > planner|agenda|due date',
       ],
       task: 'Given the week’s assignments, the student will turn them in on time',
@@ -154,7 +159,12 @@ export const LIFE_SKILLS: SkillArea = {
     },
     {
       name: 'Making a purchase',
-      cues: ['purchase|pay|buy|shop', 'make|complete > purchase', 'use > next dollar|dollar up|debit card'],
+      cues: [
+        'purchase|buy|shop',
+        'pay > pay for|cashier',
+        'make|complete > purchase',
+        'use > next dollar|dollar up|debit card',
+      ],
       unless: 'attention',
       task: 'In a store, the student will choose an item and pay for it',
       leadUps: [

@@ -102,7 +102,7 @@ export const MATH: SkillArea = {
     {
       name: 'Adding and subtracting small numbers',
       cues: [
-        'add|subtract > within|sum|single digit|one digit|number|up to',
+        'add|subtract > within|sum|single digit|one digit|numbers|up to',
         `${SOLVE} > addition|subtraction|sum`,
       ],
       unless: 'multiplication|division|multiply|divide|integer|negative|polynomial|money|matrix',
@@ -118,7 +118,7 @@ export const MATH: SkillArea = {
     },
     {
       name: 'Multiplying',
-      cues: ['multiply > digit|number|factor', `${SOLVE} > multiplication`],
+      cues: ['multiply > digit|number|factor', `${SOLVE} > multiplication|the product`],
       unless: 'integer|polynomial|binomial',
       task: 'Given {operation} problems, the student will solve each one',
       leadUps: [
@@ -189,7 +189,7 @@ export const MATH: SkillArea = {
     },
     {
       name: 'Measuring length',
-      cues: ['measure > length|inch|centimeter|ruler|object|height'],
+      cues: ['measure > length|inch|centimeter|ruler|height'],
       task: 'Given a ruler and objects, the student will measure the length of each',
       leadUps: [
         'Given two objects, the student will line up their ends and tell which is longer',
@@ -213,7 +213,7 @@ export const MATH: SkillArea = {
     {
       name: 'Reading graphs',
       cues: [
-        'read|interpret|answer|analyze|use > bar graph|line graph|picture graph|pictograph|line plot|graphs',
+        'read|interpret|answer|analyze > bar graph|line graph|picture graph|pictograph|line plot|graphs',
       ],
       task: 'Given a graph, the student will answer questions about its data',
       leadUps: [
@@ -249,7 +249,7 @@ export const MATH: SkillArea = {
     {
       name: 'Counting',
       cues: [
-        'count > object|item|to|by|set|how many|forward|from|correspondence',
+        'count > object|item|count to|count by|count from|count up to|set|how many|forward|correspondence',
         'rote count|skip count',
         'demonstrate|use > one to one correspondence|1 1 correspondence',
       ],

@@ -122,8 +122,8 @@ export const READING: SkillArea = {
       ],
       task: 'Given a list of words with taught vowel patterns, the student will read each aloud',
       leadUps: [
-        'Shown the target vowel patterns on cards, the student will say the sound of each',
-        'Given a list of words that share one target vowel pattern, the student will read each aloud',
+        'Shown {vowels} on cards, the student will say the sound of each',
+        'Given words with {vowels}, grouped by pattern, the student will read each aloud',
       ],
       supports: [
         'with the vowel pattern highlighted and the first word modeled',
@@ -150,7 +150,7 @@ export const READING: SkillArea = {
       name: 'Oral reading fluency',
       cues: [
         'read|improve|increase|decrease|reduce > wcpm|wpm|cwpm|word _ minute|reading fluency|reading rate|fluently|prosody|expression|miscue',
-        'read > fluency|passage|text|error|aloud',
+        'read > fluency|passage|level text|connected text|error|read aloud',
       ],
       unless:
         'type|typing|keyboarding|answer|question|math|silently|comprehension|summarize|identify|stutter|written',
@@ -168,7 +168,8 @@ export const READING: SkillArea = {
       name: 'Making inferences',
       cues: [
         'make|draw|answer|identify|state|explain > inference|inferential|conclusion|prediction',
-        'infer|predict',
+        'infer',
+        'predict > story|text|passage|happen next',
       ],
       unless: 'social|science|experiment',
       task: 'Given {passage}, the student will make an inference and point to the words that support it',
@@ -197,7 +198,8 @@ export const READING: SkillArea = {
     {
       name: 'Retelling and summarizing',
       cues: [
-        'retell|summarize',
+        'retell',
+        'summarize > story|text|passage|paragraph|chapter|article|it',
         'sequence|order|write|give|provide > summary|story event|events from|events of|events in',
       ],
       unless: 'personal|historical|history|weekend',
@@ -260,6 +262,7 @@ export const READING: SkillArea = {
       name: 'Reading comprehension questions',
       cues: [
         'answer|respond to > comprehension|literal|text based|text dependent',
+        'answer > question > passage|text|reading|article',
         'improve|increase|demonstrate > reading comprehension',
       ],
       unless: 'listening',

@@ -7,7 +7,7 @@ export const SOCIAL: SkillArea = {
   skills: [
     {
       name: 'Greetings',
-      cues: ['greet', 'respond to|return|initiate|use|say > greeting|hello'],
+      cues: ['greet', 'respond to|return|initiate|use|say > greeting|hello|say hi'],
       unless: 'customer',
       task: 'When meeting a familiar person, the student will greet them',
       leadUps: [
@@ -128,7 +128,7 @@ export const SOCIAL: SkillArea = {
     {
       name: 'Understanding others’ feelings and views',
       cues: [
-        'identify|describe|state|explain|interpret|recognize|take|infer|label > perspective|facial expression|body language|social cue|nonverbal cue|feelings of others|emotions of others|emotions in others|another person',
+        'identify|describe|state|explain|interpret|recognize|take|infer|label > perspective|how others|how _ feel|others feeling|facial expression|body language|social cue|nonverbal cue|feelings of others|emotions of others|emotions in others|another person',
       ],
       unless: 'author|narrator|text|passage',
       task: 'Given a social situation, the student will tell how another person may feel and why',

@@ -102,7 +102,8 @@ export const SPEECH: SkillArea = {
     {
       name: 'Using an AAC system',
       cues: [
-        'use|navigate|activate|select|locate|combine > aac|speech generating|communication device|core word|core vocabulary|communication board|core board|symbol',
+        'use|navigate|activate|select|locate|combine > aac|speech generating|communication device|core word|core vocabulary|communication board|core board',
+        'combine > symbol|icon',
       ],
       unless: 'math|map|greater than|safety',
       task: 'During everyday activities with the AAC system in reach, the student will use it to send a message',
@@ -167,13 +168,13 @@ export const SPEECH: SkillArea = {
     {
       name: 'Spoken grammar',
       cues: [
-        `${USE} > past tense|pronoun|plural|verb tense|present progressive|possessive|subject verb|grammatically correct|irregular verb|morpheme|auxiliary`,
+        `${USE} > past tense|pronoun|plural|verb tense|present progressive|possessive|subject verb|grammatically correct|irregular verb|grammatical morpheme|auxiliary`,
       ],
       unless: 'write|written|writing',
-      task: 'Given pictures to describe, the student will use the target grammar form in a sentence',
+      task: 'Given pictures to describe, the student will use {form} in a sentence',
       leadUps: [
-        'Given two pictures and a sentence with the target form, the student will point to the picture that matches',
-        'Given a picture and a sentence to finish{mode}, the student will supply the target form',
+        'Given two pictures and a sentence with {form}, the student will point to the picture that matches',
+        'Given a picture and a sentence to finish{mode}, the student will finish it using {form}',
       ],
       supports: ['after hearing several models of the form', 'with a visual cue for the form'],
     },

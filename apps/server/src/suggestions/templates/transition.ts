@@ -63,7 +63,7 @@ export const TRANSITION: SkillArea = {
     {
       name: 'Speaking up for accommodations',
       cues: [
-        'request|ask for|explain|describe|identify|state|name|list|advocate|communicate > accommodation|disability|learning need',
+        'request|ask|explain|describe|identify|state|name|list|advocate|communicate > accommodation|extended time|disability|learning need',
         'self advocate|advocate',
         'improve|demonstrate|use > self advocacy',
       ],
