@@ -63,6 +63,7 @@ test.each([
   await expect(runCommand({ DATA_DIR: await scratchFolder() }, ...line.split(' '))).rejects.toThrow(advice);
 });
 
+// It starts four processes in turn, and waits out a dead one's lock.
 test('commands reach a store with a very long path, also after its server has crashed', async () => {
   const DATA_DIR = join(await scratchFolder(), 'long-'.repeat(30));
   await cp(await newDataDir(), DATA_DIR, { recursive: true });
@@ -79,4 +80,4 @@ test('commands reach a store with a very long path, also after its server has cr
   expect(await entitlement()).toBe('lapsed');
   await server.command('grant', person.email, '--until', '2099-01-01');
   expect(await entitlement()).toBe('active');
-});
+}, 180_000);
