@@ -18,7 +18,8 @@ function networkAddress() {
 const { result } = concurrently(
   [
     {
-      command: 'npx tsx watch --clear-screen=false apps/server/src/commands/main.ts serve --demo',
+      command:
+        'npx tsx watch --clear-screen=false apps/server/src/commands/main.ts serve --demo --website apps/client/dist/web',
       cwd: ROOT,
       env: { PORT: port, HOST: lan ? '0.0.0.0' : '127.0.0.1' },
     },

@@ -21,6 +21,7 @@ export const suggestions: Journeys = {
     await teacher.press('Close');
 
     await teacher.setOnline(true);
+    await teacher.notSee('Offline');
     await teacher.press(SUGGEST);
     await teacher.press('Add suggestion 3');
     await teacher.see('Added');

@@ -17,7 +17,7 @@ function ExportButton({ format, records }: { format: 'csv' | 'json'; records: St
 
 export function ExportButtons({ records }: { records: StudentRecord[] }) {
   return (
-    <SideBySide minWidth={150}>
+    <SideBySide minWidth={176}>
       <ExportButton format="csv" records={records} />
       <ExportButton format="json" records={records} />
     </SideBySide>

@@ -21,7 +21,13 @@ export function Disclosure({ label, reveal = false, children }: DisclosureProps)
       <Tap
         aria-expanded={open}
         onPress={() => setOpen(!open)}
-        style={{ flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: touch.target }}
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: space.sm,
+          minHeight: touch.target,
+          paddingVertical: space.sm,
+        }}
       >
         <Icon name={open ? 'collapse' : 'expand'} color="accent" />
         <Text variant="strong" color="accent" style={{ flex: 1 }}>

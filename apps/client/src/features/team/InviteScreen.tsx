@@ -10,15 +10,17 @@ import { useRef, useState } from 'react';
 import { newId, useActions, useCaseload } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useSchemaForm } from '@/forms/useSchemaForm';
+import { useTask } from '@/forms/useTask';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { paths } from '@/parts/paths';
+import { useStudentLabel } from '@/parts/student-labels';
 import { behindPaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
-import { Button } from '@/ui/Button';
+
 import { ChoiceField } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Card } from '@/ui/layout';
-import { Screen, ScreenBody, useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { InviteCode } from './InviteCode';
 import { StudentChecklist } from './StudentChecklist';
@@ -29,32 +31,33 @@ const ROLE_OPTIONS = INVITED_ROLES.map((role) => ({
 }));
 
 function InviteMade({ invite, parent }: { invite: InviteReply & { email: string }; parent: string }) {
-  const done = <Button kind="primary" label="Done" onPress={useGoBack(parent)} />;
+  const goBack = useGoBack(parent);
+  const done = useTask(async () => goBack());
   return (
-    <Screen
+    <FormScreen
       title={invite.emailed ? 'Invite sent' : 'Invite ready'}
       parent={parent}
-      width="form"
-      footer={done}
+      state={done}
+      saveLabel="Done"
+      savesOffline
     >
-      <ScreenBody width="form">
-        <Card>
-          <Text>
-            {invite.emailed
-              ? 'We emailed the code and a link. You can also pass them on yourself.'
-              : 'No email went out, so please pass the code on yourself.'}{' '}
-            The message names no student.
-          </Text>
-          <InviteCode invite={invite} />
-        </Card>
-      </ScreenBody>
-    </Screen>
+      <Card>
+        <Text>
+          {invite.emailed
+            ? 'We emailed the code and a link. You can also pass them on yourself.'
+            : 'No email went out, so please pass the code on yourself.'}{' '}
+          The message names no student.
+        </Text>
+        <InviteCode invite={invite} />
+      </Card>
+    </FormScreen>
   );
 }
 
 function InviteForm({ record }: RecordProps) {
   const { invite } = useActions();
   const { records } = useCaseload();
+  const name = useStudentLabel(record.student);
   const [made, setMade] = useState<(InviteReply & { email: string }) | null>(null);
   // Sending the same form again after a lost reply must not email a second code.
   const ids = useRef(new Map<string, string>());
@@ -71,7 +74,13 @@ function InviteForm({ record }: RecordProps) {
   const parent = paths.team(record.student.id);
   if (made) return <InviteMade invite={made} parent={parent} />;
   return (
-    <FormScreen title="Invite to the team" parent={parent} state={state} saveLabel="Send invite">
+    <FormScreen
+      title="Invite to the team"
+      subtitle={name}
+      parent={parent}
+      state={state}
+      saveLabel="Send invite"
+    >
       <Card>
         <TextField
           control={state.control}
@@ -86,6 +95,7 @@ function InviteForm({ record }: RecordProps) {
           control={state.control}
           name="role"
           label="Role"
+          size="tile"
           options={ROLE_OPTIONS}
           hint="Team members see goals and entries, and record their own. They can’t change goals."
         />
