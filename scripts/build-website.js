@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { cpSync, existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, join, relative } from 'node:path';
+import { buildServiceWorker } from './build-service-worker.js';
 import { QUIET_EXPO, ROOT, runOrExit } from './run.js';
 
 const CLIENT = join(ROOT, 'apps/client');
@@ -21,11 +22,23 @@ function sourceHash() {
   const hash = createHash('sha256');
   const files = [
     join(ROOT, 'package-lock.json'),
+    ...sourceFiles(join(ROOT, 'scripts')),
     ...sourceFiles(CLIENT),
     ...sourceFiles(join(ROOT, 'packages')),
   ];
   for (const file of files.sort()) hash.update(relative(ROOT, file)).update(readFileSync(file));
   return hash.digest('hex');
+}
+
+/** For open tabs that no service worker looks after. The list in sw.js keeps this to one build back. */
+function keepLastBuildsScripts() {
+  if (!existsSync(join(BUILT, 'sw.js'))) return;
+  const listed = readFileSync(join(BUILT, 'sw.js'), 'utf8');
+  cpSync(join(BUILT, '_expo'), join(UNFINISHED, '_expo'), {
+    recursive: true,
+    force: false,
+    filter: (path) => listed.includes(basename(path)),
+  });
 }
 
 const hash = sourceHash();
@@ -35,6 +48,8 @@ if (!existsSync(BUILT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== 
     cwd: CLIENT,
     env: { ...QUIET_EXPO, CI: '1' },
   });
+  buildServiceWorker(UNFINISHED);
+  keepLastBuildsScripts();
   rmSync(BUILT, { recursive: true, force: true });
   renameSync(UNFINISHED, BUILT);
   writeFileSync(STAMP, hash);

@@ -1,6 +1,6 @@
 /** What the screens read. Each part keeps its identity until it changes, so that React can skip work. */
 import type { Entry, StudentRecord } from '@iep/domain';
-import type { ConnectionState } from './api/connection';
+import type { Connection, ConnectionState } from './api/connection';
 import type { Cache } from './cache/cache';
 import { createOverlay } from './queue/overlay';
 import { isPending, type EntryLog } from './queue/log';
@@ -24,6 +24,8 @@ export type RecordState =
 
 export interface SyncStatus {
   state: ConnectionState;
+  /** False from launch until the server first answers. Until then, `online` is only a guess. */
+  wasReached: boolean;
   pendingIds: ReadonlySet<string>;
   refused: RefusedEntry[];
   lastSyncedAt: string | null;
@@ -44,7 +46,14 @@ const MISSING = { status: 'missing' } as const;
 
 export const EMPTY_VIEW: View = {
   caseload: { status: 'loading', records: [] },
-  sync: { state: 'online', pendingIds: new Set(), refused: [], lastSyncedAt: null, unreadableCount: 0 },
+  sync: {
+    state: 'online',
+    wasReached: false,
+    pendingIds: new Set(),
+    refused: [],
+    lastSyncedAt: null,
+    unreadableCount: 0,
+  },
   record: () => LOADING,
 };
 
@@ -59,7 +68,7 @@ function refusedEntry({ studentId, labels, unsent: [write], refusal }: EntryLog)
     : [];
 }
 
-export function createViewer(cache: Cache, queue: Queue) {
+export function createViewer(connection: Connection, cache: Cache, queue: Queue) {
   const overlay = createOverlay();
   let { caseload, sync } = EMPTY_VIEW;
   let lastRefusedLogs: EntryLog[] = [];
@@ -78,6 +87,7 @@ export function createViewer(cache: Cache, queue: Queue) {
     const syncedAt = cache.syncedAt();
     return reuse(sync, {
       state,
+      wasReached: connection.wasReached(),
       pendingIds: samePending ? sync.pendingIds : new Set(pending),
       refused,
       lastSyncedAt: syncedAt === null ? null : new Date(syncedAt).toISOString(),
@@ -93,7 +103,8 @@ export function createViewer(cache: Cache, queue: Queue) {
     return cache.copies.size > 0 ? 'ready' : 'unavailable';
   }
 
-  return (state: ConnectionState, refreshFailed: boolean): View => {
+  return (refreshFailed: boolean): View => {
+    const state = connection.state();
     const ready = overlay(cache.copies, queue.logs.values());
     const status = caseloadStatus(refreshFailed);
     const records = status === 'ready' ? [...ready.values()].map(({ record }) => record) : [];

@@ -34,7 +34,7 @@ export function createWorkspace(device: Device, owner: Owner) {
   const store: UserStore = {
     device,
     userId: owner.userId,
-    publish: () => view.set(isOpen ? buildView(connection.state(), refreshFailed) : EMPTY_VIEW),
+    publish: () => view.set(isOpen ? buildView(refreshFailed) : EMPTY_VIEW),
     locked: (work) => device.lock(STORE_LOCK, () => work().finally(store.publish)),
     whileSignedIn: (work) =>
       store.locked(async () => {
@@ -57,7 +57,7 @@ export function createWorkspace(device: Device, owner: Owner) {
   });
   const drafts = createDrafts(store, (studentId) => cache.missing.has(studentId));
   const refresher = createRefresher(store, send, cache, queue, drafts);
-  const buildView = createViewer(cache, queue);
+  const buildView = createViewer(connection, cache, queue);
 
   const sendQueue = coalesce(async () => {
     const refusedStudents = await drain(store, queue, send);

@@ -1,5 +1,13 @@
 import { expect, it } from 'vitest';
-import { failingWith, holdNextReply, isCaseloadFetch, isRecordFetch, only } from './testing/networks';
+import {
+  down,
+  failingWith,
+  holdNextReply,
+  isCaseloadFetch,
+  isRecordFetch,
+  only,
+  working,
+} from './testing/networks';
 import { openSchool } from './testing/school';
 
 const school = openSchool();
@@ -51,6 +59,23 @@ it('tells a caseload that it never had from an empty one, and shows what it coul
   device.network = only(({ path }) => path.includes(teacher.sam.id), failingWith(500, 'internal'));
   await app.refresh();
   expect([names(app), app.view().sync.lastSyncedAt]).toEqual([['Ava'], null]);
+});
+
+it('does not claim contact at launch, and says offline from the first failed try', async () => {
+  const { app, device } = await school.aTeacher();
+  app.kill();
+  const restarted = await device.launch();
+  expect(restarted.view().sync.wasReached).toBe(false);
+  const statesAtEachTry = [];
+  device.network = () => {
+    statesAtEachTry.push(restarted.view().sync.state);
+    return down();
+  };
+  await restarted.refresh();
+  expect(statesAtEachTry).toEqual(['online', 'offline', 'offline', 'offline']);
+  device.network = working;
+  await restarted.refresh();
+  expect(restarted.view().sync).toMatchObject({ state: 'online', wasReached: true });
 });
 
 it('shows a student opened by a link before the first list arrives', async () => {

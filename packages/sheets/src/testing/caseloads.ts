@@ -13,7 +13,7 @@ import { aGoal, anEntry, anId, anIep, anObjective, aRecord, aStudent } from '@ie
 import fc from 'fast-check';
 
 /** Texts that a spreadsheet, or the reader of people's own sheets, would take for something else. */
-export const AWKWARD_TEXTS = [
+const AWKWARD_TEXTS = [
   ...['=1+1', '+1', '-', '@SUM(A1)', '＝1', "'", "'=1", '007', '7/10', '1E5', 'N/A', 'Same', '"', 'Sam Jr.'],
   ...['Reads **20** words', 'reads 20 words.', 'a, "b"; c', 'Kim, Sam', 'José 李 🙂', 'First name'],
 ];

@@ -1,6 +1,5 @@
 import type { FeedbackInput, ProfileInput, SuggestionRequest } from '@iep/domain';
-import type { Send } from '../api/api';
-import type { ConnectionState } from '../api/connection';
+import type { Connection } from '../api/connection';
 import { hasCode, unreachable } from '../api/error';
 import { routes } from '../api/routes';
 import type { Owner } from '../session/owner';
@@ -8,7 +7,7 @@ import type { Owner } from '../session/owner';
 /** The calls that belong to no student. */
 export const accountActions = (
   owner: Owner,
-  { send, state }: { send: Send; state(): ConnectionState },
+  { send, state }: Pick<Connection, 'send' | 'state'>,
   sendQueue: () => Promise<void>,
 ) => ({
   async saveProfile(input: ProfileInput) {

@@ -8,7 +8,11 @@ const RETRY_DELAYS = [250, 500, 1000];
 
 export type Send = <Reply>(call: Call<Reply>) => Promise<Reply>;
 
-export function createApi({ fetch, clock, hasNetwork }: Device, headersNow: () => Record<string, string>) {
+export function createApi(
+  { fetch, clock, hasNetwork }: Device,
+  headersNow: () => Record<string, string>,
+  willRetry?: () => void,
+) {
   const lastReplies = new Map<string, { etag: string; text: string }>();
   const inFlight = new Set<AbortController>();
   let isClosed = false;
@@ -59,6 +63,7 @@ export function createApi({ fetch, clock, hasNetwork }: Device, headersNow: () =
           lastCallFailed = isOutage(error);
           throw error;
         }
+        willRetry?.();
         await new Promise<void>((resolve) => clock.after(delay, resolve));
       }
     }

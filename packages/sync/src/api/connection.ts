@@ -8,14 +8,20 @@ export type ConnectionState = 'online' | 'offline' | 'expired';
 export const credentialHeaders = (token: string | null): Record<string, string> =>
   token === null ? {} : { Authorization: `Bearer ${token}` };
 
+export type Connection = ReturnType<typeof createConnection>;
+
 /** One user's calls, and what they last showed about the server. */
 export function createConnection(device: Device, userId: string, token: string | null, changed: () => void) {
   let signIn = { token };
   let state: ConnectionState = device.hasNetwork() ? 'online' : 'offline';
-  const api = createApi(device, () => ({ [ACCOUNT_HEADER]: userId, ...credentialHeaders(signIn.token) }));
+  let wasReached = false;
+  const headers = () => ({ [ACCOUNT_HEADER]: userId, ...credentialHeaders(signIn.token) });
+  // Retries hide a hiccup, but at launch "online" is only a guess, and one failure is enough to drop it.
+  const api = createApi(device, headers, () => !wasReached && state === 'online' && become('offline'));
 
   function become(next: ConnectionState) {
-    if (next === state) return;
+    if (next === state && (wasReached || next !== 'online')) return;
+    wasReached ||= next === 'online';
     state = next;
     changed();
   }
@@ -28,8 +34,9 @@ export function createConnection(device: Device, userId: string, token: string |
       return reply;
     } catch (error) {
       // A late 401 says nothing about a newer sign-in.
-      if (hasCode(error, 'signed_out')) become(sentWith === signIn ? 'expired' : state);
-      else if (isRefusal(error) || hasCode(error, 'rate_limited')) become('online');
+      if (hasCode(error, 'signed_out')) {
+        if (sentWith === signIn) become('expired');
+      } else if (isRefusal(error) || hasCode(error, 'rate_limited')) become('online');
       else if (state !== 'expired' && !call.aside) become('offline');
       throw error;
     }
@@ -39,6 +46,7 @@ export function createConnection(device: Device, userId: string, token: string |
     send,
     close: api.close,
     state: () => state,
+    wasReached: () => wasReached,
     renew(newToken: string | null) {
       signIn = { token: newToken };
       become('online');

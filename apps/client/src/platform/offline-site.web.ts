@@ -1,0 +1,53 @@
+import type { StudentRecord } from '@iep/domain';
+import type { FontName } from '@iep/report/pdf';
+import { loadFont } from './report-fonts';
+
+const isSupported = !__DEV__ && 'serviceWorker' in navigator;
+
+/** The fonts that the service worker keeps only once they are asked for, with the characters in each. */
+const LARGE_FONTS: [FontName, RegExp][] = [
+  ['han', /[\u2460-\u24ff\u3000-\u9fff\uff01-\uff9f]/],
+  ['korean', /[\u3131-\u318e\uac00-\ud7a3]/],
+  ['emoji', /[\u2190-\u2bff\u{1f000}-\u{1faff}]/u],
+];
+
+const scanned = new WeakSet<StudentRecord>();
+const needed = new Set<FontName>();
+const asked = new Set<FontName>();
+
+function fetchNeededFonts() {
+  if (!navigator.serviceWorker.controller || !navigator.onLine) return;
+  for (const name of needed) {
+    if (asked.has(name)) continue;
+    asked.add(name);
+    loadFont(name).catch(() => asked.delete(name));
+  }
+}
+
+if (isSupported) {
+  navigator.serviceWorker.addEventListener('controllerchange', fetchNeededFonts);
+  // Held until the tab closes. The service worker keeps this build's files for as long as it is.
+  const script = document.querySelector('script[src*="/entry-"]')?.getAttribute('src');
+  void navigator.locks.request(
+    `iep-tracker/script${script}`,
+    { mode: 'shared' },
+    () => new Promise(() => undefined),
+  );
+}
+
+/** Has the browser fetch and keep the whole website. If that fails, it still works online. */
+export function keepSiteOffline(): void {
+  if (isSupported && navigator.onLine) navigator.serviceWorker.register('/sw.js').catch(() => undefined);
+}
+
+/** Fetches the fonts that these students' reports will need, while there is a network. */
+export function keepFontsFor(records: StudentRecord[]): void {
+  if (!isSupported) return;
+  for (const record of records.filter((each) => !scanned.has(each))) {
+    scanned.add(record);
+    const notes = record.entries.map(({ note, voidReason }) => (note ?? '') + (voidReason ?? '')).join('');
+    const text = JSON.stringify({ ...record, entries: notes });
+    for (const [name, characters] of LARGE_FONTS) if (characters.test(text)) needed.add(name);
+  }
+  fetchNeededFonts();
+}
