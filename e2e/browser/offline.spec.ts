@@ -124,3 +124,13 @@ test('with the storage full, saving says so and the form stays filled', async ({
   await teacher.press('Activity');
   await teacher.see('1 entry · 0 SDI minutes');
 });
+
+test('a report that needs a font that was never fetched says so', async ({ newPerson }) => {
+  const teacher = await teacherOfSam({ newPerson });
+  await relyOnServiceWorker(teacher);
+  await teacher.setOnline(false);
+  await teacher.press('Build a report');
+  await teacher.type(/^Notes for the family/, '잘했어요');
+  await teacher.press('Generate report');
+  await teacher.see(/^This report needs a font that isn’t on this device yet/);
+});

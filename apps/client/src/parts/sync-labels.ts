@@ -14,12 +14,14 @@ export const formatTime = (instant: string): string =>
 
 /** Says "Up to date" only when the server was reached and nothing is left on this device alone. */
 export function useSyncSummary(): { label: string; icon: IconName } {
-  const { state, pendingIds, refused, unreadableCount, lastSyncedAt } = useSyncStatus();
+  const { state, wasReached, pendingIds, refused, unreadableCount, lastSyncedAt } = useSyncStatus();
   const waiting = pendingIds.size > 0 && `${countOf(pendingIds.size, 'entry', 'entries')} waiting`;
   const stuck = refused.length + unreadableCount;
   if (state === 'expired') return { label: joinDetails('Sign in again to sync', waiting), icon: 'alert' };
   if (state === 'offline') return { label: joinDetails('Offline', waiting), icon: 'offline' };
   if (waiting) return { label: waiting, icon: 'pending' };
   if (stuck > 0) return { label: `${countOf(stuck, 'entry', 'entries')} not sent`, icon: 'alert' };
-  return lastSyncedAt ? { label: 'Up to date', icon: 'synced' } : { label: 'Syncing', icon: 'pending' };
+  return wasReached && lastSyncedAt
+    ? { label: 'Up to date', icon: 'synced' }
+    : { label: 'Syncing', icon: 'pending' };
 }

@@ -10,9 +10,9 @@ import { makeReportPdf } from '@/platform/report-pdf';
 /** Makes the PDF on the device. Without contact with the server it is marked as a draft. */
 export function useMakeReport(record: StudentRecord) {
   const preparedBy = useAccount().displayName;
-  const { state, lastSyncedAt } = useSyncStatus();
+  const { state, wasReached, lastSyncedAt } = useSyncStatus();
   const dataTime = lastSyncedAt ? formatTime(lastSyncedAt) : 'an unfinished sync';
-  const draftAsOf = state === 'online' ? undefined : dataTime;
+  const draftAsOf = state === 'online' && wasReached ? undefined : dataTime;
   return useCallback(
     async (options: ReportOptions): Promise<OutputFile> => {
       const model = buildReport(record, options, { preparedOn: today(), preparedBy, draftAsOf });
