@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { pdfRuns, pdfText } from '@iep/report/testing';
 import { expect, type Page } from '@playwright/test';
 import type { Person } from '../journeys/person';
 
 const PRESSABLE = ['button', 'link', 'radio', 'checkbox'] as const;
+const DOUBLE_TAP = { milliseconds: 350, points: 24 };
 
 export function browserPerson(page: Page, server, email = `${randomUUID()}@school.example`) {
   // Screens further down the stack stay in the page, hidden.
@@ -18,8 +20,20 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
       // An open dialog comes last, and covers the rest.
       .last();
 
+  let last = { x: 0, y: 0, at: 0 };
+  async function press(name) {
+    await control(name).hover();
+    const { x, y, width, height } = await control(name).boundingBox();
+    const spot = { x: x + width / 2, y: y + height / 2 };
+    // No person reads a new screen and presses the same spot this soon, so the app takes it for a double tap.
+    if (Math.hypot(spot.x - last.x, spot.y - last.y) < 2 * DOUBLE_TAP.points)
+      await sleep(Math.max(0, last.at + DOUBLE_TAP.milliseconds - Date.now()));
+    await control(name).click();
+    last = { ...spot, at: Date.now() + 20 };
+  }
+
   async function download(button) {
-    const [file] = await Promise.all([page.waitForEvent('download'), control(button).click()]);
+    const [file] = await Promise.all([page.waitForEvent('download'), press(button)]);
     return readFile(await file.path());
   }
 
@@ -29,7 +43,7 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
     lastEmail: () => server.mailFor(email),
     openApp: async () => void (await page.goto('/')),
     setOnline: (online) => page.context().setOffline(!online),
-    press: (name) => control(name).click(),
+    press,
     async stateOf(name) {
       if ((await control(name).count()) === 0) return 'absent';
       return (await control(name).isDisabled()) ? 'disabled' : 'enabled';
@@ -59,5 +73,12 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
       return { text: await pdfText(bytes), runs: await pdfRuns(bytes) };
     },
   };
-  return { ...person, page, input, control, download };
+  /** Stops the page's date at this time. The first call also restarts its other clocks, so the page is reloaded. */
+  let isClockSet = false;
+  async function setClock(time) {
+    await page.clock.setFixedTime(time);
+    if (!isClockSet) await page.reload();
+    isClockSet = true;
+  }
+  return { ...person, page, input, control, download, setClock };
 }

@@ -1,5 +1,5 @@
-import { recordTrials, teacherOfSam } from '../journeys/steps';
-import { browserPerson } from './browser-person';
+import { recordTrials, signIn, teacherOfSam } from '../journeys/steps';
+
 import { expect, test } from './fixtures';
 
 const select = (input, start, end) =>
@@ -77,20 +77,49 @@ test('a folded field with an error is opened, and the measure locks once there a
   await expect(teacher.input('Target reached in')).toHaveAccessibleDescription('This can’t be more than 3.');
 });
 
-test('the later of two edits is told, and keeps its draft', async ({ newPerson, server }) => {
+test('the later of two edits is told, and keeps its draft', async ({ newPerson }) => {
   const teacher = await teacherOfSam({ newPerson });
   await openEditor(teacher);
   await teacher.type('Target', '85');
 
-  const otherTab = browserPerson(await teacher.page.context().newPage(), server);
-  await otherTab.page.goto(teacher.page.url());
-  await otherTab.type('Target', '90');
-  await otherTab.press('Save goal');
-  await otherTab.see('Goal saved');
+  const atHome = await newPerson({ email: teacher.email });
+  await atHome.page.goto(teacher.page.url());
+  await signIn(atHome);
+  await atHome.type('Target', '90');
+  await atHome.press('Save goal');
+  await atHome.see('Goal saved');
 
   await teacher.press('Save goal');
   await teacher.see(/changed somewhere else/);
   await expect(teacher.input('Target')).toHaveValue('85');
   await teacher.press('Save mine');
   await teacher.see('85%');
+});
+
+test('a goal that does not say which way is better asks, and past scores keep their unit', async ({
+  newPerson,
+}) => {
+  const teacher = await teacherOfSam({ newPerson });
+  await teacher.press('Add goal');
+  await teacher.type('Goal', 'Starts work');
+  await teacher.press(/^Number/);
+  await teacher.type('Unit', 'minutes');
+  await teacher.type('Target', '2');
+  await teacher.press('Save goal');
+  await teacher.see(/^Choose whether higher or lower is better/);
+  await teacher.press('Lower is better');
+  await teacher.press('Save goal');
+  await teacher.press(/^Starts work/);
+  await teacher.see('Lower is better');
+  await teacher.press('Record progress');
+  await teacher.type('Score', '9');
+  await teacher.input('Score').press('Enter');
+
+  await teacher.press('Edit goal');
+  await teacher.type('Unit', 'min');
+  await teacher.press('Save goal');
+  await expect(teacher.input('Unit')).toHaveAccessibleDescription(/^This goal has entries/);
+  await teacher.press(/^It is the same unit/);
+  await teacher.press('Save goal');
+  await teacher.control('Edit goal').waitFor();
 });

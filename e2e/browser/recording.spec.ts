@@ -27,6 +27,7 @@ test('each measure is recorded with its own control', async ({ newPerson }) => {
     await teacher.type('Goal', `Skill ${index}`);
     await teacher.press(measure);
     if (unit) await teacher.type('Unit', unit);
+    if (target) await teacher.type('Baseline', '2');
     await (target ? teacher.type('Target', target) : teacher.press('Yes'));
     await teacher.press('Save goal');
     await teacher.press('Record progress');
@@ -72,11 +73,11 @@ test('opening and leaving records nothing, and a double tap on Save records once
 test('a timer shows on other screens, survives a reload, and is added on saving', async ({ newPerson }) => {
   const teacher = await teacherOfSam({ newPerson });
   const start = Date.now();
-  await teacher.page.clock.setFixedTime(start);
+  await teacher.setClock(start);
   await teacher.press('Record progress');
   await teacher.press('Start timer');
   await teacher.press('Back');
-  await teacher.page.clock.setFixedTime(start + 20 * 60_000);
+  await teacher.setClock(start + 20 * 60_000);
   await teacher.page.reload();
   await teacher.press('Timing Sam K. · 20:00');
   await teacher.press('Save entry');
@@ -88,14 +89,19 @@ test('a timer shows on other screens, survives a reload, and is added on saving'
 test('a timer left running past 480 minutes asks', async ({ newPerson }) => {
   const teacher = await teacherOfSam({ newPerson });
   const start = Date.now();
-  await teacher.page.clock.setFixedTime(start - 9 * 3_600_000);
+  await teacher.setClock(start - 9 * 3_600_000);
   await teacher.press('Record progress');
   await teacher.press('Correct');
   await teacher.press('Start timer');
-  await teacher.page.clock.setFixedTime(start);
+  await teacher.setClock(start);
   await teacher.press('Save entry');
   await teacher.see('The timer ran for 9:00:00. How many minutes was the session?');
+  await teacher.press('Save entry');
   await expect(teacher.input('SDI minutes')).toHaveValue('');
+  await teacher.type('SDI minutes', '25');
+  await teacher.press('Save entry');
+  await teacher.press('Activity');
+  await teacher.see('1 entry · 25 SDI minutes');
 });
 
 test('a future date is blocked, and one outside the IEP warns and saves', async ({ newPerson }) => {
@@ -139,10 +145,7 @@ test('Activity filters, totals, edits, deletes and undoes', async ({ newPerson }
 for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo', 'Pacific/Kiritimati']) {
   test(`entries on March 1 and late on March 31 stay in March in ${timezoneId}`, async ({ newPerson }) => {
     const teacher = await teacherOfSam({ newPerson: () => newPerson({ timezoneId }) });
-    await teacher.page.clock.setFixedTime(
-      await teacher.page.evaluate((year) => +new Date(year, 2, 31, 17, 30), YEAR),
-    );
-    await teacher.page.reload();
+    await teacher.setClock(await teacher.page.evaluate((year) => +new Date(year, 2, 31, 17, 30), YEAR));
     await recordTrials(teacher, 7, { minutes: 15, date: `${YEAR}-03-01` });
     await recordTrials(teacher, 8, { minutes: 30 });
     await teacher.press('Build a report');

@@ -1,4 +1,4 @@
-import { addStudent, signUp } from '../journeys/steps';
+import { addStudent, signIn, signUp } from '../journeys/steps';
 import { expect, test } from './fixtures';
 
 async function signOut(person) {
@@ -50,8 +50,8 @@ test('a password is set in Settings, used, and reset when forgotten', async ({ n
   await signOut(teacher);
   await teacher.press('Use a password');
   await signInWith(teacher, 'purple crayon box');
-await teacher.see('No students yet');
-await signOut(teacher);
+  await teacher.see('No students yet');
+  await signOut(teacher);
 
   await teacher.press('Use a password');
   await teacher.press('Forgot password');
@@ -97,10 +97,7 @@ test('a link survives signing in, and shows nothing to anyone else', async ({ ne
 
   const atHome = await newPerson({ email: teacher.email });
   await atHome.page.goto(link);
-  await atHome.type('Email', teacher.email);
-  await atHome.press('Email me a code');
-  await atHome.type('Code', await atHome.emailedCode());
-  await atHome.press('Sign in');
+  await signIn(atHome);
   await atHome.see('Add goal');
 
   const stranger = await newPerson();

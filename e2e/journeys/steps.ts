@@ -6,11 +6,15 @@ const GOAL = 'Reads **20** words *aloud*';
 /** His row in the caseload. */
 export const SAM = /Sam K\..*Grade 3/;
 
-export async function signUp(person: Person, name = 'Dana Rivera') {
+export async function signIn(person: Person) {
   await person.type('Email', person.email);
   await person.press('Email me a code');
   await person.type('Code', await person.emailedCode());
   await person.press('Sign in');
+}
+
+export async function signUp(person: Person, name = 'Dana Rivera') {
+  await signIn(person);
   await person.type('Your name', name);
   await person.press('Continue');
 }

@@ -8,7 +8,7 @@ export const teams: Journeys = {
     await recordTrials(therapist, 6, { minutes: 30 });
     await therapist.notSee('Add goal');
     await therapist.press(/^Reads 20 words/);
-    await therapist.see(/^Met when the target is reached/);
+    await therapist.see(/^Counts as met/);
     world.expect(await therapist.stateOf('Edit goal')).toBe('absent');
     await therapist.press('Back');
     await therapist.press('Activity');
@@ -22,7 +22,7 @@ export const teams: Journeys = {
     await teacher.see(/Priya Nair$/);
     await teacher.press('Goals');
     await teacher.press(/^Reads 20 words/);
-    await teacher.see(/^Met when the target is reached/);
+    await teacher.see(/^Counts as met/);
     world.expect(await teacher.stateOf('Edit goal')).toBe('enabled');
   },
 

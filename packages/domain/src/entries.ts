@@ -1,6 +1,8 @@
 import { isWithin, type CalendarDate, type DateRange } from './dates';
+import { formatScore, type Measure, type Score } from './measures';
 import type { FieldProblem } from './schemas/fields';
 import type { Entry } from './schemas/record';
+import { MISSED_REASON_LABELS, type MissedReason } from './vocabulary';
 
 export type ScoredEntry = Entry & { value: number };
 
@@ -25,6 +27,16 @@ export const entriesAgainst = (
   goalId: string,
   objectiveId: string | null = null,
 ): Entry[] => entries.filter((entry) => entry.goalId === goalId && entry.objectiveId === objectiveId);
+
+/** "70% (7 of 10)", "Student absent" or "No score". */
+export function formatOutcome(
+  entry: Score & { measure: Measure | null; missedReason: MissedReason | null },
+  unit: string | null,
+): string {
+  return entry.missedReason
+    ? MISSED_REASON_LABELS[entry.missedReason]
+    : formatScore({ measure: entry.measure, unit }, entry);
+}
 
 export const totalMinutes = (entries: Entry[]): number =>
   entries.reduce((sum, entry) => sum + entry.sdiMinutes, 0);

@@ -1,23 +1,16 @@
 import { expect, it } from 'vitest';
-import { aimOf, directionOf, formatMastery, goalTitle } from './index';
+import { aimOf, formatMastery, goalTitle } from './index';
 import { aGoal, anObjective, aRecord } from './testing/builders';
-
-it.each([
-  [{ baseline: 8, target: 2 }, 'decrease'],
-  [{ baseline: 40, target: 80 }, 'increase'],
-  [{ baseline: null, target: 0 }, 'decrease'],
-  [{ baseline: null, target: null }, 'increase'],
-  [{ baseline: 8, target: 2, direction: 'increase' }, 'increase'],
-])('takes the direction of %j to be %s', (goal, direction) => {
-  expect(directionOf(goal)).toBe(direction);
-});
 
 it('takes a title from the text, without markup or half a word', () => {
   expect(goalTitle(aGoal({ title: 'Fluency' }))).toBe('Fluency');
   expect(goalTitle(aGoal())).toBe('Reads 20 words aloud');
-  expect(goalTitle(aGoal({ text: 'Given an unpracticed second-grade passage, Samantha will read' }))).toBe(
+  expect(goalTitle(aGoal({ text: 'Given an unpracticed second-grade passage, Samantha reads aloud' }))).toBe(
     'Given an unpracticed second-grade passage…',
   );
+  expect(
+    goalTitle(aGoal({ text: 'By January, given a worksheet of 20 problems, Will will **add** fractions.' })),
+  ).toBe('Add fractions');
 });
 
 it('aims over the IEP’s dates unless the goal or objective has its own', () => {

@@ -6,29 +6,17 @@ import type { Direction } from './vocabulary';
 
 const TITLE_LENGTH = 48;
 
-/** The goal's own short title, or else the opening words of its text. */
+/** The goal's own short title, or else the opening words of its text. Long goals all open alike, so those start at what the student will do. */
 export function goalTitle({ title, text }: Pick<Goal, 'title' | 'text'>): string {
   if (title) return title;
-  const characters = [...plainText(text).replace(/\s+/g, ' ').trim().replace(/\.$/, '')];
+  const whole = plainText(text).replace(/\s+/g, ' ').trim().replace(/\.$/, '');
+  const action =
+    whole.length > TITLE_LENGTH ? /\bwill (?!will\b)(?:be able to )?(\S)(.+)/u.exec(whole) : null;
+  const characters = [...(action ? `${action[1]?.toUpperCase()}${action[2]}` : whole)];
   if (characters.length <= TITLE_LENGTH) return characters.join('');
   const opening = characters.slice(0, TITLE_LENGTH).join('');
   return `${opening.replace(/[,;:]? \S*$/, '')}…`;
 }
-
-/** The direction set by hand, or else the way from the baseline to the target. */
-export function directionOf(goal: {
-  direction?: Direction | null;
-  baseline: number | null;
-  target: number | null;
-}): Direction {
-  const { direction, baseline, target } = goal;
-  if (direction) return direction;
-  if (baseline === null || baseline === target) return target === 0 ? 'decrease' : 'increase';
-  return target !== null && target < baseline ? 'decrease' : 'increase';
-}
-
-/** Multiplying by this turns any goal into one where higher is better. */
-export const directionSign = (direction: Direction): 1 | -1 => (direction === 'increase' ? 1 : -1);
 
 export const needsSetup = (goal: Goal): boolean => goal.measure === null || goal.target === null;
 

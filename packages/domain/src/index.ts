@@ -4,6 +4,7 @@ export * from './analysis/progress';
 export * from './analysis/standing';
 export * from './analysis/summary';
 export * from './dates';
+export * from './direction';
 export * from './entries';
 export * from './goals';
 export * from './measures';

@@ -26,6 +26,8 @@ export interface MeasureDefinition {
   /** Whether a score is a count of correct attempts. */
   hasTrials?: true;
   hasUnit?: true;
+  /** Whether higher is better unless the goal's numbers say otherwise. */
+  risesByNature?: true;
   /** How one day's scores become one figure when a mastery rule counts days. Trials are pooled. */
   perDay: 'mean' | 'sum';
   format(value: number, unit: string | null, mostDecimals?: number): string;
@@ -42,7 +44,14 @@ const percentage = {
 } satisfies Partial<MeasureDefinition>;
 
 const definitions = {
-  trials: { ...percentage, label: 'Trials', example: '7 correct of 10', wholeScores: true, hasTrials: true },
+  trials: {
+    ...percentage,
+    label: 'Trials',
+    example: '7 correct of 10',
+    wholeScores: true,
+    hasTrials: true,
+    risesByNature: true,
+  },
   percent: { ...percentage, label: 'Percent', example: '85% on a quiz', wholeScores: false },
   frequency: {
     label: 'Count',
@@ -73,6 +82,7 @@ const definitions = {
   rating_1_4: {
     label: 'Rating',
     example: '1 to 4 on a rubric',
+    risesByNature: true,
     min: 1,
     max: 4,
     bounded: true,

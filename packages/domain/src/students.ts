@@ -37,6 +37,9 @@ export const activeIep = ({ ieps }: Plan): Iep | undefined => ieps.find((iep) =>
 /** The active IEP or, when all are archived, the latest. */
 export const currentIep = (plan: Plan): Iep | undefined => activeIep(plan) ?? plan.ieps.at(-1);
 
+export const isArchived = ({ ieps }: Plan, iepId: string): boolean =>
+  ieps.some(({ id, status }) => id === iepId && status === 'archived');
+
 export const iepRange = ({ startDate, endDate }: Pick<Iep, 'startDate' | 'endDate'>): DateRange => ({
   from: startDate,
   to: endDate,

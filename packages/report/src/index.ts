@@ -1,7 +1,10 @@
-export { chartOf } from './chart/chart-data';
+export { chartOf, type Chart } from './chart/chart-data';
 export { describeChart } from './chart/describe-chart';
 export type { Ink, Stroke } from './chart/drawing';
 export { layOutChart } from './chart/lay-out-chart';
 export { layOutSparkline } from './chart/lay-out-sparkline';
 export { reportFileName } from './file-name';
 export { buildReport, type ReportContext, type ReportModel } from './model';
+export type { Block, Cell, Table } from './content/blocks';
+export { reportContent } from './content/report-content';
+export { SINGLE_FACES } from './font-ranges';

@@ -45,3 +45,6 @@ export const useEntitlement = (): Entitlement => useWorkspace(({ entitlement }) 
 export const useDrafts = () => useSignIn().workspace.drafts;
 
 export const useDraft = <Content>(key: string) => useWorkspace(({ drafts }) => drafts.get<Content>(key));
+
+/** Calls back, without rendering, whenever a draft may have changed. */
+export const useDraftWatch = () => useSignIn().workspace.view.subscribe;

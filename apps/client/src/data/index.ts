@@ -11,6 +11,7 @@ export {
   useCaseload,
   useDraft,
   useDrafts,
+  useDraftWatch,
   useEntitlement,
   useRecord,
   useSyncStatus,

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useDrafts } from '@/data';
+import { useDrafts, useDraftWatch } from '@/data';
 import { useSchemaForm, type SchemaFormOptions } from './useSchemaForm';
 
 interface DraftedFormOptions<Values extends FieldValues, Output> extends Omit<
@@ -18,53 +18,99 @@ interface DraftedFormOptions<Values extends FieldValues, Output> extends Omit<
   onSaved?: (input: Output, values: Values) => void;
 }
 
-/** A form whose typing is kept on the device until it is saved, so that leaving or restarting loses nothing. */
+interface Draft<Values> {
+  /** What the form held before anything was typed. */
+  base: Values;
+  values: Values;
+}
+
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+/**
+ * A form whose typing is kept on the device until it is saved, so that leaving or restarting loses nothing.
+ * Forms with one key, further down the stack or in another tab, show one draft, so it is saved only once.
+ */
 export function useDraftedForm<Values extends FieldValues, Output>(
   options: DraftedFormOptions<Values, Output>,
 ) {
   const { blank, draftKey, studentId, isWorthKeeping, save, onSaved, ...formOptions } = options;
   const drafts = useDrafts();
-  const [untouched, setUntouched] = useState(blank);
-  const isDraft = (values: Values) =>
-    isWorthKeeping?.(values) ?? JSON.stringify(values) !== JSON.stringify(untouched);
-  const [restored, setRestored] = useState(() => {
-    const draft = drafts.get<Values>(draftKey);
-    return draft && isDraft(draft) ? draft : null;
-  });
+  const watchDrafts = useDraftWatch();
+  const isDraft = ({ base, values }: Draft<Values>) => isWorthKeeping?.(values) ?? !isSame(values, base);
+  const readDraft = () => drafts.get<Draft<Values>>(draftKey);
+
+  function opening() {
+    const draft = readDraft();
+    if (draft && isDraft(draft)) return { ...draft, isRestored: true };
+    const base = blank();
+    return { base, values: base, isRestored: false };
+  }
+  const [opened, setOpened] = useState(opening);
+  /** The draft as this form last wrote or read it. */
+  const known = useRef(readDraft());
   const saved = useRef(false);
 
   const schemaForm = useSchemaForm<Values, Output>({
     ...formOptions,
-    initial: { ...untouched, ...restored },
+    initial: opened.values,
     async save(input, values) {
       // The screen takes a moment to leave, and a tap in that moment must not save again.
       if (saved.current) return;
+
       await save(input, values);
       saved.current = true;
-      drafts.remove(draftKey);
+      // After a slow save, the draft may belong to a form that was opened since.
+      if (isSame(readDraft(), known.current)) drafts.remove(draftKey);
       onSaved?.(input, values);
     },
   });
-  const { form, setFailure } = schemaForm;
+  const { form, setFailure, submit } = schemaForm;
 
-  const keep = useEffectEvent((values: Values) => {
-    if (saved.current) return;
-    if (isDraft(values)) drafts.set(draftKey, structuredClone(values), studentId);
+  function write(draft: Draft<Values> | undefined) {
+    known.current = draft && structuredClone(draft);
+    if (draft) drafts.set(draftKey, known.current, studentId);
     else drafts.remove(draftKey);
-  });
-  useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
-    [form],
-  );
-
-  function discardDraft() {
-    const fresh = blank();
-    setUntouched(fresh);
-    setRestored(null);
-    setFailure(null);
-    form.reset(fresh);
-    drafts.remove(draftKey);
   }
 
-  return { ...schemaForm, draftWasRestored: restored !== null, discardDraft };
+  const isReopening = useRef(false);
+  function reopen() {
+    const next = opening();
+    known.current = readDraft();
+    setOpened(next);
+    setFailure(null);
+    isReopening.current = true;
+    form.reset(next.values);
+    isReopening.current = false;
+  }
+
+  const onTyping = useEffectEvent((values: Values) => {
+    const draft = { base: opened.base, values };
+    if (!saved.current && !isReopening.current) write(isDraft(draft) ? draft : undefined);
+  });
+  const onDraftsChanging = useEffectEvent(() => {
+    if (!saved.current && !isSame(readDraft(), known.current)) reopen();
+  });
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => onTyping(values) }),
+    [form],
+  );
+  useEffect(() => watchDrafts(() => onDraftsChanging()), [watchDrafts]);
+
+  function discardDraft() {
+    write(undefined);
+    reopen();
+  }
+
+  /** After a conflict: saves only what was changed here, over what is stored now. */
+  function saveChanges(adjust = (values: Values) => values) {
+    const changes = Object.entries(form.getValues()).filter(
+      ([name, value]) => !isSame(value, opened.base[name]),
+    );
+    const base = blank();
+    write({ base, values: adjust({ ...base, ...Object.fromEntries(changes) }) });
+    reopen();
+    void submit();
+  }
+
+  return { ...schemaForm, restored: opened.isRestored ? opened.values : null, discardDraft, saveChanges };
 }

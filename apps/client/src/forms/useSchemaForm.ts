@@ -12,7 +12,7 @@ export interface SchemaFormOptions<Values extends FieldValues, Output> {
   /** Turns what was typed into what the schema takes. */
   toInput?: (values: Values) => unknown;
   /** A rule that needs more than the form knows, such as today's date. */
-  check?: (input: Output) => FieldProblem | null;
+  check?: (input: Output, values: Values) => FieldProblem | null;
   save: (input: Output, values: Values) => Promise<void> | void;
 }
 
@@ -39,7 +39,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   }
 
   async function saveChecked(input: Output) {
-    const problem = check?.(input);
+    const problem = check?.(input, form.getValues());
     if (problem) return showBesideField(problem);
     try {
       await save(input, form.getValues());

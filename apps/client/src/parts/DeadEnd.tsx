@@ -1,7 +1,8 @@
 import type { Href } from 'expo-router';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/status';
+import { WholeScreenState } from '@/ui/status';
+import { useGoBack, useGoHome } from '@/ui/useLeaving';
 import { paths } from './paths';
 
 interface DeadEndProps {
@@ -11,12 +12,13 @@ interface DeadEndProps {
 }
 
 /** Shown in place of a screen that cannot be opened, with the reason and a way on. */
-export function DeadEnd({ title, message, parent = paths.caseload }: DeadEndProps) {
+export function DeadEnd({ title, message, parent }: DeadEndProps) {
+  const [goBack, goHome] = [useGoBack(parent ?? paths.caseload), useGoHome()];
   return (
-    <Screen title="IEP Tracker" parent={parent}>
-      <EmptyState icon="info" title={title} message={message}>
-        <Button label="Go to caseload" href={paths.caseload} move="dismissTo" />
-      </EmptyState>
+    <Screen title="IEP Tracker" parent={parent ?? paths.caseload}>
+      <WholeScreenState icon="info" title={title} message={message}>
+        <Button label={parent ? 'Go back' : 'Go to caseload'} onPress={parent ? goBack : goHome} />
+      </WholeScreenState>
     </Screen>
   );
 }

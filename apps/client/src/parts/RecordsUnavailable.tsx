@@ -1,6 +1,6 @@
 import { useActions } from '@/data';
 import { Button } from '@/ui/Button';
-import { EmptyState, Loading } from '@/ui/status';
+import { WholeScreenState, Loading } from '@/ui/status';
 
 const EXPLANATIONS = {
   unavailable: {
@@ -18,8 +18,8 @@ export function RecordsUnavailable({ status }: { status: 'loading' | keyof typeo
   const { refresh } = useActions();
   if (status === 'loading') return <Loading label="Loading" />;
   return (
-    <EmptyState icon="offline" {...EXPLANATIONS[status]}>
+    <WholeScreenState icon="offline" {...EXPLANATIONS[status]}>
       <Button label="Try again" onPress={refresh} />
-    </EmptyState>
+    </WholeScreenState>
   );
 }

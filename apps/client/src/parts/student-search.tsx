@@ -2,6 +2,7 @@ import { searchKey, studentName, type StudentRecord } from '@iep/domain';
 import { useRef } from 'react';
 import { TextBox, type TextBoxHandle } from '@/ui/form/TextBox';
 import { Icon } from '@/ui/Icon';
+import { EmptyState } from '@/ui/status';
 import { useShortcut } from '@/ui/useShortcut';
 
 const alphabet = new Intl.Collator('en-US');
@@ -14,8 +15,20 @@ export function findStudents(records: StudentRecord[], query: string): StudentRe
       const text = searchKey([studentName(student), student.school, student.externalId].join(' '));
       return words.every((word) => text.includes(word));
     })
-    .sort((a, b) => alphabet.compare(studentName(a.student), studentName(b.student)));
+    .sort(
+      (a, b) =>
+        alphabet.compare(studentName(a.student), studentName(b.student)) ||
+        alphabet.compare(a.student.createdAt, b.student.createdAt),
+    );
 }
+
+export const NoStudentsMatch = () => (
+  <EmptyState
+    icon="search"
+    title="No students match"
+    message="Check the spelling, or search by school or district ID."
+  />
+);
 
 export function StudentSearch({ query, onChange }: { query: string; onChange: (query: string) => void }) {
   const box = useRef<TextBoxHandle>(null);

@@ -2,21 +2,27 @@ import { formatElapsed } from '@iep/domain';
 import { useEffect, useState } from 'react';
 import { useDraft, useDrafts } from '@/data';
 
-/** The instant at which each student's running timer was started. */
+/** The instant at which each running timer was started, by the id of its IEP. */
 type Timers = Partial<Record<string, number>>;
 
 const TIMERS_KEY = 'timers';
 
 export const useTimers = (): Timers => useDraft<Timers>(TIMERS_KEY) ?? {};
 
-export function useTimer(studentId: string) {
+export function useTimer(iepId: string) {
   const drafts = useDrafts();
   const setStart = (startedAt?: number) =>
-    drafts.set(TIMERS_KEY, { ...drafts.get<Timers>(TIMERS_KEY), [studentId]: startedAt });
+    drafts.set(TIMERS_KEY, { ...drafts.get<Timers>(TIMERS_KEY), [iepId]: startedAt });
   return {
-    startedAt: useTimers()[studentId],
+    startedAt: useTimers()[iepId],
     start: () => setStart(Date.now()),
-    clear: () => setStart(undefined),
+
+    /** Stops it and gives its start, once: a second tap gets nothing. */
+    take() {
+      const startedAt = drafts.get<Timers>(TIMERS_KEY)?.[iepId];
+      if (startedAt !== undefined) setStart(undefined);
+      return startedAt;
+    },
   };
 }
 

@@ -1,6 +1,8 @@
-/** Phones have no keyboard shortcuts. */
+/** Phones have no keyboard shortcuts, and their screen readers place the focus themselves. */
 export function listenForShortcut(_shortcut: string, _run: () => void): () => void {
   return () => {};
 }
 
-export const pressOnSpace = (_press: () => void): object => ({});
+export const keysOfChoice = (_press: () => void): object => ({});
+
+export function takeIdleFocus(_element: unknown): void {}

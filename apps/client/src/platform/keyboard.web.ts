@@ -1,11 +1,16 @@
-/** `shortcut` is a key such as `/`, which is ignored while typing, or `mod+b` for Ctrl or Command with B. */
+/** A modifier works anywhere, Enter only in a one-line box, and any other key only outside of boxes. */
+function appliesAt(shortcut: string, target: Element): boolean {
+  if (target.closest('[aria-modal]')) return false;
+  if (shortcut.startsWith('mod+')) return true;
+  return shortcut === 'enter' ? target.matches('input:not([type=date])') : !target.matches('input, textarea');
+}
+
+/** `shortcut` is a key such as `/` or `enter`, or `mod+b` for Ctrl or Command with B. */
 export function listenForShortcut(shortcut: string, run: () => void): () => void {
   const onKeyDown = (event: KeyboardEvent) => {
-    const withModifier = event.ctrlKey || event.metaKey;
-    const pressed = (withModifier ? 'mod+' : '') + String(event.key).toLowerCase();
-    if (pressed !== shortcut || event.altKey || event.repeat) return;
-    const target = event.target instanceof Element ? event.target : null;
-    if (target?.closest(withModifier ? '[aria-modal]' : '[aria-modal], input, textarea')) return;
+    const pressed = (event.ctrlKey || event.metaKey ? 'mod+' : '') + String(event.key).toLowerCase();
+    if (pressed !== shortcut || event.altKey || event.repeat || event.isComposing) return;
+    if (!(event.target instanceof Element) || !appliesAt(shortcut, event.target)) return;
     event.preventDefault();
     run();
   };
@@ -14,11 +19,31 @@ export function listenForShortcut(shortcut: string, run: () => void): () => void
   return () => document.removeEventListener('keydown', onKeyDown, true);
 }
 
-/** react-native-web presses only buttons on Space, but checkboxes and radios must answer it too. */
-export const pressOnSpace = (press: () => void): object => ({
+const ARROW_STEPS: Partial<Record<string, number>> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+/** react-native-web gives checkboxes and radios neither Space nor the arrow keys. */
+export const keysOfChoice = (press: () => void): object => ({
   onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
+    const step = ARROW_STEPS[event.key];
+    const choice = event.target as HTMLElement;
+    const group = [
+      ...(choice.closest('[role=radiogroup]')?.querySelectorAll<HTMLElement>('[role=radio]') ?? []),
+    ];
+    if (event.key === ' ') press();
+    else if (step && group.length > 0) group.at((group.indexOf(choice) + step) % group.length)?.focus();
+    else return;
     event.preventDefault();
-    press();
   },
 });
+
+/** The link that opened a screen is hidden with the screen before, which would drop the focus to the page. */
+export function takeIdleFocus(element: unknown): void {
+  const active = document.activeElement;
+  const isIdle = active === document.body || active?.getClientRects().length === 0;
+  if (isIdle && element instanceof HTMLElement) element.focus({ preventScroll: true });
+}

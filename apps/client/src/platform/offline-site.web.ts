@@ -1,15 +1,12 @@
 import type { StudentRecord } from '@iep/domain';
+import { SINGLE_FACES } from '@iep/report';
 import type { FontName } from '@iep/report/pdf';
 import { loadFont } from './report-fonts';
 
 const isSupported = !__DEV__ && 'serviceWorker' in navigator;
 
-/** The fonts that the service worker keeps only once they are asked for, with the characters in each. */
-const LARGE_FONTS: [FontName, RegExp][] = [
-  ['han', /[\u2460-\u24ff\u3000-\u9fff\uff01-\uff9f]/],
-  ['korean', /[\u3131-\u318e\uac00-\ud7a3]/],
-  ['emoji', /[\u2190-\u2bff\u{1f000}-\u{1faff}]/u],
-];
+/** The fonts that the service worker keeps only once they are asked for. */
+const LARGE_FONTS = ['han', 'korean', 'emoji'] as const;
 
 const scanned = new WeakSet<StudentRecord>();
 const needed = new Set<FontName>();
@@ -47,7 +44,7 @@ export function keepFontsFor(records: StudentRecord[]): void {
     scanned.add(record);
     const notes = record.entries.map(({ note, voidReason }) => (note ?? '') + (voidReason ?? '')).join('');
     const text = JSON.stringify({ ...record, entries: notes });
-    for (const [name, characters] of LARGE_FONTS) if (characters.test(text)) needed.add(name);
+    for (const name of LARGE_FONTS) if (SINGLE_FACES[name].test(text)) needed.add(name);
   }
   fetchNeededFonts();
 }

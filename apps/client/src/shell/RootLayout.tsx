@@ -1,12 +1,13 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DataProvider, useSession } from '@/data';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { WelcomeScreen } from '@/features/sign-in/WelcomeScreen';
 import { UpdatePrompt } from '@/features/update/UpdatePrompt';
-import { EmptyState, Loading } from '@/ui/status';
+import { WholeScreenState, Loading } from '@/ui/status';
 import { useColors } from '@/ui/theme';
 import { Workspace } from './Workspace';
 
@@ -17,7 +18,7 @@ function Gate() {
   if (session.status === 'signed-out' && !sawSignIn) setSawSignIn(true);
   if (session.status === 'starting') return <Loading label="Opening IEP Tracker" />;
   if (session.status === 'failed')
-    return <EmptyState icon="alert" title="IEP Tracker can’t start" message={session.message} />;
+    return <WholeScreenState icon="alert" title="IEP Tracker can’t start" message={session.message} />;
   if (session.status === 'signed-out') return <SignInScreen />;
   if (session.account.displayName === null) return <WelcomeScreen />;
   return <Workspace key={session.account.id} justSignedIn={sawSignIn} />;
@@ -28,13 +29,16 @@ export function RootLayout() {
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}>
       <StatusBar style="auto" />
-      <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: ground }}>
-        <DataProvider>
-          <UpdatePrompt>
-            <Gate />
-          </UpdatePrompt>
-        </DataProvider>
-      </SafeAreaView>
+      {/* Around everything, since it measures itself against its parent and banners come and go. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: ground }}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
+          <DataProvider>
+            <UpdatePrompt>
+              <Gate />
+            </UpdatePrompt>
+          </DataProvider>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
     </ThemeProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { canRecord, type Student } from '@iep/domain';
+import { activeIep, type Student } from '@iep/domain';
 import { usePathname } from 'expo-router';
 import { useCaseload, useEntitlement } from '@/data';
 import { paths } from '@/parts/paths';
@@ -19,11 +19,10 @@ export function TimerBanners() {
   const timers = useTimers();
   const pathname = usePathname();
   const lapsed = useEntitlement() === 'lapsed';
-  return useCaseload()
-    .records.filter(canRecord)
-    .map(({ student }) => {
-      const startedAt = timers[student.id];
-      const shown = startedAt !== undefined && !lapsed && pathname !== paths.record(student.id);
-      return shown && <TimerBanner key={student.id} student={student} startedAt={startedAt} />;
-    });
+  return useCaseload().records.map((record) => {
+    const { student } = record;
+    const startedAt = timers[activeIep(record)?.id ?? ''];
+    const shown = startedAt !== undefined && !lapsed && pathname !== paths.record(student.id);
+    return shown && <TimerBanner key={student.id} student={student} startedAt={startedAt} />;
+  });
 }

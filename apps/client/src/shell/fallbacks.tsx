@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
-import { EmptyState } from '@/ui/status';
+import { WholeScreenState } from '@/ui/status';
 import { useColors } from '@/ui/theme';
 
 export const NotFoundScreen = () => (
@@ -11,14 +11,14 @@ export const NotFoundScreen = () => (
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
-    <Column grow style={{ justifyContent: 'center', backgroundColor: useColors().ground }}>
-      <EmptyState
+    <Column grow style={{ backgroundColor: useColors().ground }}>
+      <WholeScreenState
         icon="alert"
         title="Something went wrong"
         message="Your saved entries and drafts are still on this device."
       >
         <Button kind="primary" label="Try again" onPress={retry} />
-      </EmptyState>
+      </WholeScreenState>
     </Column>
   );
 }

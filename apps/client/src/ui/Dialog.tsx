@@ -8,6 +8,7 @@ import { ListRow } from './ListRow';
 import { themedStyles } from './styles';
 import { Text } from './Text';
 import { space, useLayout } from './theme';
+import { useModalTurn } from './useModalTurn';
 
 interface DialogProps {
   title: string;
@@ -22,8 +23,10 @@ export function Dialog({ title, onClose, flush, children }: DialogProps) {
   const styles = useStyles();
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
+  if (!useModalTurn()) return null;
   return (
     <Modal
+      supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

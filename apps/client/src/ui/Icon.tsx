@@ -3,7 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Ban from 'lucide-react-native/icons/ban';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Bold from 'lucide-react-native/icons/bold';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -79,6 +79,7 @@ const ICONS = {
   info: Info,
   invite: UserPlus,
   italic: Italic,
+  largeText: ALargeSmall,
   logo: ChartLine,
   mail: Mail,
   more: Ellipsis,
@@ -104,7 +105,6 @@ const ICONS = {
   undo: Undo2,
   up: ArrowUp,
   update: RefreshCw,
-  void: Ban,
   web: Globe,
   zoomIn: ZoomIn,
   zoomOut: ZoomOut,

@@ -1,14 +1,17 @@
-import { useRouter, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { useFocusEffect, type Href } from 'expo-router';
+import { useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { takeIdleFocus } from '@/platform/keyboard';
 import { Button } from './Button';
 import { Column, Row } from './layout';
 import { themedStyles } from './styles';
 import { Text } from './Text';
 import { space, useLayout } from './theme';
+import { useGoBack } from './useLeaving';
 
 const WIDTHS = { form: 720, page: 1180, full: undefined };
+const LONG_TITLE = 20;
 type Width = keyof typeof WIDTHS;
 
 /** The side margins and greatest width that line a screen's header, content and footer up. */
@@ -20,12 +23,6 @@ export function useGutter(width: Width = 'page'): ViewStyle {
     maxWidth: WIDTHS[width],
     paddingHorizontal: wide ? space.xxl : space.lg,
   };
-}
-
-/** Goes back or, on a page that was opened by its address, up to `parent`. */
-export function useGoBack(parent: Href): () => void {
-  const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace(parent));
 }
 
 function BackButton({ parent }: { parent: Href }) {
@@ -63,39 +60,57 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const gutter = useGutter(width);
-  const { wide } = useLayout();
+  const { wide, twoPanes, short } = useLayout();
   const insets = useSafeAreaInsets();
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  useFocusEffect(useCallback(() => takeIdleFocus(frame.current), []));
+  const inline = twoPanes || short;
+  const footerPadding = short ? space.xs : space.md;
   return (
     <View style={styles.panes}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.screen}>
-        <Row style={[gutter, styles.header, wide && styles.wideHeader]}>
+      <View ref={frame} tabIndex={-1} style={styles.screen}>
+        <Row style={[gutter, styles.header, wide && styles.wideHeader, short && styles.shortHeader]}>
           {parent && <BackButton parent={parent} />}
           <Column grow gap="none">
-            <Text variant={parent && !wide ? 'subtitle' : 'title'} level={1} numberOfLines={2}>
+            <Text
+              variant={
+                short || (title.length > LONG_TITLE && !wide)
+                  ? 'heading'
+                  : parent && !wide
+                    ? 'subtitle'
+                    : 'title'
+              }
+              level={1}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" color="muted" numberOfLines={2}>
-                {wide && detail ? `${subtitle} · ${detail}` : subtitle}
+              <Text variant="small" color="muted">
+                {inline && detail ? `${subtitle} · ${detail}` : subtitle}
               </Text>
             ) : null}
           </Column>
           {actions}
         </Row>
-        {detail && !wide ? (
+        {detail && !inline ? (
           <Text variant="small" color="muted" style={gutter}>
             {detail}
           </Text>
         ) : null}
         <View style={{ flex: 1 }}>{children}</View>
         {footer && (
-          <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+          <View
+            style={[
+              styles.footer,
+              { paddingTop: footerPadding, paddingBottom: insets.bottom + footerPadding },
+            ]}
+          >
             <Column gap="sm" style={gutter}>
               {footer}
             </Column>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </View>
       {aside && (
         <View role="complementary" style={styles.aside}>
           {aside}
@@ -125,11 +140,11 @@ export function ScreenBody({ width, focusable, children }: ScreenBodyProps) {
 const useStyles = themedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   aside: { flex: 1, backgroundColor: colors.sunken },
-  screen: { flex: 1, backgroundColor: colors.ground },
+  screen: { flex: 1, backgroundColor: colors.ground, outlineWidth: 0, outlineStyle: 'solid' },
   header: { minHeight: 72, paddingVertical: space.sm },
+  shortHeader: { minHeight: 0, paddingTop: 0, paddingBottom: 0 },
   wideHeader: { paddingTop: space.xl, paddingBottom: space.lg },
   footer: {
-    paddingTop: space.md,
     backgroundColor: colors.surface,
     borderTopColor: colors.line,
     borderTopWidth: 1,

@@ -1,8 +1,9 @@
 import { Link, type Href } from 'expo-router';
-import type { ComponentRef, ReactNode, Ref } from 'react';
+import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { tapFeedback } from '@/platform/haptics';
-import { pressOnSpace } from '@/platform/keyboard';
+import { keysOfChoice } from '@/platform/keyboard';
+import { isStrayTap } from './stray-taps';
 
 export type TapHandle = ComponentRef<typeof View>;
 
@@ -19,10 +20,14 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
 
 // The style travels as `look` because Link overwrites its child's `style`.
 function Surface({ look, ...props }: PressableProps & { look: StyleProp<ViewStyle> }) {
+  const id = useId();
   return (
     <Pressable
       {...props}
       onPressIn={tapFeedback}
+      onPress={(event) =>
+        isStrayTap(id, event?.nativeEvent) ? event.preventDefault() : props.onPress?.(event)
+      }
       style={(state) => [
         look,
         'hovered' in state && state.hovered === true && { filter: 'brightness(0.96)' },
@@ -42,6 +47,6 @@ export function Tap({ href, move, style, onPress, role = 'button', ...props }: T
       </Link>
     );
   }
-  const keys = onPress && role !== 'button' && !props.disabled ? pressOnSpace(onPress) : null;
+  const keys = onPress && role !== 'button' && !props.disabled ? keysOfChoice(onPress) : null;
   return <Surface {...props} {...keys} role={role} onPress={() => onPress?.()} look={style} />;
 }

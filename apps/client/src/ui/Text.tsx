@@ -1,4 +1,4 @@
-import { parseRichText } from '@iep/domain';
+import { parseRichText, type TextSpan } from '@iep/domain';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamily, typeScale, useColors, type ColorName } from './theme';
 
@@ -15,16 +15,24 @@ export function Text({ variant = 'body', color = 'text', level, style, ...props 
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[typeScale[variant], { fontFamily, fontVariant: ['tabular-nums'], color: colors[color] }, style]}
+      style={[
+        typeScale[variant],
+        { fontFamily, fontVariant: ['tabular-nums'], color: colors[color], minWidth: 0 },
+        style,
+      ]}
     />
   );
 }
 
 /** A goal's or an objective's text, with its bold and italic. */
-export function RichText({ markup, ...props }: TextProps & { markup: string }) {
+export const RichText = ({ markup, ...props }: TextProps & { markup: string }) => (
+  <StyledText spans={parseRichText(markup)} {...props} />
+);
+
+export function StyledText({ spans, ...props }: TextProps & { spans: TextSpan[] }) {
   return (
     <Text {...props}>
-      {parseRichText(markup).map(({ text, bold, italic }, index) => (
+      {spans.map(({ text, bold, italic }, index) => (
         <NativeText key={index} style={[bold && { fontWeight: '700' }, italic && { fontStyle: 'italic' }]}>
           {text}
         </NativeText>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -117,5 +117,14 @@ export function Loading({ label }: { label: string }) {
         {label}
       </Text>
     </Column>
+  );
+}
+
+/** An `EmptyState` that is all there is on a screen. It scrolls, since large text can make it tall. */
+export function WholeScreenState(props: EmptyStateProps) {
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
+      <EmptyState {...props} />
+    </ScrollView>
   );
 }

@@ -64,8 +64,8 @@ export const typeScale = {
   small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
 } satisfies Record<string, TextStyle>;
 
-/** From 800 px the app is a desktop application; from 1100 px there is room for two panes. */
+/** From 800 px the app is a desktop application; from 1100 px there is room for two panes. A short window is a zoomed one, or a phone on its side. */
 export function useLayout() {
-  const { width } = useWindowDimensions();
-  return { wide: width >= 800, twoPanes: width >= 1100 };
+  const { width, height } = useWindowDimensions();
+  return { wide: width >= 800, twoPanes: width >= 1100, short: height < 480 };
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates';
 import type { ScoredEntry } from '../entries';
-import { directionSign, type Aim } from '../goals';
+import { directionSign } from '../direction';
+import type { Aim } from '../goals';
 import { MEASURES } from '../measures';
 import { sum, summarize } from './summary';
 

@@ -1,6 +1,7 @@
 import { dayNumber } from '../dates';
 import type { ScoredEntry } from '../entries';
-import { directionSign, type Aim } from '../goals';
+import { directionSign } from '../direction';
+import type { Aim } from '../goals';
 import type { Mastery } from './mastery';
 import { fitLine, pointsOf } from './trend';
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { impliedDirection } from '../direction';
 import { levelProblem, MEASURE_NAMES, MEASURES, type Measure } from '../measures';
 import { AREA_LABELS, DATA_SCHEDULES, DIRECTION_LABELS, GOAL_STATUS_LABELS, namesOf } from '../vocabulary';
 import {
@@ -72,7 +73,7 @@ export const GoalInput = v.pipe(
     unit: OptionalText({ max: 40 }),
     baseline: Optional(NumberField()),
     target: NumberField('Enter a target.'),
-    /** Null lets it follow from the baseline and target: see `directionOf`. */
+    /** Null lets it follow from the numbers or the wording: see `impliedDirection`. */
     direction: Optional(v.picklist(namesOf(DIRECTION_LABELS), 'Choose a direction.')),
     mastery: v.optional(MasteryInput, DEFAULT_MASTERY),
     instructions: OptionalText({ max: 2000, multiline: true }),
@@ -90,6 +91,11 @@ export const GoalInput = v.pipe(
   }),
   fieldRules((goal) => [
     ...levelProblems(goal.measure, goal),
+    goal.direction === null &&
+      impliedDirection(goal) === null && {
+        field: 'direction',
+        message: 'Choose whether higher or lower is better, or enter a baseline.',
+      },
     Boolean(MEASURES[goal.measure].hasUnit) &&
       goal.unit === null && { field: 'unit', message: 'Enter a unit, such as words correct per minute.' },
     ...goal.objectives.flatMap((objective, index) => [

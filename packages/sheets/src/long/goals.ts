@@ -1,7 +1,7 @@
 import {
   DEFAULT_MASTERY,
   directionOf,
-  MEASURES,
+  impliedDirection,
   MOST_OBJECTIVES,
   NO_SCORE,
   plainText,
@@ -83,16 +83,10 @@ function goalOf(
   const levels = levelsOf(own, values);
   const aim = levels.target === null ? (objectives.find(({ target }) => target !== null) ?? levels) : levels;
   const statedDirection = said(lines, (line) => line.direction);
-  const direction = directionOf({ ...aim, direction: statedDirection });
+  const direction = directionOf({ ...aim, text, measure: scale.measure, direction: statedDirection });
   const target = lines.find((line) => line.target)?.target;
   if (target && direction === 'increase' && values.level(target) < LOW_TARGET) values.checkNotCount(target);
-  if (
-    target &&
-    aim.baseline === null &&
-    !statedDirection &&
-    direction === 'increase' &&
-    !MEASURES[scale.measure ?? 'number'].bounded
-  ) {
+  if (target && !statedDirection && impliedDirection({ ...aim, text, measure: scale.measure }) === null) {
     reading.notices.push({
       cell: target.cell,
       message: 'Higher was taken to be better. If it is not, fill in Baseline or Direction.',

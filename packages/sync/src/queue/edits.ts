@@ -1,6 +1,6 @@
 /** What saving or deleting an entry does to the queue. */
 import {
-  formatScore,
+  formatOutcome,
   goalTitle,
   studentName,
   type Entry,
@@ -77,8 +77,7 @@ function confirmReplacing(
   unit: string | null,
 ) {
   if (context.wasWarnedOf(entryId, stored?.version ?? 'deleted')) return;
-  const reads =
-    stored && `${formatScore({ measure: stored.measure, unit }, stored)}, ${stored.sdiMinutes} min`;
+  const reads = stored && `${formatOutcome(stored, unit)}, ${stored.sdiMinutes} min`;
   throw new ApiError(
     'conflict',
     reads

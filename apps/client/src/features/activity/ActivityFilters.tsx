@@ -1,4 +1,4 @@
-import { goalTitle, memberName, ROLE_LABELS, type Entry, type StudentRecord } from '@iep/domain';
+import { goalTitle, isArchived, memberName, ROLE_LABELS, type Entry, type StudentRecord } from '@iep/domain';
 import type { Control } from 'react-hook-form';
 import { DateField } from '@/ui/form/DateField';
 import { SelectField } from '@/ui/form/Select';
@@ -16,13 +16,12 @@ export const passes = (entry: Entry, { goalId, authorId, from, to }: Partial<Fil
   (!to || entry.sessionDate <= to);
 
 export function ActivityFilters({ record, control }: { record: StudentRecord; control: Control<Filters> }) {
-  const archivedIds = record.ieps.filter(({ status }) => status === 'archived').map(({ id }) => id);
   const goals = [
     { value: '', label: 'All goals' },
     ...record.goals.map((goal) => ({
       value: goal.id,
       label: goalTitle(goal),
-      detail: archivedIds.includes(goal.iepId) ? 'Archived IEP' : undefined,
+      detail: isArchived(record, goal.iepId) ? 'Archived IEP' : undefined,
     })),
     { value: NO_GOAL, label: 'No goal' },
   ];
@@ -35,7 +34,7 @@ export function ActivityFilters({ record, control }: { record: StudentRecord; co
     })),
   ];
   return (
-    <SideBySide minWidth={150}>
+    <SideBySide minWidth={144}>
       <SelectField control={control} name="goalId" label="Goal" options={goals} />
       <SelectField control={control} name="authorId" label="Team member" options={members} />
       <DateField control={control} name="from" label="From" placeholder="Any date" />

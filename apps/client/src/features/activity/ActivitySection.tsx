@@ -57,7 +57,11 @@ function Activity({ record }: RecordProps) {
           <EmptyState
             icon="search"
             title="No entries match"
-            message="Widen the dates, or clear the filters."
+            message={
+              filters.from && filters.to && filters.from > filters.to
+                ? 'The From date is after the To date.'
+                : 'Widen the dates, or clear the filters.'
+            }
           />
         }
         header={

@@ -3,13 +3,14 @@ import {
   canChangeEntry,
   canVoidEntry,
   formatDate,
+  formatOutcome,
   type Entry,
   type StudentRecord,
 } from '@iep/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '@/data';
-import { outcomeOf, subjectOf } from '@/parts/entry-labels';
+import { subjectOf } from '@/parts/entry-labels';
 import { paths } from '@/parts/paths';
 import { joinDetails } from '@/parts/student-labels';
 import { Icon } from '@/ui/Icon';
@@ -69,7 +70,7 @@ export const EntryRow = memo(function EntryRow({
       color={scored ? 'text' : 'muted'}
       style={[{ flexShrink: 1 }, voided && { textDecorationLine: 'line-through' }]}
     >
-      {outcomeOf(entry, goal?.unit ?? null)}
+      {formatOutcome(entry, goal?.unit ?? null)}
     </Text>
   );
   const remarks = (

@@ -1,9 +1,8 @@
-import { canRecord, formatDate, studentName } from '@iep/domain';
+import { canRecord, formatDate, formatOutcome, studentName } from '@iep/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useActions, useCaseload, type RefusedEntry } from '@/data';
 import { ConfirmDialog } from '@/forms/ConfirmDialog';
-import { outcomeOf } from '@/parts/entry-labels';
 import { paths } from '@/parts/paths';
 import { gradeOf, joinDetails } from '@/parts/student-labels';
 import { findStudents } from '@/parts/student-search';
@@ -30,7 +29,7 @@ export function RefusedCard({ refused }: { refused: RefusedEntry }) {
   const heading = joinDetails(refused.studentName, goalTitle);
   const figures = joinDetails(
     formatDate(entry.sessionDate),
-    outcomeOf(entry, unit),
+    formatOutcome(entry, unit),
     `${entry.sdiMinutes} min`,
   );
   const openFor = (id: string) => {

@@ -5,14 +5,14 @@ import { HandoverOffers } from '@/parts/HandoverOffers';
 import { paths } from '@/parts/paths';
 import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
 import { joinDetails } from '@/parts/student-labels';
-import { findStudents, StudentSearch } from '@/parts/student-search';
+import { findStudents, NoStudentsMatch, StudentSearch } from '@/parts/student-search';
 import { useToday } from '@/parts/useToday';
 import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/CardList';
 import { Checkbox } from '@/ui/form/Checkbox';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/status';
+import { EmptyState, WholeScreenState } from '@/ui/status';
 import { TableCaptions } from '@/ui/table';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/theme';
@@ -23,14 +23,7 @@ const addButton = <Button kind="primary" icon="add" label="Add student" href={pa
 const joinButton = <Button kind="plain" label="Join a team with a code" href={paths.join} />;
 
 function NoMatches({ query, archived }: { query: string; archived: boolean }) {
-  if (query.trim())
-    return (
-      <EmptyState
-        icon="search"
-        title="No students match"
-        message="Check the spelling, or search by school or district ID."
-      />
-    );
+  if (query.trim()) return <NoStudentsMatch />;
   return archived ? (
     <EmptyState
       icon="archive"
@@ -58,14 +51,14 @@ export function CaseloadScreen() {
     return (
       <Screen title="Caseload">
         {status === 'ready' ? (
-          <EmptyState
+          <WholeScreenState
             icon="caseload"
             title="No students yet"
             message="Add a student, write a goal, and you’re ready to record."
           >
             {addButton}
             {joinButton}
-          </EmptyState>
+          </WholeScreenState>
         ) : (
           <RecordsUnavailable status={status} />
         )}
@@ -82,7 +75,7 @@ export function CaseloadScreen() {
       <CardList
         items={shown}
         keyOf={(record) => record.student.id}
-        renderItem={(record) => <StudentRow record={record} today={today} />}
+        renderItem={(record) => <StudentRow record={record} today={today} amongArchived={archived} />}
         captions={twoPanes ? <TableCaptions columns={CASELOAD_COLUMNS} /> : null}
         footer={joinButton}
         empty={<NoMatches query={query} archived={archived} />}

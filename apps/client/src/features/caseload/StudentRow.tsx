@@ -12,6 +12,7 @@ import { paths } from '@/parts/paths';
 import { Avatar, gradeOf, initialsOf, joinDetails, useStudentLabel } from '@/parts/student-labels';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/status';
 import { themedStyles } from '@/ui/styles';
 import { Cell } from '@/ui/table';
 import { Tap } from '@/ui/Tap';
@@ -32,9 +33,11 @@ const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(
 export const StudentRow = memo(function StudentRow({
   record,
   today,
+  amongArchived,
 }: {
   record: StudentRecord;
   today: CalendarDate;
+  amongArchived: boolean;
 }) {
   const styles = useStyles();
   const { twoPanes: asTable, wide } = useLayout();
@@ -43,7 +46,14 @@ export const StudentRow = memo(function StudentRow({
   const lastDate = entries.at(-1)?.sessionDate;
   const lastEntry = lastDate && formatRecentDate(lastDate, today);
   const iep = currentIep(record);
-  const badges = <StandingBadges record={record} today={today} most={wide ? 4 : 1} />;
+  const badges =
+    amongArchived && canRecord(record) ? (
+      <Row>
+        <Badge icon="archive" tone="neutral" label="Earlier IEP archived" />
+      </Row>
+    ) : (
+      <StandingBadges record={record} today={today} most={wide ? 4 : 1} />
+    );
   const identity = (detail: string) => (
     <Row gap="md" grow={!asTable}>
       <Avatar initials={initialsOf(studentName(student))} />

@@ -7,7 +7,7 @@ import {
   type Goal,
   type Iep,
 } from '@iep/domain';
-import { useActions } from '@/data';
+import { newId, useActions } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
@@ -19,7 +19,7 @@ import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { RichTextField } from '@/ui/form/RichTextField';
 import { TextField } from '@/ui/form/TextField';
 import { Card } from '@/ui/layout';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { useToast } from '@/ui/Toast';
 import { goalValues, toGoalInput } from './goal-values';
 import { GoalPreview } from './GoalPreview';
@@ -37,11 +37,17 @@ function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
   const studentId = record.student.id;
   const parent = goal ? paths.goal(studentId, goal.id) : paths.student(studentId);
   const goBack = useGoBack(parent);
+  const entries = record.entries.filter(({ goalId }) => goalId === goal?.id);
+  const recorded = entries.length > 0 ? goal : undefined;
   const state = useDraftedForm({
     schema: GoalInput,
     blank: () => goalValues(iep.id, goal),
     toInput: toGoalInput,
-    check: (input) => goalDatesProblem(input, iep),
+    check: (input, { sameUnit }) =>
+      goalDatesProblem(input, iep) ??
+      (recorded?.unit && input.unit !== recorded.unit && !sameUnit
+        ? { field: 'unit', message: 'This goal has entries. Confirm below that it is the same unit.' }
+        : null),
     draftKey: goal ? `goal:${goal.id}` : `new-goal:${iep.id}`,
     studentId,
     save: (input, { id }) => saveGoal(studentId, id, input),
@@ -51,13 +57,17 @@ function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
     },
   });
   const { form, control } = state;
-  const entries = record.entries.filter(({ goalId }) => goalId === goal?.id);
 
-  function overwrite() {
-    const stored = record.goals.find(({ id }) => id === form.getValues('id'));
-    form.setValue('version', goalValues(iep.id, stored).version);
-    void state.submit();
-  }
+  const rivalry = {
+    isNew: !goal,
+    discardMine: state.discardDraft,
+    keepMine: () =>
+      state.saveChanges((values) =>
+        goal
+          ? values
+          : { ...values, objectives: values.objectives.map((each) => ({ ...each, id: newId() })) },
+      ),
+  };
 
   return (
     <FormScreen
@@ -66,7 +76,7 @@ function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
       parent={parent}
       state={state}
       saveLabel="Save goal"
-      onOverwrite={overwrite}
+      rivalry={rivalry}
       aside={<GoalPreview record={record} control={control} />}
     >
       <Card>
@@ -87,7 +97,7 @@ function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
         />
       </Card>
       <Card>
-        <MeasureFields control={control} locked={entries.length > 0 && goal?.measure !== null} />
+        <MeasureFields form={form} recorded={recorded} />
       </Card>
       <ObjectiveList
         form={form}

@@ -20,7 +20,7 @@ export function GoalPreview({ record, control }: { record: StudentRecord; contro
       <RichText markup={goal.text} />
       <GoalChart progress={goalProgress(record, goal)} height={220} />
       <Text variant="small" color="muted">
-        Met when the target is reached in {formatMastery(goal.mastery)}.
+        Counts as met once the target is reached in {formatMastery(goal.mastery)}.
       </Text>
     </Card>
   );

@@ -1,10 +1,18 @@
-import { DIRECTION_LABELS, directionOf, MEASURE_NAMES, MEASURES } from '@iep/domain';
+import {
+  DIRECTION_LABELS,
+  impliedDirection,
+  MEASURE_NAMES,
+  MEASURES,
+  type Goal,
+  type Measure,
+} from '@iep/domain';
 import { useWatch } from 'react-hook-form';
 import { toLevel } from '@/forms/typed-values';
-import { ChoiceField } from '@/ui/form/Choices';
+import { Checkbox } from '@/ui/form/Checkbox';
+import { ChoiceField, optionsOf } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Notice } from '@/ui/status';
-import { type GoalControl } from './goal-values';
+import type { GoalControl, GoalFormApi } from './goal-values';
 import { LevelFields } from './LevelFields';
 
 const MEASURE_OPTIONS = MEASURE_NAMES.map((value) => ({
@@ -13,22 +21,57 @@ const MEASURE_OPTIONS = MEASURE_NAMES.map((value) => ({
   detail: MEASURES[value].example,
 }));
 
-function DirectionNotice({ control }: { control: GoalControl }) {
-  const [baseline, target, direction] = useWatch({ control, name: ['baseline', 'target', 'direction'] });
-  const isFalling =
-    (direction || directionOf({ baseline: toLevel(baseline), target: toLevel(target) })) === 'decrease';
-  return (
-    isFalling && (
-      <Notice
-        icon="falling"
-        message={`${DIRECTION_LABELS.decrease} for this goal. You can change that under More options.`}
+/** Asks which way is better when the goal does not say, and points it out when that is down. */
+function DirectionField({ control }: { control: GoalControl }) {
+  const [text, measure, baseline, target, direction] = useWatch({
+    control,
+    name: ['text', 'measure', 'baseline', 'target', 'direction'],
+  });
+  if (measure === '' || target === '') return null;
+  const implied = impliedDirection({ text, measure, baseline: toLevel(baseline), target: toLevel(target) });
+  if (implied === null) {
+    return (
+      <ChoiceField
+        control={control}
+        name="direction"
+        label="Which way is progress?"
+        size="tile"
+        options={optionsOf(DIRECTION_LABELS)}
       />
-    )
+    );
+  }
+  const used = direction === 'increase' || direction === 'decrease' ? direction : implied;
+  if (used === 'increase' && implied === 'increase') return null;
+  return (
+    <Notice
+      icon={used === 'increase' ? 'rising' : 'falling'}
+      message={`${DIRECTION_LABELS[used]} for this goal. You can change that under More options.`}
+    />
   );
 }
 
-export function MeasureFields({ control, locked }: { control: GoalControl; locked: boolean }) {
-  const measure = useWatch({ control, name: 'measure' });
+/** `recorded` is the stored goal, if it has entries. */
+export function MeasureFields({ form, recorded }: { form: GoalFormApi; recorded?: Goal }) {
+  const { control } = form;
+  const [measure, unit, sameUnit] = useWatch({ control, name: ['measure', 'unit', 'sameUnit'] });
+  const locked = Boolean(recorded?.measure);
+
+  /** Yes and No are stored as 1 and 0, which mean something else in any other measure. */
+  function clearLevels(next: string) {
+    if (
+      ![measure, next as Measure].some((name) => name !== '' && MEASURES[name].valueNames) ||
+      next === measure
+    )
+      return;
+    for (const prefix of [
+      '',
+      ...form.getValues('objectives').map((_, index) => `objectives.${index}.` as const),
+    ] as const) {
+      form.setValue(`${prefix}baseline`, '');
+      form.setValue(`${prefix}target`, '');
+    }
+  }
+
   return (
     <>
       <ChoiceField
@@ -38,6 +81,7 @@ export function MeasureFields({ control, locked }: { control: GoalControl; locke
         size="tile"
         options={locked ? MEASURE_OPTIONS.filter(({ value }) => value === measure) : MEASURE_OPTIONS}
         hint={locked ? 'The measure can’t change once a goal has entries.' : undefined}
+        onChange={clearLevels}
       />
       {measure !== '' && MEASURES[measure].hasUnit && (
         <TextField
@@ -48,8 +92,16 @@ export function MeasureFields({ control, locked }: { control: GoalControl; locke
           autoCapitalize="none"
         />
       )}
+      {recorded?.unit && unit.trim() !== recorded.unit && (
+        <Checkbox
+          label="It is the same unit, worded differently"
+          detail="Past scores will show the new wording. To measure something else, retire this goal and add another."
+          checked={sameUnit}
+          onChange={(checked) => form.setValue('sameUnit', checked)}
+        />
+      )}
       <LevelFields control={control} />
-      <DirectionNotice control={control} />
+      <DirectionField control={control} />
     </>
   );
 }

@@ -8,15 +8,7 @@ import { TextField } from '@/ui/form/TextField';
 import { Card, SideBySide } from '@/ui/layout';
 import type { GoalControl } from './goal-values';
 
-const FOLDED_FIELDS = [
-  'area',
-  'direction',
-  'mastery',
-  'instructions',
-  'dataSchedule',
-  'startDate',
-  'dueDate',
-] as const;
+const FOLDED_FIELDS = ['area', 'mastery', 'instructions', 'dataSchedule', 'startDate', 'dueDate'] as const;
 const SCHEDULE_OPTIONS = Object.entries(DATA_SCHEDULES).map(([value, { label }]) => ({ value, label }));
 
 export function MoreOptions({ control }: { control: GoalControl }) {
@@ -38,7 +30,7 @@ export function MoreOptions({ control }: { control: GoalControl }) {
           control={control}
           name="direction"
           label="Direction"
-          options={optionsOf({ '': 'From baseline to target', ...DIRECTION_LABELS })}
+          options={optionsOf({ '': 'From the baseline and the wording', ...DIRECTION_LABELS })}
         />
         <SideBySide minWidth={200}>
           <DateField

@@ -8,9 +8,9 @@ import { SelectField } from '@/ui/form/Select';
 import { Card, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
-import { objectiveValues } from './goal-values';
+import { objectiveValues, type GoalFormApi } from './goal-values';
 import { LevelFields } from './LevelFields';
-import { Suggestions, type GoalFormApi, type Suggestion } from './Suggestions';
+import { Suggestions, type Suggestion } from './Suggestions';
 
 interface ObjectiveListProps {
   form: GoalFormApi;

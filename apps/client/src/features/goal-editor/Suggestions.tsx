@@ -8,7 +8,7 @@ import {
   type Student,
 } from '@iep/domain';
 import { useState } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useActions, useEntitlement } from '@/data';
 import { orNull, toLevel } from '@/forms/typed-values';
@@ -18,16 +18,12 @@ import { Dialog } from '@/ui/Dialog';
 import { Divider, Column, Row } from '@/ui/layout';
 import { Badge, Loading, Notice } from '@/ui/status';
 import { RichText, Text } from '@/ui/Text';
-import type { GoalControl, GoalValues } from './goal-values';
+import type { GoalFormApi, GoalValues } from './goal-values';
 
 export interface Suggestion {
   text: string;
   target: number;
 }
-
-export type GoalFormApi = Pick<UseFormReturn<GoalValues>, 'getValues' | 'setError'> & {
-  control: GoalControl;
-};
 
 interface SuggestionsProps {
   form: GoalFormApi;

@@ -2,12 +2,14 @@ import {
   DEFAULT_MASTERY,
   directionOf,
   GoalInput,
+  impliedDirection,
+  MEASURES,
   parseNumber,
   type Goal,
   type Measure,
   type Objective,
 } from '@iep/domain';
-import type { Control } from 'react-hook-form';
+import type { Control, UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { newId } from '@/data';
 import { asTyped, orNull, toLevel } from '@/forms/typed-values';
@@ -24,7 +26,7 @@ export const objectiveValues = (objective?: Partial<Objective>) => ({
 
 export function goalValues(iepId: string, goal?: Goal) {
   const mastery = goal?.mastery ?? DEFAULT_MASTERY;
-  const setByHand = goal && goal.direction !== directionOf({ ...goal, direction: null });
+  const setByHand = goal && goal.direction !== impliedDirection(goal);
   return {
     id: goal?.id ?? newId(),
     version: (goal?.version ?? 0) + 1,
@@ -34,6 +36,8 @@ export function goalValues(iepId: string, goal?: Goal) {
     area: asTyped(goal?.area),
     measure: (goal?.measure ?? '') as Measure | '',
     unit: asTyped(goal?.unit),
+    /** Confirms that a new unit only rewords the one that past scores were taken in. */
+    sameUnit: false,
     baseline: asTyped(goal?.baseline),
     target: asTyped(goal?.target),
     direction: setByHand ? goal.direction : '',
@@ -49,6 +53,9 @@ export function goalValues(iepId: string, goal?: Goal) {
 
 export type GoalValues = ReturnType<typeof goalValues>;
 export type GoalControl = Control<GoalValues, unknown, unknown>;
+export type GoalFormApi = Pick<UseFormReturn<GoalValues>, 'getValues' | 'setValue' | 'setError'> & {
+  control: GoalControl;
+};
 
 const levelsOf = (typed: Record<'baseline' | 'target' | 'dueDate', string>) => ({
   baseline: toLevel(typed.baseline),
@@ -59,6 +66,7 @@ const levelsOf = (typed: Record<'baseline' | 'target' | 'dueDate', string>) => (
 export const toGoalInput = (values: GoalValues) => ({
   ...values,
   ...levelsOf(values),
+  unit: values.measure !== '' && MEASURES[values.measure].hasUnit ? values.unit : null,
   area: orNull(values.area),
   direction: orNull(values.direction),
   startDate: orNull(values.startDate),

@@ -7,7 +7,7 @@ import { paths } from '@/parts/paths';
 import { usePaywall } from '@/parts/subscription';
 import type { GoalProps } from '@/parts/withGoal';
 import { MoreMenu, type MenuItem } from '@/ui/Dialog';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { useToast } from '@/ui/Toast';
 
 const RETIRES = 'No more entries can be recorded for it. Its data stays in Activity and in reports.';

@@ -26,8 +26,8 @@ import { GoalMenu } from './GoalMenu';
 import { ObjectiveCard } from './ObjectiveCard';
 
 function masterySentence({ aim, mastery: { firstMetOn, stillMeeting } }: Progress): string {
-  const rule = `Met when the target is reached in ${formatMastery(aim.mastery)}.`;
-  if (!firstMetOn) return `${rule} Due ${formatDate(aim.dueDate)}.`;
+  const rule = `Counts as met once the target is reached in ${formatMastery(aim.mastery)}.`;
+  if (!firstMetOn) return `${rule} Not met yet. Due ${formatDate(aim.dueDate)}.`;
   return `${rule} First met on ${formatDate(firstMetOn)}, ${stillMeeting ? 'and still meeting it' : 'but not meeting it now'}.`;
 }
 

@@ -1,5 +1,5 @@
 import { AcceptInviteInput, countOf } from '@iep/domain';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useAccount, useActions } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useSchemaForm } from '@/forms/useSchemaForm';
@@ -9,10 +9,11 @@ import { TextField } from '@/ui/form/TextField';
 import { Card } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
+import { useGoHome } from '@/ui/useLeaving';
 
 export function JoinScreen() {
   const { code = '' } = useLocalSearchParams<{ code?: string }>();
-  const router = useRouter();
+  const goHome = useGoHome();
   const toast = useToast();
   const { acceptInvite } = useActions();
   const state = useSchemaForm({
@@ -20,8 +21,8 @@ export function JoinScreen() {
     initial: { code },
     async save(input) {
       const studentIds = await acceptInvite(input);
-      toast({ message: `${countOf(studentIds.length, 'student')} added to your caseload` });
-      router.dismissTo(paths.caseload);
+      toast({ message: `You’re on the team for ${countOf(studentIds.length, 'student')}` });
+      goHome();
     },
   });
   return (
@@ -35,7 +36,6 @@ export function JoinScreen() {
           hint={`It works only if it was sent to ${useAccount().email}.`}
           autoCapitalize="characters"
           autoCorrect={false}
-          onSubmitEditing={state.submit}
         />
       </Card>
       {code !== '' && <OpenInApp />}

@@ -16,7 +16,7 @@ import { useFieldArray } from 'react-hook-form';
 import { newId, useActions } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { asTyped, toLevel } from '@/forms/typed-values';
-import { useSchemaForm } from '@/forms/useSchemaForm';
+import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { IepDateFields } from '@/parts/IepDateFields';
 import { LevelField } from '@/parts/LevelField';
@@ -27,7 +27,7 @@ import { today } from '@/parts/useToday';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Checkbox } from '@/ui/form/Checkbox';
 import { Card } from '@/ui/layout';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 
@@ -54,22 +54,24 @@ function NextIepForm({ record, iep }: RecordProps & { iep: Iep }) {
   const [goals] = useState(() => goalsOf(record, iep.id).map((goal) => goalProgress(record, goal)));
   const startDate = iep.status === 'active' && iep.endDate < today() ? addDays(iep.endDate, 1) : today();
 
-  const state = useSchemaForm({
+  const state = useDraftedForm({
     schema: NextIepInput,
-    initial: {
+    draftKey: `next-iep:${iep.id}`,
+    studentId,
+    blank: () => ({
       previousIepId: iep.id,
       startDate,
       endDate: defaultIepEnd(startDate),
       carriedGoals: goals
         .filter(({ goal, outlook }) => goal.status === 'active' && outlook !== 'met')
         .map(carried),
-    },
+    }),
     toInput: (values) => ({
       ...values,
       carriedGoals: values.carriedGoals.map((goal) => ({ ...goal, baseline: toLevel(goal.baseline) })),
     }),
-    async save(input) {
-      await startNextIep(studentId, nextIepId, input);
+    save: (input) => startNextIep(studentId, nextIepId, input),
+    onSaved() {
       toast({ message: 'The next IEP has started' });
       goBack();
     },

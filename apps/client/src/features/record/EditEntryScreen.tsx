@@ -10,7 +10,7 @@ import { useStudentLabel } from '@/parts/student-labels';
 import { behindPaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { useAttempt, useToast } from '@/ui/Toast';
 import { entryFormRules } from './entry-form';
 import { entryValues, recordableGoals } from './entry-values';
@@ -91,7 +91,14 @@ function EditEntry({ record }: RecordProps) {
   const [entry] = useState(() => refusedEntry ?? record.entries.find(({ id }) => id === entryId));
   const [isOutOfReach] = useState(state !== 'online' && !pendingIds.has(entryId) && !refusedEntry);
   const iep = activeIep(record);
-  if (!entry) return <DeadEnd title="Entry not found" message="This entry has been deleted." />;
+  if (!entry)
+    return (
+      <DeadEnd
+        parent={paths.activity(record.student.id)}
+        title="Entry not found"
+        message="This entry has been deleted."
+      />
+    );
   if (!iep || !(refusedEntry ?? canChangeEntry(record, entry, userId))) {
     return <DeadEnd title="Read-only" message="You can change only your own entries, on an active IEP." />;
   }

@@ -41,9 +41,9 @@ export function EntryFields({ form, iep, goals, timer }: EntryFieldsProps) {
   return (
     <>
       <SubjectPicker form={form} goals={goals} />
-      {missedReason === '' && (
+      {(missedReason === '' || timer?.startedAt !== undefined) && (
         <Card>
-          {measure !== '' && (
+          {measure !== '' && missedReason === '' && (
             <>
               <ScoreInput form={form} measure={measure} unit={unit} />
               <Divider />

@@ -1,7 +1,7 @@
-import { formatDate, goalProgress, type StudentRecord } from '@iep/domain';
+import { formatDate, formatOutcome, goalProgress, type StudentRecord } from '@iep/domain';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { outcomeOf, subjectOf } from '@/parts/entry-labels';
+import { subjectOf } from '@/parts/entry-labels';
 import { ProgressFigures } from '@/parts/ProgressFigures';
 import { GoalChart } from '@/ui/chart/GoalChart';
 import { Card, Column, Divider, Row } from '@/ui/layout';
@@ -30,7 +30,7 @@ export function GoalSoFar({ record, control }: { record: StudentRecord; control:
               {formatDate(entry.sessionDate)}
             </Text>
             <Text style={{ flex: 1 }}>
-              {entry.voidReason === null ? outcomeOf(entry, whole.goal.unit) : 'Voided'}
+              {entry.voidReason === null ? formatOutcome(entry, whole.goal.unit) : 'Voided'}
             </Text>
           </Row>
         ))}

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { Elapsed } from '@/parts/timers';
 import { Button } from '@/ui/Button';
 import { describedBy, Field } from '@/ui/form/Field';
@@ -13,10 +14,17 @@ const LABEL = 'SDI minutes';
 const SNUG = { paddingHorizontal: 10 };
 
 export function MinutesInput({ form, timer }: { form: EntryFormApi; timer?: MinutesTimer }) {
-  const { value, setValue, error, focusRef, messageId } = useField<string, EntryValues>({
+  const {
+    value,
+    setValue,
+    error: refusal,
+    focusRef,
+    messageId,
+  } = useField<string, EntryValues>({
     control: form.control,
     name: 'sdiMinutes',
   });
+  const error = useWatch({ control: form.control, name: 'minutesQuestion' }) || refusal;
   const startedAt = timer?.startedAt;
   return (
     <Field label={LABEL} messageId={messageId} error={error}>
@@ -30,7 +38,10 @@ export function MinutesInput({ form, timer }: { form: EntryFormApi; timer?: Minu
             placeholder="0"
             invalid={Boolean(error)}
             value={value}
-            onChangeText={setValue}
+            onChangeText={(typed) => {
+              form.setValue('minutesQuestion', '');
+              setValue(typed);
+            }}
           />
         </Column>
         {[5, 15].map((minutes) => (

@@ -1,22 +1,23 @@
-import { activeIep, type Iep } from '@iep/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { activeIep, formatOutcome, type Iep } from '@iep/domain';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { newId, useAccount, useActions } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
-import { outcomeOf } from '@/parts/entry-labels';
 import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
 import { behindPaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { useToast } from '@/ui/Toast';
 import { entryFormRules } from './entry-form';
 import { entryValues, hasData, recordableGoals, suggestedSubject } from './entry-values';
 import { EntryFields } from './EntryFields';
 import { GoalSoFar } from './GoalSoFar';
+import { OldDraftDialog } from './OldDraftDialog';
 import { useMinutesTimer } from './useMinutesTimer';
+import { useTodayUntilUsed } from './useTodayUntilUsed';
 
 function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
   const { goalId } = useLocalSearchParams<{ goalId?: string }>();
@@ -27,6 +28,7 @@ function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
   const name = useStudentLabel(record.student);
   const goBack = useGoBack(paths.student(studentId));
   const goals = recordableGoals(record, iep.id);
+  const inFront = useIsFocused();
   const [entryId] = useState(newId);
 
   const state = useDraftedForm({
@@ -40,15 +42,14 @@ function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
     save: (input) => saveEntry(studentId, entryId, input),
     onSaved(input) {
       const unit = goals.find(({ id }) => id === input.goalId)?.unit ?? null;
-      const outcome = input.value === null ? 'entry' : outcomeOf(input, unit);
+      const outcome = input.value === null ? 'entry' : formatOutcome(input, unit);
       toast({ message: `Saved ${outcome} for ${name}`, undo: () => deleteEntry(studentId, entryId) });
       goBack();
     },
   });
   const { form } = state;
-  const timer = useMinutesTimer(studentId, form, (message) =>
-    form.setError('sdiMinutes', { message }, { shouldFocus: true }),
-  );
+  const timer = useMinutesTimer(iep.id, form);
+  useTodayUntilUsed(form);
 
   return (
     <FormScreen
@@ -62,6 +63,14 @@ function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
       aside={<GoalSoFar record={record} control={form.control} />}
     >
       <EntryFields form={form} iep={iep} goals={goals} timer={timer} />
+      {inFront && state.restored && (
+        <OldDraftDialog
+          draft={state.restored}
+          goals={goals}
+          askedGoalId={goalId}
+          onDiscard={state.discardDraft}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -13,7 +13,11 @@ const LABEL = 'Goal or objective';
 
 function subjectOptions(goals: Goal[], chosenObjectiveId: string) {
   const forGoal = (goal: Goal) => [
-    { value: `${goal.id}/`, label: goalTitle(goal) },
+    {
+      value: `${goal.id}/`,
+      label: goalTitle(goal),
+      detail: goal.title === null && goalTitle(goal).endsWith('…') ? plainText(goal.text) : undefined,
+    },
     ...goal.objectives
       .filter(({ id, status }) => status === 'active' || id === chosenObjectiveId)
       .map(({ id, text }) => ({
@@ -43,9 +47,11 @@ export function SubjectPicker({ form, goals }: { form: EntryFormApi; goals: Goal
 
   function choose(subject: string) {
     const [nextGoalId = '', nextObjectiveId = ''] = subject.split('/');
-    const measure = goals.find(({ id }) => id === nextGoalId)?.measure ?? '';
-    // A 3 on a rubric must not turn into 3%.
-    if (measure !== form.getValues('measure')) form.setValue('value', '');
+    const next = goals.find(({ id }) => id === nextGoalId);
+    const measure = next?.measure ?? '';
+    // A 3 on a rubric must not turn into 3%, nor 52 words into 52 minutes.
+    if (measure !== form.getValues('measure') || (goal && next?.unit !== goal.unit))
+      form.setValue('value', '');
     form.setValue('measure', measure);
     form.setValue('goalId', nextGoalId);
     form.setValue('objectiveId', nextObjectiveId);

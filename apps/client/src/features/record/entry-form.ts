@@ -1,6 +1,6 @@
 import { EntryInput, futureDateProblem, type FieldProblem, type Goal } from '@iep/domain';
 import { today } from '@/parts/useToday';
-import { toEntryInput } from './entry-values';
+import { toEntryInput, type EntryValues } from './entry-values';
 
 /** A draft can outlive the goal that it was started for. */
 function subjectProblem({ goalId, objectiveId, measure }: EntryInput, goals: Goal[]): FieldProblem | null {
@@ -17,5 +17,8 @@ function subjectProblem({ goalId, objectiveId, measure }: EntryInput, goals: Goa
 export const entryFormRules = (goals: Goal[]) => ({
   schema: EntryInput,
   toInput: toEntryInput,
-  check: (input: EntryInput) => subjectProblem(input, goals) ?? futureDateProblem(input.sessionDate, today()),
+  check: (input: EntryInput, { minutesQuestion }: EntryValues) =>
+    subjectProblem(input, goals) ??
+    futureDateProblem(input.sessionDate, today()) ??
+    (minutesQuestion && !input.missedReason ? { field: 'sdiMinutes', message: minutesQuestion } : null),
 });

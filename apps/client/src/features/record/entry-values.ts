@@ -7,6 +7,7 @@ import {
   type Entry,
   type Goal,
   type Measure,
+  type MissedReason,
   type Score,
   type StudentRecord,
 } from '@iep/domain';
@@ -45,12 +46,17 @@ export const entryValues = (entry: Partial<Entry> & Pick<Entry, 'iepId'>) => ({
   objectiveId: asTyped(entry.objectiveId),
   measure: (entry.measure ?? '') as Measure | '',
   sessionDate: entry.sessionDate ?? today(),
+  openedOn: today(),
   correct: asTyped(entry.correct),
   attempts: asTyped(entry.attempts),
   /** The taps behind a trials score, `+` for correct and `-` for incorrect, so that they can be undone. */
   taps: '',
   value: asTyped(entry.value),
   sdiMinutes: entry.sdiMinutes ? String(entry.sdiMinutes) : '',
+  /** A running timer makes the form worth keeping, so that its minutes go to the goal that it was started for. */
+  isTimed: false,
+  /** Asked when a timer could not be trusted. It holds the save back until the minutes are set. */
+  minutesQuestion: '',
   missedReason: asTyped(entry.missedReason),
   note: asTyped(entry.note),
 });
@@ -62,9 +68,16 @@ export type EntryFormApi = Pick<UseFormReturn<EntryValues>, 'getValues' | 'setVa
 };
 
 export const hasData = (values: EntryValues): boolean =>
-  [values.correct, values.attempts, values.value, values.sdiMinutes, values.missedReason, values.note].some(
-    Boolean,
-  );
+  [
+    values.correct,
+    values.attempts,
+    values.value,
+    values.sdiMinutes,
+    values.missedReason,
+    values.note,
+    values.isTimed,
+    values.minutesQuestion,
+  ].some(Boolean);
 
 function scoreOf({ measure, ...typed }: EntryValues): Score {
   if (measure === '') return NO_SCORE;
@@ -82,8 +95,8 @@ export const toEntryInput = (values: EntryValues) => ({
   recordedAt: values.recordedAt || new Date().toISOString(),
   goalId: orNull(values.goalId),
   objectiveId: orNull(values.objectiveId),
-  measure: orNull(values.measure),
-  missedReason: orNull(values.missedReason),
+  measure: values.measure || null,
+  missedReason: orNull(values.missedReason) as MissedReason | null,
 });
 
 /** Adds to a whole number in the form, as a stepper does. */
@@ -93,5 +106,6 @@ export function step(
   by: number,
 ): void {
   form.setValue(name, String(Math.max(0, (parseNumber(form.getValues(name)) || 0) + by)));
+  if (name === 'sdiMinutes') form.setValue('minutesQuestion', '');
   form.clearErrors([name, 'value']);
 }

@@ -4,13 +4,19 @@ import { step, type EntryFormApi } from './entry-values';
 
 export type MinutesTimer = ReturnType<typeof useMinutesTimer>;
 
-/** The student's timer, tied to the form's minutes. */
-export function useMinutesTimer(studentId: string, form: EntryFormApi, ask: (question: string) => void) {
-  const { startedAt, start, clear } = useTimer(studentId);
+/** The IEP's timer, tied to the form's minutes. */
+export function useMinutesTimer(iepId: string, form: EntryFormApi) {
+  const timer = useTimer(iepId);
 
-  /** Adds the time to the minutes. False if the person has to say how long the session really was. */
-  function stop(): boolean {
-    if (startedAt === undefined) return true;
+  function start() {
+    timer.start();
+    form.setValue('isTimed', true);
+  }
+
+  /** Adds the time to the minutes, or asks how long the session really was. */
+  function stop() {
+    const startedAt = timer.take();
+    if (startedAt === undefined) return;
     const now = Date.now();
     const minutes = timedMinutes(startedAt, now);
     if (minutes === null) {
@@ -18,13 +24,12 @@ export function useMinutesTimer(studentId: string, form: EntryFormApi, ask: (que
         now < startedAt
           ? 'The clock changed while the timer ran'
           : `The timer ran for ${formatElapsed(now - startedAt)}`;
-      ask(`${cause}. How many minutes was the session?`);
+      form.setValue('minutesQuestion', `${cause}. How many minutes was the session?`);
     } else {
       step(form, 'sdiMinutes', minutes);
     }
-    clear();
-    return minutes !== null;
+    form.setValue('isTimed', false);
   }
 
-  return { startedAt, start, stop };
+  return { startedAt: timer.startedAt, start, stop };
 }

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useDrafts } from '@/data';
 import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
@@ -9,18 +10,25 @@ import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { PdfPages } from '@/ui/pdf/PdfPages';
 import { Screen } from '@/ui/Screen';
-import { useColors, useLayout } from '@/ui/theme';
+import { space, useColors, useLayout } from '@/ui/theme';
 import { useAttempt, useToast } from '@/ui/Toast';
+import { ReadingView } from './ReadingView';
+import { notesKey } from './report-values';
 import { useGeneratedReport } from './ReportLayout';
 
 const ZOOM_STEP = 0.5;
 const MOST_ZOOM = 3;
 
-function FileActions({ file }: { file: OutputFile }) {
+function FileActions({ file, studentId }: { file: OutputFile; studentId: string }) {
+  const drafts = useDrafts();
   const toast = useToast();
   const { wide } = useLayout();
   const attempt = useAttempt();
-  const save = async () => (await saveFile(file)) && toast({ message: 'Report saved' });
+  async function save() {
+    if (!(await saveFile(file))) return;
+    drafts.remove(notesKey(studentId));
+    toast({ message: 'Report saved' });
+  }
   return (
     <Row>
       <Button icon="print" label="Print" iconOnly={!wide} onPress={() => attempt(printPdf(file))} />
@@ -39,45 +47,62 @@ function FileActions({ file }: { file: OutputFile }) {
 function PdfViewer({ record }: RecordProps) {
   const [file] = useGeneratedReport();
   const [zoom, setZoom] = useState(1);
+  const [reading, setReading] = useState(false);
   const { wide } = useLayout();
   const { sunken } = useColors();
   const name = useStudentLabel(record.student);
   const builder = paths.report(record.student.id);
   if (!file) return <Redirect href={builder} />;
+  const fileActions = <FileActions file={file} studentId={record.student.id} />;
   return (
     <Screen
       title={name}
       subtitle="Progress report"
       parent={builder}
       width="full"
-      footer={!wide && <FileActions file={file} />}
+      footer={!wide && fileActions}
       actions={
         <>
-          <Row gap="none">
+          {!wide && (
             <Button
-              kind="plain"
-              iconOnly
-              icon="zoomOut"
-              label="Zoom out"
-              disabled={zoom <= 1}
-              onPress={() => setZoom(zoom - ZOOM_STEP)}
+              kind="soft"
+              icon={reading ? 'report' : 'largeText'}
+              label={reading ? 'Pages' : 'Large text'}
+              onPress={() => setReading(!reading)}
+              style={{ paddingHorizontal: space.md }}
             />
-            <Button
-              kind="plain"
-              iconOnly
-              icon="zoomIn"
-              label="Zoom in"
-              disabled={zoom >= MOST_ZOOM}
-              onPress={() => setZoom(zoom + ZOOM_STEP)}
-            />
-          </Row>
-          {wide && <FileActions file={file} />}
+          )}
+          {wide && (
+            <Row gap="none">
+              <Button
+                kind="plain"
+                iconOnly
+                icon="zoomOut"
+                label="Zoom out"
+                disabled={zoom <= 1}
+                onPress={() => setZoom(zoom - ZOOM_STEP)}
+              />
+              <Button
+                kind="plain"
+                iconOnly
+                icon="zoomIn"
+                label="Zoom in"
+                disabled={zoom >= MOST_ZOOM}
+                onPress={() => setZoom(zoom + ZOOM_STEP)}
+              />
+            </Row>
+          )}
+          {wide && fileActions}
         </>
       }
     >
-      <View style={{ flex: 1, backgroundColor: sunken }}>
-        <PdfPages bytes={file.bytes} zoom={zoom} />
-      </View>
+      {reading && !wide ? (
+        <ReadingView model={file.model} />
+      ) : (
+        <View style={{ flex: 1, backgroundColor: sunken }}>
+          <PdfPages bytes={file.bytes} zoom={wide ? zoom : 1} />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { Screen, ScreenBody } from '@/ui/Screen';
 import { useLayout } from '@/ui/theme';
 import { useShortcut } from '@/ui/useShortcut';
 import { LivePreview } from './LivePreview';
-import { reportValues, toReportOptions } from './report-values';
+import { goalsInRange, notesKey, reportValues, toReportOptions } from './report-values';
 import { ReportFields } from './ReportFields';
 import { useGeneratedReport } from './ReportLayout';
 import { useMakeReport } from './useMakeReport';
@@ -25,29 +25,29 @@ function ReportBuilder({ record }: RecordProps) {
   const makeReport = useMakeReport(record);
   const [, setGenerated] = useGeneratedReport();
   const studentId = record.student.id;
-  const notesKey = `report-notes:${studentId}`;
 
   const state = useSchemaForm({
     schema: ReportOptions,
-    initial: { ...reportValues(record, today()), notes: drafts.get<string>(notesKey) ?? '' },
+    initial: { ...reportValues(record, today()), notes: drafts.get<string>(notesKey(studentId)) ?? '' },
     toInput: (values) => toReportOptions(record, values),
     async save(options) {
+      if (options.goalIds.length === 0 && goalsInRange(record, options).length > 0)
+        throw new Error('Choose at least one goal.');
       setGenerated(await makeReport(options));
-      drafts.remove(notesKey);
       router.push(paths.reportPdf(studentId));
     },
   });
   const { form, control } = state;
   useShortcut('mod+enter', state.submit);
-  // The notes are the only part that takes time to write, and the full name must not be stored.
+  // The notes are kept until the PDF is saved. The full name must not be stored.
   useEffect(
     () =>
       form.subscribe({
         name: 'notes',
         formState: { values: true },
-        callback: ({ values }) => drafts.set(notesKey, values.notes, studentId),
+        callback: ({ values }) => drafts.set(notesKey(studentId), values.notes, studentId),
       }),
-    [form, drafts, notesKey, studentId],
+    [form, drafts, studentId],
   );
 
   return (

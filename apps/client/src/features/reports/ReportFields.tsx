@@ -1,4 +1,4 @@
-import { countOf, entriesWithin, goalTitle, type StudentRecord } from '@iep/domain';
+import { countOf, entriesWithin, goalTitle, isArchived, type StudentRecord } from '@iep/domain';
 import { useFormState, useWatch, type UseFormSetValue } from 'react-hook-form';
 import { joinDetails } from '@/parts/student-labels';
 import { useToday } from '@/parts/useToday';
@@ -26,7 +26,6 @@ export function ReportFields({ record, control, setValue }: ReportFieldsProps) {
   const presets = presetRanges(record, useToday());
   const goals = goalsInRange(record, { from, to });
   const entries = entriesWithin(record.entries, { from, to });
-  const archivedIds = record.ieps.filter(({ status }) => status === 'archived').map(({ id }) => id);
 
   function choosePreset(name: string) {
     const range = presets[name];
@@ -58,14 +57,18 @@ export function ReportFields({ record, control, setValue }: ReportFieldsProps) {
         )}
         <Column gap="none">
           {goals.map((goal) => {
-            const count = entries.filter(({ goalId }) => goalId === goal.id).length;
+            const all = entries.filter(({ goalId }) => goalId === goal.id);
+            const onObjectives = all.filter(({ objectiveId }) => objectiveId !== null).length;
             return (
               <Checkbox
                 key={goal.id}
                 label={goalTitle(goal)}
                 detail={joinDetails(
-                  count > 0 ? countOf(count, 'entry', 'entries') : 'No data in range',
-                  archivedIds.includes(goal.iepId) && 'Archived IEP',
+                  all.length > 0
+                    ? countOf(all.length - onObjectives, 'entry', 'entries')
+                    : 'No data in range',
+                  onObjectives > 0 && `${onObjectives} on objectives`,
+                  isArchived(record, goal.iepId) && 'Archived IEP',
                 )}
                 checked={!omitted.includes(goal.id)}
                 onChange={(checked) =>

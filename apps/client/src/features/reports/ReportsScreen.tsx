@@ -4,13 +4,13 @@ import { useCaseload } from '@/data';
 import { paths } from '@/parts/paths';
 import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
 import { Avatar, gradeOf, initialsOf, joinDetails, useStudentLabel } from '@/parts/student-labels';
-import { findStudents, StudentSearch } from '@/parts/student-search';
+import { findStudents, NoStudentsMatch, StudentSearch } from '@/parts/student-search';
 import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/CardList';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/status';
+import { WholeScreenState } from '@/ui/status';
 import { space } from '@/ui/theme';
 
 function StudentChoice({ record }: { record: StudentRecord }) {
@@ -40,25 +40,19 @@ export function ReportsScreen() {
       {status !== 'ready' ? (
         <RecordsUnavailable status={status} />
       ) : records.length === 0 ? (
-        <EmptyState
+        <WholeScreenState
           icon="report"
           title="Nothing to report yet"
           message="Once you have recorded progress for a student, their report takes two taps."
         >
           <Button kind="primary" icon="add" label="Add student" href={paths.newStudent} />
-        </EmptyState>
+        </WholeScreenState>
       ) : (
         <CardList
           items={findStudents(records, query)}
           keyOf={(record) => record.student.id}
           renderItem={(record) => <StudentChoice record={record} />}
-          empty={
-            <EmptyState
-              icon="search"
-              title="No students match"
-              message="Check the spelling, or search by school or district ID."
-            />
-          }
+          empty={<NoStudentsMatch />}
           header={
             <Column style={{ marginBottom: space.lg }}>
               <StudentSearch query={query} onChange={setQuery} />

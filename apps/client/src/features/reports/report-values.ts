@@ -36,9 +36,15 @@ export function goalsInRange(record: StudentRecord, range: DateRange): Goal[] {
   const recordedOn = new Set(
     record.entries.filter(({ sessionDate }) => isWithin(sessionDate, range)).map(({ iepId }) => iepId),
   );
-  const ieps = record.ieps.filter(
-    ({ id, startDate, endDate }) => recordedOn.has(id) || (startDate <= range.to && endDate >= range.from),
-  );
+  const ieps = record.ieps.filter(({ id, startDate, endDate, status }, index) => {
+    // An IEP that was replaced early keeps its printed end date.
+    const replacedOn = status === 'archived' ? record.ieps[index + 1]?.startDate : undefined;
+    const wasInForce =
+      startDate <= range.to && endDate >= range.from && !(replacedOn && replacedOn <= range.from);
+    const neverBegan =
+      status === 'archived' && record.ieps.slice(0, index).some((earlier) => earlier.status === 'active');
+    return recordedOn.has(id) || (wasInForce && !neverBegan);
+  });
   const shown = ieps.length > 0 ? ieps : [currentIep(record)];
   return shown.flatMap((iep) => (iep ? goalsOf(record, iep.id) : []));
 }
@@ -51,6 +57,8 @@ export const reportValues = (record: StudentRecord, today: CalendarDate) => ({
   fullName: '',
   includeEntryNotes: false,
 });
+
+export const notesKey = (studentId: string) => `report-notes:${studentId}`;
 
 export type ReportValues = ReturnType<typeof reportValues>;
 export type ReportControl = Control<ReportValues, unknown, unknown>;

@@ -4,6 +4,7 @@ import { useActions, useCaseload } from '@/data';
 import { ConfirmDialog } from '@/forms/ConfirmDialog';
 import { ExportButtons } from '@/parts/ExportButtons';
 import { paths } from '@/parts/paths';
+import { useIsCurrent } from '@/parts/sync-labels';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Card } from '@/ui/layout';
@@ -15,7 +16,8 @@ import { UnsentNotice } from './SignOutDialog';
 
 export function DeleteAccountScreen() {
   const { records } = useCaseload();
-  const { deleteAccount } = useActions();
+  const { deleteAccount, refresh } = useActions();
+  const isCurrent = useIsCurrent();
   const [step, setStep] = useState<'prove' | 'confirm' | null>(null);
   const close = () => setStep(null);
   const owned = records.filter(canEditStudent);
@@ -44,7 +46,22 @@ export function DeleteAccountScreen() {
             <ExportButtons records={records} />
           </Card>
         )}
-        <Button kind="danger" icon="delete" label="Delete my account" onPress={() => setStep('prove')} />
+        {!isCurrent && (
+          <Notice
+            icon="offline"
+            message="This device must be up to date first, so that you can see everything that would be deleted."
+          />
+        )}
+        <Button
+          disabled={!isCurrent}
+          kind="danger"
+          icon="delete"
+          label="Delete my account"
+          onPress={() => {
+            void refresh();
+            setStep('prove');
+          }}
+        />
       </ScreenBody>
       {step === 'prove' && (
         <Dialog title="Confirm that it’s you" onClose={close}>

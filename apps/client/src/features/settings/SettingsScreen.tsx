@@ -5,7 +5,7 @@ import { NameForm } from '@/parts/account/NameForm';
 import { describeEntitlement } from '@/parts/entitlement-labels';
 import { ExportButtons } from '@/parts/ExportButtons';
 import { paths } from '@/parts/paths';
-import { formatTime, useSyncSummary } from '@/parts/sync-labels';
+import { formatTime, useIsCurrent, useSyncSummary } from '@/parts/sync-labels';
 
 import { useTask } from '@/forms/useTask';
 import { Button } from '@/ui/Button';
@@ -35,14 +35,14 @@ function SyncRow() {
 
 function ExportDialog({ onClose }: { onClose: () => void }) {
   const { status, records } = useCaseload();
-  const { state, lastSyncedAt } = useSyncStatus();
+  const isCurrent = useIsCurrent();
   return (
     <Dialog title="Export everything" onClose={onClose}>
       <Text>
         The goals and entries of {countOf(records.length, 'student')}, archived IEPs included. CSV opens in a
         spreadsheet, and JSON holds every detail. The file is not encrypted, so keep it somewhere safe.
       </Text>
-      {(state !== 'online' || !lastSyncedAt) && (
+      {!isCurrent && (
         <Notice
           tone="caution"
           message="This device is not up to date, so the file holds only what is here."

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView } from 'react-native';
+
 import { Brand } from '@/parts/Brand';
 import { Card, Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -15,29 +15,27 @@ interface DoorwayProps {
 
 /** The frame of the screens that come before the caseload. */
 export function Doorway({ title, message, footnote, children }: DoorwayProps) {
-  const { top } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: space.lg }}
-      >
-        <Column gap="xl" style={{ width: '100%', maxWidth: 420, alignSelf: 'center' }}>
-          <Brand />
-          <Column gap="xs">
-            <Text variant="title" level={1}>
-              {title}
-            </Text>
-            <Text color="muted">{message}</Text>
-          </Column>
-          <Card>{children}</Card>
-          {footnote && (
-            <Text variant="small" color="muted">
-              {footnote}
-            </Text>
-          )}
+    <ScrollView
+      role="main"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: space.lg }}
+    >
+      <Column gap="xl" style={{ width: '100%', maxWidth: 420, alignSelf: 'center' }}>
+        <Brand />
+        <Column gap="xs">
+          <Text variant="title" level={1}>
+            {title}
+          </Text>
+          <Text color="muted">{message}</Text>
         </Column>
-      </ScrollView>
-    </KeyboardAvoidingView>
+        <Card>{children}</Card>
+        {footnote && (
+          <Text variant="small" color="muted">
+            {footnote}
+          </Text>
+        )}
+      </Column>
+    </ScrollView>
   );
 }

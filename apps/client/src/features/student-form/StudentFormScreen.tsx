@@ -7,7 +7,7 @@ import {
   studentName,
   type StudentRecord,
 } from '@iep/domain';
-import { useActions, useCaseload } from '@/data';
+import { newId, useActions } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
@@ -18,7 +18,7 @@ import { withRecord } from '@/parts/withRecord';
 import { ChoiceField } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Card, Column, Row, SideBySide } from '@/ui/layout';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { useToast } from '@/ui/Toast';
 import { NamesakeNotice } from './NamesakeNotice';
 import { studentValues } from './student-values';
@@ -30,7 +30,6 @@ const GRADE_OPTIONS = GRADES.map((grade) => ({
 
 function StudentForm({ record }: { record?: StudentRecord }) {
   const { saveStudent } = useActions();
-  const { records } = useCaseload();
   const toast = useToast();
   const parent = record ? paths.student(record.student.id) : paths.caseload;
   const goBack = useGoBack(parent);
@@ -45,13 +44,14 @@ function StudentForm({ record }: { record?: StudentRecord }) {
       goBack();
     },
   });
-  const { form, control } = state;
+  const { control } = state;
 
-  function overwrite() {
-    const stored = records.find(({ student }) => student.id === form.getValues('id'));
-    form.setValue('version', studentValues(stored).version);
-    void state.submit();
-  }
+  const rivalry = {
+    isNew: !record,
+    discardMine: state.discardDraft,
+    keepMine: () =>
+      state.saveChanges((values) => (record ? values : { ...values, iep: { ...values.iep, id: newId() } })),
+  };
 
   return (
     <FormScreen
@@ -59,7 +59,7 @@ function StudentForm({ record }: { record?: StudentRecord }) {
       parent={parent}
       state={state}
       saveLabel="Save student"
-      onOverwrite={overwrite}
+      rivalry={rivalry}
     >
       <Card>
         <Row gap="md" align="flex-start">

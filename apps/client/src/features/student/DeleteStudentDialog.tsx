@@ -1,20 +1,20 @@
-import { countOf, searchKey, studentName } from '@iep/domain';
-import { useRouter } from 'expo-router';
+import { countOf, searchKey } from '@iep/domain';
 import * as v from 'valibot';
 import { useActions } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { ExportButtons } from '@/parts/ExportButtons';
-import { paths } from '@/parts/paths';
+import { useStudentLabel } from '@/parts/student-labels';
 import type { RecordProps } from '@/parts/withRecord';
 import { Dialog } from '@/ui/Dialog';
 import { TextField } from '@/ui/form/TextField';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
+import { useGoHome } from '@/ui/useLeaving';
 
 export function DeleteStudentDialog({ record, onClose }: RecordProps & { onClose: () => void }) {
   const { student, goals, entries } = record;
-  const router = useRouter();
+  const goHome = useGoHome();
   const toast = useToast();
   const { deleteStudent } = useActions();
   const isTheName = (typed: string) => searchKey(typed.trim()) === searchKey(student.firstName);
@@ -26,11 +26,11 @@ export function DeleteStudentDialog({ record, onClose }: RecordProps & { onClose
     async save() {
       await deleteStudent(student.id);
       toast({ message: 'Student deleted' });
-      router.dismissTo(paths.caseload);
+      goHome();
     },
   });
   return (
-    <Dialog title={`Delete ${studentName(student)}?`} onClose={onClose}>
+    <Dialog title={`Delete ${useStudentLabel(student)}?`} onClose={onClose}>
       <Text>
         This removes {countOf(goals.length, 'goal')} and {countOf(entries.length, 'entry', 'entries')} for the
         whole team, for good. To keep them, archive the IEP instead, or export a copy first.

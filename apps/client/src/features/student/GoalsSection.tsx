@@ -1,5 +1,6 @@
 import {
   canEditGoals,
+  canEditStudent,
   currentIep,
   formatDate,
   formatDateRange,
@@ -8,7 +9,9 @@ import {
   type Iep,
 } from '@iep/domain';
 import { View } from 'react-native';
+import { useActions } from '@/data';
 import { paths } from '@/parts/paths';
+import { usePaywall } from '@/parts/subscription';
 import { useToday } from '@/parts/useToday';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
@@ -18,6 +21,7 @@ import { ScreenBody } from '@/ui/Screen';
 import { EmptyState, Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/theme';
+import { useAttempt } from '@/ui/Toast';
 import { GoalCard } from './GoalCard';
 
 function GoalGrid({ record, iep }: RecordProps & { iep: Iep }) {
@@ -39,6 +43,9 @@ function GoalGrid({ record, iep }: RecordProps & { iep: Iep }) {
 function Goals({ record }: RecordProps) {
   const today = useToday();
   const { wide } = useLayout();
+  const { setIepStatus } = useActions();
+  const attempt = useAttempt();
+  const paid = usePaywall();
   const iep = currentIep(record);
   if (!iep) return null;
   const { student } = record;
@@ -85,6 +92,19 @@ function Goals({ record }: RecordProps) {
         .map((earlier) => (
           <Disclosure key={earlier.id} label={`Archived IEP: ${formatDateRange(iepRange(earlier))}`}>
             <GoalGrid record={record} iep={earlier} />
+            {canEditStudent(record) &&
+              (iep.status === 'archived' ? (
+                <Button
+                  label="Unarchive this IEP"
+                  onPress={paid(() =>
+                    attempt(setIepStatus(student.id, earlier.id, 'active'), 'IEP is active again'),
+                  )}
+                />
+              ) : (
+                <Text variant="small" color="muted">
+                  To go back to this IEP, archive the current one first.
+                </Text>
+              ))}
           </Disclosure>
         ))}
     </ScreenBody>

@@ -21,6 +21,7 @@ function StudentFrame({ record }: RecordProps) {
   const { wide } = useLayout();
   const { student } = record;
   const name = useStudentLabel(student);
+  const isTight = !wide && name.length > 12;
   const iep = currentIep(record);
   const recordButton = (
     <RecordButton studentId={student.id} blockedBecause={!canRecord(record) && 'This IEP is archived.'} />
@@ -37,7 +38,8 @@ function StudentFrame({ record }: RecordProps) {
           <Button
             label="Report"
             aria-label="Build a report"
-            icon={wide ? 'report' : undefined}
+            icon={wide || isTight ? 'report' : undefined}
+            iconOnly={isTight}
             href={paths.report(student.id)}
           />
           {canEditStudent(record) && <StudentMenu record={record} name={name} />}

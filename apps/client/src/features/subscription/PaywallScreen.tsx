@@ -8,7 +8,7 @@ import { describeEntitlement } from '@/parts/entitlement-labels';
 import { paths } from '@/parts/paths';
 import { ChoiceField } from '@/ui/form/Choices';
 import { Card } from '@/ui/layout';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';

@@ -15,7 +15,7 @@ import { DeadEnd } from '@/parts/DeadEnd';
 import { paths } from '@/parts/paths';
 import { ChoiceField } from '@/ui/form/Choices';
 import { Card } from '@/ui/layout';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { StudentChecklist } from './StudentChecklist';

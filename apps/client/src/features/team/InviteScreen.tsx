@@ -20,7 +20,7 @@ import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { ChoiceField } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Card } from '@/ui/layout';
-import { useGoBack } from '@/ui/Screen';
+import { useGoBack } from '@/ui/useLeaving';
 import { Text } from '@/ui/Text';
 import { InviteCode } from './InviteCode';
 import { StudentChecklist } from './StudentChecklist';

@@ -10,9 +10,11 @@ import { Button } from '@/ui/Button';
 import { MoreMenu, type MenuItem } from '@/ui/Dialog';
 import { ListRow } from '@/ui/ListRow';
 import { useAttempt, useToast } from '@/ui/Toast';
+import { useGoHome } from '@/ui/useLeaving';
 
 export function MemberRow({ record, member }: RecordProps & { member: Member }) {
   const router = useRouter();
+  const goHome = useGoHome();
   const toast = useToast();
   const attempt = useAttempt();
   const { removeMember, endHandover } = useActions();
@@ -41,7 +43,7 @@ export function MemberRow({ record, member }: RecordProps & { member: Member }) 
   async function remove() {
     await removeMember(student.id, member.userId);
     toast({ message: isMe ? 'You left the team' : `Removed ${name}` });
-    if (isMe) router.dismissTo(paths.caseload);
+    if (isMe) goHome();
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { Student, StudentRecord } from '@iep/domain';
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { gradeOf, useStudentLabel } from '@/parts/student-labels';
 import { findStudents } from '@/parts/student-search';
@@ -25,7 +26,11 @@ export function StudentChecklist<Values extends FieldValues>({
   ...name
 }: FieldName<Values> & { records: StudentRecord[] }) {
   const { value: chosen, setValue, error } = useField<string[], Values>(name);
-  const students = findStudents(records, '').map(({ student }) => student);
+  const [chosenAtFirst] = useState(chosen);
+  const rank = ({ id }: Student) => (chosenAtFirst.includes(id) ? 0 : 1);
+  const students = findStudents(records, '')
+    .map(({ student }) => student)
+    .sort((a, b) => rank(a) - rank(b));
   const allChosen = students.every(({ id }) => chosen.includes(id));
   return (
     <Card gap="xs">

@@ -1,5 +1,5 @@
 import type { Progress } from '@iep/domain';
-import { chartOf, describeChart, layOutChart } from '@iep/report';
+import { chartOf, describeChart, layOutChart, type Chart as ChartData } from '@iep/report';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
@@ -8,11 +8,15 @@ import { Strokes } from './Strokes';
 
 const FONT_SIZE = 13;
 
+export function GoalChart({ progress, height }: { progress: Progress; height: number }) {
+  return <Chart chart={useMemo(() => chartOf(progress), [progress])} height={height} />;
+}
+
 /** Fills its parent's width. */
-export function GoalChart({ progress, height = 240 }: { progress: Progress; height?: number }) {
+export function Chart({ chart, height }: { chart: ChartData; height: number }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const chart = useMemo(() => chartOf(progress), [progress]);
+
   const drawing = useMemo(
     () => (width > 0 ? layOutChart(chart, { width, height, fontSize: FONT_SIZE }) : null),
     [chart, width, height],

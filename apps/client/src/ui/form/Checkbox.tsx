@@ -1,9 +1,8 @@
-import type { Ref } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Column } from '../layout';
 import { themedStyles } from '../styles';
-import { Tap, type TapHandle } from '../Tap';
+import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { space, touch } from '../theme';
 
@@ -13,14 +12,12 @@ interface CheckboxProps {
   checked: boolean;
   onChange: (checked: boolean) => void;
   small?: boolean;
-  focusRef?: Ref<TapHandle>;
 }
 
-export function Checkbox({ label, detail, checked, onChange, small, focusRef }: CheckboxProps) {
+export function Checkbox({ label, detail, checked, onChange, small }: CheckboxProps) {
   const styles = useStyles();
   return (
     <Tap
-      ref={focusRef}
       role="checkbox"
       aria-checked={checked}
       onPress={() => onChange(!checked)}

@@ -46,6 +46,10 @@ interface ChoicesProps extends ChoicesLook {
 export function Choices(props: ChoicesProps) {
   const { label, options, value, onChange, size = 'chip', clearable, focusRef, ...aria } = props;
   const styles = useStyles();
+  const tabStop = Math.max(
+    0,
+    options.findIndex((option) => option.value === value),
+  );
   return (
     <Row
       wrap
@@ -60,9 +64,10 @@ export function Choices(props: ChoicesProps) {
         return (
           <Tap
             key={option.value}
-            ref={index === 0 ? focusRef : undefined}
+            ref={index === tabStop ? focusRef : undefined}
             role="radio"
             aria-checked={chosen}
+            tabIndex={index === tabStop ? 0 : -1}
             onPress={() => onChange(chosen && clearable ? '' : option.value)}
             style={[styles.option, SIZES[size], chosen && styles.chosen]}
           >
@@ -88,9 +93,9 @@ export function Choices(props: ChoicesProps) {
 }
 
 export function ChoiceField<Values extends FieldValues>(
-  props: FieldName<Values> & FieldLabels & ChoicesLook,
+  props: FieldName<Values> & FieldLabels & ChoicesLook & { onChange?: (value: string) => void },
 ) {
-  const { control, name, label, hint, optional, ...look } = props;
+  const { control, name, label, hint, optional, onChange, ...look } = props;
   const { value, setValue, focusRef, error, messageId } = useField<string, Values>({ control, name });
   return (
     <Field label={label} hint={hint} optional={optional} messageId={messageId} error={error}>
@@ -99,7 +104,10 @@ export function ChoiceField<Values extends FieldValues>(
         {...describedBy(messageId, error)}
         label={label}
         value={value}
-        onChange={setValue}
+        onChange={(next) => {
+          onChange?.(next);
+          setValue(next);
+        }}
         focusRef={focusRef}
       />
     </Field>

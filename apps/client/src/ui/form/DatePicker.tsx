@@ -1,5 +1,5 @@
 import { formatDate, localDateOf, localNoonOf } from '@iep/domain';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../Button';
@@ -27,33 +27,35 @@ export function DatePicker({
     onChange(localDateOf(date));
   };
   const shared = {
-    testID: 'date-picker',
     mode: 'date',
     maximumDate: latest ? localNoonOf(latest) : undefined,
   } as const;
+
+  function open() {
+    const date = localNoonOf(value || localDateOf(new Date()));
+    // As a component, Android's dialog would jump back to this date each time the screen renders.
+    if (Platform.OS === 'android')
+      DateTimePickerAndroid.open({ ...shared, value: date, onValueChange: (_, chosen) => choose(chosen) });
+    else setShown(date);
+  }
+
   return (
     <>
       <Tap
         ref={focusRef}
         aria-label={`${label}: ${value ? formatDate(value) : (placeholder ?? 'not chosen')}`}
-        onPress={() => setShown(localNoonOf(value || localDateOf(new Date())))}
+        onPress={open}
         style={[styles.box, error ? styles.invalid : null]}
       >
         <DateFace value={value} placeholder={placeholder} />
       </Tap>
-      {/* Android's picker is a dialog of its own. iOS's is a view, which also reports turning the month. */}
-      {shown && Platform.OS === 'android' && (
-        <DateTimePicker
-          {...shared}
-          value={shown}
-          onValueChange={(_, date) => choose(date)}
-          onDismiss={close}
-        />
-      )}
-      {shown && Platform.OS === 'ios' && (
+      {/* iOS's picker also reports turning the month, so only Done chooses. */}
+
+      {shown && (
         <Dialog title={label} onClose={close}>
           <DateTimePicker
             {...shared}
+            testID="date-picker"
             display="inline"
             accentColor={accent}
             value={shown}

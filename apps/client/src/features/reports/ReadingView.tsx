@@ -1,0 +1,88 @@
+import { reportContent, type Block, type Cell, type ReportModel, type Table } from '@iep/report';
+import { Chart } from '@/ui/chart/GoalChart';
+import { Column, Divider } from '@/ui/layout';
+import { ScreenBody } from '@/ui/Screen';
+import { StyledText, Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+
+/** The PDF's 14 points. */
+const READING_SIZE = { fontSize: 19, lineHeight: 28 };
+const HEADINGS = { 1: 'display', 2: 'title', 3: 'subtitle' } as const;
+const TONES = { muted: 'muted', accent: 'accent', notice: 'caution' } as const;
+
+function CellText({ cell: { text, detail, bold }, caption }: { cell: Cell; caption?: string }) {
+  return (
+    <Text style={READING_SIZE}>
+      {caption && <Text color="muted" style={READING_SIZE}>{`${caption}: `}</Text>}
+      <Text variant={bold || !caption ? 'strong' : 'body'} style={READING_SIZE}>
+        {text}
+      </Text>
+      {detail && ` (${detail})`}
+    </Text>
+  );
+}
+
+/** A phone has no room for columns, so each cell takes a line. */
+function StackedTable({ table: { columns, rows, look } }: { table: Table }) {
+  return rows.map(({ cells, note }, row) => (
+    <Column key={row} gap="none">
+      {look === 'ruled' && (
+        <Column style={{ marginBottom: space.md }}>
+          <Divider />
+        </Column>
+      )}
+      {look === 'plain' ? (
+        <CellText cell={cells[1] ?? { text: '' }} caption={cells[0]?.text} />
+      ) : (
+        cells.map(
+          (cell, index) =>
+            cell.text !== '' && (
+              <CellText
+                key={index}
+                cell={cell}
+                caption={look === 'ruled' && index === 0 ? undefined : columns[index]?.caption}
+              />
+            ),
+        )
+      )}
+      {note && (
+        <Text color="muted" style={READING_SIZE}>
+          {note}
+        </Text>
+      )}
+    </Column>
+  ));
+}
+
+function BlockView({ block }: { block: Block }) {
+  switch (block.kind) {
+    case 'heading':
+      return (
+        <Text
+          variant={HEADINGS[block.level]}
+          level={block.level === 1 ? 2 : 3}
+          style={block.level > 1 && { marginTop: space.lg }}
+        >
+          {block.text}
+        </Text>
+      );
+    case 'paragraph':
+      return <StyledText spans={block.spans} color={block.tone && TONES[block.tone]} style={READING_SIZE} />;
+    case 'table':
+      return <StackedTable table={block} />;
+    case 'figure':
+      return <Chart chart={block.chart} height={220} />;
+  }
+}
+
+/** The report's own words and figures at full size, for a screen on which a whole page is too small to read. */
+export function ReadingView({ model }: { model: ReportModel }) {
+  const { blocks, key } = reportContent(model);
+  return (
+    <ScreenBody focusable>
+      {[...blocks, ...key].map((block, index) => (
+        <BlockView key={index} block={block} />
+      ))}
+    </ScreenBody>
+  );
+}
