@@ -22,14 +22,22 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
 
   let last = { x: 0, y: 0, at: 0 };
   async function press(name) {
-    await control(name).hover();
-    const { x, y, width, height } = await control(name).boundingBox();
-    const spot = { x: x + width / 2, y: y + height / 2 };
+    let spot;
+    // Looks again if the control that it found belonged to a screen that was just leaving.
+    await expect(async () => {
+      await control(name).hover({ timeout: 3000 });
+      const { x, y, width, height } = await control(name).boundingBox({ timeout: 3000 });
+      spot = { x: x + width / 2, y: y + height / 2 };
+    }).toPass({ timeout: 30_000, intervals: [0] });
     // No person reads a new screen and presses the same spot this soon, so the app takes it for a double tap.
     if (Math.hypot(spot.x - last.x, spot.y - last.y) < 2 * DOUBLE_TAP.points)
       await sleep(Math.max(0, last.at + DOUBLE_TAP.milliseconds - Date.now()));
     await control(name).click();
     last = { ...spot, at: Date.now() + 20 };
+    // Lets the app answer, unless the press reloads the page.
+    await page
+      .evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 2000 })))
+      .catch(() => {});
   }
 
   async function download(button) {

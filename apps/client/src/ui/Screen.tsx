@@ -142,7 +142,7 @@ const useStyles = themedStyles((colors) => ({
   aside: { flex: 1, backgroundColor: colors.sunken },
   screen: { flex: 1, backgroundColor: colors.ground, outlineWidth: 0, outlineStyle: 'solid' },
   header: { minHeight: 72, paddingVertical: space.sm },
-  shortHeader: { minHeight: 0, paddingTop: 0, paddingBottom: 0 },
+  shortHeader: { minHeight: 0, paddingTop: space.xs, paddingBottom: space.xs },
   wideHeader: { paddingTop: space.xl, paddingBottom: space.lg },
   footer: {
     backgroundColor: colors.surface,

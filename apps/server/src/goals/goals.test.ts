@@ -34,7 +34,15 @@ describeServer('goals', (server) => {
   test('each measure can be saved, and goals keep the order in which they were added', async () => {
     const sam = await aStudent();
     for (const measure of MEASURE_NAMES) {
-      const goal = { ...sam.goalForm, measure, unit: 'cm', baseline: null, target: 1, objectives: [] };
+      const goal = {
+        ...sam.goalForm,
+        measure,
+        unit: 'cm',
+        baseline: null,
+        target: 1,
+        direction: 'increase',
+        objectives: [],
+      };
       await sam.owner.put(`${sam.path}/goals/${randomUUID()}`, goal);
     }
     await sam.editGoal({ target: 90 });

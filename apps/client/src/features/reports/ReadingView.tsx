@@ -1,7 +1,8 @@
 import { reportContent, type Block, type Cell, type ReportModel, type Table } from '@iep/report';
+import { FlatList } from 'react-native';
 import { Chart } from '@/ui/chart/GoalChart';
 import { Column, Divider } from '@/ui/layout';
-import { ScreenBody } from '@/ui/Screen';
+import { useGutter } from '@/ui/Screen';
 import { StyledText, Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
@@ -78,11 +79,23 @@ function BlockView({ block }: { block: Block }) {
 /** The report's own words and figures at full size, for a screen on which a whole page is too small to read. */
 export function ReadingView({ model }: { model: ReportModel }) {
   const { blocks, key } = reportContent(model);
+  // One item a row, so that a year of entries is drawn only near the view.
+  const items = [...blocks, ...key].flatMap((block): Block[] =>
+    block.kind === 'table' && block.look === 'ruled'
+      ? block.rows.map((row) => ({ ...block, rows: [row] }))
+      : [block],
+  );
   return (
-    <ScreenBody focusable>
-      {[...blocks, ...key].map((block, index) => (
-        <BlockView key={index} block={block} />
-      ))}
-    </ScreenBody>
+    <FlatList
+      tabIndex={0}
+      data={items}
+      initialNumToRender={20}
+      contentContainerStyle={[useGutter(), { paddingBottom: space.xl }]}
+      renderItem={({ item }) => (
+        <Column gap="xs" style={{ paddingTop: space.md }}>
+          <BlockView block={item} />
+        </Column>
+      )}
+    />
   );
 }
