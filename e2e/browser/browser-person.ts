@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { pdfRuns, pdfText } from '@iep/report/testing';
 import { expect, type Page } from '@playwright/test';
 import type { Person } from '../journeys/person';
 
 const PRESSABLE = ['button', 'link', 'radio', 'checkbox'] as const;
-const DOUBLE_TAP = { milliseconds: 350, points: 24 };
 
 export function browserPerson(page: Page, server, email = `${randomUUID()}@school.example`) {
   // Screens further down the stack stay in the page, hidden.
@@ -20,20 +18,10 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
       // An open dialog comes last, and covers the rest.
       .last();
 
-  let last = { x: 0, y: 0, at: 0 };
   async function press(name) {
-    let spot;
     // Looks again if the control that it found belonged to a screen that was just leaving.
-    await expect(async () => {
-      await control(name).hover({ timeout: 3000 });
-      const { x, y, width, height } = await control(name).boundingBox({ timeout: 3000 });
-      spot = { x: x + width / 2, y: y + height / 2 };
-    }).toPass({ timeout: 30_000, intervals: [0] });
-    // No person reads a new screen and presses the same spot this soon, so the app takes it for a double tap.
-    if (Math.hypot(spot.x - last.x, spot.y - last.y) < 2 * DOUBLE_TAP.points)
-      await sleep(Math.max(0, last.at + DOUBLE_TAP.milliseconds - Date.now()));
+    await expect(() => control(name).hover({ timeout: 3000 })).toPass({ timeout: 30_000, intervals: [0] });
     await control(name).click();
-    last = { ...spot, at: Date.now() + 20 };
     // Lets the app answer, unless the press reloads the page.
     await page
       .evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 2000 })))

@@ -40,6 +40,7 @@ export function Button({
     <Tap
       aria-label={iconOnly ? label : undefined}
       aria-busy={busy}
+      guarded={tally}
       {...props}
       onPress={busy ? undefined : props.onPress}
       style={[styles.button, styles[kind], iconOnly && styles.square, tally && styles.tally, style]}

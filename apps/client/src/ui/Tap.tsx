@@ -16,18 +16,24 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   href?: Href;
   /** How the link moves, when it should not add a screen to the stack. */
   move?: 'replace' | 'dismissTo';
+  /** Ignores the end of a double tap that began on another control. For whatever records data in one tap. */
+  guarded?: boolean;
 }
 
 // The style travels as `look` because Link overwrites its child's `style`.
-function Surface({ look, ...props }: PressableProps & { look: StyleProp<ViewStyle> }) {
+function Surface({
+  look,
+  guarded,
+  ...props
+}: PressableProps & { look: StyleProp<ViewStyle>; guarded?: boolean }) {
   const id = useId();
   return (
     <Pressable
       {...props}
       onPressIn={tapFeedback}
-      onPress={(event) =>
-        isStrayTap(id, event?.nativeEvent) ? event.preventDefault() : props.onPress?.(event)
-      }
+      onPress={(event) => {
+        if (!isStrayTap(id, event?.nativeEvent) || !guarded) props.onPress?.(event);
+      }}
       style={(state) => [
         look,
         'hovered' in state && state.hovered === true && { filter: 'brightness(0.96)' },

@@ -18,6 +18,6 @@ export function isStrayTap(
     control !== last.control &&
     at - last.at < DOUBLE_TAP.milliseconds &&
     Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.points;
-  if (!isStray) last = { control, x, y, at };
+  last = { control, x, y, at };
   return isStray;
 }

@@ -47,6 +47,7 @@ export function MinutesInput({ form, timer }: { form: EntryFormApi; timer?: Minu
         {[5, 15].map((minutes) => (
           <Button
             key={minutes}
+            guarded
             label={`+${minutes}`}
             aria-label={`Add ${minutes} minutes`}
             onPress={() => step(form, 'sdiMinutes', minutes)}

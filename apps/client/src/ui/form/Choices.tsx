@@ -67,6 +67,7 @@ export function Choices(props: ChoicesProps) {
             ref={index === tabStop ? focusRef : undefined}
             role="radio"
             aria-checked={chosen}
+            guarded={size === 'tally'}
             tabIndex={index === tabStop ? 0 : -1}
             onPress={() => onChange(chosen && clearable ? '' : option.value)}
             style={[styles.option, SIZES[size], chosen && styles.chosen]}
