@@ -25,7 +25,7 @@ describeServer('a lapsed user', (server) => {
       await owner.put(`${archived.path}/ieps/${randomUUID()}`, { ...next, previousIepId: archived.iepId }),
       await owner.delete(sam.goalPath),
       await owner.delete(path),
-      await owner.post('/suggest-objectives', { goalText: sam.goalForm.text, measure: 'trials' }),
+      await owner.post('/suggest-objectives', { goal_text: sam.goalForm.text, measure: 'trials' }),
     ];
     expect(replies.map(({ outcome }) => outcome)).toEqual(Array(10).fill('402 lapsed'));
     expect([await sam.read(), await archived.read()]).toEqual(before);

@@ -3,7 +3,7 @@ import { describeEngines, newDataDir } from '../testing/engines';
 import { startTestServer } from '../testing/test-server';
 
 const GOAL = {
-  goalText: 'Quillon will decode CVC words in a list',
+  goal_text: 'Quillon will decode CVC words in a list',
   measure: 'trials',
   baseline: 40,
   target: 80,
@@ -32,9 +32,9 @@ describeEngines('suggestions', (newStore) => {
   });
 
   test.each([
-    ['fails', ({ goalText }) => JSON.parse(goalText)],
+    ['fails', ({ goal_text }) => JSON.parse(goal_text)],
     ['never answers', () => new Promise(() => {})],
-    ['answers in prose', ({ goalText }) => goalText],
+    ['answers in prose', ({ goal_text }) => goal_text],
     ['gives too few', () => steps(50, 80)],
     ['gives a target that is off the scale', () => steps(50, 80, 120)],
   ])('a source that %s is 503, is not counted, and logs no goal text', async (_, fault) => {

@@ -55,7 +55,7 @@ it('stores feedback once when its reply is lost', async () => {
 
 describe('suggestions', () => {
   const request = {
-    goalText: 'Will decode CVC words with 80% accuracy',
+    goal_text: 'Will decode CVC words with 80% accuracy',
     measure: 'trials',
     baseline: 40,
     target: 80,

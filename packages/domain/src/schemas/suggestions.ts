@@ -10,7 +10,7 @@ export const SUGGESTION_TIMEOUT_MS = 20_000;
 
 export const SuggestionRequest = Fields({
   /** With the student's name already replaced: see `withoutName`. */
-  goalText: GoalText,
+  goal_text: GoalText,
   measure: v.picklist(MEASURE_NAMES, 'Choose how this goal is measured.'),
   unit: OptionalText({ max: 40 }),
   baseline: Optional(NumberField()),

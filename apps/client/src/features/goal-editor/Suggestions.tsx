@@ -35,7 +35,7 @@ interface SuggestionsProps {
 /** Only the goal's wording and numbers leave the device, and the student's name is taken out first. */
 function requestOf({ text, measure, unit, baseline, target, direction }: GoalValues, student: Student) {
   return v.safeParse(SuggestionRequest, {
-    goalText: withoutName(text, student),
+    goal_text: withoutName(text, student),
     measure,
     unit: withoutName(unit, student),
     baseline: toLevel(baseline),

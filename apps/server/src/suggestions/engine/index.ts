@@ -14,7 +14,7 @@ function sentence({ condition, behavior }: Step, level: number, scoring: Scoring
 
 /** Three or four objectives that step from the goal's baseline to its target. */
 export function suggestObjectives(given: SuggestionRequest): { text: string; target: number }[] {
-  const goal = readGoal(given.goalText);
+  const goal = readGoal(given.goal_text);
   const request = { ...given, unit: MEASURES[given.measure].hasUnit ? given.unit : null };
   const stated = statedLevel(goal.behavior ?? goal.text, request);
   const { direction, levels } = courseOf(goal, request, stated);

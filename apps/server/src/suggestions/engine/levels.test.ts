@@ -27,16 +27,16 @@ const scales = fc.constantFrom(...MEASURE_NAMES).chain((measure) => {
 
 const holdsFor = (texts: fc.Arbitrary<string>, numRuns: number) =>
   fc.assert(
-    fc.property(texts, scales, (goalText, scale) => void soundObjectives({ goalText, ...scale })),
+    fc.property(texts, scales, (goal_text, scale) => void soundObjectives({ goal_text, ...scale })),
     { seed: 3, numRuns },
   );
 
 test('real goals keep the number rules under any measure, levels and direction', () => {
-  holdsFor(fc.constantFrom(...LABELED_GOALS.map(({ request }) => request.goalText)), 3000);
+  holdsFor(fc.constantFrom(...LABELED_GOALS.map(({ request }) => request.goal_text)), 3000);
 });
 
 test('so do jumbled words and any other text', () => {
-  const word = fc.constantFrom(...LABELED_GOALS.flatMap(({ request }) => request.goalText.split(' ')));
+  const word = fc.constantFrom(...LABELED_GOALS.flatMap(({ request }) => request.goal_text.split(' ')));
   const jumble = fc
     .array(word, { minLength: 1, maxLength: 300, size: 'medium' })
     .map((words) => words.join(' '));

@@ -63,7 +63,7 @@ test('a passage is not called unpracticed in a step that practices it', () => {
   ]);
 });
 
-test.each(LABELED_GOALS)('leaves no seams in $request.goalText', ({ request }) => {
+test.each(LABELED_GOALS)('leaves no seams in $request.goal_text', ({ request }) => {
   for (const { text } of soundObjectives(request)) {
     expect(text).not.toMatch(/\b(\w+) \1\b|[,.] ?[,.]| [,.]|[{}*]|as measured|20\d\d|baseline/);
   }

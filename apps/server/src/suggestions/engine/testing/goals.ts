@@ -1,11 +1,11 @@
 import type { Measure, SuggestionRequest } from '@iep/domain';
 
 export const requestFor = (
-  goalText: string,
+  goal_text: string,
   measure: Measure = 'percent',
   rest: Partial<SuggestionRequest> = {},
 ): SuggestionRequest => ({
-  goalText,
+  goal_text,
   measure,
   unit: null,
   baseline: null,

@@ -7,9 +7,9 @@ export const LABELED_GOALS = readFileSync(new URL('labeled-goals.txt', import.me
   .split('\n')
   .filter((line) => line && !line.startsWith('#'))
   .map((line) => {
-    const [skill, measure, baseline = '', target = '', unit, goalText] = line
+    const [skill, measure, baseline = '', target = '', unit, goal_text] = line
       .split('|')
       .map((cell) => cell.trim());
     const levels = { baseline: parseNumber(baseline), target: parseNumber(target) };
-    return { skill, request: v.parse(SuggestionRequest, { goalText, measure, unit, ...levels }) };
+    return { skill, request: v.parse(SuggestionRequest, { goal_text, measure, unit, ...levels }) };
   });
