@@ -62,6 +62,9 @@ export const formatMonth = dateFormat({ month: 'short' });
 /** Monday */
 export const formatWeekday = dateFormat({ weekday: 'long' });
 
+/** The date that this device's clock showed at an ISO instant. */
+export const formatDateOfInstant = (instant: string): string => formatDate(localDateOf(new Date(instant)));
+
 export const formatDateRange = ({ from, to }: DateRange): string =>
   from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
 

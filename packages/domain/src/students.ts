@@ -1,4 +1,4 @@
-import { addDays, addMonths, formatDate, localDateOf, type CalendarDate, type DateRange } from './dates';
+import { addDays, addMonths, formatDateOfInstant, type CalendarDate, type DateRange } from './dates';
 import type { Entry, Iep, Member, Plan, Student } from './schemas/record';
 import { gradeLabel, ROLE_LABELS } from './vocabulary';
 
@@ -17,7 +17,7 @@ const DISTINCTIONS: ((student: Student) => string | null)[] = [
   ({ grade }) => grade && gradeLabel(grade),
   ({ school }) => school,
   ({ externalId }) => externalId && `ID ${externalId}`,
-  ({ createdAt }) => `added ${formatDate(localDateOf(new Date(createdAt)))}`,
+  ({ createdAt }) => `added ${formatDateOfInstant(createdAt)}`,
 ];
 
 /** What tells a student from others of the same name in the caseload, or null if the name is enough. */

@@ -1,4 +1,4 @@
-import { countOf, formatDate, localDateOf, PLANS, type Account } from '@iep/domain';
+import { countOf, formatDateOfInstant, PLANS, type Account } from '@iep/domain';
 
 const MS_PER_DAY = 86_400_000;
 
@@ -7,7 +7,7 @@ export const daysLeft = ({ entitledUntil }: Account): number =>
 
 export function describeEntitlement(account: Account): string {
   const { entitlement, plan, entitledUntil } = account;
-  const date = formatDate(localDateOf(new Date(entitledUntil)));
+  const date = formatDateOfInstant(entitledUntil);
   const name =
     plan === null ? 'Free trial' : plan === 'license' ? 'School license' : `${PLANS[plan].label} plan`;
   if (entitlement === 'lapsed') return `${name} ended on ${date}`;

@@ -2,8 +2,8 @@ import {
   addDays,
   addMonths,
   currentIep,
+  entriesWithin,
   goalsOf,
-  isWithin,
   startOfMonth,
   type CalendarDate,
   type DateRange,
@@ -33,9 +33,7 @@ export const presetRanges = (record: StudentRecord, today: CalendarDate): Record
 
 /** The goals of each IEP that was in force or has entries in the range; otherwise the current IEP's. */
 export function goalsInRange(record: StudentRecord, range: DateRange): Goal[] {
-  const recordedOn = new Set(
-    record.entries.filter(({ sessionDate }) => isWithin(sessionDate, range)).map(({ iepId }) => iepId),
-  );
+  const recordedOn = new Set(entriesWithin(record.entries, range).map(({ iepId }) => iepId));
   const ieps = record.ieps.filter(({ id, startDate, endDate, status }, index) => {
     // An IEP that was replaced early keeps its printed end date.
     const replacedOn = status === 'archived' ? record.ieps[index + 1]?.startDate : undefined;

@@ -1,4 +1,4 @@
-import { formatDate, formatInviteCode, inviteMessage, localDateOf, type Invite } from '@iep/domain';
+import { formatDateOfInstant, formatInviteCode, inviteMessage, type Invite } from '@iep/domain';
 import { SITE_URL, useAccount } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useTask } from '@/forms/useTask';
@@ -7,9 +7,6 @@ import { Column, SideBySide } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { radius, space, useColors } from '@/ui/theme';
 import { useState } from 'react';
-
-export const expiryOf = ({ expiresAt }: Pick<Invite, 'expiresAt'>): string =>
-  formatDate(localDateOf(new Date(expiresAt)));
 
 /** The code, and the ways to pass it on. */
 export function InviteCode({ invite }: { invite: Pick<Invite, 'code' | 'email' | 'expiresAt'> }) {
@@ -29,7 +26,7 @@ export function InviteCode({ invite }: { invite: Pick<Invite, 'code' | 'email' |
           {formatInviteCode(invite.code)}
         </Text>
         <Text variant="small" style={{ textAlign: 'center' }}>
-          Works once, for {invite.email}, until {expiryOf(invite)}
+          Works once, for {invite.email}, until {formatDateOfInstant(invite.expiresAt)}
         </Text>
       </Column>
       <SideBySide>

@@ -1,4 +1,4 @@
-import { ROLE_LABELS, type Invite } from '@iep/domain';
+import { formatDateOfInstant, ROLE_LABELS, type Invite } from '@iep/domain';
 import { useState } from 'react';
 import { useActions } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
@@ -8,7 +8,7 @@ import { Dialog } from '@/ui/Dialog';
 
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { expiryOf, InviteCode } from './InviteCode';
+import { InviteCode } from './InviteCode';
 
 const hasExpired = ({ expiresAt }: Invite) => Date.parse(expiresAt) <= Date.now();
 
@@ -24,7 +24,7 @@ export function InviteRow({ studentId, invite }: { studentId: string; invite: In
         title={invite.email}
         detail={joinDetails(
           ROLE_LABELS[invite.role],
-          `${expired ? 'expired' : 'expires'} ${expiryOf(invite)}`,
+          `${expired ? 'expired' : 'expires'} ${formatDateOfInstant(invite.expiresAt)}`,
         )}
         opens
         onPress={() => setOpen(true)}
