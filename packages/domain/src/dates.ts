@@ -43,6 +43,12 @@ export function addMonths(date: CalendarDate, months: number): CalendarDate {
 
 export const startOfMonth = (date: CalendarDate): CalendarDate => `${date.slice(0, 8)}01`;
 
+/** Monday is 1 and Sunday is 7. */
+export const weekdayOf = (date: CalendarDate): number => new Date(date).getUTCDay() || 7;
+
+export const earliest = (first: CalendarDate, ...others: (CalendarDate | undefined)[]): CalendarDate =>
+  others.reduce<CalendarDate>((soonest, date) => (date && date < soonest ? date : soonest), first);
+
 export const isWithin = (date: CalendarDate, { from, to }: DateRange): boolean => date >= from && date <= to;
 
 function dateFormat(options: Intl.DateTimeFormatOptions): (date: CalendarDate) => string {

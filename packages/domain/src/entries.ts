@@ -1,7 +1,9 @@
 import { isWithin, type CalendarDate, type DateRange } from './dates';
-import { formatScore, type Measure, type Score } from './measures';
+import type { Measure } from './measures';
+import type { EntryInput } from './schemas/entry-input';
 import type { FieldProblem } from './schemas/fields';
 import type { Entry } from './schemas/record';
+import { formatScore, type Score } from './scores';
 import { MISSED_REASON_LABELS, type MissedReason } from './vocabulary';
 
 export type ScoredEntry = Entry & { value: number };
@@ -37,6 +39,17 @@ export function formatOutcome(
     ? MISSED_REASON_LABELS[entry.missedReason]
     : formatScore({ measure: entry.measure, unit }, entry);
 }
+
+/** What a save sends: the entry without what the server adds to it. */
+export const inputOf = ({
+  id,
+  authorId,
+  authorRole,
+  authorLabel,
+  linkId,
+  voidReason,
+  ...input
+}: Entry): EntryInput => input;
 
 export const totalMinutes = (entries: Entry[]): number =>
   entries.reduce((sum, entry) => sum + entry.sdiMinutes, 0);

@@ -1,5 +1,6 @@
 import type { CalendarDate } from './dates';
 import type { Scale } from './measures';
+import { formatMostHelp } from './prompts';
 import type { Goal, MasteryRule, Objective, Plan } from './schemas/record';
 import { plainText } from './text/rich-text';
 import type { Direction } from './vocabulary';
@@ -29,6 +30,7 @@ export interface Aim extends Scale {
   baseline: number | null;
   target: number | null;
   mastery: MasteryRule;
+  instructionChanges: Goal['instructionChanges'];
   /** The aim line runs from the baseline on `startDate` to the target on `dueDate`. */
   startDate: CalendarDate;
   dueDate: CalendarDate;
@@ -46,13 +48,17 @@ export function aimOf({ ieps }: Plan, goal: Goal, objective?: Objective): Aim {
     baseline,
     target,
     mastery: goal.mastery,
+    instructionChanges: goal.instructionChanges,
     startDate: goal.startDate ?? iep.startDate,
     dueDate: objective?.dueDate ?? goal.dueDate ?? iep.endDate,
   };
 }
 
-/** "3 of the last 3 scored entries" */
-export function formatMastery({ n, of, by }: MasteryRule): string {
+function formatWindow({ n, of, by }: MasteryRule): string {
   if (of === 1) return by === 'days' ? 'the last day with a score' : 'the last scored entry';
   return `${n} of the last ${of} ${by === 'days' ? 'days with a score' : 'scored entries'}`;
 }
+
+/** "3 of the last 3 scored entries, with no help" */
+export const formatMastery = (rule: MasteryRule): string =>
+  formatWindow(rule) + (rule.mostHelp ? `, ${formatMostHelp(rule.mostHelp)}` : '');

@@ -25,8 +25,8 @@ it.each([
 
 it.each([
   ['trials', trialsScore(11, 10), 'correct'],
-  ['trials', { value: 0, correct: 0, attempts: 0 }, 'attempts'],
-  ['trials', { value: 71, correct: 7, attempts: 10 }, 'value'],
+  ['trials', { ...NO_SCORE, value: 0, correct: 0, attempts: 0 }, 'attempts'],
+  ['trials', { ...trialsScore(7, 10), value: 71 }, 'value'],
   ['percent', trialsScore(7, 10), 'correct'],
   ['percent', { ...NO_SCORE, value: 100.5 }, 'value'],
   ['frequency', { ...NO_SCORE, value: 1.5 }, 'value'],

@@ -1,19 +1,27 @@
-import { countOf, formatNumber } from './text/numbers';
+import { formatSeconds } from './text/durations';
+import { formatNumber } from './text/numbers';
 import { namesOf } from './vocabulary';
 
-/** What was observed. `correct` and `attempts` are set for trials alone; a null value is "no score". */
-export interface Score {
-  value: number | null;
-  correct: number | null;
-  attempts: number | null;
-}
-
-export const NO_SCORE: Score = { value: null, correct: null, attempts: null };
-
-export const MOST_ATTEMPTS = 1000;
 const LARGEST_VALUE = 1_000_000;
+const SECONDS_IN_A_DAY = 86_400;
+export const LARGEST_RUBRIC = 30;
+
+/** Measures of one kind share a control. They differ only in size, as rubrics do. */
+export type MeasureKind =
+  | 'trials'
+  | 'percent'
+  | 'frequency'
+  | 'number'
+  | 'rating'
+  | 'yes_no'
+  | 'duration'
+  | 'latency'
+  | 'rate'
+  | 'interval'
+  | 'task_analysis';
 
 export interface MeasureDefinition {
+  kind: MeasureKind;
   label: string;
   example: string;
   min: number;
@@ -23,12 +31,15 @@ export interface MeasureDefinition {
   wholeScores: boolean;
   /** Words for the only values that it takes, indexed by value. */
   valueNames?: string[];
-  /** Whether a score is a count of correct attempts. */
+  /** Whether a score is `correct` out of `attempts`: trials, intervals or steps. */
   hasTrials?: true;
+  /** A rate is a count for this many observed minutes. */
+  perMinutes?: 1 | 60;
+  inSeconds?: true;
   hasUnit?: true;
   /** Whether higher is better unless the goal's numbers say otherwise. */
   risesByNature?: true;
-  /** How one day's scores become one figure when a mastery rule counts days. Trials are pooled. */
+  /** How one day's scores become one figure when a mastery rule counts days. Trials and rates are pooled. */
   perDay: 'mean' | 'sum';
   format(value: number, unit: string | null, mostDecimals?: number): string;
   meanDecimals: number;
@@ -43,17 +54,51 @@ const percentage = {
   meanDecimals: 1,
 } satisfies Partial<MeasureDefinition>;
 
+const fraction = { ...percentage, wholeScores: true, hasTrials: true } as const;
+
+const time = {
+  min: 0,
+  max: SECONDS_IN_A_DAY,
+  bounded: false,
+  wholeScores: false,
+  inSeconds: true,
+  format: (value, _unit, decimals) => formatSeconds(value, decimals),
+  meanDecimals: 1,
+} satisfies Partial<MeasureDefinition>;
+
+const rate = (per: 'minute' | 'hour'): MeasureDefinition => ({
+  kind: 'rate',
+  label: `Rate per ${per}`,
+  example: '6 times in 20 minutes',
+  min: 0,
+  max: LARGEST_VALUE,
+  bounded: false,
+  wholeScores: false,
+  perMinutes: per === 'hour' ? 60 : 1,
+  perDay: 'mean',
+  format: (value, _unit, decimals) => `${formatNumber(value, decimals)} per ${per}`,
+  meanDecimals: 3,
+});
+
+const rating = (min: number, max: number): MeasureDefinition => ({
+  kind: 'rating',
+  label: 'Rating',
+  example: `${min} to ${max} on a rubric`,
+  risesByNature: true,
+  min,
+  max,
+  bounded: true,
+  wholeScores: true,
+  perDay: 'mean',
+  format: (value, _unit, decimals) => `${formatNumber(value, decimals)} of ${max}`,
+  meanDecimals: 1,
+});
+
 const definitions = {
-  trials: {
-    ...percentage,
-    label: 'Trials',
-    example: '7 correct of 10',
-    wholeScores: true,
-    hasTrials: true,
-    risesByNature: true,
-  },
-  percent: { ...percentage, label: 'Percent', example: '85% on a quiz', wholeScores: false },
+  trials: { ...fraction, kind: 'trials', label: 'Trials', example: '7 correct of 10', risesByNature: true },
+  percent: { ...percentage, kind: 'percent', label: 'Percent', example: '85% on a quiz', wholeScores: false },
   frequency: {
+    kind: 'frequency',
     label: 'Count',
     example: '3 times in a lesson',
     min: 0,
@@ -68,6 +113,7 @@ const definitions = {
     meanDecimals: 1,
   },
   number: {
+    kind: 'number',
     label: 'Number',
     example: '52 words per minute',
     min: 0,
@@ -79,19 +125,9 @@ const definitions = {
     format: (value, unit, decimals) => `${formatNumber(value, decimals)}${unit ? ` ${unit}` : ''}`,
     meanDecimals: 2,
   },
-  rating_1_4: {
-    label: 'Rating',
-    example: '1 to 4 on a rubric',
-    risesByNature: true,
-    min: 1,
-    max: 4,
-    bounded: true,
-    wholeScores: true,
-    perDay: 'mean',
-    format: (value, _unit, decimals) => `${formatNumber(value, decimals)} of 4`,
-    meanDecimals: 1,
-  },
+  rating_1_4: rating(1, 4),
   yes_no: {
+    kind: 'yes_no',
     label: 'Yes or no',
     example: 'Did it or did not',
     min: 0,
@@ -103,10 +139,39 @@ const definitions = {
     format: (value) => (value === 1 ? 'Yes' : 'No'),
     meanDecimals: 2,
   },
+  duration: { ...time, kind: 'duration', label: 'Duration', example: 'How long it lasted', perDay: 'sum' },
+  latency: { ...time, kind: 'latency', label: 'Latency', example: 'How long until it began', perDay: 'mean' },
+  rate: rate('minute'),
+  hourly_rate: rate('hour'),
+  interval: { ...fraction, kind: 'interval', label: 'Intervals', example: 'On task in 16 of 20 intervals' },
+  task_analysis: {
+    ...fraction,
+    kind: 'task_analysis',
+    label: 'Task analysis',
+    example: '5 of 7 named steps',
+    risesByNature: true,
+  },
 } satisfies Record<string, MeasureDefinition>;
 
-export type Measure = keyof typeof definitions;
-export const MEASURES: Record<Measure, MeasureDefinition> = definitions;
+type Digit = 0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9;
+type Rubric = `rating_${0 | 1}_${Exclude<Digit, 0 | 1> | `${1 | 2}${Digit}` | typeof LARGEST_RUBRIC}`;
+export type Measure = keyof typeof definitions | Rubric;
+
+/** A rubric's size is part of its measure's name, so it is locked with the measure and travels with each entry. */
+export const rubricMeasure = (lowest: 0 | 1, highest: number): Measure =>
+  `rating_${lowest}_${highest}` as Rubric;
+
+const rubrics = ([0, 1] as const).flatMap((lowest) =>
+  Array.from({ length: LARGEST_RUBRIC - 1 }, (_, index) => [
+    rubricMeasure(lowest, index + 2),
+    rating(lowest, index + 2),
+  ]),
+);
+
+export const MEASURES: Record<Measure, MeasureDefinition> = {
+  ...definitions,
+  ...Object.fromEntries(rubrics),
+};
 export const MEASURE_NAMES = namesOf(MEASURES);
 
 /** How a goal's values are read. An imported goal may not have a measure yet. */
@@ -115,58 +180,19 @@ export interface Scale {
   unit: string | null;
 }
 
-/** Rounds half up in whole numbers, where floating point would turn 23 of 40 into 57. */
-export const trialsPercent = (correct: number, attempts: number): number =>
-  Math.floor((200 * correct + attempts) / (2 * attempts));
-
-export const trialsScore = (correct: number, attempts: number): Score => ({
-  value: trialsPercent(correct, attempts),
-  correct,
-  attempts,
-});
-
 /** Why a baseline or target does not fit the measure, or null if it does. */
 export function levelProblem(measure: Measure, level: number): string | null {
-  const { min, max, valueNames } = MEASURES[measure];
+  const { min, max, valueNames, inSeconds } = MEASURES[measure];
   if (valueNames) return valueNames[level] ? null : `Choose ${valueNames.join(' or ')}.`;
-  return level >= min && level <= max ? null : `Enter a number from ${min} to ${formatNumber(max)}.`;
-}
-
-export interface ScoreProblem {
-  field: keyof Score;
-  message: string;
-}
-
-function trialsProblem({ value, correct, attempts }: Score): ScoreProblem | null {
-  if (correct === null) return { field: 'correct', message: 'Enter how many were correct.' };
-  if (attempts === null || attempts < 1) return { field: 'attempts', message: 'Enter at least 1 attempt.' };
-  if (correct > attempts) {
-    return { field: 'correct', message: `Correct can’t be more than the ${countOf(attempts, 'attempt')}.` };
-  }
-  const percent = trialsPercent(correct, attempts);
-  return value === percent ? null : { field: 'value', message: `${correct} of ${attempts} is ${percent}%.` };
-}
-
-export function scoreProblem(measure: Measure, score: Score): ScoreProblem | null {
-  const { value, correct, attempts } = score;
-  const hasCounts = correct !== null || attempts !== null;
-  if (MEASURES[measure].hasTrials) return hasCounts || value !== null ? trialsProblem(score) : null;
-  if (hasCounts) return { field: 'correct', message: 'Only a trials goal takes correct and attempts.' };
-  if (value === null) return null;
-  const isFraction = MEASURES[measure].wholeScores && !Number.isInteger(value);
-  const message = levelProblem(measure, value) ?? (isFraction ? 'Enter a whole number.' : null);
-  return message ? { field: 'value', message } : null;
+  if (level >= min && level <= max) return null;
+  return inSeconds
+    ? 'Enter a time of up to 24 hours.'
+    : `Enter a number from ${min} to ${formatNumber(max)}.`;
 }
 
 /** A score, baseline or target, as entered: "70%", "52 wcpm", "Yes". */
 export const formatValue = ({ measure, unit }: Scale, value: number): string =>
   MEASURES[measure ?? 'number'].format(value, unit);
-
-/** "70% (7 of 10)" for trials; otherwise the value alone. */
-export function formatScore(scale: Scale, { value, correct, attempts }: Score): string {
-  if (value === null) return 'No score';
-  return formatValue(scale, value) + (attempts === null ? '' : ` (${correct} of ${attempts})`);
-}
 
 /** The mean of `scored` scores, rounded for reading. Yes/no reads "3 of 4". */
 export function formatMean({ measure, unit }: Scale, mean: number, scored: number): string {

@@ -56,5 +56,6 @@ export const memberName = ({ displayName, role }: Member): string => displayName
 
 export function authorName({ members }: Plan, entry: Entry): string {
   const member = members.find(({ userId }) => userId === entry.authorId);
+  if (entry.linkId !== null) return `${entry.authorLabel} (by link)`;
   return entry.authorLabel ?? member?.displayName ?? ROLE_LABELS[entry.authorRole];
 }

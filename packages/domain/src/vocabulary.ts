@@ -76,3 +76,11 @@ export const MISSED_REASON_LABELS = {
   other: 'Session missed',
 };
 export type MissedReason = keyof typeof MISSED_REASON_LABELS;
+
+export const SERVICE_PERIODS = ['day', 'week', 'month'] as const;
+
+export const INTERVAL_METHODS = {
+  momentary: { label: 'At the cue', question: 'Is it happening right now?' },
+  partial: { label: 'Any part of the interval', question: 'Did it happen at any point?' },
+  whole: { label: 'The whole interval', question: 'Did it last the whole interval?' },
+};

@@ -1,9 +1,18 @@
+import type { DateRange } from '@iep/domain';
+
 /** The app's addresses. They hold ids and never names. */
 const student = (studentId: string) => `/students/${studentId}`;
 const goal = (studentId: string, goalId: string) => `${student(studentId)}/goals/${goalId}`;
 
 export const paths = {
   caseload: '/',
+  today: '/today',
+  newGroup: '/groups/new',
+  editGroup: (groupId: string) => `/groups/${groupId}/edit`,
+  recordGroup: (groupId: string) => `/groups/${groupId}/record`,
+  /** Students picked for one lesson, with no saved group. */
+  recordTogether: (studentIds: string[]) => `/record?students=${studentIds.join(',')}`,
+  calendar: '/calendar',
   reports: '/reports',
   settings: '/settings',
   attention: '/attention',
@@ -17,6 +26,9 @@ export const paths = {
   student,
   editStudent: (studentId: string) => `${student(studentId)}/edit`,
   activity: (studentId: string) => `${student(studentId)}/activity`,
+  minutes: (studentId: string, range?: DateRange) =>
+    `${student(studentId)}/minutes${range ? `?from=${range.from}&to=${range.to}` : ''}`,
+  newLink: (studentId: string) => `${student(studentId)}/links/new`,
   team: (studentId: string) => `${student(studentId)}/team`,
   invite: (studentId: string) => `${student(studentId)}/invite`,
   nextIep: (studentId: string) => `${student(studentId)}/next-iep`,
@@ -25,6 +37,8 @@ export const paths = {
   editGoal: (studentId: string, goalId: string) => `${goal(studentId, goalId)}/edit`,
   record: (studentId: string, goalId?: string) =>
     `${student(studentId)}/record${goalId ? `?goalId=${goalId}` : ''}`,
+  makeUp: (studentId: string, missedEntryId: string) =>
+    `${student(studentId)}/record?makesUp=${missedEntryId}`,
   entry: (studentId: string, entryId: string) => `${student(studentId)}/entries/${entryId}`,
   report: (studentId: string) => `${student(studentId)}/report`,
   reportPdf: (studentId: string) => `${student(studentId)}/report/pdf`,

@@ -6,6 +6,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Bold from 'lucide-react-native/icons/bold';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -28,13 +29,17 @@ import Globe from 'lucide-react-native/icons/globe';
 import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
@@ -48,6 +53,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -55,6 +61,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useColors, type ColorName } from './theme';
 
 const ICONS = {
+  absent: UserX,
   activity: List,
   add: Plus,
   alert: CircleAlert,
@@ -79,7 +86,9 @@ const ICONS = {
   info: Info,
   invite: UserPlus,
   italic: Italic,
+  keyboard: Keyboard,
   largeText: ALargeSmall,
+  link: Link,
   logo: ChartLine,
   mail: Mail,
   more: Ellipsis,
@@ -87,7 +96,9 @@ const ICONS = {
   offline: CloudOff,
   password: KeyRound,
   pending: CloudUpload,
+  play: Play,
   print: Printer,
+  qr: QrCode,
   removeMember: UserMinus,
   report: FileText,
   rising: TrendingUp,
@@ -101,6 +112,7 @@ const ICONS = {
   suggest: Lightbulb,
   synced: CloudCheck,
   timer: Timer,
+  today: CalendarCheck,
   unclear: CircleQuestionMark,
   undo: Undo2,
   up: ArrowUp,

@@ -3,6 +3,7 @@ import type { ScoredEntry } from '../entries';
 import { directionSign } from '../direction';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';
+import { creditedScore } from './help';
 import { sum, summarize } from './summary';
 
 export interface Mastery {
@@ -27,6 +28,11 @@ function groupsOf(scores: ScoredEntry[], by: Aim['mastery']['by']): ScoredEntry[
 function levelOf(group: ScoredEntry[], { measure }: Aim): number {
   const { pooled } = summarize(group);
   if (pooled) return (100 * pooled.correct) / pooled.attempts;
+  const perMinutes = measure && MEASURES[measure].perMinutes;
+  if (perMinutes && group.every(({ observedMinutes }) => observedMinutes !== null)) {
+    const count = sum(group.map((score) => score.count ?? 0));
+    return (perMinutes * count) / sum(group.map((score) => score.observedMinutes ?? 0));
+  }
   const total = sum(group.map((score) => score.value));
   return measure && MEASURES[measure].perDay === 'sum' ? total : total / group.length;
 }
@@ -39,7 +45,11 @@ export function masteryOf(scores: ScoredEntry[], aim: Aim): Mastery {
 
   const reached: boolean[] = [];
   for (const group of groupsOf(scores, rule.by)) {
-    reached.push(directionSign(aim.direction) * (levelOf(group, aim) - target) >= -TOLERANCE);
+    const credited = group.flatMap((score) => creditedScore(score, aim) ?? []);
+    const isWithinHelp = credited.length === group.length;
+    reached.push(
+      isWithinHelp && directionSign(aim.direction) * (levelOf(credited, aim) - target) >= -TOLERANCE,
+    );
     result.stillMeeting =
       reached.length >= rule.of && reached.slice(-rule.of).filter(Boolean).length >= rule.n;
     if (result.stillMeeting) result.firstMetOn ??= group[0]?.sessionDate ?? null;

@@ -2,6 +2,7 @@ import { dayNumber } from '../dates';
 import type { ScoredEntry } from '../entries';
 import { directionSign } from '../direction';
 import type { Aim } from '../goals';
+import { creditedScore } from './help';
 import type { Mastery } from './mastery';
 import { fitLine, pointsOf } from './trend';
 
@@ -24,9 +25,11 @@ export function outlookOf(scores: ScoredEntry[], aim: Aim, mastery: Mastery): Ou
   if (scores.length === 0) return 'no_data';
   if (mastery.stillMeeting) return 'met';
   if (scores.length < FEWEST_SCORES) return 'too_early';
+  const credited = scores.flatMap((score) => creditedScore(score, aim) ?? []);
+  if (credited.length < FEWEST_SCORES) return 'unclear';
 
   const baseline = aim.baseline === null ? [] : [{ day: dayNumber(aim.startDate), value: aim.baseline }];
-  const line = fitLine([...baseline, ...pointsOf(scores)]);
+  const line = fitLine([...baseline, ...pointsOf(credited)]);
   if (!line || aim.target === null) return 'unclear';
 
   const due = dayNumber(aim.dueDate);

@@ -1,5 +1,6 @@
 import { isScored, totalMinutes, type ScoredEntry } from '../entries';
 import type { Entry } from '../schemas/record';
+import { independenceOf, type Independence } from './help';
 
 export interface Summary {
   /** All entries, with or without a score. */
@@ -10,6 +11,7 @@ export interface Summary {
   latest: ScoredEntry | null;
   /** Trials only: all correct answers and all attempts. Null if a sheet gave some as bare percentages. */
   pooled: { correct: number; attempts: number } | null;
+  independence: Independence | null;
   sdiMinutes: number;
 }
 
@@ -26,6 +28,7 @@ export function summarize(entries: Entry[]): Summary {
     mean: scored.length > 0 ? sum(scored.map((entry) => entry.value)) / scored.length : null,
     latest: scored.at(-1) ?? null,
     pooled: isCounted ? { correct: sum(scored.map((entry) => entry.correct ?? 0)), attempts } : null,
+    independence: independenceOf(scored),
     sdiMinutes: totalMinutes(entries),
   };
 }

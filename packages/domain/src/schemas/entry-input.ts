@@ -1,5 +1,8 @@
 import * as v from 'valibot';
-import { MEASURE_NAMES, MOST_ATTEMPTS, scoreProblem } from '../measures';
+import { MEASURE_NAMES } from '../measures';
+import { MARKS_PATTERN, PROMPT_LEVELS } from '../prompts';
+import { scoreProblem } from '../score-problems';
+import { MOST_ATTEMPTS, scoreIn } from '../scores';
 import { MISSED_REASON_LABELS, namesOf } from '../vocabulary';
 import {
   DateField,
@@ -10,6 +13,7 @@ import {
   NumberField,
   Optional,
   OptionalText,
+  RequiredText,
   Version,
   WholeNumber,
 } from './fields';
@@ -19,6 +23,26 @@ export const ENTRY_NOTE_LIMIT = 500;
 
 export const Minutes = WholeNumber(0, MOST_MINUTES);
 export const EntryNote = OptionalText({ max: ENTRY_NOTE_LIMIT, multiline: true });
+
+export const MOST_STEPS = 40;
+export const Steps = v.pipe(
+  v.array(RequiredText({ max: 120 }, 'Name this step.'), 'Send a list.'),
+  v.maxLength(MOST_STEPS, `A task can have at most ${MOST_STEPS} steps.`),
+);
+export const PromptLevelField = Optional(v.picklist(PROMPT_LEVELS, 'Choose a prompt level.'));
+
+const Marks = v.pipe(
+  v.string('Send the marks as text.'),
+  v.maxLength(MOST_ATTEMPTS, `Record at most ${MOST_ATTEMPTS} trials in one entry.`),
+  v.regex(MARKS_PATTERN, 'Use -, + or a prompt level from 0 to 6 for each trial.'),
+);
+
+const observedMessage = 'Enter from 0.01 to 1,440 minutes.';
+const ObservedMinutes = v.pipe(
+  NumberField(),
+  v.minValue(0.01, observedMessage),
+  v.maxValue(1440, observedMessage),
+);
 
 export const EntryInput = v.pipe(
   Fields({
@@ -33,24 +57,45 @@ export const EntryInput = v.pipe(
     correct: Optional(WholeNumber(0, MOST_ATTEMPTS)),
     attempts: Optional(WholeNumber(0, MOST_ATTEMPTS)),
     value: Optional(NumberField()),
+    marks: Optional(Marks),
+    steps: Optional(Steps),
+    count: Optional(WholeNumber(0, 100_000)),
+    observedMinutes: Optional(ObservedMinutes),
+    promptLevel: PromptLevelField,
     sdiMinutes: v.optional(Minutes, 0),
+    serviceId: Optional(Id),
+    missedMinutes: v.optional(Minutes, 0),
+    makesUpId: Optional(Id),
+    accommodationIds: v.optional(
+      v.pipe(v.array(Id, 'Send a list.'), v.maxLength(100, 'Send at most 100.')),
+      [],
+    ),
     missedReason: Optional(v.picklist(namesOf(MISSED_REASON_LABELS), 'Choose a reason.')),
     note: EntryNote,
   }),
   fieldRules((entry) => {
     const { goalId, measure, missedReason } = entry;
-    const hasScore = entry.value !== null || entry.correct !== null || entry.attempts !== null;
+    const hasScore = Object.values(scoreIn(entry)).some((part) => part !== null);
     const needsGoal = hasScore || measure !== null || entry.objectiveId !== null;
     if (goalId === null && needsGoal) return [{ field: 'goalId', message: 'Choose a goal.' }];
     if (goalId !== null && measure === null)
       return [{ field: 'measure', message: 'Name the goal’s measure.' }];
+    if (entry.makesUpId !== null && (entry.serviceId === null || missedReason !== null))
+      return [{ field: 'makesUpId', message: 'Only a held session of a service can make one up.' }];
+    const hasAccommodations = entry.accommodationIds.length > 0;
     if (missedReason !== null) {
       return [
         hasScore && { field: 'missedReason', message: 'A missed session has no score.' },
         entry.sdiMinutes > 0 && { field: 'sdiMinutes', message: 'A missed session has no minutes.' },
+        hasAccommodations && {
+          field: 'accommodationIds',
+          message: 'A missed session has no accommodations.',
+        },
       ];
     }
-    if (!hasScore && entry.sdiMinutes === 0 && entry.note === null) {
+    if (entry.missedMinutes > 0)
+      return [{ field: 'missedMinutes', message: 'Only a missed session has these.' }];
+    if (!hasScore && entry.sdiMinutes === 0 && entry.note === null && !hasAccommodations) {
       return goalId === null
         ? [{ field: 'sdiMinutes', message: 'Enter minutes or a note.' }]
         : [{ field: 'value', message: 'Enter a score, minutes or a note.' }];

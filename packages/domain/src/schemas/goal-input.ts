@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 import { impliedDirection } from '../direction';
 import { levelProblem, MEASURE_NAMES, MEASURES, type Measure } from '../measures';
-import { AREA_LABELS, DATA_SCHEDULES, DIRECTION_LABELS, GOAL_STATUS_LABELS, namesOf } from '../vocabulary';
+import {
+  AREA_LABELS,
+  DATA_SCHEDULES,
+  DIRECTION_LABELS,
+  GOAL_STATUS_LABELS,
+  INTERVAL_METHODS,
+  namesOf,
+} from '../vocabulary';
+import { PromptLevelField, Steps } from './entry-input';
 import {
   DateField,
   fieldRules,
@@ -20,7 +28,7 @@ import type { Iep, MasteryRule } from './record';
 export const GOAL_TEXT_LIMIT = 2000;
 export const OBJECTIVE_TEXT_LIMIT = 1000;
 export const MOST_OBJECTIVES = 30;
-export const DEFAULT_MASTERY: MasteryRule = { n: 3, of: 3, by: 'entries' };
+export const DEFAULT_MASTERY: MasteryRule = { n: 3, of: 3, by: 'entries', mostHelp: null };
 
 export const GoalText = RequiredText(
   { max: GOAL_TEXT_LIMIT, multiline: true, rich: true },
@@ -37,9 +45,21 @@ export const MasteryInput = v.pipe(
     n: WholeNumber(1, 30),
     of: WholeNumber(1, 30),
     by: v.optional(v.picklist(['entries', 'days'], 'Choose entries or days.'), 'entries'),
+    mostHelp: PromptLevelField,
   }),
   fieldRules(({ n, of }) => [n > of && { field: 'n', message: `This can’t be more than ${of}.` }]),
 );
+
+const IntervalsInput = Fields({
+  seconds: WholeNumber(5, 3600),
+  count: WholeNumber(2, 120),
+  method: v.picklist(namesOf(INTERVAL_METHODS), 'Choose when an interval counts.'),
+});
+
+export const InstructionChangeInput = Fields({
+  date: DateField,
+  label: RequiredText({ max: 40 }, 'Say what changed.'),
+});
 
 const Status = v.optional(v.picklist(namesOf(GOAL_STATUS_LABELS), 'Choose a status.'), 'active');
 
@@ -76,6 +96,13 @@ export const GoalInput = v.pipe(
     /** Null lets it follow from the numbers or the wording: see `impliedDirection`. */
     direction: Optional(v.picklist(namesOf(DIRECTION_LABELS), 'Choose a direction.')),
     mastery: v.optional(MasteryInput, DEFAULT_MASTERY),
+    tracksPrompts: v.optional(v.boolean('Use true or false.'), false),
+    steps: v.optional(Steps, []),
+    intervals: Optional(IntervalsInput),
+    instructionChanges: v.optional(
+      v.pipe(v.array(InstructionChangeInput, 'Send a list.'), v.maxLength(30, 'Note at most 30 changes.')),
+      [],
+    ),
     instructions: OptionalText({ max: 2000, multiline: true }),
     dataSchedule: v.optional(v.picklist(namesOf(DATA_SCHEDULES), 'Choose how often.'), 'weekly'),
     startDate: Optional(DateField),
@@ -98,6 +125,13 @@ export const GoalInput = v.pipe(
       },
     Boolean(MEASURES[goal.measure].hasUnit) &&
       goal.unit === null && { field: 'unit', message: 'Enter a unit, such as words correct per minute.' },
+    goal.measure === 'task_analysis' &&
+      goal.steps.length < 2 && { field: 'steps', message: 'Name at least two steps.' },
+    goal.measure === 'interval' &&
+      goal.intervals === null && {
+        field: 'intervals',
+        message: 'Say how long the intervals are, and how many.',
+      },
     ...goal.objectives.flatMap((objective, index) => [
       ...levelProblems(goal.measure, objective, `objectives.${index}.`),
       goal.objectives.findIndex(({ id }) => id === objective.id) < index && {
@@ -106,7 +140,15 @@ export const GoalInput = v.pipe(
       },
     ]),
   ]),
-  v.transform((goal) => ({ ...goal, unit: MEASURES[goal.measure].hasUnit ? goal.unit : null })),
+  v.transform((goal) => ({
+    ...goal,
+    unit: MEASURES[goal.measure].hasUnit ? goal.unit : null,
+    steps: goal.measure === 'task_analysis' ? goal.steps : [],
+    intervals: goal.measure === 'interval' ? goal.intervals : null,
+    // A limit on help means nothing unless help is recorded.
+    tracksPrompts: goal.tracksPrompts || goal.mastery.mostHelp !== null,
+    instructionChanges: [...goal.instructionChanges].sort((a, b) => a.date.localeCompare(b.date)),
+  })),
 );
 export type GoalInput = v.InferOutput<typeof GoalInput>;
 

@@ -17,6 +17,8 @@ export const NextIepInput = v.pipe(
       v.array(Fields({ goalId: Id, baseline: Optional(NumberField()) }), 'Send a list.'),
       v.maxLength(200, 'Carry over at most 200 goals.'),
     ),
+    /** Copies the services that run to the previous IEP's end, at their last amounts, and its accommodations. */
+    carryServices: v.optional(v.boolean('Use true or false.'), false),
   }),
   fieldRules(({ startDate, endDate }) => [
     endDate <= startDate && { field: 'endDate', message: 'Choose a date after the start.' },

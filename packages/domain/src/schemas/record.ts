@@ -1,6 +1,7 @@
 /** A student's record as the server sends it and a device keeps it. */
 import * as v from 'valibot';
 import { MEASURE_NAMES } from '../measures';
+import { PROMPT_LEVELS } from '../prompts';
 import {
   AREA_LABELS,
   DATA_SCHEDULES,
@@ -8,9 +9,11 @@ import {
   GOAL_STATUS_LABELS,
   GRADES,
   IEP_STATUS_LABELS,
+  INTERVAL_METHODS,
   MISSED_REASON_LABELS,
   namesOf,
   ROLE_LABELS,
+  SERVICE_PERIODS,
 } from '../vocabulary';
 
 const text = v.string();
@@ -19,6 +22,7 @@ const maybeText = v.nullable(text);
 const maybeNumber = v.nullable(number);
 const role = v.picklist(namesOf(ROLE_LABELS));
 const measure = v.nullable(v.picklist(MEASURE_NAMES));
+const promptLevel = v.nullable(v.picklist(PROMPT_LEVELS));
 const goalStatus = v.picklist(namesOf(GOAL_STATUS_LABELS));
 
 const StudentSchema = v.object({
@@ -76,6 +80,12 @@ const ObjectiveSchema = v.object({
 });
 export type Objective = v.InferOutput<typeof ObjectiveSchema>;
 
+export const IntervalsSchema = v.object({
+  seconds: number,
+  count: number,
+  method: v.picklist(namesOf(INTERVAL_METHODS)),
+});
+
 const GoalSchema = v.object({
   id: text,
   iepId: text,
@@ -88,7 +98,16 @@ const GoalSchema = v.object({
   direction: v.picklist(namesOf(DIRECTION_LABELS)),
   baseline: maybeNumber,
   target: maybeNumber,
-  mastery: v.object({ n: number, of: number, by: v.picklist(['entries', 'days']) }),
+  /** A null `mostHelp` allows any help. */
+  mastery: v.object({ n: number, of: number, by: v.picklist(['entries', 'days']), mostHelp: promptLevel }),
+  /** Whether recording asks how much help was given. */
+  tracksPrompts: v.boolean(),
+  /** Empty unless the measure is a task analysis. */
+  steps: v.array(text),
+  /** Null unless the measure is intervals. */
+  intervals: v.nullable(IntervalsSchema),
+  /** When the team changed how it teaches this goal, in date order. */
+  instructionChanges: v.array(v.object({ date: text, label: text })),
   instructions: maybeText,
   dataSchedule: v.picklist(namesOf(DATA_SCHEDULES)),
   /** Null dates follow the IEP's. */
@@ -104,6 +123,37 @@ const GoalSchema = v.object({
 export type Goal = v.InferOutput<typeof GoalSchema>;
 export type MasteryRule = Goal['mastery'];
 
+const ServiceSchema = v.object({
+  id: text,
+  iepId: text,
+  name: text,
+  /** Whose sessions it is offered for first. */
+  providerRole: v.nullable(role),
+  /** Each amount holds from its date until the next one's, so a change leaves the past as it was. */
+  terms: v.array(v.object({ from: text, minutes: number, times: number, per: v.picklist(SERVICE_PERIODS) })),
+  /** Null follows the IEP's. */
+  endDate: maybeText,
+  version: number,
+});
+export type Service = v.InferOutput<typeof ServiceSchema>;
+export type ServiceTerm = Service['terms'][number];
+
+const AccommodationSchema = v.object({ id: text, iepId: text, text, retired: v.boolean(), version: number });
+export type Accommodation = v.InferOutput<typeof AccommodationSchema>;
+
+export const BreakSchema = v.object({ name: text, from: text, to: text });
+export type SchoolBreak = v.InferOutput<typeof BreakSchema>;
+
+const LinkSchema = v.object({
+  id: text,
+  iepId: text,
+  label: text,
+  goalIds: v.array(text),
+  createdAt: text,
+  expiresAt: text,
+});
+export type Link = v.InferOutput<typeof LinkSchema>;
+
 export const EntrySchema = v.object({
   id: text,
   iepId: text,
@@ -117,14 +167,28 @@ export const EntrySchema = v.object({
   value: maybeNumber,
   correct: maybeNumber,
   attempts: maybeNumber,
+  marks: maybeText,
+  steps: v.nullable(v.array(text)),
+  count: maybeNumber,
+  observedMinutes: maybeNumber,
+  promptLevel,
   sdiMinutes: number,
+  serviceId: maybeText,
   missedReason: v.nullable(v.picklist(namesOf(MISSED_REASON_LABELS))),
+  /** How long the missed session would have been. These are in no total of minutes given. */
+  missedMinutes: number,
+  /** The entry of the missed session that this one makes up. It may since have been deleted. */
+  makesUpId: maybeText,
+  /** Given in this session. */
+  accommodationIds: v.array(text),
   note: maybeText,
-  /** Null once the author's account is deleted; the role stays. */
+  /** Null for an entry made by link, and once the author's account is deleted; the role stays. */
   authorId: maybeText,
   authorRole: role,
-  /** Who took the data, when that is not the author: a name from an imported sheet. */
+  /** Who took the data, when that is not the author: a name from an imported sheet or a link. */
   authorLabel: maybeText,
+  /** The recording link that it came through. */
+  linkId: maybeText,
   /** Set when the owner voided the score. The minutes still count. */
   voidReason: maybeText,
   version: number,
@@ -145,6 +209,13 @@ export const PlanSchema = v.object({
   ieps: v.array(IepSchema),
   /** The goals of every IEP, in the order that they were added. */
   goals: v.array(GoalSchema),
+  /** These two are also of every IEP, in the order that they were added. */
+  services: v.array(ServiceSchema),
+  accommodations: v.array(AccommodationSchema),
+  /** The owner's school calendar, in date order, so that the whole team sees the same scheduled minutes. */
+  breaks: v.array(BreakSchema),
+  /** Not revoked, though perhaps expired. Always empty for anyone but the owner. */
+  links: v.array(LinkSchema),
 });
 export type Plan = v.InferOutput<typeof PlanSchema>;
 

@@ -13,6 +13,7 @@ export const ERROR_STATUSES = {
   future_date: 400,
   wrong_credentials: 400,
   signed_out: 401,
+  link_ended: 401,
   stale_sign_in: 403,
   lapsed: 402,
   forbidden: 403,
@@ -40,6 +41,7 @@ export type SignInReply = v.InferOutput<typeof SignInReply>;
 /** A cursor is opaque. It changes with the record, the reader's role, and a restore of the store. */
 export const CaseloadReply = v.object({
   students: v.array(v.object({ id: v.string(), cursor: v.string() })),
+  plannerCursor: v.string(),
 });
 export type CaseloadReply = v.InferOutput<typeof CaseloadReply>;
 

@@ -1,7 +1,8 @@
 /** Records for tests, with only the fields that matter to a test spelled out. */
 import { compareEntries } from '../entries';
 import { DEFAULT_MASTERY } from '../schemas/goal-input';
-import type { Entry, Goal, Iep, Objective, Student, StudentRecord } from '../schemas/record';
+import type { Entry, Goal, Iep, Objective, Service, Student, StudentRecord } from '../schemas/record';
+import { NO_SCORE } from '../scores';
 
 let made = 0;
 export const anId = () => `00000000-0000-4000-8000-${String(++made).padStart(12, '0')}`;
@@ -56,6 +57,10 @@ export const aGoal = (fields: Partial<Goal> = {}): Goal => ({
   baseline: 40,
   target: 80,
   mastery: DEFAULT_MASTERY,
+  tracksPrompts: false,
+  steps: [],
+  intervals: null,
+  instructionChanges: [],
   instructions: null,
   dataSchedule: 'weekly',
   startDate: null,
@@ -68,6 +73,17 @@ export const aGoal = (fields: Partial<Goal> = {}): Goal => ({
   ...fields,
 });
 
+export const aService = (fields: Partial<Service> = {}): Service => ({
+  id: anId(),
+  iepId: IEP_ID,
+  name: 'Speech',
+  providerRole: null,
+  terms: [{ from: '2025-09-08', minutes: 30, times: 2, per: 'week' }],
+  endDate: null,
+  version: 1,
+  ...fields,
+});
+
 export const anEntry = (goal: Goal | null, sessionDate: string, fields: Partial<Entry> = {}): Entry => ({
   id: anId(),
   iepId: goal?.iepId ?? IEP_ID,
@@ -77,15 +93,18 @@ export const anEntry = (goal: Goal | null, sessionDate: string, fields: Partial<
   measure: goal?.measure ?? null,
   sessionDate,
   recordedAt: `${sessionDate}T15:00:00.000Z`,
-  value: null,
-  correct: null,
-  attempts: null,
+  ...NO_SCORE,
   sdiMinutes: 0,
+  serviceId: null,
   missedReason: null,
+  missedMinutes: 0,
+  makesUpId: null,
+  accommodationIds: [],
   note: null,
   authorId: OWNER_ID,
   authorRole: 'owner',
   authorLabel: null,
+  linkId: null,
   voidReason: null,
   version: 1,
   ...fields,
@@ -99,6 +118,10 @@ export const aRecord = (fields: Partial<StudentRecord> = {}): StudentRecord => (
   handoverTo: null,
   ieps: [anIep()],
   goals: [],
+  services: [],
+  accommodations: [],
+  breaks: [],
+  links: [],
   ...fields,
   entries: [...(fields.entries ?? [])].sort(compareEntries),
 });

@@ -1,0 +1,63 @@
+import { addDays, earliest, isWithin, utcDateOf, type CalendarDate, type DateRange } from '../dates';
+import type { Plan, Service, ServiceTerm } from '../schemas/record';
+import { countSchoolDays, monthOf, splitRange } from './school-days';
+
+export const servicesOf = ({ services }: Plan, iepId: string): Service[] =>
+  services.filter((service) => service.iepId === iepId);
+
+/** When a service runs. It stops with its IEP, so that two IEPs never schedule the same day. */
+export function serviceRange({ ieps }: Plan, service: Service): DateRange {
+  const place = ieps.findIndex(({ id }) => id === service.iepId);
+  const [iep, next] = [ieps[place], ieps[place + 1]];
+  if (!iep) throw new Error('A service belongs to an IEP that is missing from its record.');
+  const ends = iep.archivedAt
+    ? [utcDateOf(new Date(iep.archivedAt)), next && addDays(next.startDate, -1)]
+    : [];
+  return {
+    from: service.terms[0]?.from ?? iep.startDate,
+    to: earliest(service.endDate ?? iep.endDate, ...ends),
+  };
+}
+
+export const servicesOn = (plan: Plan, iepId: string, date: CalendarDate): Service[] =>
+  servicesOf(plan, iepId).filter((service) => isWithin(date, serviceRange(plan, service)));
+
+/** The amount in force on a date, or the first one before the service starts. */
+export const termOn = ({ terms }: Service, date: CalendarDate): ServiceTerm | undefined =>
+  terms.filter(({ from }) => from <= date).at(-1) ?? terms[0];
+
+/** The terms after a change that takes effect on `term.from`. What came before that date stays. */
+export const withTerm = (terms: ServiceTerm[], term: ServiceTerm): ServiceTerm[] => [
+  ...terms.filter(({ from }) => from < term.from),
+  term,
+];
+
+const TIMES = ['', 'once', 'twice'];
+
+/** "30 minutes twice a week" */
+export const formatTerm = ({ minutes, times, per }: ServiceTerm): string =>
+  `${minutes} ${minutes === 1 ? 'minute' : 'minutes'} ${TIMES[times] ?? `${times} times`} a ${per}`;
+
+/** A school day's share is a day's minutes, a fifth of a week's, or one weekday's part of its month's. */
+function exactMinutes({ minutes, times, per }: ServiceTerm, range: DateRange, breaks: DateRange[]): number {
+  if (per !== 'month') return (minutes * times * countSchoolDays(range, breaks)) / (per === 'week' ? 5 : 1);
+  return splitRange(range, monthOf).reduce(
+    (total, part) =>
+      total + (minutes * times * countSchoolDays(part, breaks)) / countSchoolDays(monthOf(part.from), []),
+    0,
+  );
+}
+
+/** Rounds the running total, not each period, so that weeks and months add up to any range that they cover. */
+export function scheduledMinutes(plan: Plan, service: Service, range: DateRange): number {
+  const { to: end } = serviceRange(plan, service);
+  const through = (date: CalendarDate) =>
+    Math.round(
+      service.terms.reduce((total, term, index) => {
+        const next = service.terms[index + 1];
+        const to = earliest(date, end, next && addDays(next.from, -1));
+        return term.from > to ? total : total + exactMinutes(term, { from: term.from, to }, plan.breaks);
+      }, 0),
+    );
+  return range.from > range.to ? 0 : through(range.to) - through(addDays(range.from, -1));
+}
