@@ -1,0 +1,64 @@
+/** The context that a lesson starts with. A score is never suggested. */
+import type { CalendarDate } from '../dates';
+import { goalsOf } from '../goals';
+import type { Entry, Goal, StudentRecord } from '../schemas/record';
+import { servicesOn } from '../services/services';
+import type { Attendee } from './lesson';
+import type { Subject } from './tally';
+
+export const recordableGoals = (record: StudentRecord, iepId: string): Goal[] =>
+  goalsOf(record, iepId).filter((goal) => goal.status === 'active' && goal.measure !== null);
+
+const lastRecorded = (entries: Entry[], isWanted: (entry: Entry) => boolean) =>
+  entries.reduce<Entry | undefined>(
+    (latest, entry) =>
+      isWanted(entry) && !(latest && latest.recordedAt > entry.recordedAt) ? entry : latest,
+    undefined,
+  );
+
+/** The goal that was asked for, or else what this person recorded last, or else the first goal. */
+export function suggestedSubject(
+  record: StudentRecord,
+  iepId: string,
+  userId: string,
+  askedGoalId?: string,
+): Subject {
+  const goals = recordableGoals(record, iepId);
+  const last = lastRecorded(
+    record.entries,
+    (entry) => entry.authorId === userId && goals.some(({ id }) => id === entry.goalId),
+  );
+  const asked = goals.find(({ id }) => id === askedGoalId);
+  const goal = asked ?? goals.find(({ id }) => id === last?.goalId) ?? goals[0];
+  const objective = asked
+    ? undefined
+    : goal?.objectives.find(({ id, status }) => id === last?.objectiveId && status === 'active');
+  return { goalId: goal?.id ?? null, objectiveId: objective?.id ?? null, measure: goal?.measure ?? null };
+}
+
+/**
+ * The service that was chosen. Until one is: what this person last gave on this goal, or else the one service
+ * that is their role's, or else what they gave last, or else the only one, if it is not another role's.
+ */
+export function serviceOf(
+  record: StudentRecord,
+  attendee: Attendee,
+  userId: string,
+  date: CalendarDate,
+): string | null {
+  if (attendee.serviceId !== undefined) return attendee.serviceId;
+  const services = servicesOn(record, attendee.iepId, date);
+  const own = record.entries.filter(
+    (entry) => entry.authorId === userId && services.some(({ id }) => id === entry.serviceId),
+  );
+  const goalId = attendee.tallies[0]?.goalId;
+  const ofRole = services.filter(({ providerRole }) => providerRole === record.role);
+  const [only] = services.length === 1 ? services.filter(({ providerRole }) => providerRole === null) : [];
+  return (
+    lastRecorded(own, (entry) => entry.goalId === goalId)?.serviceId ??
+    (ofRole.length === 1 ? ofRole[0]?.id : undefined) ??
+    lastRecorded(own, () => true)?.serviceId ??
+    only?.id ??
+    null
+  );
+}
