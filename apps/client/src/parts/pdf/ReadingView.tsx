@@ -1,4 +1,4 @@
-import { reportContent, type Block, type Cell, type ReportModel, type Table } from '@iep/report';
+import type { Block, Cell, Content, Table } from '@iep/report';
 import { FlatList } from 'react-native';
 import { Chart } from '@/ui/chart/GoalChart';
 import { Column, Divider } from '@/ui/layout';
@@ -76,9 +76,8 @@ function BlockView({ block }: { block: Block }) {
   }
 }
 
-/** The report's own words and figures at full size, for a screen on which a whole page is too small to read. */
-export function ReadingView({ model }: { model: ReportModel }) {
-  const { blocks, key } = reportContent(model);
+/** A document's own words and figures at full size, for a screen on which a whole page is too small to read. */
+export function ReadingView({ content: { blocks, key } }: { content: Content }) {
   // One item a row, so that a year of entries is drawn only near the view.
   const items = [...blocks, ...key].flatMap((block): Block[] =>
     block.kind === 'table' && block.look === 'ruled'
