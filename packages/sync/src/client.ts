@@ -1,5 +1,7 @@
 import type { Account } from '@iep/domain';
 import type { Device } from './device';
+import { isAboutDrafts } from './drafts';
+import { createLinks } from './link/links';
 import { createObservable, type Observable } from './observable';
 import { createAuth } from './session/auth';
 import { createOwner } from './session/owner';
@@ -23,6 +25,7 @@ export async function openClient(device: Device) {
   let open: { signIn: SignIn; workspace: Workspace } | null = null;
   let isClosed = false;
   const updates = createUpdates(device);
+  const links = createLinks(device);
   const { finishSignOuts, forgetUser, ...auth } = createAuth(device, sessions, follow);
 
   /** Shows the stored session, whichever tab stored it. The caller holds the store's lock. */
@@ -48,6 +51,7 @@ export async function openClient(device: Device) {
   }
 
   const stopListening = device.tabs.listen((change) => {
+    if (isAboutDrafts(change)) return;
     const takeIn = async () => (sessions.isAbout(change) ? follow() : open?.workspace.takeIn(change));
     // The next refresh makes up for a failure here.
     locked(takeIn).catch(() => undefined);
@@ -57,6 +61,7 @@ export async function openClient(device: Device) {
     isClosed = true;
     stopListening();
     updates.close();
+    links.close();
     open?.workspace.close();
   }
 
@@ -69,10 +74,12 @@ export async function openClient(device: Device) {
     session: session as Observable<ClientSession>,
     auth,
     updates,
+    links,
+
     /** Does everything that is waiting for the server. Never rejects. */
     async refresh() {
       await locked(follow).catch(() => undefined);
-      await Promise.all([finishSignOuts(), open?.workspace.actions.refresh()]);
+      await Promise.all([finishSignOuts(), open?.workspace.actions.refresh(), links.catchUp()]);
     },
     close,
   };

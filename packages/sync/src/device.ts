@@ -2,7 +2,7 @@
 
 import type { AppPlatform } from '@iep/domain';
 
-/** Named texts in vaults. Each vault is encrypted with a key of its own; the names are not secret. */
+/** Named texts in vaults. Each vault is encrypted with a key of its own; the names are not secret. Writes to one vault come one at a time. */
 export interface Storage {
   names(vault: string): Promise<string[]>;
   /** Undefined if there is no such item. Rejects if it is there but cannot be read. */
@@ -38,6 +38,7 @@ interface HttpRequest {
   headers: Record<string, string>;
   body?: string;
   signal: AbortSignal;
+  withoutCookie?: true;
 }
 
 interface HttpReply {

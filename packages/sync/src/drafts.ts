@@ -1,70 +1,136 @@
 import * as v from 'valibot';
 import { coalesce } from './coalesce';
 import type { Device, StoredChange } from './device';
-import { createShelf, queueVault, type ShelfKind } from './store/shelf';
+import { createObservable } from './observable';
+import { createShelf, type ShelfKind } from './store/shelf';
 import type { UserStore } from './store/user-store';
 
-const Draft = v.object({ content: v.optional(v.unknown()), studentId: v.optional(v.string()) });
+/** All that it holds about a student is under that student's id. */
+const GroupContent = v.looseObject({ students: v.record(v.string(), v.unknown()) });
+type GroupContent = { students: Record<string, unknown> };
+
+const Draft = v.variant('isGroup', [
+  v.object({ isGroup: v.literal(true), content: GroupContent }),
+  v.object({
+    isGroup: v.literal(false),
+    content: v.optional(v.unknown()),
+    studentId: v.optional(v.string()),
+  }),
+]);
 type Draft = v.InferOutput<typeof Draft>;
 const DRAFTS: ShelfKind<Draft> = { prefix: 'draft/', format: 1, schema: Draft };
 
-/** The caller holds the store's lock. */
-export async function wipeDrafts(device: Device, userId: string) {
-  const shelf = createShelf(device, queueVault(userId), DRAFTS);
-  await shelf.commit((await shelf.allKeys()).map((key) => [key, null]));
+/**
+ * Drafts have a vault and a lock of their own, both with this name, so that a tap never waits for a refresh
+ * to be stored. The lock may be taken while holding the store's, and never the other way around.
+ */
+const draftsOf = (userId: string) => `drafts/${userId}`;
+/** An item that goes with the vault. While it is there, no tab has wiped the drafts. */
+const IN_USE = 'in-use';
+
+export const isAboutDrafts = ({ vault }: StoredChange) => vault.startsWith(draftsOf(''));
+
+export const wipeDrafts = ({ lock, storage }: Device, userId: string) =>
+  lock(draftsOf(userId), () => storage.destroy(draftsOf(userId)));
+
+/** The same draft if it holds nothing about those students, and null if it holds nothing else. */
+function without(draft: Draft, isGone: (studentId: string) => boolean): Draft | null {
+  if (!draft.isGroup) return draft.studentId !== undefined && isGone(draft.studentId) ? null : draft;
+  const all = Object.entries(draft.content.students);
+  const kept = all.filter(([studentId]) => !isGone(studentId));
+  if (kept.length === all.length) return draft;
+  if (kept.length === 0) return null;
+  return { ...draft, content: { ...draft.content, students: Object.fromEntries(kept) } };
 }
 
 export type Drafts = ReturnType<typeof createDrafts>;
 
 /** Unfinished forms and running timers. A draft's content is JSON; its key is stored unencrypted. */
 export function createDrafts(store: UserStore, isPurged: (studentId: string) => boolean) {
-  const shelf = createShelf(store.device, queueVault(store.userId), DRAFTS);
+  const { storage, lock, tabs } = store.device;
+  const vault = draftsOf(store.userId);
+  const shelf = createShelf(store.device, vault, DRAFTS);
   const unwritten = new Map<string, Draft | null>();
+  const changes = createObservable(null);
+  const announce = () => changes.set(null);
+  const locked = <Result>(work: () => Promise<Result>) => lock(vault, work);
+  const isInUse = async () => (await storage.names(vault)).includes(IN_USE);
+  const markInUse = () => storage.write(vault, [[IN_USE, IN_USE]]);
+
+  async function write() {
+    const written = [...unwritten];
+    await shelf.commit(written);
+    for (const [key, draft] of written) if (unwritten.get(key) === draft) unwritten.delete(key);
+    return true;
+  }
 
   // What fails to be written stays in `unwritten`, for the next change or refresh to try again.
   const flush = coalesce(async () => {
     if (unwritten.size === 0) return;
-    await store
-      .whileSignedIn(async () => {
-        const changes = [...unwritten];
-        await shelf.commit(changes);
-        for (const [key, draft] of changes) if (unwritten.get(key) === draft) unwritten.delete(key);
-      })
+    await locked(async () => (await isInUse()) && write())
+      .then((wasWritten) => wasWritten || store.whileSignedIn(() => locked(() => markInUse().then(write))))
       .catch(() => undefined);
   });
 
   const find = (key: string) => (unwritten.has(key) ? unwritten.get(key) : shelf.items.get(key));
 
   function change(key: string, draft: Draft | null) {
-    unwritten.set(key, draft);
-    store.publish();
+    unwritten.set(key, draft && without(draft, isPurged));
     void flush();
+    announce();
+  }
+
+  const stopListening = tabs.listen((stored) => {
+    const keys = shelf.keysIn(stored);
+    if (keys.length > 0) void locked(() => shelf.reread(keys)).then(announce, () => undefined);
+  });
+
+  function forget() {
+    unwritten.clear();
+    shelf.items.clear();
+    announce();
   }
 
   return {
-    get: <Content>(key: string) => find(key)?.content as Content | undefined,
-    set(key: string, content: unknown, studentId?: string) {
-      if (studentId === undefined || !isPurged(studentId)) change(key, { content, studentId });
-    },
-    remove(key: string) {
-      if (find(key)) change(key, null);
+    forScreens: {
+      get: <Content>(key: string) => find(key)?.content as Content | undefined,
+      set: (key: string, content: unknown, studentId?: string) =>
+        change(key, { isGroup: false, content, studentId }),
+      /** A student who is purged leaves `students`, and the draft goes with the last of them. */
+      setForGroup: <Content extends GroupContent>(key: string, content: Content) =>
+        change(key, { isGroup: true, content }),
+      remove(key: string) {
+        if (find(key)) change(key, null);
+      },
+      subscribe: changes.subscribe,
     },
     flush,
 
-    load: async () => shelf.reread(await shelf.allKeys()),
-    takeIn: (stored: StoredChange) => shelf.reread(shelf.keysIn(stored)),
-    /** The caller holds the store's lock. */
-    async purge(studentId: string) {
-      await shelf.reread(await shelf.allKeys());
-      const keys = [...shelf.items.keys(), ...unwritten.keys()].filter(
-        (key) => find(key)?.studentId === studentId,
-      );
-      for (const key of keys) unwritten.delete(key);
-      await shelf.commit(keys.map((key) => [key, null]));
-    },
-    forget() {
-      unwritten.clear();
-      shelf.items.clear();
+    /** The caller holds the store's lock, and has seen that the user is signed in. */
+    load: () =>
+      locked(async () => {
+        if (!(await isInUse())) await markInUse().catch(() => undefined);
+        await shelf.reread(await shelf.allKeys());
+      }),
+    purge: (studentId: string) =>
+      locked(async () => {
+        await shelf.reread(await shelf.allKeys());
+        const removals: [string, null][] = [];
+        for (const key of new Set([...shelf.items.keys(), ...unwritten.keys()])) {
+          const draft = find(key);
+          const rest = draft && without(draft, (id) => id === studentId);
+          if (rest !== draft) unwritten.set(key, rest ?? null);
+          if (rest === null) removals.push([key, null]);
+        }
+        announce();
+        // Removals go first, since they work on a full disk too.
+        await shelf.commit(removals);
+        await write().catch(() => undefined);
+      }),
+    forget,
+    close() {
+      stopListening();
+      forget();
     },
   };
 }

@@ -1,10 +1,12 @@
 /** What the screens read. Each part keeps its identity until it changes, so that React can skip work. */
-import type { Entry, StudentRecord } from '@iep/domain';
+import type { Entry, Planner, StudentRecord } from '@iep/domain';
 import type { Connection, ConnectionState } from './api/connection';
 import type { Cache } from './cache/cache';
+import { createPlannerViewer } from './cache/planner';
 import { createOverlay } from './queue/overlay';
 import { isPending, type EntryLog } from './queue/log';
 import type { Queue } from './queue/queue';
+import { haveSameItems, reuse } from './reuse';
 
 export type RefusedEntry = EntryLog['labels'] & {
   studentId: string;
@@ -35,6 +37,8 @@ export interface SyncStatus {
 
 export interface View {
   caseload: Caseload;
+  /** Null until it is first fetched, and while the records are locked. */
+  planner: Planner | null;
   sync: SyncStatus;
   record(studentId: string): RecordState;
 }
@@ -46,6 +50,7 @@ const MISSING = { status: 'missing' } as const;
 
 export const EMPTY_VIEW: View = {
   caseload: { status: 'loading', records: [] },
+  planner: null,
   sync: {
     state: 'online',
     wasReached: false,
@@ -57,11 +62,6 @@ export const EMPTY_VIEW: View = {
   record: () => LOADING,
 };
 
-const haveSameItems = (a: unknown[], b: unknown[]) =>
-  a.length === b.length && a.every((item, i) => item === b[i]);
-const reuse = <Fields extends object>(last: Fields, next: Fields) =>
-  (Object.keys(next) as (keyof Fields)[]).every((key) => last[key] === next[key]) ? last : next;
-
 function refusedEntry({ studentId, labels, unsent: [write], refusal }: EntryLog): RefusedEntry[] {
   return write && refusal
     ? [{ studentId, entry: write.entry, action: write.action, ...refusal, ...labels }]
@@ -70,6 +70,7 @@ function refusedEntry({ studentId, labels, unsent: [write], refusal }: EntryLog)
 
 export function createViewer(connection: Connection, cache: Cache, queue: Queue) {
   const overlay = createOverlay();
+  const viewPlanner = createPlannerViewer();
   let { caseload, sync } = EMPTY_VIEW;
   let lastRefusedLogs: EntryLog[] = [];
 
@@ -77,9 +78,7 @@ export function createViewer(connection: Connection, cache: Cache, queue: Queue)
     const pending = [...queue.logs].filter(([, log]) => isPending(log)).map(([id]) => id);
     const samePending =
       pending.length === sync.pendingIds.size && pending.every((id) => sync.pendingIds.has(id));
-    const refusedLogs = [...queue.logs.values()]
-      .filter((log) => log.refusal)
-      .sort((a, b) => (a.unsent[0]?.order ?? 0) - (b.unsent[0]?.order ?? 0));
+    const refusedLogs = queue.refusedLogs();
     const refused = haveSameItems(refusedLogs, lastRefusedLogs)
       ? sync.refused
       : refusedLogs.flatMap(refusedEntry);
@@ -118,6 +117,8 @@ export function createViewer(connection: Connection, cache: Cache, queue: Queue)
       if (cache.missing.has(studentId)) return MISSING;
       return ready.get(studentId) ?? (state === 'online' ? LOADING : UNAVAILABLE);
     }
-    return { caseload, sync, record };
+    const held = status === 'locked' ? undefined : cache.planner();
+    const planner = held ? viewPlanner(held, (id) => ready.has(id)) : null;
+    return { caseload, planner, sync, record };
   };
 }

@@ -1,7 +1,8 @@
-import type { EntryInput } from '@iep/domain';
+import { ACCOUNT_HEADER, type EntryInput } from '@iep/domain';
 import { accountActions } from './actions/account';
 import { createBilling } from './actions/billing';
 import { createOnline } from './actions/online';
+import { plannerActions } from './actions/planner';
 import { studentActions } from './actions/students';
 import { teamActions } from './actions/team';
 import type { Send } from './api/api';
@@ -14,8 +15,7 @@ import { coalesce } from './coalesce';
 import type { Device, StoredChange } from './device';
 import { createDrafts } from './drafts';
 import { createObservable, type Observable } from './observable';
-import { drain } from './queue/drain';
-import { createQueue } from './queue/queue';
+import { createQueue, type EntryChange } from './queue/queue';
 import type { Owner } from './session/owner';
 import { STORE_LOCK } from './store/shelf';
 import type { UserStore } from './store/user-store';
@@ -31,18 +31,19 @@ export function createWorkspace(device: Device, owner: Owner) {
   let isOpen = true;
   let refreshFailed = false;
 
+  const publish = (): void => view.set(isOpen ? buildView(refreshFailed) : EMPTY_VIEW);
   const store: UserStore = {
     device,
     userId: owner.userId,
-    publish: () => view.set(isOpen ? buildView(refreshFailed) : EMPTY_VIEW),
-    locked: (work) => device.lock(STORE_LOCK, () => work().finally(store.publish)),
+
+    locked: (work) => device.lock(STORE_LOCK, () => work().finally(publish)),
     whileSignedIn: (work) =>
       store.locked(async () => {
         if (isOpen && (await owner.isSignedIn())) return work();
         throw new ApiError('signed_out', 'You have signed out.');
       }),
   };
-  const connection = createConnection(device, owner.userId, owner.token, store.publish);
+  const connection = createConnection(device, { [ACCOUNT_HEADER]: owner.userId }, owner.token, publish);
   const send: Send = (call) =>
     connection.send(call).catch(async (error: unknown) => {
       // The screens then offer the paywall, and not the same change again.
@@ -60,12 +61,13 @@ export function createWorkspace(device: Device, owner: Owner) {
   const buildView = createViewer(connection, cache, queue);
 
   const sendQueue = coalesce(async () => {
-    const refusedStudents = await drain(store, queue, send);
+    const refusedStudents = await queue.drain(send);
     // Not awaited, so that a slow refresh never holds back the next entry.
     for (const id of refusedStudents) void refresher.refreshStudent(id).catch(ignore);
   });
   const showSent = coalesce(() => refresher.refreshStudents(queue.studentsAwaitingRefresh()));
   const sendSoon = () => void sendQueue().then(showSent).catch(ignore);
+  const changeEntries = (changes: EntryChange[]) => queue.changeEntries(changes).then(sendSoon);
   const online = createOnline(send, refresher, queue, sendQueue);
   const billing = createBilling(device, owner, send, queue, sendSoon);
 
@@ -83,7 +85,7 @@ export function createWorkspace(device: Device, owner: Owner) {
     } catch {
       refreshFailed = true;
     }
-    store.publish();
+    publish();
   });
 
   return {
@@ -91,14 +93,18 @@ export function createWorkspace(device: Device, owner: Owner) {
     view: view as Observable<View>,
     billing,
     entitlement: owner.entitlement,
-    drafts: { get: drafts.get, set: drafts.set, remove: drafts.remove },
+    drafts: drafts.forScreens,
     actions: {
       ...accountActions(owner, { ...connection, send }, sendQueue),
       ...studentActions(online),
       ...teamActions(online, owner.userId),
+      ...plannerActions(online, owner.userId),
+      /** All or nothing on disk, then sent in this order. */
+      changeEntries,
       saveEntry: (studentId: string, entryId: string, input: EntryInput) =>
-        queue.save(studentId, entryId, input).then(sendSoon),
-      deleteEntry: (studentId: string, entryId: string) => queue.delete(studentId, entryId).then(sendSoon),
+        changeEntries([{ studentId, entryId, input }]),
+      deleteEntry: (studentId: string, entryId: string) =>
+        changeEntries([{ studentId, entryId, input: null }]),
       retryRefused: (entryId: string) => queue.retry(entryId).then(sendSoon),
       discardRefused: queue.discard,
       refresh,
@@ -110,19 +116,19 @@ export function createWorkspace(device: Device, owner: Owner) {
     async load() {
       await Promise.all([cache.load(), drafts.load()]);
       await queue.load();
-      store.publish();
+      publish();
     },
     /** Takes in what another tab stored. The caller holds the store's lock. */
     async takeIn(stored: StoredChange) {
-      for (const part of [cache, queue, drafts]) await part.takeIn(stored);
-      store.publish();
+      for (const part of [cache, queue]) await part.takeIn(stored);
+      publish();
     },
     renew: connection.renew,
     close() {
       isOpen = false;
       connection.close();
-      drafts.forget();
-      store.publish();
+      drafts.close();
+      publish();
     },
   };
 }

@@ -4,10 +4,9 @@ import { AppState } from 'react-native';
 import useSWR, { SWRConfig } from 'swr';
 import { watchNetwork } from '@/platform/network';
 import { keepFontsFor, keepSiteOffline } from '@/platform/offline-site';
+import { CATCH_UP_INTERVAL, REFRESH_INTERVAL } from './intervals';
 import { start, useAppState } from './session';
 
-const CASELOAD_INTERVAL = 60_000;
-const CATCH_UP_INTERVAL = 15_000;
 /** How often to see whether the daily version check is due. */
 const VERSION_INTERVAL = 15 * 60_000;
 
@@ -36,7 +35,7 @@ function Refresher({ client, workspace }: { client: Client; workspace?: Workspac
       sync !== undefined && sync.state !== 'expired' && (sync.state === 'offline' || sync.pendingIds.size > 0)
     );
   });
-  useSWR(['caseload', workspace?.id], client.refresh, { refreshInterval: CASELOAD_INTERVAL });
+  useSWR(['caseload', workspace?.id], client.refresh, { refreshInterval: REFRESH_INTERVAL });
   // Apart from the above, since changing an interval restarts it, and every new entry changes this one.
   useSWR('catch up', client.refresh, {
     refreshInterval: isBehind ? CATCH_UP_INTERVAL : 0,

@@ -1,4 +1,4 @@
-import type { Account } from '@iep/domain';
+import type { Account, Planner } from '@iep/domain';
 import type { Billing, Caseload, Entitlement, RecordState, SyncStatus, Workspace } from '@iep/sync';
 import { useSyncExternalStore } from 'react';
 import useSWR from 'swr';
@@ -25,6 +25,8 @@ export const useAccount = (): Account => useSignIn().account;
 
 export const useCaseload = (): Caseload => useWorkspace(({ view }) => view.get().caseload);
 
+export const usePlanner = (): Planner | null => useWorkspace(({ view }) => view.get().planner);
+
 /** Also keeps the record fresh for as long as it is mounted. */
 export function useRecord(studentId: string): RecordState {
   const { workspace } = useSignIn();
@@ -44,7 +46,10 @@ export const useEntitlement = (): Entitlement => useWorkspace(({ entitlement }) 
 
 export const useDrafts = () => useSignIn().workspace.drafts;
 
-export const useDraft = <Content>(key: string) => useWorkspace(({ drafts }) => drafts.get<Content>(key));
+export function useDraft<Content>(key: string) {
+  const drafts = useDrafts();
+  return useSyncExternalStore(drafts.subscribe, () => drafts.get<Content>(key));
+}
 
 /** Calls back, without rendering, whenever a draft may have changed. */
-export const useDraftWatch = () => useSignIn().workspace.view.subscribe;
+export const useDraftWatch = () => useDrafts().subscribe;

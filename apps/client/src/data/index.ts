@@ -1,4 +1,4 @@
-export { ApiError, type RefusedEntry } from '@iep/sync';
+export { ApiError, type EntryChange, type LinkState, type RefusedEntry } from '@iep/sync';
 export { APP_VERSION } from '@/platform/app-version';
 export { newId } from '@/platform/ids';
 export { SITE_URL } from '@/platform/server';
@@ -13,8 +13,10 @@ export {
   useDrafts,
   useDraftWatch,
   useEntitlement,
+  usePlanner,
   useRecord,
   useSyncStatus,
 } from './hooks';
+export { useLink } from './link';
 export { auth, useSession } from './session';
 export { useUpdate } from './update';

@@ -1,4 +1,4 @@
-import type { Storage } from '@iep/sync';
+import { createLocalLock, type Storage } from '@iep/sync';
 import { aesDecryptAsync, aesEncryptAsync, AESSealedData } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createVaultKeys } from './vault-keys';
@@ -23,6 +23,9 @@ export async function openStorage(): Promise<Storage> {
   const database = await openDatabaseAsync('iep-tracker.db');
   await database.execAsync(SET_UP);
   const keys = createVaultKeys(database);
+  const lock = createLocalLock();
+  /** Vaults share one connection, where a statement joins whatever transaction is open. */
+  const inTurn = (work: () => Promise<unknown>) => lock('database', async () => void (await work()));
 
   async function seal(vault: string, name: string, text: string) {
     const { id, key } = await keys.forWriting(vault);
@@ -55,22 +58,24 @@ export async function openStorage(): Promise<Storage> {
       return new TextDecoder().decode(bytes);
     },
 
-    async write(vault, items) {
-      // Sealed outside the transaction, so that a rollback cannot undo the making of a key.
-      const rows: { name: string; sealed: (string | Uint8Array)[] | null }[] = [];
-      for (const [name, text] of items)
-        rows.push({ name, sealed: text === null ? null : await seal(vault, name, text) });
-      await database.withTransactionAsync(async () => {
-        for (const { name, sealed } of rows) {
-          if (sealed)
-            await database.runAsync('replace into items values (?, ?, ?, ?)', [vault, name, ...sealed]);
-          else await database.runAsync('delete from items where vault = ? and name = ?', [vault, name]);
-        }
-      });
-    },
+    write: (vault, items) =>
+      inTurn(async () => {
+        // Sealed outside the transaction, so that a rollback cannot undo the making of a key.
+        const rows: { name: string; sealed: (string | Uint8Array)[] | null }[] = [];
+        for (const [name, text] of items)
+          rows.push({ name, sealed: text === null ? null : await seal(vault, name, text) });
+        await database.withTransactionAsync(async () => {
+          for (const { name, sealed } of rows) {
+            if (sealed)
+              await database.runAsync('replace into items values (?, ?, ?, ?)', [vault, name, ...sealed]);
+            else await database.runAsync('delete from items where vault = ? and name = ?', [vault, name]);
+          }
+        });
+      }),
 
-    async destroy(vault) {
-      await keys.destroy(vault).finally(() => database.runAsync('delete from items where vault = ?', vault));
-    },
+    destroy: (vault) =>
+      inTurn(() =>
+        keys.destroy(vault).finally(() => database.runAsync('delete from items where vault = ?', vault)),
+      ),
   };
 }

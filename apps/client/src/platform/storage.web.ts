@@ -1,5 +1,5 @@
 import { ApiError, type Storage } from '@iep/sync';
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { openDB, type DBSchema, type IDBPDatabase, type StoreNames } from 'idb';
 
 interface Sealed {
   iv: Uint8Array<ArrayBuffer>;
@@ -39,8 +39,8 @@ const connect = () =>
     throw error;
   }));
 
-const begin = (database: IDBPDatabase<Schema>) =>
-  database.transaction(['keys', 'items'], 'readwrite', { durability: 'strict' });
+const begin = <Name extends StoreNames<Schema>>(database: IDBPDatabase<Schema>, ...stores: Name[]) =>
+  database.transaction(stores, 'readwrite', { durability: 'strict' });
 
 // Keys are read each time, because another tab may have destroyed and remade the vault.
 async function keyForWriting(vault: string): Promise<CryptoKey> {
@@ -51,16 +51,15 @@ async function keyForWriting(vault: string): Promise<CryptoKey> {
     'encrypt',
     'decrypt',
   ]);
-  const transaction = begin(database);
+  const transaction = begin(database, 'keys');
   await Promise.all([transaction.objectStore('keys').put(key, vault), transaction.done]);
   // Not awaited: some browsers ask the user, and storage works whatever the answer.
   navigator.storage.persist().catch(() => undefined);
   return key;
 }
 
-async function seal(vault: string, name: string, text: string): Promise<Sealed> {
+async function seal(key: CryptoKey, vault: string, name: string, text: string): Promise<Sealed> {
   const iv = crypto.getRandomValues(new Uint8Array(12));
-  const key = await keyForWriting(vault);
   return { iv, data: await crypto.subtle.encrypt(cipher(vault, name, iv), key, bytesOf(text)) };
 }
 
@@ -85,21 +84,25 @@ const storage: Storage = {
 
   async write(vault, items) {
     // Sealed first, since a transaction ends as soon as it waits for anything else.
-    const rows: { name: string; sealed: Sealed | null }[] = [];
-    for (const [name, text] of items)
-      rows.push({ name, sealed: text === null ? null : await seal(vault, name, text) });
-    const transaction = begin(await connect());
+    let key: Promise<CryptoKey> | undefined;
+    const rows = await Promise.all(
+      items.map(async ([name, text]) => ({
+        name,
+        sealed: text === null ? null : await seal(await (key ??= keyForWriting(vault)), vault, name, text),
+      })),
+    );
+    const transaction = begin(await connect(), 'items');
     const store = transaction.objectStore('items');
-    await Promise.all([
-      ...rows.map(({ name, sealed }) =>
-        sealed ? store.put(sealed, [vault, name]) : store.delete([vault, name]),
-      ),
-      transaction.done,
-    ]);
+    const requests = rows.map(({ name, sealed }) =>
+      sealed ? store.put(sealed, [vault, name]) : store.delete([vault, name]),
+    );
+    // From here the browser finishes the write by itself, even if the page is reloaded.
+    transaction.commit();
+    await Promise.all([...requests, transaction.done]);
   },
 
   async destroy(vault) {
-    const transaction = begin(await connect());
+    const transaction = begin(await connect(), 'keys', 'items');
     await Promise.all([
       transaction.objectStore('keys').delete(vault),
       transaction.objectStore('items').delete(wholeVault(vault)),

@@ -4,6 +4,13 @@ import type { Call } from '../api/routes';
 import type { Refresher } from '../cache/refresh';
 import type { Queue } from '../queue/queue';
 
+/** What is already gone counts as removed, as when the reply to a first try was lost. */
+export function unlessGone(error: unknown) {
+  if (!hasCode(error, 'not_found')) throw error;
+}
+
+const isBehind = (error: unknown) => hasCode(error, 'conflict', 'archived', 'forbidden', 'not_found');
+
 export type Online = ReturnType<typeof createOnline>;
 
 /** What the changes that need a connection share. Each resolves once the device's copy shows its result. */
@@ -15,17 +22,13 @@ export function createOnline(send: Send, refresher: Refresher, queue: Queue, sen
     try {
       return await send(call);
     } catch (error) {
-      // These mean that the device's copy is behind.
-      if (hasCode(error, 'conflict', 'archived', 'forbidden', 'not_found')) await show(studentIds);
+      if (isBehind(error)) await show(studentIds);
       throw error;
     }
   }
 
-  /** What is already gone counts as removed, as when the reply to a first try was lost. */
   const attemptRemoval = (studentId: string, call: Call<unknown>) =>
-    attempt([studentId], call).catch((error: unknown) => {
-      if (!hasCode(error, 'not_found')) throw error;
-    });
+    attempt([studentId], call).catch(unlessGone);
 
   return {
     show,
@@ -37,6 +40,15 @@ export function createOnline(send: Send, refresher: Refresher, queue: Queue, sen
     async remove(studentId: string, call: Call<unknown>) {
       await attemptRemoval(studentId, call);
       await show([studentId]);
+    },
+    /** The whole caseload is checked, since the calendar is also in the record of each student owned. */
+    async changePlanner(call: Call<unknown>) {
+      const showAll = () => refresher.refreshCaseload().catch(() => undefined);
+      await send(call).catch(async (error: unknown) => {
+        if (isBehind(error)) await showAll();
+        throw error;
+      });
+      await showAll();
     },
     /** For a call that ends this user's access. The purge needs no further reply. */
     async giveUp(studentId: string, call: Call<unknown>) {

@@ -1,4 +1,12 @@
-import type { GoalInput, Iep, NextIepInput, StudentInput, VoidInput } from '@iep/domain';
+import type {
+  AccommodationInput,
+  GoalInput,
+  Iep,
+  NextIepInput,
+  ServiceInput,
+  StudentInput,
+  VoidInput,
+} from '@iep/domain';
 import { routes } from '../api/routes';
 import type { Online } from './online';
 
@@ -28,6 +36,21 @@ export const studentActions = ({ change, remove, giveUp, sendEntries }: Online) 
   async deleteGoal(studentId: string, goalId: string) {
     await sendEntries(studentId);
     await remove(studentId, routes.deleteGoal(studentId, goalId));
+  },
+
+  async saveService(studentId: string, serviceId: string, input: ServiceInput) {
+    await change([studentId], routes.saveService(studentId, serviceId, input));
+  },
+  async deleteService(studentId: string, serviceId: string) {
+    await sendEntries(studentId);
+    await remove(studentId, routes.deleteService(studentId, serviceId));
+  },
+  async saveAccommodation(studentId: string, accommodationId: string, input: AccommodationInput) {
+    await change([studentId], routes.saveAccommodation(studentId, accommodationId, input));
+  },
+  async deleteAccommodation(studentId: string, accommodationId: string) {
+    await sendEntries(studentId);
+    await remove(studentId, routes.deleteAccommodation(studentId, accommodationId));
   },
 
   async voidEntry(studentId: string, entryId: string, input: VoidInput) {

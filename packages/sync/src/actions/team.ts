@@ -1,4 +1,4 @@
-import type { AcceptInviteInput, HandoverInput, InviteInput } from '@iep/domain';
+import type { AcceptInviteInput, HandoverInput, InviteInput, LinkInput } from '@iep/domain';
 import { routes } from '../api/routes';
 import type { Online } from './online';
 
@@ -19,6 +19,10 @@ export const teamActions = ({ change, remove, giveUp, sendEntries, show }: Onlin
     await sendEntries(studentId);
     await giveUp(studentId, call);
   },
+
+  createLink: (studentId: string, linkId: string, input: LinkInput) =>
+    change([studentId], routes.createLink(studentId, linkId, input)),
+  revokeLink: (studentId: string, linkId: string) => remove(studentId, routes.revokeLink(studentId, linkId)),
 
   async offerHandover(input: HandoverInput) {
     await change(input.studentIds, routes.offerHandover(input));

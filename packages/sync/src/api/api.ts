@@ -18,14 +18,17 @@ export function createApi(
   let isClosed = false;
   let lastCallFailed = false;
 
-  async function exchange({ method, path, body, revalidate }: Call<unknown>, signal: AbortSignal) {
+  async function exchange(
+    { method, path, body, revalidate, withoutCookie }: Call<unknown>,
+    signal: AbortSignal,
+  ) {
     const last = lastReplies.get(path);
     const headers = {
       ...headersNow(),
       ...(body !== undefined && { 'Content-Type': 'application/json' }),
       ...(last && { 'If-None-Match': last.etag }),
     };
-    const reply = await fetch(path, { method, headers, body: JSON.stringify(body), signal });
+    const reply = await fetch(path, { method, headers, body: JSON.stringify(body), signal, withoutCookie });
     if (reply.status === 304 && last) return { status: 200, ...last };
     const etag = revalidate && reply.status === 200 ? reply.headers.get('ETag') : null;
     return { status: reply.status, etag, text: await reply.text() };

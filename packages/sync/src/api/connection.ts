@@ -1,4 +1,3 @@
-import { ACCOUNT_HEADER } from '@iep/domain';
 import type { Device } from '../device';
 import { createApi, type Send } from './api';
 import { hasCode, isRefusal } from './error';
@@ -10,12 +9,17 @@ export const credentialHeaders = (token: string | null): Record<string, string> 
 
 export type Connection = ReturnType<typeof createConnection>;
 
-/** One user's calls, and what they last showed about the server. */
-export function createConnection(device: Device, userId: string, token: string | null, changed: () => void) {
+/** One user's or link's calls, and what they last showed about the server. `identity` holds headers. */
+export function createConnection(
+  device: Device,
+  identity: Record<string, string>,
+  token: string | null,
+  changed: () => void,
+) {
   let signIn = { token };
   let state: ConnectionState = device.hasNetwork() ? 'online' : 'offline';
   let wasReached = false;
-  const headers = () => ({ [ACCOUNT_HEADER]: userId, ...credentialHeaders(signIn.token) });
+  const headers = () => ({ ...identity, ...credentialHeaders(signIn.token) });
   // Retries hide a hiccup, but at launch "online" is only a guess, and one failure is enough to drop it.
   const api = createApi(device, headers, () => !wasReached && state === 'online' && become('offline'));
 

@@ -7,6 +7,9 @@ import {
   DeletedReply,
   DoneReply,
   InviteReply,
+  LinkViewSchema,
+  NewLinkReply,
+  PlannerReply,
   SavedReply,
   SignInReply,
   StudentsReply,
@@ -14,20 +17,26 @@ import {
   SuggestionReply,
   VersionReply,
   type AcceptInviteInput,
+  type AccommodationInput,
   type AppPlatform,
+  type CalendarInput,
   type CodeRequest,
   type CodeSignIn,
   type EntryInput,
   type FeedbackInput,
   type GoalInput,
+  type GroupInput,
   type HandoverInput,
   type IepStatusInput,
   type InviteInput,
+  type LinkEntryInput,
+  type LinkInput,
   type NextIepInput,
   type PasswordReset,
   type PasswordSignIn,
   type ProfileInput,
   type PurchaseInput,
+  type ServiceInput,
   type StudentInput,
   type SuggestionRequest,
   type VoidInput,
@@ -46,13 +55,15 @@ export interface Call<Reply> {
   timeout?: number;
   /** Tried once, and its failure says nothing about whether records can sync. */
   aside?: true;
+  /** A link's calls carry nothing of whoever is signed in. */
+  withoutCookie?: true;
 }
 
 const call = <Reply>(
   method: Call<Reply>['method'],
   path: string,
   reply: Call<Reply>['reply'],
-  options?: Pick<Call<Reply>, 'body' | 'revalidate' | 'timeout' | 'aside'>,
+  options?: Omit<Call<Reply>, 'method' | 'path' | 'reply'>,
 ): Call<Reply> => ({ method, path: `/api/${path}`, reply, ...options });
 
 const student = (id: string) => `students/${encodeURIComponent(id)}`;
@@ -121,6 +132,28 @@ export const routes = {
   deleteGoal: (studentId: string, id: string) =>
     call('DELETE', `${student(studentId)}/goals/${id}`, deleted(id)),
   deleteStudent: (id: string) => call('DELETE', student(id), deleted(id)),
+  saveService: (studentId: string, id: string, body: ServiceInput) =>
+    call('PUT', `${student(studentId)}/services/${id}`, saved(id, body), { body }),
+  deleteService: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/services/${id}`, deleted(id)),
+  saveAccommodation: (studentId: string, id: string, body: AccommodationInput) =>
+    call('PUT', `${student(studentId)}/accommodations/${id}`, saved(id, body), { body }),
+  deleteAccommodation: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/accommodations/${id}`, deleted(id)),
+
+  planner: () => call('GET', 'planner', PlannerReply),
+  saveGroup: (id: string, body: GroupInput) => call('PUT', `groups/${id}`, saved(id, body), { body }),
+  deleteGroup: (id: string) => call('DELETE', `groups/${id}`, deleted(id)),
+  saveCalendar: (userId: string, body: CalendarInput) =>
+    call('PUT', 'calendar', saved(userId, body), { body }),
+
+  createLink: (studentId: string, id: string, body: LinkInput) =>
+    call('PUT', `${student(studentId)}/links/${id}`, NewLinkReply, { body }),
+  revokeLink: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/links/${id}`, deleted(id)),
+  link: () => call('GET', 'link', LinkViewSchema, { withoutCookie: true }),
+  saveLinkEntry: (id: string, body: LinkEntryInput) =>
+    call('PUT', `link/entries/${id}`, saved(id, body.entry), { body, withoutCookie: true }),
 
   invite: (id: string, body: InviteInput) =>
     call('PUT', `invites/${id}`, InviteReply, { body, timeout: MAIL_TIMEOUT }),

@@ -1,8 +1,10 @@
+import type { PlannerReply } from '@iep/domain';
 import * as v from 'valibot';
 import type { StoredChange } from '../device';
 import { cacheVault, createShelf, type ShelfKind } from '../store/shelf';
 import type { UserStore } from '../store/user-store';
 import { COPIES, type Copy } from './copy';
+import { PLANNERS } from './planner';
 
 const LOCK_AFTER = 30 * 24 * 60 * 60 * 1000;
 
@@ -22,6 +24,8 @@ export function createCache(store: UserStore) {
   const { device, userId } = store;
   const records = createShelf(device, cacheVault(userId), COPIES);
   const contacts = createShelf(device, cacheVault(userId), CONTACTS);
+  const planners = createShelf(device, cacheVault(userId), PLANNERS);
+  let isPlannerSaved = true;
   const unsaved = new Set<string>();
   const missing = new Set<string>();
   const contact = () => contacts.items.get(LAST);
@@ -39,6 +43,8 @@ export function createCache(store: UserStore) {
     missing: missing as ReadonlySet<string>,
     studentIds: () => [...new Set([...records.items.keys(), ...records.unreadable])],
     isStoredAt: (id: string, cursor: string) => records.items.get(id)?.cursor === cursor && !unsaved.has(id),
+    planner: () => planners.items.get(LAST)?.planner,
+    isPlannerAt: (cursor: string) => planners.items.get(LAST)?.cursor === cursor && isPlannerSaved,
     syncedAt: () => contact()?.syncedAt ?? null,
     hasWholeCaseload: () =>
       Boolean(contact()?.syncedAt) && [...records.unreadable].every((id) => records.items.has(id)),
@@ -50,12 +56,13 @@ export function createCache(store: UserStore) {
 
     reread,
     async load() {
-      await contacts.reread([LAST]);
+      await Promise.all([contacts.reread([LAST]), planners.reread([LAST])]);
       await reread(await records.allKeys());
     },
     async takeIn(stored: StoredChange) {
       await reread(records.keysIn(stored));
       await contacts.reread(contacts.keysIn(stored));
+      await planners.reread(planners.keysIn(stored));
     },
 
     /** Says whether the copy is on disk. */
@@ -67,6 +74,11 @@ export function createCache(store: UserStore) {
         if (await records.keep(id, copy)) unsaved.delete(id);
         else unsaved.add(id);
         return !unsaved.has(id);
+      }),
+
+    savePlanner: (reply: PlannerReply) =>
+      store.whileSignedIn(async () => {
+        isPlannerSaved = await planners.keep(LAST, reply);
       }),
 
     /** `first` removes what else is held about the student, while the record still marks it as due. */

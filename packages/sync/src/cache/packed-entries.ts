@@ -8,12 +8,16 @@ import * as v from 'valibot';
 const FIELDS = namesOf(EntrySchema.entries);
 const BLANK = Object.fromEntries(FIELDS.map((field) => [field, null]));
 
+/** Lists are alike when they hold the same. No column mixes them with text. */
+const keyOf = (cell: unknown) => (Array.isArray(cell) ? JSON.stringify(cell) : cell);
+
 function packColumn(cells: unknown[]) {
-  const values = [...new Set(cells)];
+  const distinct = new Map(cells.map((cell) => [keyOf(cell), cell]));
+  const values = [...distinct.values()];
   // Picks say nothing where the cells are all alike or all different.
   if (values.length === 1 || values.length === cells.length) return { values };
-  const places = new Map(values.map((value, place) => [value, place]));
-  return { values, picks: cells.map((cell) => places.get(cell)) };
+  const places = new Map([...distinct.keys()].map((key, place) => [key, place]));
+  return { values, picks: cells.map((cell) => places.get(keyOf(cell))) };
 }
 
 export const packEntries = (entries: Entry[]) => ({

@@ -57,16 +57,25 @@ export function createRefresher(store: UserStore, send: Send, cache: Cache, queu
     if (failures.length > 0) throw failures[0];
   }
 
+  const refreshPlanner = (cursor: string) =>
+    device.lock(`planner/${userId}`, async () => {
+      if (!cache.isPlannerAt(cursor)) await cache.savePlanner(await send(routes.planner()));
+    });
+
   async function refreshCaseload() {
     // A student who arrives while the list is on its way may be newer than the list.
     const heldBefore = cache.studentIds();
     const askedAt = device.clock.now();
-    const { students } = await send(routes.caseload());
+    const { students, plannerCursor } = await send(routes.caseload());
     const listed = new Set(students.map(({ id }) => id));
     for (const id of heldBefore.filter((held) => !listed.has(held))) await purgeStudent(id);
     const stale = students.filter(({ id, cursor }) => !cache.isStoredAt(id, cursor)).map(({ id }) => id);
     if (stale.length > 0) await cache.noteContact(askedAt, false);
-    await refreshStudents([...stale, ...queue.studentsAwaitingRefresh()]);
+    await Promise.all([
+      refreshStudents([...stale, ...queue.studentsAwaitingRefresh()]),
+      // The records do not depend on it, and the next refresh tries again.
+      refreshPlanner(plannerCursor).catch(() => undefined),
+    ]);
     await cache.noteContact(askedAt, true);
   }
 

@@ -1,15 +1,19 @@
-import type { Send } from '../api/api';
 import { isRefusal } from '../api/error';
-import { routes } from '../api/routes';
+
 import type { UserStore } from '../store/user-store';
-import { afterAcknowledgment, afterRefusal, inputOf, type EntryLog, type Write } from './log';
-import type { Queue } from './queue';
+import { afterRefusal, type EntryLog, type Write } from './log';
+import type { Logbook } from './logbook';
 
 /**
  * Sends unsent writes in order, one tab at a time. Rejects, leaving the rest queued, when the server is out
  * of reach or the sign-in has expired. Resolves with the students for whom something was refused.
  */
-export function drain(store: UserStore, queue: Queue, send: Send): Promise<Set<string>> {
+export function drain(
+  store: UserStore,
+  queue: Logbook,
+  afterAcknowledgment: (log: EntryLog, sent: Write) => EntryLog | null,
+  send: (studentId: string, write: Write) => Promise<unknown>,
+): Promise<Set<string>> {
   // A full disk cannot record answers. Remembering them for this pass lets the other writes go out.
   const acknowledged = new Set<string>();
   const refused = new Set<string>();
@@ -26,10 +30,8 @@ export function drain(store: UserStore, queue: Queue, send: Send): Promise<Set<s
   }
 
   async function deliver(studentId: string, write: Write): Promise<(log: EntryLog) => EntryLog | null> {
-    const { action, entry } = write;
     try {
-      if (action === 'save') await send(routes.saveEntry(studentId, entry.id, inputOf(entry)));
-      else await send(routes.deleteEntry(studentId, entry.id));
+      await send(studentId, write);
       acknowledged.add(write.id);
       return (log) => afterAcknowledgment(log, write);
     } catch (error) {

@@ -2,15 +2,15 @@
 import {
   formatOutcome,
   goalTitle,
+  inputOf,
   studentName,
   type Entry,
   type EntryInput,
   type StudentRecord,
 } from '@iep/domain';
 import { ApiError } from '../api/error';
-import { inputOf, isCreation, shownWrite, withoutUnsent, type EntryLog, type Write } from './log';
-
-export type LogChanges = [entryId: string, log: EntryLog | null][];
+import { isCreation, shownWrite, withoutUnsent, type EntryLog, type LogChanges, type Write } from './log';
+import type { NewWrite } from './logbook';
 
 export interface EditContext {
   userId: string;
@@ -18,7 +18,7 @@ export interface EditContext {
   newId(): string;
   /** Whether the user has read the warning about replacing this version. If not, they are about to. */
   wasWarnedOf(entryId: string, version: number | 'deleted'): boolean;
-  newWrite(action: Write['action'], entry: Entry): Write;
+  newWrite: NewWrite;
 }
 
 /** One entry as the device knows it. */
@@ -59,15 +59,21 @@ function appendSave(context: EditContext, target: Target, input: EntryInput): Lo
     authorId: context.userId,
     authorRole: current?.authorRole ?? context.cachedRecord(target.studentId)?.role ?? 'other',
     authorLabel: current?.authorLabel ?? null,
+    linkId: current?.linkId ?? null,
     voidReason: current?.voidReason ?? null,
     ...input,
   };
   return append(context, target, context.newWrite('save', entry));
 }
 
-// A second tap on Save may differ from the first in these alone.
+// A second tap on Save may differ from the first in these alone. Steps have an order; accommodations have none.
 const contentOf = ({ version, recordedAt, sessionId, ...content }: EntryInput) =>
-  JSON.stringify(content, Object.keys(content).sort());
+  JSON.stringify(
+    { ...content, accommodationIds: [...content.accommodationIds].sort() },
+    Object.keys(content).sort(),
+  );
+
+export const haveSameContent = (a: EntryInput, b: EntryInput) => contentOf(a) === contentOf(b);
 
 /** The form may have been open since before the conflict, so the first save never goes over the other version. */
 function confirmReplacing(
@@ -120,8 +126,7 @@ export function planSave(context: EditContext, target: Target, input: EntryInput
 
   const current = currentEntry(context, target);
   const sameVersion = log?.unsent.find(({ entry }) => entry.version === input.version)?.entry;
-  if ([current, sameVersion].some((entry) => entry && contentOf(inputOf(entry)) === contentOf(input)))
-    return [];
+  if ([current, sameVersion].some((entry) => entry && haveSameContent(inputOf(entry), input))) return [];
   // The server acknowledges a repeated version 1 unread, so a changed one must travel as an edit.
   return appendSave(context, target, current && input.version === 1 ? { ...input, version: 2 } : input);
 }

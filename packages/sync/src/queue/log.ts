@@ -1,5 +1,5 @@
 /** What the device holds about one entry until its own copy of the record shows every change. */
-import { EntrySchema, type Entry, type EntryInput } from '@iep/domain';
+import { EntrySchema, type Entry } from '@iep/domain';
 import * as v from 'valibot';
 import type { ShelfKind } from '../store/shelf';
 
@@ -13,6 +13,7 @@ const Write = v.object({
 export type Write = v.InferOutput<typeof Write>;
 
 const EntryLog = v.object({
+  /** Empty for an entry made by link, which is never told the student's id. */
   studentId: v.string(),
   /** Kept with the entry, since the student may be purged before it is dealt with. */
   labels: v.object({
@@ -29,11 +30,10 @@ const EntryLog = v.object({
 });
 export type EntryLog = v.InferOutput<typeof EntryLog>;
 
+export type LogChanges = [entryId: string, log: EntryLog | null][];
+
 /** A new format must still read the old ones: these items may be the only copy of an entry. */
 export const ENTRY_LOGS: ShelfKind<EntryLog> = { prefix: 'entry/', format: 1, schema: EntryLog };
-
-export const inputOf = ({ id, authorId, authorRole, authorLabel, voidReason, ...input }: Entry): EntryInput =>
-  input;
 
 export const isCreation = ({ action, entry }: Write) => action === 'save' && entry.version === 1;
 

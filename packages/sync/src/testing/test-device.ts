@@ -64,7 +64,7 @@ export class TestDevice {
   /** The ports of one running copy of the app. After `kill`, it can reach nothing. */
   ports() {
     let isAlive = true;
-    let ownListener;
+    const ownListeners = new Set();
     const whileAlive =
       (call) =>
       async (...args) => {
@@ -84,22 +84,23 @@ export class TestDevice {
       lock: (name, work) => this.#whileBusy(this.#lock(name, work)),
       tabs: {
         tell: (change) => {
-          const others = [...this.#listeners].filter((listener) => listener !== ownListener);
+          const others = [...this.#listeners].filter((listener) => !ownListeners.has(listener));
           for (const listener of others) void this.#whileBusy(nextTurn().then(() => listener(change)));
         },
         listen: (listener) => {
-          this.#listeners.add((ownListener = listener));
+          ownListeners.add(listener);
+          this.#listeners.add(listener);
           return () => this.#listeners.delete(listener);
         },
       },
       clock: { now: () => Date.now() + this.clockOffset, after: this.#after },
       newId: randomUUID,
-      fetch: async (path, { method, headers, body }) => {
+      fetch: async (path, { method, headers, body, withoutCookie }) => {
         const request = {
           path,
           method,
           body,
-          headers: { ...headers, ...(this.cookie && { Cookie: this.cookie }) },
+          headers: { ...headers, ...(this.cookie && !withoutCookie && { Cookie: this.cookie }) },
         };
         if (isAlive) this.requests.push(request);
         if (!isAlive || !this.hasNetwork) throw new TypeError('Network request failed');
