@@ -89,6 +89,10 @@ create table app.goals (
   baseline double precision,
   target double precision,
   mastery jsonb not null,
+  tracks_prompts boolean not null default false,
+  steps text[] not null default '{}',
+  intervals jsonb,
+  instruction_changes jsonb not null default '[]',
   instructions text,
   data_schedule text not null,
   start_date date,
@@ -127,6 +131,51 @@ create table app.objectives (
     on delete set null (carried_from_id)
 );
 
+create table app.services (
+  id uuid primary key,
+  student_id uuid not null,
+  iep_id uuid not null,
+  position bigint generated always as identity,
+  name text not null,
+  provider_role text,
+  terms jsonb not null,
+  end_date date,
+  version integer not null default 1,
+  -- The row stays, since history and deleted entries may name it.
+  removed_at timestamptz,
+  unique (student_id, iep_id, id),
+  foreign key (student_id, iep_id) references app.ieps (student_id, id) on delete cascade
+);
+
+create table app.accommodations (
+  id uuid primary key,
+  student_id uuid not null,
+  iep_id uuid not null,
+  position bigint generated always as identity,
+  text text not null,
+  retired boolean not null default false,
+  version integer not null default 1,
+  -- The row stays, since history and deleted entries may name it.
+  removed_at timestamptz,
+  foreign key (student_id, iep_id) references app.ieps (student_id, id) on delete cascade
+);
+create index on app.accommodations (student_id, iep_id);
+
+create table app.links (
+  id uuid primary key,
+  student_id uuid not null,
+  iep_id uuid not null,
+  label text not null,
+  goal_ids uuid[] not null,
+  secret_hash text not null unique,
+  created_at timestamptz not null default now(),
+  expires_at timestamptz not null,
+  -- The row stays, since entries name it and their repeats are still acknowledged.
+  revoked_at timestamptz,
+  unique (student_id, iep_id, id),
+  foreign key (student_id, iep_id) references app.ieps (student_id, id) on delete cascade
+);
+
 create table app.entries (
   id uuid primary key,
   student_id uuid not null,
@@ -140,12 +189,24 @@ create table app.entries (
   value double precision,
   correct integer,
   attempts integer check (correct <= attempts),
+  marks text,
+  steps text[],
+  count integer,
+  observed_minutes double precision,
+  prompt_level text,
   sdi_minutes integer not null default 0 check (sdi_minutes >= 0),
+  service_id uuid,
   missed_reason text,
+  missed_minutes integer not null default 0 check (missed_minutes >= 0),
+  -- Never looked up: the missed entry may be deleted or refused, and a check would tell which ids exist.
+  makes_up_id uuid,
+  -- An array has no foreign key, so private.check_entry holds these to the entry's IEP.
+  accommodation_ids uuid[] not null default '{}',
   note text,
   author_id uuid,
   author_role text not null,
   author_label text,
+  link_id uuid check (link_id is null or author_id is null),
   void_reason text,
   version integer not null default 1,
   -- The record's revision when this entry last changed.
@@ -155,9 +216,12 @@ create table app.entries (
   foreign key (student_id, iep_id) references app.ieps (student_id, id) on delete cascade,
   foreign key (student_id, iep_id, goal_id) references app.goals (student_id, iep_id, id),
   foreign key (student_id, goal_id, objective_id) references app.objectives (student_id, goal_id, id),
+  foreign key (student_id, iep_id, service_id) references app.services (student_id, iep_id, id),
+  foreign key (student_id, iep_id, link_id) references app.links (student_id, iep_id, id),
   foreign key (student_id, author_id) references app.members (student_id, user_id) on delete set null (author_id)
 );
 create index on app.entries (student_id, revision);
+create index on app.entries (link_id, created_at) where link_id is not null;
 
 -- Counts the changes to a record. Each writer holds this row until it commits, so revisions arrive in order.
 create table app.revisions (
@@ -167,7 +231,7 @@ create table app.revisions (
   plan_revision bigint not null default 0
 ) with (fillfactor = 70);
 
--- Every replaced version of a student, IEP, goal, objective or entry. The current version is the row itself.
+-- Every replaced version of a student, an entry, an IEP or a part of one. The current version is the row itself.
 create table app.history (
   student_id uuid not null references app.students on delete cascade,
   row_id uuid not null,
@@ -179,7 +243,7 @@ create table app.history (
   primary key (student_id, row_id, revision)
 );
 
--- A fingerprint of each saved student form and goal form, which tells a repeat from a rival edit.
+-- A fingerprint of each saved form of the plan, which tells a repeat from a rival edit.
 create table app.receipts (
   student_id uuid not null references app.students on delete cascade,
   row_id uuid not null,

@@ -54,7 +54,7 @@ create policy owner_adds on app.goals for insert with check (student_id = any ((
 create policy owner_edits on app.goals for update using (student_id = any ((select app.owned_students())::uuid[]));
 grant select, insert,
   update (title, text, area, measure, unit, direction, baseline, target, mastery, instructions, data_schedule,
-    start_date, due_date, status, version, updated_at)
+    tracks_prompts, steps, intervals, instruction_changes, start_date, due_date, status, version, updated_at)
 on app.goals to :"app_role";
 
 alter table app.objectives enable row level security;
@@ -67,6 +67,28 @@ create policy owner_edits on app.objectives for update
 grant select, insert, update (position, text, baseline, target, due_date, source, status, removed_at)
 on app.objectives to :"app_role";
 
+alter table app.services enable row level security;
+create policy team_reads on app.services for select
+  using (student_id = any ((select app.team_students())::uuid[]));
+create policy owner_adds on app.services for insert
+  with check (student_id = any ((select app.owned_students())::uuid[]));
+create policy owner_edits on app.services for update
+  using (student_id = any ((select app.owned_students())::uuid[]));
+grant select, insert, update (name, provider_role, terms, end_date, version) on app.services to :"app_role";
+
+alter table app.accommodations enable row level security;
+create policy team_reads on app.accommodations for select
+  using (student_id = any ((select app.team_students())::uuid[]));
+create policy owner_adds on app.accommodations for insert
+  with check (student_id = any ((select app.owned_students())::uuid[]));
+create policy owner_edits on app.accommodations for update
+  using (student_id = any ((select app.owned_students())::uuid[]));
+grant select, insert, update (text, retired, version) on app.accommodations to :"app_role";
+
+alter table app.links enable row level security;
+create policy owner_reads on app.links for select using (student_id = any ((select app.owned_students())::uuid[]));
+grant select (id, student_id, iep_id, label, goal_ids, created_at, expires_at, revoked_at) on app.links to :"app_role";
+
 alter table app.entries enable row level security;
 create policy team_reads on app.entries for select using (student_id = any ((select app.team_students())::uuid[]));
 create policy team_adds on app.entries for insert
@@ -75,9 +97,11 @@ create policy author_edits on app.entries for update
   using (student_id = any ((select app.team_students())::uuid[]) and author_id = app.user_id());
 grant select,
   insert (id, student_id, iep_id, session_id, goal_id, objective_id, measure, session_date, recorded_at,
-    value, correct, attempts, sdi_minutes, missed_reason, note),
+    value, correct, attempts, marks, steps, count, observed_minutes, prompt_level,
+    sdi_minutes, service_id, missed_reason, missed_minutes, makes_up_id, accommodation_ids, note),
   update (iep_id, session_id, goal_id, objective_id, measure, session_date, recorded_at,
-    value, correct, attempts, sdi_minutes, missed_reason, note, version, deleted_at)
+    value, correct, attempts, marks, steps, count, observed_minutes, prompt_level,
+    sdi_minutes, service_id, missed_reason, missed_minutes, makes_up_id, accommodation_ids, note, version, deleted_at)
 on app.entries to :"app_role";
 
 alter table app.revisions enable row level security;

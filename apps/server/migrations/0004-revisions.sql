@@ -41,6 +41,13 @@ create trigger revise after insert or update or delete on app.goals
   for each row execute function private.revise_plan('with history');
 create trigger revise after insert or update or delete on app.objectives
   for each row execute function private.revise_plan('with history');
+create trigger revise after insert or update or delete on app.services
+  for each row execute function private.revise_plan('with history');
+create trigger revise after insert or update or delete on app.accommodations
+  for each row execute function private.revise_plan('with history');
+-- No history, which the owner can read and which would hold the secret's hash.
+create trigger revise after insert or update or delete on app.links
+  for each row execute function private.revise_plan();
 create trigger revise after insert or update or delete on app.members
   for each row execute function private.revise_plan();
 create trigger revise after insert or update of status or delete on app.invites

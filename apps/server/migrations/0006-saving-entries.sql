@@ -41,17 +41,22 @@ begin
   end if;
   if sent.version = 1 then
     insert into app.entries (id, student_id, iep_id, session_id, goal_id, objective_id, measure, session_date,
-      recorded_at, value, correct, attempts, sdi_minutes, missed_reason, note)
+      recorded_at, value, correct, attempts, marks, steps, count, observed_minutes, prompt_level,
+      sdi_minutes, service_id, missed_reason, missed_minutes, makes_up_id, accommodation_ids, note)
     values (entry, student, sent.iep_id, sent.session_id, sent.goal_id, sent.objective_id, sent.measure,
-      sent.session_date, sent.recorded_at, sent.value, sent.correct, sent.attempts, sent.sdi_minutes,
-      sent.missed_reason, sent.note)
+      sent.session_date, sent.recorded_at, sent.value, sent.correct, sent.attempts, sent.marks, sent.steps,
+      sent.count, sent.observed_minutes, sent.prompt_level, sent.sdi_minutes, sent.service_id, sent.missed_reason,
+      sent.missed_minutes, sent.makes_up_id, sent.accommodation_ids, sent.note)
     on conflict do nothing;
   else
     update app.entries
     set iep_id = sent.iep_id, session_id = sent.session_id, goal_id = sent.goal_id,
       objective_id = sent.objective_id, measure = sent.measure, session_date = sent.session_date,
       recorded_at = sent.recorded_at, value = sent.value, correct = sent.correct, attempts = sent.attempts,
-      sdi_minutes = sent.sdi_minutes, missed_reason = sent.missed_reason, note = sent.note, version = sent.version
+      marks = sent.marks, steps = sent.steps, count = sent.count, observed_minutes = sent.observed_minutes,
+      prompt_level = sent.prompt_level, sdi_minutes = sent.sdi_minutes, service_id = sent.service_id,
+      missed_reason = sent.missed_reason, missed_minutes = sent.missed_minutes, makes_up_id = sent.makes_up_id,
+      accommodation_ids = sent.accommodation_ids, note = sent.note, version = sent.version
     where id = entry and student_id = student;
   end if;
   if not found then

@@ -41,6 +41,7 @@ begin
     'goals', array(
       select to_json(g) from (
         select id, iep_id as "iepId", title, text, area, measure, unit, direction, baseline, target, mastery,
+          tracks_prompts as "tracksPrompts", steps, intervals, instruction_changes as "instructionChanges",
           instructions, data_schedule as "dataSchedule", start_date as "startDate", due_date as "dueDate", status,
           carried_from_id as "carriedFromId", version, app.instant(updated_at) as "updatedAt",
           array(
@@ -48,7 +49,21 @@ begin
               select id, text, baseline, target, due_date as "dueDate", source, status
               from app.objectives where student_id = student and goal_id = goals.id and removed_at is null
               order by position) o) as objectives
-        from app.goals where student_id = student and removed_at is null order by position) g));
+        from app.goals where student_id = student and removed_at is null order by position) g),
+    'services', array(
+      select to_json(s) from (
+        select id, iep_id as "iepId", name, provider_role as "providerRole", terms, end_date as "endDate", version
+        from app.services where student_id = student and removed_at is null order by position) s),
+    'accommodations', array(
+      select to_json(a) from (
+        select id, iep_id as "iepId", text, retired, version
+        from app.accommodations where student_id = student and removed_at is null order by position) a),
+    'breaks', app.owner_breaks(student),
+    'links', array(
+      select to_json(l) from (
+        select id, iep_id as "iepId", label, goal_ids as "goalIds", app.instant(created_at) as "createdAt",
+          app.instant(expires_at) as "expiresAt"
+        from app.links where student_id = student and revoked_at is null order by created_at, id) l));
 end $$;
 
 -- Null when the cursor is current.
@@ -81,8 +96,11 @@ begin
   ) e, lateral (
     select e.id, e.iep_id as "iepId", e.session_id as "sessionId", e.goal_id as "goalId",
       e.objective_id as "objectiveId", e.measure, e.session_date as "sessionDate",
-      app.instant(e.recorded_at) as "recordedAt", e.value, e.correct, e.attempts, e.sdi_minutes as "sdiMinutes",
-      e.missed_reason as "missedReason", e.note, e.author_id as "authorId", e.author_role as "authorRole",
+      app.instant(e.recorded_at) as "recordedAt", e.value, e.correct, e.attempts, e.marks, e.steps, e.count,
+      e.observed_minutes as "observedMinutes", e.prompt_level as "promptLevel", e.sdi_minutes as "sdiMinutes",
+      e.service_id as "serviceId", e.missed_reason as "missedReason", e.missed_minutes as "missedMinutes",
+      e.makes_up_id as "makesUpId", e.accommodation_ids as "accommodationIds", e.link_id as "linkId",
+      e.note, e.author_id as "authorId", e.author_role as "authorRole",
       e.author_label as "authorLabel", e.void_reason as "voidReason", e.version
   ) sent;
 

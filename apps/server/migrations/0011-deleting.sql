@@ -1,4 +1,18 @@
--- Deleting a goal, a student or an account. Requests have no right to delete rows themselves.
+-- Deleting a part of an IEP, a student or an account. Requests have no right to delete rows themselves.
+
+-- False for a repeat. `iep` is null when the student has no such goal, service or accommodation.
+create function private.needs_removing(student uuid, iep uuid, removed_at timestamptz) returns boolean
+language plpgsql as $$
+begin
+  if iep is null then
+    perform app.refuse('not_found');
+  elsif removed_at is not null then
+    return false;
+  end if;
+  perform app.require_unarchived(student, iep);
+  perform app.require_entitlement();
+  return true;
+end $$;
 
 create function app.delete_goal(student uuid, goal uuid) returns void
 language plpgsql security definer set search_path = '' as $$
@@ -6,16 +20,10 @@ declare
   stored record;
 begin
   perform private.require_owner(student);
-  select g.removed_at, g.carried_from_id, i.archived_at into stored
-  from app.goals g join app.ieps i on i.id = g.iep_id where g.student_id = student and g.id = goal;
-  if not found then
-    perform app.refuse('not_found');
-  elsif stored.removed_at is not null then
+  select iep_id, removed_at, carried_from_id into stored from app.goals where student_id = student and id = goal;
+  if not private.needs_removing(student, stored.iep_id, stored.removed_at) then
     return;
-  elsif stored.archived_at is not null then
-    perform app.refuse('archived');
   end if;
-  perform app.require_entitlement();
   if exists (select from app.entries where student_id = student and goal_id = goal and deleted_at is null) then
     perform app.refuse('goal_in_use');
   end if;
@@ -23,11 +31,46 @@ begin
   update app.goals set carried_from_id = stored.carried_from_id where student_id = student and carried_from_id = goal;
 end $$;
 
+create function app.delete_service(student uuid, service uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  stored record;
+begin
+  perform private.require_owner(student);
+  select iep_id, removed_at into stored from app.services where student_id = student and id = service;
+  if not private.needs_removing(student, stored.iep_id, stored.removed_at) then
+    return;
+  end if;
+  if exists (select from app.entries where student_id = student and service_id = service and deleted_at is null) then
+    perform app.refuse('service_in_use');
+  end if;
+  update app.services set removed_at = now() where id = service;
+end $$;
+
+create function app.delete_accommodation(student uuid, accommodation uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  stored record;
+begin
+  perform private.require_owner(student);
+  select iep_id, removed_at into stored from app.accommodations where student_id = student and id = accommodation;
+  if not private.needs_removing(student, stored.iep_id, stored.removed_at) then
+    return;
+  end if;
+  if exists (select from app.entries where student_id = student and accommodation = any (accommodation_ids) and deleted_at is null) then
+    perform app.refuse('accommodation_in_use');
+  end if;
+  update app.accommodations set removed_at = now() where id = accommodation;
+end $$;
+
 -- The only way that a student goes. Every table of a record follows by its foreign key.
 create function private.erase_student(student uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 begin
   insert into private.deleted_students (id) values (student);
+  -- The team's groups are about to lose this student. In a fixed order, since they may be losing another too.
+  perform from app.groups where user_id in (select user_id from app.members where student_id = student)
+    and student = any (student_ids) order by user_id, id for no key update;
   -- First, or each would be revised as its author's membership went.
   delete from app.entries where student_id = student;
   delete from app.students where id = student;
@@ -68,4 +111,6 @@ begin
   return me;
 end $$;
 
-grant execute on function app.delete_goal, app.delete_student, app.delete_account to :"app_role";
+grant execute on function
+  app.delete_goal, app.delete_service, app.delete_accommodation, app.delete_student, app.delete_account
+to :"app_role";

@@ -18,6 +18,10 @@ import { route } from './http/route';
 import { sameSiteOnly } from './http/same-site';
 import { serveRoute } from './http/serve-route';
 import { iepRoutes } from './ieps/routes';
+import { linkOwnerRoutes } from './links/owner-routes';
+import { linkRecorderRoutes } from './links/recorder-routes';
+import { plannerRoutes } from './planner/routes';
+import { serviceRoutes } from './services/routes';
 import type { Settings } from './settings';
 import { studentRoutes } from './students/routes';
 import { suggestionRoutes, type Suggestions } from './suggestions/routes';
@@ -60,7 +64,11 @@ export async function createApp({ settings, database, websiteFolder, suggestions
     ...studentRoutes,
     ...iepRoutes,
     ...goalRoutes,
+    ...serviceRoutes,
     ...entryRoutes,
+    ...plannerRoutes,
+    ...linkOwnerRoutes,
+    ...linkRecorderRoutes,
     ...inviteRoutes(settings, owner),
     ...memberRoutes,
     ...suggestionRoutes(owner, suggestions),

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { ACCOUNT_HEADER } from '@iep/domain';
+import { ACCOUNT_HEADER, LINK_HEADER } from '@iep/domain';
 import { getCookie } from 'hono/cookie';
 import type { Caller } from '../db/as-user';
 import type { HttpContext } from '../http/route';
@@ -14,4 +14,10 @@ export function callerOf(http: HttpContext, cookie: SessionCookie): Caller | nul
   const bearer = http.req.header('Authorization')?.match(/^Bearer\b\s*(.*)/i);
   const token = bearer ? bearer[1] : getCookie(http, cookie.name);
   return token ? { tokenHash: hashOf(token), accountId: http.req.header(ACCOUNT_HEADER) ?? null } : null;
+}
+
+/** The hash of the link's secret that a request carries. */
+export function linkOf(http: HttpContext): string | null {
+  const secret = http.req.header(LINK_HEADER);
+  return secret ? hashOf(secret) : null;
 }

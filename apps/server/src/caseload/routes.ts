@@ -2,8 +2,8 @@ import { CaseloadReply, ChangesReply } from '@iep/domain';
 import { sql } from 'kysely';
 import { route } from '../http/route';
 
-const CASELOAD = sql<{ result: CaseloadReply['students'] }>`
-  select coalesce(json_agg(student), '[]') as result
+const CASELOAD = sql<{ result: CaseloadReply }>`
+  select json_build_object('students', coalesce(json_agg(student), '[]'), 'plannerCursor', app.planner_cursor()) as result
   from (select student_id as id, scope || '.' || revision as cursor from app.caseload order by student_id) student`;
 
 const CURSOR = /^([\w-]{1,64})\.(\d{1,15})$/;
@@ -12,10 +12,10 @@ export const caseloadRoutes = [
   route({
     method: 'get',
     path: '/api/caseload',
-    summary: 'List your students, each with the cursor of their record',
+    summary: 'List your students, each with the cursor of their record, and your planner’s cursor',
     reply: CaseloadReply,
     etag: true,
-    handle: async ({ asUser }) => ({ students: await asUser(CASELOAD) }),
+    handle: ({ asUser }) => asUser(CASELOAD),
   }),
   route({
     method: 'get',

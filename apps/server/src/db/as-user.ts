@@ -11,17 +11,9 @@ export interface Caller {
 /** Either one query, whose `result` column is returned, or several steps in a transaction. */
 export type Work<Result> = RawBuilder<{ result: Result }> | ((queries: Queries) => Promise<Result>);
 
-/**
- * The only way from a request to a student's data: checks the session, then works as that user under the
- * policies. One query shares a single round trip with the check.
- */
-export async function asUser<Result>(
-  database: Database,
-  caller: Caller,
-  work: Work<Result>,
-): Promise<Result> {
+/** One query shares a single round trip with `begin`. */
+async function after<Result>(database: Database, begin: RawBuilder<unknown>, work: Work<Result>) {
   const { owner } = database;
-  const begin = sql`select private.begin_request(${caller.tokenHash}, ${caller.accountId})`;
   if (typeof work === 'function') {
     return owner.transaction().execute(async (queries) => {
       await begin.execute(queries);
@@ -31,3 +23,11 @@ export async function asUser<Result>(
   const [row] = await database.batch(begin.compile(owner), work.compile(owner));
   return row?.result as Result;
 }
+
+/** The only way from a user's request to a student's data: checks the session, then works under the policies. */
+export const asUser = <Result>(database: Database, caller: Caller, work: Work<Result>): Promise<Result> =>
+  after(database, sql`select private.begin_request(${caller.tokenHash}, ${caller.accountId})`, work);
+
+/** Works as a recording link, a role that can reach no table and call only the link's own functions. */
+export const asLink = <Result>(database: Database, secretHash: string, work: Work<Result>): Promise<Result> =>
+  after(database, sql`select private.begin_link_request(${secretHash})`, work);

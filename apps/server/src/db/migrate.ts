@@ -15,13 +15,13 @@ const LEDGER = `
   alter table private.migrations enable row level security;`;
 
 /**
- * Roles belong to the whole cluster. Naming this one after the database's owner keeps one owner out of
- * another's data, and lets an owner's databases share it, even when two of them create it at once.
+ * Roles belong to the whole cluster. Naming ours after the database's owner keeps one owner out of
+ * another's data, and lets an owner's databases share them, even when two create one at once.
  */
-async function ensureAppRole(queries: Queries) {
+async function ensureRole(queries: Queries, suffix: string) {
   const { rows } = await sql<{ name: string; literal: string }>`
     select quote_ident(role) as name, quote_literal(role) as literal
-    from concat(left(current_user, 50), '_requests') role`.execute(queries);
+    from concat(left(current_user, 50), ${suffix}::text) role`.execute(queries);
   const [{ name, literal }] = rows as [(typeof rows)[0]];
   await runScript(
     queries,
@@ -54,13 +54,15 @@ export async function migrate(owner: Queries): Promise<void> {
     const missing = known.filter((file) => !rows.some(({ name }) => name === file));
     if (missing.length === 0) return;
 
-    const role = await ensureAppRole(queries);
+    const [appRole, linkRole] = [await ensureRole(queries, '_requests'), await ensureRole(queries, '_links')];
     for (const file of missing) {
       const script = await readFile(new URL(file, FOLDER), 'utf8');
       // The same spelling as psql's variables.
       const filled = script
-        .replaceAll(':"app_role"', () => role.name)
-        .replaceAll(":'app_role'", () => role.literal);
+        .replaceAll(':"app_role"', () => appRole.name)
+        .replaceAll(":'app_role'", () => appRole.literal)
+        .replaceAll(':"link_role"', () => linkRole.name)
+        .replaceAll(":'link_role'", () => linkRole.literal);
       await runScript(queries, filled);
       await sql`insert into private.migrations (name) values (${file})`.execute(queries);
     }

@@ -1,13 +1,18 @@
 /** The tables that the server's own queries name, with columns in camel case. */
 import type {
+  Accommodation,
   AppPlatform,
   Entry,
   FeedbackInput,
   Goal,
+  Group,
   Iep,
   Invite,
+  Link,
   Member,
   Objective,
+  Planner,
+  Service,
   Student,
   VersionReply,
 } from '@iep/domain';
@@ -47,6 +52,11 @@ export interface Tables {
   'app.goals': OfStudent & Omit<Goal, 'objectives' | 'updatedAt'> & { updatedAt: Timestamp };
   'app.objectives': OfStudent &
     Objective & { goalId: string; position: number; carriedFromId: string | null; removedAt: MaybeTimestamp };
+  'app.services': OfStudent & Service;
+  'app.accommodations': OfStudent & Accommodation;
+  'app.links': OfStudent & Link & { secretHash: string };
+  'app.groups': Group & { userId: string };
+  'app.calendars': Planner['calendar'] & { userId: string };
   'app.entries': OfStudent & Entry;
   'app.receipts': OfStudent & { rowId: string; version: number; digest: string };
 }

@@ -1,11 +1,7 @@
 import { DeletedReply, DoneReply, EntryInput, SavedReply, VoidInput } from '@iep/domain';
 import { sql } from 'kysely';
+import { asColumns } from '../db/as-columns';
 import { route } from '../http/route';
-
-const columnOf = (field: string) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
-
-const asColumns = (entry: EntryInput): string =>
-  JSON.stringify(Object.fromEntries(Object.entries(entry).map(([field, value]) => [columnOf(field), value])));
 
 export const entryRoutes = [
   route({
@@ -15,7 +11,9 @@ export const entryRoutes = [
     body: EntryInput,
     reply: SavedReply,
     async handle({ ids, body, asUser }) {
-      await asUser(sql`select app.save_entry(${ids.id}, ${ids.entryId}, ${asColumns(body)}::text::jsonb)`);
+      // One that is listed twice was still given once.
+      const entry = { ...body, accommodationIds: [...new Set(body.accommodationIds)] };
+      await asUser(sql`select app.save_entry(${ids.id}, ${ids.entryId}, ${asColumns(entry)})`);
       return { id: ids.entryId, version: body.version };
     },
   }),

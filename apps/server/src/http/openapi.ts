@@ -1,8 +1,8 @@
-import { ErrorReply } from '@iep/domain';
+import { ErrorReply, LINK_HEADER } from '@iep/domain';
 import { toJsonSchema } from '@valibot/to-json-schema';
 import * as v from 'valibot';
 import manifest from '../../package.json' with { type: 'json' };
-import { idNamesOf, isPublic, route, type Route } from './route';
+import { idNamesOf, isForLinks, isPublic, route, type Route } from './route';
 
 /** Rules that JSON Schema cannot express, such as those across fields, are left out. */
 function jsonContent(schema: v.GenericSchema) {
@@ -12,7 +12,7 @@ function jsonContent(schema: v.GenericSchema) {
 
 const operationOf = ({ path, summary, query = {}, body, reply, empty, etag }: Route) => ({
   summary,
-  security: isPublic(path) ? [] : [{ bearer: [] }, { cookie: [] }],
+  security: isPublic(path) ? [] : isForLinks(path) ? [{ link: [] }] : [{ bearer: [] }, { cookie: [] }],
   parameters: [
     ...idNamesOf(path).map((name) => ({
       name,
@@ -48,6 +48,7 @@ function describe(routes: Route[], cookieName: string) {
       securitySchemes: {
         bearer: { type: 'http', scheme: 'bearer' },
         cookie: { type: 'apiKey', in: 'cookie', name: cookieName },
+        link: { type: 'apiKey', in: 'header', name: LINK_HEADER },
       },
     },
   };

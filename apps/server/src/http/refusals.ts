@@ -1,4 +1,10 @@
-import type { ErrorCode, FieldProblem } from '@iep/domain';
+import {
+  MOST_ACCOMMODATIONS,
+  MOST_GROUPS,
+  MOST_SERVICES,
+  type ErrorCode,
+  type FieldProblem,
+} from '@iep/domain';
 
 /** An answer of "no", with words that are fit to show to a teacher. */
 export class Refusal extends Error {
@@ -17,6 +23,12 @@ const REASONS = {
   stale_sign_in: ['stale_sign_in', 'Sign in again to confirm that it’s you.'],
   not_found: ['not_found', 'You no longer have access'],
   goal_deleted: ['not_found', 'The case manager deleted this goal.'],
+  service_deleted: ['not_found', 'The case manager deleted this service.', 'serviceId'],
+  accommodation_deleted: [
+    'not_found',
+    'The case manager deleted one of these accommodations.',
+    'accommodationIds',
+  ],
   not_owner: ['forbidden', 'Only the case manager can change this.'],
   not_author: ['forbidden', 'Only the person who recorded this entry can change it.'],
   entry_voided: ['forbidden', 'The case manager voided this entry, so it can’t be changed.'],
@@ -36,6 +48,21 @@ const REASONS = {
     'conflict',
     'A goal with entries can’t be deleted. Mark it mastered or discontinued instead.',
   ],
+  service_in_use: ['conflict', 'A service with entries can’t be deleted. Give it an end date instead.'],
+  accommodation_in_use: [
+    'conflict',
+    'An accommodation that has been given can’t be deleted. Retire it instead.',
+  ],
+  too_many_services: ['invalid', `An IEP can have at most ${MOST_SERVICES} services.`],
+  too_many_accommodations: ['invalid', `An IEP can have at most ${MOST_ACCOMMODATIONS} accommodations.`],
+  too_many_groups: ['invalid', `You can have at most ${MOST_GROUPS} groups. Delete one first.`],
+  group_deleted: ['not_found', 'This group was deleted.'],
+  too_many_links: ['invalid', 'A student can have at most 50 working links. Revoke one first.'],
+  goal_not_recordable: ['invalid', 'Choose only active goals that have a measure.', 'goalIds'],
+  link_revoked: ['conflict', 'This link was revoked. Make a new one.'],
+  link_ended: ['link_ended', 'This link no longer works. Ask the case manager for a new one.'],
+  link_paused: ['lapsed', 'This link is paused. Ask the case manager about it.'],
+  outside_link: ['not_found', 'This link can’t add this entry.'],
   other_iep_active: ['conflict', 'This student already has an active IEP. Archive that one first.'],
   own_address: ['invalid', 'This is your own address.', 'email'],
   already_member: ['invalid', 'This person is already on the team.', 'email'],

@@ -15,6 +15,7 @@ interface Request<Path, Body> {
   body: Body;
   replyHeaders: ReplyHeaders;
   asUser<Result>(work: Work<Result>): Promise<Result>;
+  asLink<Result>(work: Work<Result>): Promise<Result>;
 }
 
 /** One declaration serves the router, the validation of both bodies, and the OpenAPI document. */
@@ -38,5 +39,8 @@ export const route = <Path extends string, Body = undefined>(declaration: Route<
 
 const PUBLIC_PATH = /^\/api\/(health$|version$|openapi\.json$|auth\/|webhooks\/)/;
 export const isPublic = (path: string): boolean => PUBLIC_PATH.test(path);
+
+/** These take a recording link's secret and no session, and the others the reverse. */
+export const isForLinks = (path: string): boolean => /^\/api\/link(\/|$)/.test(path);
 
 export const idNamesOf = (path: string): string[] => path.match(/(?<=\{)\w+/g) ?? [];

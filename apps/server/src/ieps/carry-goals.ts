@@ -11,7 +11,7 @@ async function copyGoal(queries: Queries, key: IepKey, original: Goal, baseline:
   const afresh = { baseline, startDate: null, dueDate: null, status: 'active', version: 1 } as const;
   await queries
     .insertInto('app.goals')
-    .values({ ...goal, ...key, ...afresh, id: goalId, carriedFromId: goal.id })
+    .values({ ...goal, ...key, ...afresh, instructionChanges: [], id: goalId, carriedFromId: goal.id })
     .execute();
 
   const copies = objectives

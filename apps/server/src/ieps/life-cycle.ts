@@ -3,13 +3,14 @@ import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';
 import { lockPlan, writeOnce } from '../students/plan-edits';
 import { carryGoals } from './carry-goals';
+import { carryServices } from './carry-services';
 
 export interface IepKey {
   studentId: string;
   iepId: string;
 }
 
-async function lockIep(queries: Queries, studentId: string, iepId: string) {
+export async function lockIep(queries: Queries, studentId: string, iepId: string) {
   const plan = await lockPlan(queries, studentId);
   const iep = plan?.ieps.find(({ id }) => id === iepId);
   if (!plan || !iep) throw refusal('not_found');
@@ -44,6 +45,7 @@ export async function startNextIep(queries: Queries, key: IepKey, input: NextIep
       else if (activeIep(plan)) throw refusal('other_iep_active');
       await queries.insertInto('app.ieps').values({ id, studentId, startDate, endDate }).execute();
       await carryGoals(queries, key, goalsOf(plan, previous.id), carriedGoals);
+      if (input.carryServices) await carryServices(queries, plan, previous, { id, startDate });
     },
   );
 }

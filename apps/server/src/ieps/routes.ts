@@ -6,7 +6,7 @@ export const iepRoutes = [
   route({
     method: 'put',
     path: '/api/students/{id}/ieps/{iepId}',
-    summary: 'Start the next IEP, archiving the previous one and carrying over goals',
+    summary: 'Start the next IEP, archiving the previous one and carrying over goals and services',
     body: NextIepInput,
     reply: DoneReply,
     async handle({ ids, body, asUser }) {

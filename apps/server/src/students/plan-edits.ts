@@ -1,4 +1,4 @@
-/** The steps that the student, goal and IEP forms share. */
+/** The steps that the forms of the plan share. */
 import { createHash } from 'node:crypto';
 import type { Plan } from '@iep/domain';
 import { sql } from 'kysely';
