@@ -9,6 +9,7 @@ export const FIFTH_GRADE_STORIES: StudentStory[] = [
     ieps: [
       {
         startedDaysAgo: 225,
+        accommodations: ['Speech to text', 'Graphic organizer'],
         goals: [
           {
             title: 'Writing a paragraph',
@@ -20,7 +21,7 @@ export const FIFTH_GRADE_STORIES: StudentStory[] = [
             course: 'flat',
             instructions:
               '1: a list of ideas. 2: a topic and one detail. 3: all parts. 4: all parts, with linking words.',
-            minutes: 30,
+            slot: 'wednesdayResource',
             notes: ['Planned well but ran out of time.', 'Dictated her first draft.'],
           },
           {
@@ -31,7 +32,7 @@ export const FIFTH_GRADE_STORIES: StudentStory[] = [
             baseline: 25,
             target: 85,
             course: 'improving',
-            minutes: 30,
+            slot: 'wednesdayResource',
             notes: ['Used one half as a benchmark.', 'Explained her thinking to a partner.'],
           },
           {
@@ -41,10 +42,23 @@ export const FIFTH_GRADE_STORIES: StudentStory[] = [
             measure: 'frequency',
             baseline: 1,
             target: 4,
-            course: 'met',
-            recordedBy: 'slp',
-            minutes: 20,
+            course: 'met_after_change',
+            instructionChange: 'Topic cards',
+            slot: 'fridaySpeech',
             notes: ['Asked a follow-up question about soccer.'],
+          },
+          {
+            title: 'Asking for help',
+            text: 'When she is stuck on classwork, Renée will **name the problem and ask for help** (4 on the 5-point rubric) in 3 observations in a row.',
+            area: 'social',
+            measure: 'rating_1_5',
+            baseline: 1,
+            target: 4,
+            course: 'met',
+            instructions:
+              '1: waits. 2: signals when asked. 3: signals on her own. 4: names the problem. 5: tries a strategy first.',
+            slot: 'mondayObservation',
+            notes: ['Asked a classmate first.'],
           },
         ],
       },
@@ -70,7 +84,7 @@ export const FIFTH_GRADE_STORIES: StudentStory[] = [
             baseline: 40,
             target: 80,
             course: 'met',
-            minutes: 30,
+            slot: 'mondayResource',
             notes: ['Highlighted his evidence.'],
           },
           {
@@ -81,7 +95,7 @@ export const FIFTH_GRADE_STORIES: StudentStory[] = [
             baseline: 45,
             target: 90,
             course: 'met',
-            minutes: 10,
+            slot: 'mondayResource',
             notes: ['Checked his planner before leaving.'],
           },
         ],

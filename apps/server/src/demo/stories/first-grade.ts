@@ -9,6 +9,8 @@ export const FIRST_GRADE_STORIES: StudentStory[] = [
     ieps: [
       {
         startedDaysAgo: 235,
+        accommodations: ['Extra time to answer'],
+        shortLately: 'primarySpeech',
         goals: [
           {
             title: 'Wh- questions',
@@ -21,8 +23,7 @@ export const FIRST_GRADE_STORIES: StudentStory[] = [
             mastery: [4, 5],
             course: 'improving',
             instructions: 'Read the story once. Ask 10 questions, and repeat each at most once.',
-            recordedBy: 'slp',
-            minutes: 30,
+            slot: 'primarySpeech',
             notes: ['Where questions are still the hardest.', 'Looked back at the pictures on her own.'],
             objectives: [
               {
@@ -47,7 +48,8 @@ export const FIRST_GRADE_STORIES: StudentStory[] = [
             baseline: 20,
             target: 90,
             course: 'flat',
-            minutes: 20,
+            regresses: true,
+            slot: 'earlyReaders',
             notes: ['Guessed from the first letter.', 'Knew the words in a sentence but not on cards.'],
           },
         ],
@@ -62,6 +64,7 @@ export const FIRST_GRADE_STORIES: StudentStory[] = [
     ieps: [
       {
         startedDaysAgo: 280,
+        accommodations: ['Slant board', 'Break card'],
         goals: [
           {
             title: 'Letter formation',
@@ -72,8 +75,8 @@ export const FIRST_GRADE_STORIES: StudentStory[] = [
             target: 80,
             course: 'met',
             instructions: 'Score the first sentence only. Keep the sample in his folder.',
-            recordedBy: 'ot',
-            minutes: 30,
+            prompts: { by: 'entry', mostHelp: 'verbal' },
+            slot: 'mondayTherapy',
             notes: ['Used the slant board.', 'Started most letters from the top.'],
           },
           {
@@ -87,8 +90,7 @@ export const FIRST_GRADE_STORIES: StudentStory[] = [
             course: 'met',
             instructions:
               'Mark Yes if he asks before he leaves his seat, even after a gesture toward the card.',
-            recordedBy: 'aide',
-            minutes: 10,
+            slot: 'thursdayObservation',
             notes: ['Came back when the timer rang.', 'Hard morning after a late bus.'],
           },
           {
@@ -100,8 +102,20 @@ export const FIRST_GRADE_STORIES: StudentStory[] = [
             baseline: 25,
             target: 80,
             course: 'flat',
-            minutes: 20,
+            slot: 'numberSense',
             notes: ['Recounted the first group each time.', 'Tried a ten frame today.'],
+          },
+          {
+            title: 'Staying with a task',
+            text: 'Given a fine motor activity and a visual timer, Mateo will **work for 8 minutes** without leaving the table in 3 sessions in a row.',
+            area: 'behavior',
+            measure: 'duration',
+            baseline: 90,
+            target: 480,
+            course: 'improving',
+            instructions: 'Stop the stopwatch when he leaves the table or stops working for 30 seconds.',
+            slot: 'mondayTherapy',
+            notes: ['Finished the whole puzzle.', 'Asked how much time was left.'],
           },
         ],
       },

@@ -9,6 +9,7 @@ export const PRESCHOOL_STORIES: StudentStory[] = [
     ieps: [
       {
         startedDaysAgo: 190,
+        accommodations: ['Picture schedule', 'Communication device within reach'],
         goals: [
           {
             title: 'Two-word requests',
@@ -21,8 +22,8 @@ export const PRESCHOOL_STORIES: StudentStory[] = [
             course: 'improving',
             instructions:
               'Keep a favorite item in sight but out of reach. Wait 5 seconds before you model the phrase.',
-            recordedBy: 'slp',
-            minutes: 20,
+            prompts: { by: 'trial', mostHelp: 'independent' },
+            slot: 'preschoolSpeech',
             notes: ['Asked for “more bubbles” without a model.', 'Used her device for most requests.'],
             objectives: [
               {
@@ -48,8 +49,7 @@ export const PRESCHOOL_STORIES: StudentStory[] = [
             target: 3,
             course: 'met',
             instructions: '1: hand over hand. 2: help to hold the card. 3: verbal cue only. 4: independent.',
-            recordedBy: 'ot',
-            minutes: 15,
+            slot: 'wednesdayTherapy',
             notes: ['Kept her thumb up the whole time.', 'Switched hands twice.'],
           },
           {
@@ -61,9 +61,30 @@ export const PRESCHOOL_STORIES: StudentStory[] = [
             target: 1,
             mastery: [4, 5],
             course: 'just_started',
-            recordedBy: 'aide',
-            minutes: 10,
+            slot: 'mondayObservation',
             notes: ['Brought her own cushion.'],
+          },
+          {
+            title: 'Washing hands',
+            text: 'Before snack, with a picture strip at the sink, Amara will complete **6 of the 7 steps** of washing her hands *on her own* in 3 sessions in a row.',
+            area: 'life_skills',
+            measure: 'task_analysis',
+            steps: [
+              'Turn on the water',
+              'Wet hands',
+              'Get soap',
+              'Rub for 20 seconds',
+              'Rinse',
+              'Turn off the water',
+              'Dry hands',
+            ],
+            baseline: 14,
+            target: 85,
+            course: 'met',
+            prompts: { by: 'trial', mostHelp: 'independent' },
+            instructions: 'Wait 5 seconds at each step, then give the least help that works.',
+            slot: 'wednesdayTherapy',
+            notes: ['Sang the washing song.', 'Left the water running.'],
           },
         ],
       },
@@ -78,6 +99,7 @@ export const PRESCHOOL_STORIES: StudentStory[] = [
     ieps: [
       {
         startedDaysAgo: 215,
+        accommodations: ['Cue card on his desk', 'Seat near the teacher'],
         goals: [
           {
             title: 'Calling out',
@@ -88,8 +110,7 @@ export const PRESCHOOL_STORIES: StudentStory[] = [
             target: 2,
             course: 'improving',
             instructions: 'Count each time he speaks without being called on. Choral answers do not count.',
-            recordedBy: 'aide',
-            minutes: 15,
+            slot: 'thursdayObservation',
             notes: [
               'Pointed to his cue card and waited.',
               'Indoor recess today.',
@@ -106,7 +127,7 @@ export const PRESCHOOL_STORIES: StudentStory[] = [
             target: 85,
             course: 'met',
             instructions: 'Shuffle the cards first. A self-correction within 3 seconds is correct.',
-            minutes: 20,
+            slot: 'earlyReaders',
             notes: ['Mixed up b and d.', 'Self-corrected twice.'],
           },
           {
@@ -118,8 +139,21 @@ export const PRESCHOOL_STORIES: StudentStory[] = [
             baseline: 30,
             target: 90,
             course: 'improving',
-            minutes: 15,
+            slot: 'numberSense',
             notes: ['Skipped 13.', 'Lined the bears up before counting.'],
+          },
+          {
+            title: 'Starting a task',
+            text: 'Given a direction to the whole class, José will **begin the task within 20 seconds** in 3 observations in a row.',
+            area: 'behavior',
+            measure: 'latency',
+            baseline: 110,
+            target: 20,
+            course: 'improving',
+            instructions:
+              'Start the stopwatch when the direction ends. Stop it when he picks up what he needs.',
+            slot: 'mondayObservation',
+            notes: ['Watched his neighbor first.', 'Went straight to his cubby.'],
           },
         ],
       },

@@ -1,18 +1,11 @@
-import type { Area, DataSchedule, Grade, Measure } from '@iep/domain';
-
-/** The case manager comes first, and owns every student. */
-export const STAFF = {
-  owner: { email: 'dana.rivera@example.org', displayName: 'Dana Rivera' },
-  slp: { email: 'priya.nair@example.org', displayName: 'Priya Nair' },
-  ot: { email: 'marcus.bell@example.org', displayName: 'Marcus Bell' },
-  aide: { email: 'elena.soto@example.org', displayName: 'Elena Soto' },
-};
-type StaffRole = keyof typeof STAFF;
+import type { Area, Goal, Grade, Measure, PromptLevel } from '@iep/domain';
+import type { SlotName, StaffRole } from './timetable';
 
 export const SCHOOL = 'Alder Creek Elementary';
 
 /** How a goal's scores move. "Improving" is toward the target, so it falls where lower is better. */
-export type Course = 'improving' | 'flat' | 'met' | 'met_then_lost' | 'just_started' | 'not_started';
+export type Course =
+  'improving' | 'flat' | 'met' | 'met_after_change' | 'met_then_lost' | 'just_started' | 'not_started';
 
 export interface ObjectiveStory {
   text: string;
@@ -28,11 +21,19 @@ export interface GoalStory extends ObjectiveStory {
   unit?: string;
   /** Trials in one probe. */
   attempts?: number;
+  steps?: string[];
+  intervals?: Goal['intervals'];
+  /** How long a rate is counted for. */
+  observedMinutes?: number;
   mastery?: [n: number, of: number];
+  /** Help fades as the scores near the target. */
+  prompts?: { by: 'trial' | 'entry'; mostHelp: PromptLevel };
+  /** What turned a `met_after_change` course around. */
+  instructionChange?: string;
+  /** Loses ground over a long break, and wins it back in the weeks after. */
+  regresses?: true;
   instructions?: string;
-  dataSchedule?: Extract<DataSchedule, 'weekly' | 'biweekly'>;
-  recordedBy?: StaffRole;
-  minutes: number;
+  slot: SlotName;
   notes: string[];
   objectives?: ObjectiveStory[];
 }
@@ -41,6 +42,11 @@ export interface IepStory {
   startedDaysAgo: number;
   archivedDaysAgo?: number;
   goals: GoalStory[];
+  /** Services that work on no goal. */
+  consults?: SlotName[];
+  accommodations?: string[];
+  /** Most of its recent sessions were missed, and none of those made up. */
+  shortLately?: SlotName;
 }
 
 export interface StudentStory {
@@ -56,3 +62,7 @@ export interface StudentStory {
   /** Oldest first. */
   ieps: IepStory[];
 }
+
+export const slotsOf = ({ goals, consults = [] }: IepStory): SlotName[] => [
+  ...new Set([...goals.map(({ slot }) => slot), ...consults]),
+];

@@ -11,6 +11,7 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
     ieps: [
       {
         startedDaysAgo: 245,
+        accommodations: ['Extended time', 'Directions read aloud', 'Reading guide strip'],
         goals: [
           {
             title: 'Reading fluency',
@@ -22,7 +23,8 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
             target: 90,
             course: 'improving',
             instructions: 'Time 1 minute. Supply a word after 3 seconds and count it as an error.',
-            minutes: 30,
+            regresses: true,
+            slot: 'thursdayResource',
             notes: [
               'Paused at periods without a reminder.',
               'Lost his place once.',
@@ -52,7 +54,7 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
             baseline: 40,
             target: 80,
             course: 'met',
-            minutes: 15,
+            slot: 'readingGroup',
             notes: ['Marked the vowels first.', 'Short vowels, no picture cues.'],
           },
           {
@@ -63,7 +65,7 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
             baseline: 30,
             target: 80,
             course: 'flat',
-            minutes: 20,
+            slot: 'thursdayResource',
             notes: ['Good ideas, but one long sentence.', 'Used the checklist after a reminder.'],
           },
           {
@@ -75,8 +77,7 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
             baseline: 5,
             target: 15,
             course: 'just_started',
-            recordedBy: 'ot',
-            minutes: 15,
+            slot: 'tuesdayTherapy',
             notes: ['Found the home row on his own.'],
           },
         ],
@@ -102,8 +103,7 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
             baseline: 30,
             target: 80,
             course: 'met',
-            dataSchedule: 'biweekly',
-            minutes: 30,
+            slot: 'thursdayResource',
             notes: ['Drew tens and ones.'],
           },
           {
@@ -114,14 +114,14 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
             baseline: 1,
             target: 3,
             course: 'met',
-            dataSchedule: 'biweekly',
-            minutes: 20,
+            slot: 'thursdayResource',
             notes: ['Used the story map.'],
           },
         ],
       },
       {
         startedDaysAgo: 175,
+        accommodations: ['Multiplication chart'],
         goals: [
           {
             title: 'Multiplication facts',
@@ -132,7 +132,7 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
             baseline: 8,
             target: 30,
             course: 'improving',
-            minutes: 20,
+            slot: 'mathGroup',
             notes: ['Skip-counted the sixes.', 'Beat her own record and graphed it.'],
           },
           {
@@ -144,7 +144,7 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
             baseline: 20,
             target: 80,
             course: 'improving',
-            minutes: 30,
+            slot: 'readingGroup',
             notes: ['Gave a detail as the main idea.', 'Underlined repeated words.'],
           },
         ],
