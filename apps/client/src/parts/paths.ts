@@ -13,6 +13,10 @@ export const paths = {
   /** Students picked for one lesson, with no saved group. */
   recordTogether: (studentIds: string[]) => `/record?students=${studentIds.join(',')}`,
   calendar: '/calendar',
+  newBreak: '/calendar/new',
+  /** Breaks have no ids, so one goes by its place in the calendar. */
+  editBreak: (place: number) => `/calendar/edit?place=${place}`,
+  holidays: '/calendar/holidays',
   reports: '/reports',
   settings: '/settings',
   attention: '/attention',
@@ -28,6 +32,13 @@ export const paths = {
   activity: (studentId: string) => `${student(studentId)}/activity`,
   minutes: (studentId: string, range?: DateRange) =>
     `${student(studentId)}/minutes${range ? `?from=${range.from}&to=${range.to}` : ''}`,
+  serviceLog: (studentId: string, { from, to }: DateRange) =>
+    `${student(studentId)}/service-log?from=${from}&to=${to}`,
+  newService: (studentId: string) => `${student(studentId)}/services/new`,
+  editService: (studentId: string, serviceId: string) => `${student(studentId)}/services/${serviceId}`,
+  newAccommodations: (studentId: string) => `${student(studentId)}/accommodations/new`,
+  editAccommodation: (studentId: string, accommodationId: string) =>
+    `${student(studentId)}/accommodations/${accommodationId}`,
   newLink: (studentId: string) => `${student(studentId)}/links/new`,
   team: (studentId: string) => `${student(studentId)}/team`,
   invite: (studentId: string) => `${student(studentId)}/invite`,
