@@ -1,12 +1,15 @@
-import type { ReportModel } from './model';
+import type { Letterhead } from './letterhead';
 import { WORDS } from './words';
 
 /** Each may take four bytes, and most file systems stop at 255. */
 const MOST_NAME_CHARACTERS = 42;
 
 /** "Sam K progress report 2027-03-01 to 2027-03-31.pdf", with nothing that any system refuses or hides. */
-export function reportFileName({ studentName, range, draftAsOf }: ReportModel): string {
+function fileName(kind: string, { studentName, range, draftAsOf }: Letterhead): string {
   const words = studentName.replace(/['’]/g, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*/gu) ?? [];
   const name = [...words.join(' ')].slice(0, MOST_NAME_CHARACTERS).join('');
-  return `${name} ${WORDS.fileName(range, draftAsOf !== null)}.pdf`.trim();
+  return `${name} ${WORDS.fileName(kind, range, draftAsOf !== null)}.pdf`.trim();
 }
+
+export const reportFileName = (model: Letterhead): string => fileName(WORDS.fileKind, model);
+export const serviceLogFileName = (model: Letterhead): string => fileName(WORDS.log.fileKind, model);

@@ -3,19 +3,16 @@ import {
   entriesWithin,
   goalProgress,
   goalTitle,
-  iepRange,
   isScored,
   NO_SCORE,
   needsSetup,
-  studentName,
+  scoreIn,
   totalMinutes,
   type Area,
   type CalendarDate,
-  type DateRange,
   type Entry,
   type Goal,
   type GoalStatus,
-  type Grade,
   type Mastery,
   type MissedReason,
   type Progress,
@@ -25,6 +22,7 @@ import {
   type Summary,
 } from '@iep/domain';
 import { chartOf, type Chart } from './chart/chart-data';
+import { letterheadOf, type Letterhead, type ReportContext } from './letterhead';
 
 export interface ReportEntry {
   date: CalendarDate;
@@ -60,17 +58,7 @@ export interface ReportGoal extends ReportProgress {
 }
 
 /** Everything that a report prints, as plain JSON. It holds nothing that the report leaves out. */
-export interface ReportModel {
-  studentName: string;
-  fullName: string | null;
-  grade: Grade | null;
-  school: string | null;
-  districtId: string | null;
-  range: DateRange;
-  ieps: (DateRange & { id: string; assumed: boolean })[];
-  preparedOn: CalendarDate;
-  preparedBy: string | null;
-  draftAsOf: string | null;
+export interface ReportModel extends Letterhead {
   notes: string | null;
   goals: ReportGoal[];
   entriesWithoutGoal: ReportEntry[];
@@ -78,18 +66,10 @@ export interface ReportModel {
   minutes: { onGoalsLeftOut: number; withoutGoal: number; total: number };
 }
 
-export interface ReportContext {
-  preparedOn: CalendarDate;
-  preparedBy: string | null;
-  /** The time of the data, already formatted. It marks a report made offline as a draft. */
-  draftAsOf?: string;
-}
-
 function reportEntry(record: StudentRecord, entry: Entry, { includeEntryNotes }: ReportOptions): ReportEntry {
-  const { value, correct, attempts } = isScored(entry) ? entry : NO_SCORE;
   return {
     date: entry.sessionDate,
-    score: { value, correct, attempts },
+    score: isScored(entry) ? scoreIn(entry) : NO_SCORE,
     voided: entry.voidReason !== null,
     missedReason: entry.missedReason,
     sdiMinutes: entry.sdiMinutes,
@@ -130,24 +110,18 @@ export function buildReport(
   options: ReportOptions,
   context: ReportContext,
 ): ReportModel {
-  const { from, to, goalIds } = options;
+  const { goalIds } = options;
   const goals = record.goals.filter(({ id }) => goalIds.includes(id));
   const entries = entriesWithin(record.entries, options);
   const withoutGoal = entries.filter(({ goalId }) => goalId === null);
   const leftOut = entries.filter(({ goalId }) => goalId !== null && !goalIds.includes(goalId));
   return {
-    studentName: studentName(record.student),
-    fullName: options.fullName,
-    grade: record.student.grade,
-    school: record.student.school,
-    districtId: record.student.externalId,
-    range: { from, to },
-    ieps: record.ieps
-      .filter((iep) => (iep.startDate <= to && iep.endDate >= from) || goals.some((g) => g.iepId === iep.id))
-      .map((iep) => ({ id: iep.id, ...iepRange(iep), assumed: iep.datesAssumed })),
-    preparedOn: context.preparedOn,
-    preparedBy: context.preparedBy,
-    draftAsOf: context.draftAsOf ?? null,
+    ...letterheadOf(
+      record,
+      options,
+      context,
+      goals.map(({ iepId }) => iepId),
+    ),
     notes: options.notes,
     goals: goals.map((goal) => reportGoal(record, goal, options)),
     entriesWithoutGoal: withoutGoal.map((entry) => reportEntry(record, entry, options)),

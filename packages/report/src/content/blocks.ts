@@ -1,5 +1,5 @@
 /** What a document says, in reading order and with no geometry. */
-import type { TextSpan } from '@iep/domain';
+import type { CalendarDate, TextSpan } from '@iep/domain';
 import type { Chart } from '../chart/chart-data';
 
 export interface Heading {
@@ -52,10 +52,17 @@ export interface Figure {
   height: number;
 }
 
-export type Block = Heading | Paragraph | Table | Figure;
+export interface QrCode {
+  kind: 'qr';
+  text: string;
+  description: string;
+}
+
+export type Block = Heading | Paragraph | Table | Figure | QrCode;
 
 export interface Content {
   title: string;
+  preparedOn?: CalendarDate;
   /** At the foot of each page. */
   footer: string;
   blocks: Block[];

@@ -4,7 +4,7 @@ import { WORDS } from '../words';
 import { heading, joined, paragraph, plain, type Block } from './blocks';
 import { scoresTable } from './entry-tables';
 import { figureNotes, figurePanels } from './figures';
-import { iepLabel } from './overview-table';
+import { iepLabel } from './headed-content';
 
 const CHART_HEIGHTS = { goal: 196, objective: 160 };
 
@@ -46,7 +46,7 @@ export function goalSection(model: ReportModel, goal: ReportGoal, number: number
     name: `${number}. ${goal.title}`,
     level: 2,
     progress: goal,
-    labels: [goal.area && WORDS.areas[goal.area], iepLabel(model, goal)],
+    labels: [goal.area && WORDS.areas[goal.area], iepLabel(model.ieps, model.goals, goal)],
     notices: [
       goal.count === 0 && (objectivesHaveData ? WORDS.onlyOnObjectives : WORDS.noDataInRange),
       goal.needsSetup && WORDS.setupNotice(goal.aim, goal.aim.target),

@@ -1,13 +1,9 @@
-import { formatDateRange, formatNumber, formatValue } from '@iep/domain';
+import { formatNumber, formatValue } from '@iep/domain';
 import type { ReportGoal, ReportModel } from '../model';
 import { WORDS } from '../words';
 import { joined, type Cell, type Row, type Table } from './blocks';
-
-/** Tells apart the goals of two IEPs, which often have the same title. */
-export function iepLabel({ goals, ieps }: ReportModel, { iepId }: ReportGoal): string | undefined {
-  const iep = ieps.find(({ id }) => id === iepId);
-  return iep && goals.some((goal) => goal.iepId !== iepId) ? WORDS.ofIep(formatDateRange(iep)) : undefined;
-}
+import { iepLabel } from './headed-content';
+import { numberRow, numberTable } from './number-table';
 
 function whyNoLatest({ count, objectives }: ReportGoal): string {
   if (objectives.some((objective) => objective.count > 0)) return WORDS.seeObjectives;
@@ -26,7 +22,7 @@ function goalRow(model: ReportModel, goal: ReportGoal, number: number): Row {
     aim.direction === 'decrease' && WORDS.lowerIsBetter,
     goal.needsSetup && WORDS.needsSetup,
     WORDS.retired[goal.status],
-    iepLabel(model, goal),
+    iepLabel(model.ieps, model.goals, goal),
   ]);
   return {
     note,
@@ -40,29 +36,19 @@ function goalRow(model: ReportModel, goal: ReportGoal, number: number): Row {
   };
 }
 
-const minutesRow = (name: string, minutes: number, bold = false): Row => ({
-  cells: [name, '', '', '', formatNumber(minutes)].map((text) => ({ text, bold })),
-});
+const minutesRow = (name: string, minutes: number, bold = false): Row =>
+  numberRow(name, [null, null, null, minutes], { bold });
 
 export function overviewTable(model: ReportModel): Table {
   const { onGoalsLeftOut, withoutGoal, total } = model.minutes;
-  return {
-    kind: 'table',
-    look: 'ruled',
-    rowHeaders: true,
-    columns: [
-      { caption: WORDS.goal, share: 3 },
-      ...[WORDS.baseline, WORDS.latest, WORDS.target, WORDS.sdiMinutes].map((caption) => ({
-        caption,
-        share: 1,
-        alignRight: true,
-      })),
-    ],
-    rows: [
+  return numberTable(
+    WORDS.goal,
+    [WORDS.baseline, WORDS.latest, WORDS.target, WORDS.sdiMinutes],
+    [
       ...model.goals.map((goal, index) => goalRow(model, goal, index + 1)),
       ...(onGoalsLeftOut > 0 ? [minutesRow(WORDS.goalsLeftOut, onGoalsLeftOut)] : []),
       ...(withoutGoal > 0 ? [minutesRow(WORDS.noGoal, withoutGoal)] : []),
       minutesRow(WORDS.totalMinutes, total, true),
     ],
-  };
+  );
 }

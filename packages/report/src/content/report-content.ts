@@ -1,40 +1,12 @@
-import { formatDate, formatDateRange, parseRichText } from '@iep/domain';
+import { parseRichText } from '@iep/domain';
 import { aimLineOf } from '../chart/chart-data';
 import type { ReportModel } from '../model';
 import { WORDS } from '../words';
-import { bold, heading, joined, paragraph, plain, type Block, type Content } from './blocks';
+import { heading, paragraph, plain, type Block, type Content } from './blocks';
 import { sessionsTable } from './entry-tables';
 import { goalSection } from './goal-section';
+import { headedContent } from './headed-content';
 import { overviewTable } from './overview-table';
-
-function opening(model: ReportModel, name: string): Block[] {
-  const { grade, school, districtId, preparedBy, draftAsOf } = model;
-  const preparedOn = formatDate(model.preparedOn);
-  const iepDates = model.ieps.map((iep) =>
-    iep.assumed ? WORDS.assumed(formatDateRange(iep)) : formatDateRange(iep),
-  );
-  const facts: [string, string][] = [
-    [WORDS.reportDates, formatDateRange(model.range)],
-    [WORDS.iepDates, iepDates.join('\n')],
-    [WORDS.prepared, preparedBy ? WORDS.preparedBy(preparedOn, preparedBy) : preparedOn],
-  ];
-  const about = [grade && WORDS.grade(grade), school, districtId && WORDS.districtId(districtId)];
-  return [
-    ...paragraph(bold(WORDS.title), { tone: 'accent' }),
-    heading(1, name),
-    ...paragraph(plain(joined(' · ', about)), { tone: 'muted' }),
-    {
-      kind: 'table',
-      look: 'plain',
-      rowHeaders: true,
-      columns: [{ share: 1 }, { share: 4 }],
-      rows: facts
-        .filter(([, text]) => text !== '')
-        .map(([fact, text]) => ({ cells: [{ text: fact, muted: true }, { text }] })),
-    },
-    ...paragraph(plain(draftAsOf ? WORDS.draftNotice(draftAsOf) : ''), { tone: 'notice' }),
-  ];
-}
 
 /** Explains only what this report shows, on one page. */
 function key({ goals }: ReportModel): Block[] {
@@ -56,14 +28,11 @@ function key({ goals }: ReportModel): Block[] {
 
 export function reportContent(model: ReportModel): Content {
   const { goals, notes, entriesWithoutGoal } = model;
-  const name = model.fullName ?? model.studentName;
-  const dates = formatDateRange(model.range);
+
   const isEmpty = goals.length === 0 && entriesWithoutGoal.length === 0 && model.minutes.total === 0;
-  return {
-    title: `${WORDS.title}: ${name}, ${dates}`,
-    footer: joined(' · ', [model.draftAsOf && WORDS.draft, name, dates]),
+  return headedContent(model, {
+    title: WORDS.title,
     blocks: [
-      ...opening(model, name),
       heading(2, WORDS.overview),
       ...(isEmpty ? paragraph(plain(WORDS.noDataInRange), { tone: 'notice' }) : [overviewTable(model)]),
       ...(notes ? [heading(2, WORDS.notes), ...paragraph(plain(notes))] : []),
@@ -73,5 +42,5 @@ export function reportContent(model: ReportModel): Content {
         : []),
     ],
     key: key(model),
-  };
+  });
 }

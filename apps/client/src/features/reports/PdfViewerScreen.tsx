@@ -1,6 +1,4 @@
-import { reportContent } from '@iep/report';
 import { Redirect } from 'expo-router';
-import { useMemo } from 'react';
 import { useDrafts } from '@/data';
 import { paths } from '@/parts/paths';
 import { DocumentViewer } from '@/parts/pdf/DocumentViewer';
@@ -12,19 +10,18 @@ import { useGeneratedReport } from './ReportLayout';
 
 function PdfViewer({ record }: RecordProps) {
   const [file] = useGeneratedReport();
-  const content = useMemo(() => file && reportContent(file.model), [file]);
   const drafts = useDrafts();
   const toast = useToast();
   const name = useStudentLabel(record.student);
   const builder = paths.report(record.student.id);
-  if (!file || !content) return <Redirect href={builder} />;
+  if (!file) return <Redirect href={builder} />;
   return (
     <DocumentViewer
       title={name}
       subtitle="Progress report"
       parent={builder}
       file={file}
-      content={content}
+      content={file.content}
       onSaved={() => {
         drafts.remove(notesKey(record.student.id));
         toast({ message: 'Report saved' });

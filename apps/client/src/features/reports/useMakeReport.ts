@@ -1,13 +1,13 @@
 import type { ReportOptions, StudentRecord } from '@iep/domain';
-import { buildReport, reportFileName, type ReportModel } from '@iep/report';
+import { buildReport, reportContent, reportFileName, type Content } from '@iep/report';
 import { useCallback } from 'react';
 import { useAccount, useSyncStatus } from '@/data';
 import { formatTime, useIsCurrent } from '@/parts/sync-labels';
 import { today } from '@/parts/useToday';
 import type { OutputFile } from '@/platform/files';
-import { makeReportPdf } from '@/platform/report-pdf';
+import { renderPdf } from '@/platform/report-pdf';
 
-export type MadeReport = OutputFile & { model: ReportModel };
+export type MadeReport = OutputFile & { content: Content };
 
 /** Makes the PDF on the device. Without contact with the server it is marked as a draft. */
 export function useMakeReport(record: StudentRecord) {
@@ -18,11 +18,12 @@ export function useMakeReport(record: StudentRecord) {
   return useCallback(
     async (options: ReportOptions): Promise<MadeReport> => {
       const model = buildReport(record, options, { preparedOn: today(), preparedBy, draftAsOf });
+      const content = reportContent(model);
       return {
-        model,
+        content,
         name: reportFileName(model),
         mimeType: 'application/pdf',
-        bytes: await makeReportPdf(model),
+        bytes: await renderPdf(content),
       };
     },
     [record, preparedBy, draftAsOf],

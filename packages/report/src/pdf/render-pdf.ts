@@ -3,15 +3,14 @@
 import { parseRichText } from '@iep/domain';
 import PDFDocument from 'pdfkit';
 import { toBytes } from 'pdfkit/output';
-import { paragraph, type Block } from '../content/blocks';
-import { reportContent } from '../content/report-content';
-import type { ReportModel } from '../model';
+import { paragraph, type Block, type Content } from '../content/blocks';
 import { WORDS } from '../words';
 import { loadFaces, type LoadFont } from './faces';
 import { figureStrip } from './figure-strip';
 import { footerOf } from './footer';
 import { PAGE, type Sheet } from './page';
 import { paginate, type Strip } from './paginate';
+import { qrStrip } from './qr-strip';
 import { tableStrips } from './table-strips';
 import { headingStrips, paragraphStrips } from './text-strips';
 import { createTypesetter } from './typesetter';
@@ -31,14 +30,16 @@ function stripsOf(sheet: Sheet, block: Block): Strip[] {
       return tableStrips(sheet, block);
     case 'figure':
       return [figureStrip(sheet, block)];
+    case 'qr':
+      return [qrStrip(sheet, block)];
   }
 }
 
-/** The same model always gives the same pages. */
-export async function renderReport(model: ReportModel, loadFont: LoadFont): Promise<Uint8Array> {
-  const { title, footer, blocks, key } = reportContent(model);
-  const faces = await loadFaces(JSON.stringify(blocks), loadFont);
-  if (faces.incomplete) key.push(...paragraph(parseRichText(WORDS.key.unprintable)));
+/** The same content always gives the same pages. */
+export async function renderPdf(content: Content, loadFont: LoadFont): Promise<Uint8Array> {
+  const { title, footer, blocks, preparedOn } = content;
+  const faces = await loadFaces(JSON.stringify(content), loadFont);
+  const key = [...content.key, ...paragraph(parseRichText(faces.incomplete ? WORDS.key.unprintable : ''))];
 
   const doc = new PDFDocument({
     size: [PAGE.width, PAGE.height],
@@ -49,7 +50,11 @@ export async function renderReport(model: ReportModel, loadFont: LoadFont): Prom
     tagged: true,
     lang: WORDS.language,
     displayTitle: true,
-    info: { Title: title, Creator: 'IEP Tracker', CreationDate: new Date(`${model.preparedOn}T12:00:00Z`) },
+    info: {
+      Title: title,
+      Creator: 'IEP Tracker',
+      ...(preparedOn && { CreationDate: new Date(`${preparedOn}T12:00:00Z`) }),
+    },
     ...UNTYPED_OPTIONS,
   });
   const bytes = toBytes(doc);

@@ -1,23 +1,21 @@
-/** Every fixed word of a report and its charts. Values and dates arrive already formatted. */
 import {
   AREA_LABELS,
-  countOf,
   DIRECTION_LABELS,
   formatMastery,
   formatNumber,
   gradeLabel,
-  MEASURES,
   MISSED_REASON_LABELS,
   type DateRange,
   type MasteryRule,
   type Scale,
 } from '@iep/domain';
 
-export const WORDS = {
+export const REPORT_WORDS = {
   language: 'en-US',
   title: 'IEP progress report',
-  fileName: ({ from, to }: DateRange, draft: boolean) =>
-    `progress report ${from} to ${to}${draft ? ' draft' : ''}`,
+  fileKind: 'progress report',
+  fileName: (kind: string, { from, to }: DateRange, draft: boolean) =>
+    `${kind} ${from} to ${to}${draft ? ' draft' : ''}`,
   page: (page: number, pages: number) => `Page ${page} of ${pages}`,
   draft: 'Draft',
   draftNotice: (asOf: string) =>
@@ -95,20 +93,5 @@ export const WORDS = {
     earlier: '**Hollow points** are scores from before this report’s dates.',
     voided: '**Score voided** means that it was set aside. Its minutes still count.',
     unprintable: '**A code such as [U+0915]** stands for a typed character that this report cannot print.',
-  },
-
-  chart: {
-    aimLine: 'Aim line',
-    axis: ({ measure, unit }: Scale) => {
-      if (!measure) return unit ?? 'Score';
-      return MEASURES[measure].hasTrials ? 'Percent correct' : (unit ?? MEASURES[measure].label);
-    },
-    empty: 'No scores yet',
-    point: (value: string, date: string) => `${value} on ${date}`,
-    oneScore: (point: string) => `Chart of 1 score: ${point}.`,
-    scores: (count: number, first: string, last: string) =>
-      `Chart of ${countOf(count, 'score')}, from ${first} to ${last}.`,
-    spread: (lowest: string, highest: string) => `Lowest ${lowest}, highest ${highest}.`,
-    aim: (from: string, to: string) => `The aim line runs from the baseline, ${from}, to the target, ${to}.`,
   },
 };

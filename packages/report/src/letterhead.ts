@@ -1,0 +1,53 @@
+import {
+  iepRange,
+  studentName,
+  type CalendarDate,
+  type DateRange,
+  type Grade,
+  type Plan,
+  type ReportOptions,
+} from '@iep/domain';
+
+export interface ReportContext {
+  preparedOn: CalendarDate;
+  preparedBy: string | null;
+  /** The time of the data, already formatted. It marks a report made offline as a draft. */
+  draftAsOf?: string;
+}
+
+/** Whom and which dates a progress report or a service log is about. */
+export interface Letterhead {
+  studentName: string;
+  fullName: string | null;
+  grade: Grade | null;
+  school: string | null;
+  districtId: string | null;
+  range: DateRange;
+  ieps: (DateRange & { id: string; assumed: boolean })[];
+  preparedOn: CalendarDate;
+  preparedBy: string | null;
+  draftAsOf: string | null;
+}
+
+/** Lists the IEPs that the range touches, and those in `iepIds`. */
+export function letterheadOf(
+  { student, ieps }: Plan,
+  { from, to, fullName }: Pick<ReportOptions, 'from' | 'to' | 'fullName'>,
+  context: ReportContext,
+  iepIds: string[],
+): Letterhead {
+  return {
+    studentName: studentName(student),
+    fullName,
+    grade: student.grade,
+    school: student.school,
+    districtId: student.externalId,
+    range: { from, to },
+    ieps: ieps
+      .filter((iep) => (iep.startDate <= to && iep.endDate >= from) || iepIds.includes(iep.id))
+      .map((iep) => ({ id: iep.id, ...iepRange(iep), assumed: iep.datesAssumed })),
+    preparedOn: context.preparedOn,
+    preparedBy: context.preparedBy,
+    draftAsOf: context.draftAsOf ?? null,
+  };
+}
