@@ -1,5 +1,6 @@
 export * from './analysis/help';
 export * from './analysis/mastery';
+export * from './analysis/needs';
 export * from './analysis/outlook';
 export * from './analysis/progress';
 export * from './analysis/standing';
@@ -18,6 +19,7 @@ export * from './links';
 export * from './measures';
 export * from './permissions';
 export * from './prompts';
+export * from './schedule';
 export * from './schemas/account';
 export * from './schemas/app-version';
 export * from './schemas/billing';

@@ -8,6 +8,7 @@ export const paths = {
   caseload: '/',
   today: '/today',
   newGroup: '/groups/new',
+  pickStudents: '/groups/pick',
   editGroup: (groupId: string) => `/groups/${groupId}/edit`,
   recordGroup: (groupId: string) => `/groups/${groupId}/record`,
   /** Students picked for one lesson, with no saved group. */
