@@ -12,7 +12,7 @@ import {
   type Iep,
 } from '@iep/domain';
 import { useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { newId, useActions } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { asTyped, toLevel } from '@/forms/typed-values';
@@ -30,6 +30,7 @@ import { Card } from '@/ui/layout';
 import { useGoBack } from '@/ui/useLeaving';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
+import { describeCarried } from './carried-services';
 
 /** A carried goal starts from where the student is now. */
 const carried = ({ goal, summary }: GoalProgress) => ({
@@ -52,6 +53,7 @@ function NextIepForm({ record, iep }: RecordProps & { iep: Iep }) {
   const goBack = useGoBack(paths.student(studentId));
   const [nextIepId] = useState(newId);
   const [goals] = useState(() => goalsOf(record, iep.id).map((goal) => goalProgress(record, goal)));
+  const carriedServices = describeCarried(record, iep);
   const startDate = iep.status === 'active' && iep.endDate < today() ? addDays(iep.endDate, 1) : today();
 
   const state = useDraftedForm({
@@ -65,6 +67,7 @@ function NextIepForm({ record, iep }: RecordProps & { iep: Iep }) {
       carriedGoals: goals
         .filter(({ goal, outlook }) => goal.status === 'active' && outlook !== 'met')
         .map(carried),
+      carryServices: carriedServices !== '',
     }),
     toInput: (values) => ({
       ...values,
@@ -77,6 +80,7 @@ function NextIepForm({ record, iep }: RecordProps & { iep: Iep }) {
     },
   });
   const { fields, append, remove } = useFieldArray({ control: state.control, name: 'carriedGoals' });
+  const carryServices = useWatch({ control: state.control, name: 'carryServices' });
 
   return (
     <FormScreen
@@ -90,6 +94,16 @@ function NextIepForm({ record, iep }: RecordProps & { iep: Iep }) {
         <Text>The current IEP is archived with all of its entries, and stays available for reports.</Text>
         <IepDateFields control={state.control} start="startDate" end="endDate" />
       </Card>
+      {carriedServices !== '' && (
+        <Card>
+          <Checkbox
+            label="Carry over services and accommodations"
+            detail={carriedServices}
+            checked={carryServices}
+            onChange={(checked) => state.form.setValue('carryServices', checked)}
+          />
+        </Card>
+      )}
       {goals.length > 0 && (
         <Text variant="heading" level={2}>
           Goals to carry over

@@ -86,6 +86,12 @@ export function SettingsScreen() {
             title="On the web and on your phone"
             detail={`Sign in at ${SITE_URL} or in the app with this email to see the same records.`}
           />
+          <ListRow
+            icon="calendar"
+            title="School calendar"
+            detail="Breaks and days off"
+            href={paths.calendar}
+          />
           <ListRow icon="invite" title="Join a team" href={paths.join} />
           <ListRow icon="handOver" title="Hand over students" href={paths.handover()} />
           <ListRow opens icon="save" title="Export everything" onPress={() => setDialog('export')} />

@@ -6,17 +6,18 @@ import { useGutter } from '@/ui/Screen';
 import { themedStyles } from '@/ui/styles';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
-import { space, touch } from '@/ui/theme';
+import { space, touch, useLayout } from '@/ui/theme';
 
-const SECTIONS = { Goals: paths.student, Activity: paths.activity, Team: paths.team };
+const SECTIONS = { Goals: paths.student, Activity: paths.activity, Minutes: paths.minutes, Team: paths.team };
 
 export function SectionTabs({ studentId }: { studentId: string }) {
   const styles = useStyles();
+  const { wide } = useLayout();
   const pathname = usePathname();
   const sections = Object.entries(SECTIONS).map(([label, pathOf]) => ({ label, href: pathOf(studentId) }));
   return (
     <View style={[useGutter(), { marginBottom: space.md }]}>
-      <Row role="navigation" aria-label="Student" gap="xs" style={styles.bar}>
+      <Row wrap role="navigation" aria-label="Student" gap={wide ? 'xs' : 'none'} style={styles.bar}>
         {sections.map(({ label, href }) => {
           const current = href === pathname;
           return (
@@ -25,7 +26,7 @@ export function SectionTabs({ studentId }: { studentId: string }) {
               href={href}
               move="replace"
               aria-current={current ? 'page' : undefined}
-              style={[styles.tab, current && styles.current]}
+              style={[styles.tab, !wide && styles.narrow, current && styles.current]}
             >
               <Text
                 variant={current ? 'strong' : 'body'}
@@ -52,5 +53,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
+  narrow: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs },
   current: { borderBottomColor: colors.accent },
 }));

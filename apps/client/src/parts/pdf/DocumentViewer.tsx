@@ -1,6 +1,6 @@
 import type { Content } from '@iep/report';
 import type { Href } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { canShareFiles, printPdf, saveFile, shareFile, type OutputFile } from '@/platform/files';
 import { Button } from '@/ui/Button';
@@ -17,9 +17,11 @@ const MOST_ZOOM = 3;
 interface FileProps {
   file: OutputFile;
   onSaved: () => void;
+  /** A button for changing what the document holds. */
+  options?: ReactNode;
 }
 
-function FileActions({ file, onSaved }: FileProps) {
+function FileActions({ file, onSaved, options }: FileProps) {
   const { wide } = useLayout();
   const attempt = useAttempt();
   async function save() {
@@ -27,8 +29,16 @@ function FileActions({ file, onSaved }: FileProps) {
   }
   return (
     <Row>
+      {options}
       <Button icon="print" label="Print" iconOnly={!wide} onPress={() => attempt(printPdf(file))} />
-      {canShareFiles() && <Button icon="share" label="Share" onPress={() => attempt(shareFile(file))} />}
+      {canShareFiles() && (
+        <Button
+          icon="share"
+          label="Share"
+          iconOnly={!wide && Boolean(options)}
+          onPress={() => attempt(shareFile(file))}
+        />
+      )}
       <Button
         kind="primary"
         icon="save"
@@ -72,12 +82,12 @@ interface DocumentViewerProps extends FileProps {
 }
 
 /** A whole screen that shows a PDF, and saves, shares or prints it. */
-export function DocumentViewer({ file, content, onSaved, ...screen }: DocumentViewerProps) {
+export function DocumentViewer({ file, content, onSaved, options, ...screen }: DocumentViewerProps) {
   const [zoom, setZoom] = useState(1);
   const [reading, setReading] = useState(false);
   const { wide } = useLayout();
   const { sunken } = useColors();
-  const fileActions = <FileActions file={file} onSaved={onSaved} />;
+  const fileActions = <FileActions file={file} onSaved={onSaved} options={options} />;
   const actions = wide ? (
     <>
       <ZoomButtons zoom={zoom} onChange={setZoom} />

@@ -1,0 +1,1 @@
+export { EditBreakScreen as default } from '@/features/calendar/BreakScreen';

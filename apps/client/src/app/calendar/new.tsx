@@ -1,0 +1,1 @@
+export { NewBreakScreen as default } from '@/features/calendar/BreakScreen';

@@ -1,0 +1,1 @@
+export { MinutesSection as default } from '@/features/minutes/MinutesSection';

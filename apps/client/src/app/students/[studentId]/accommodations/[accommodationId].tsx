@@ -1,0 +1,1 @@
+export { EditAccommodationScreen as default } from '@/features/minutes/accommodations/EditAccommodationScreen';

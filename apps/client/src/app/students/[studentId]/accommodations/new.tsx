@@ -1,0 +1,1 @@
+export { NewAccommodationsScreen as default } from '@/features/minutes/accommodations/NewAccommodationsScreen';

@@ -1,0 +1,1 @@
+export { ServiceLogScreen as default } from '@/features/minutes/service-log/ServiceLogScreen';

@@ -1,0 +1,1 @@
+export { EditServiceScreen as default } from '@/features/minutes/service-editor/ServiceEditorScreen';

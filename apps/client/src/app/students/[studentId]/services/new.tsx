@@ -1,0 +1,1 @@
+export { NewServiceScreen as default } from '@/features/minutes/service-editor/ServiceEditorScreen';

@@ -1,0 +1,14 @@
+import { currentIep, type CalendarDate, type DateRange, type StudentRecord } from '@iep/domain';
+
+/** The current IEP up to today, widened to take in entries that were dated outside it. */
+export function wholeIep(record: StudentRecord, today: CalendarDate): DateRange {
+  const iep = currentIep(record);
+  if (!iep) return { from: today, to: today };
+  const end = iep.status === 'archived' && iep.endDate < today ? iep.endDate : today;
+  const dates = [
+    iep.startDate < end ? iep.startDate : end,
+    end,
+    ...record.entries.filter(({ iepId }) => iepId === iep.id).map(({ sessionDate }) => sessionDate),
+  ].sort();
+  return { from: dates[0] ?? end, to: dates.at(-1) ?? end };
+}
