@@ -4,6 +4,7 @@ export * from './analysis/needs';
 export * from './analysis/outlook';
 export * from './analysis/progress';
 export * from './analysis/standing';
+export * from './analysis/steps';
 export * from './analysis/summary';
 export * from './dates';
 export * from './direction';
