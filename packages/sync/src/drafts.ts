@@ -100,6 +100,7 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
       remove(key: string) {
         if (find(key)) change(key, null);
       },
+      keys: () => [...new Set([...shelf.items.keys(), ...unwritten.keys()])].filter(find),
       subscribe: changes.subscribe,
     },
     flush,
