@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { auth, newId } from '@/data';
-import { addSam, launch, signIn } from './testing/data-layer';
+import { addSam, launch, sevenOfTen, signIn, visitLink } from './testing/data-layer';
 import { newEmail } from './testing/backstage';
 import { phone } from './testing/phone';
 
@@ -47,7 +47,7 @@ it('destroys the cache and its key at sign-out, and keeps the queue’s', async 
   });
   const vaults = (table) =>
     phone.query(`select distinct vault from ${table} order by 1`).map(([name]) => name.split('/')[0]);
-  expect([vaults('keys'), phone.keychain.items.size]).toEqual([['cache', 'device', 'queue'], 3]);
+  expect([vaults('keys'), phone.keychain.items.size]).toEqual([['cache', 'device', 'drafts', 'queue'], 4]);
   await act(auth.signOut);
   expect(app.session.status).toBe('signed-out');
   expect([vaults('items'), phone.keychain.items.size]).toEqual([['device', 'queue'], 2]);
@@ -73,6 +73,37 @@ it('asks for a sign-in when its keys cannot be read, and loses no entry', async 
   await act(restarted.actions.refresh);
   expect(restarted.student.record.entries).toHaveLength(2);
   expect(restarted.sync).toMatchObject({ unreadableCount: 0, pendingIds: new Set() });
+});
+
+it('records by link with nobody signed in, offline through a restart', async () => {
+  const { app, email, samId } = await aTeacher();
+  const [{ id: goalId, iepId }] = app.student.record.goals;
+  const { secret } = await act(() =>
+    app.actions.createLink(samId, newId(), { iepId, label: 'Room 12', goalIds: [goalId], days: 7 }),
+  );
+  await app.quit();
+  phone.reinstall();
+
+  const visit = await visitLink(secret);
+  await act(async () => {
+    await visit.link.setRecorder('Ms. Okafor');
+    phone.setConnected(false);
+    visit.link.draft.set('Half a note');
+    await visit.link.saveEntries([{ entryId: newId(), input: sevenOfTen(iepId, goalId) }]);
+  });
+  await visit.quit();
+
+  const again = await visitLink(secret);
+  expect([again.link.pendingCount, again.link.draft.get()]).toEqual([1, 'Half a note']);
+  for (const text of [secret, 'Okafor', 'Reads aloud', 'Half a note'])
+    expect(phone.storedText()).not.toContain(text);
+  await act(async () => phone.setConnected(true));
+  await waitFor(() => expect(again.link).toMatchObject({ pendingCount: 0, refused: [] }));
+  await again.quit();
+
+  const owner = await launch(samId);
+  await signIn(owner, email);
+  expect(owner.student.record.entries).toMatchObject([{ value: 70, authorLabel: 'Ms. Okafor' }]);
 });
 
 it('says so when the disk is full, and holds every entry that it called saved', async () => {

@@ -7,6 +7,7 @@ import {
   useCaseload,
   useDraft,
   useDrafts,
+  useLink,
   useRecord,
   useSession,
   useSyncStatus,
@@ -43,6 +44,37 @@ export async function launch(studentId) {
   return Object.assign(app, { quit: unmount });
 }
 
+function Visitor({ report, secret }) {
+  report({ link: useLink(secret) });
+  return null;
+}
+
+/** The same for a recording link. */
+export async function visitLink(secret) {
+  const visit = {};
+  const { unmount } = await render(
+    <DataProvider>
+      <Visitor report={(values) => Object.assign(visit, values)} secret={secret} />
+    </DataProvider>,
+  );
+  await waitFor(() => expect(visit.link.status).toBe('ready'));
+  return Object.assign(visit, { quit: unmount });
+}
+
+export const sevenOfTen = (iepId, goalId) => ({
+  ...{
+    version: 1,
+    iepId,
+    goalId,
+    sessionId: newId(),
+    measure: 'trials',
+    correct: 7,
+    attempts: 10,
+    value: 70,
+  },
+  ...{ sessionDate: '2025-10-01', recordedAt: new Date().toISOString() },
+});
+
 export async function signIn(app, email) {
   await auth.requestCode({ email });
   const code = await codeFor(email);
@@ -71,14 +103,5 @@ export async function addSam(app, studentId) {
     });
   });
   return (recorder, note = null) =>
-    recorder.actions.saveEntry(studentId, newId(), {
-      ...{ version: 1, iepId, goalId, sessionId: newId(), measure: 'trials', sdiMinutes: 15, note },
-      ...{
-        sessionDate: '2025-10-01',
-        recordedAt: new Date().toISOString(),
-        correct: 7,
-        attempts: 10,
-        value: 70,
-      },
-    });
+    recorder.actions.saveEntry(studentId, newId(), { ...sevenOfTen(iepId, goalId), sdiMinutes: 15, note });
 }

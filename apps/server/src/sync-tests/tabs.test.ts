@@ -58,10 +58,8 @@ it('signs out every tab, and lets none write a record back', async () => {
   await Promise.all([polling, signingOut]);
   await device.settled();
   expect(tabs[1].session.get().status).toBe('signed-out');
-  expect([await device.disk.names(`cache/${userId}`), await device.disk.names(`queue/${userId}`)]).toEqual([
-    [],
-    [],
-  ]);
+  for (const vault of ['cache', 'drafts', 'queue'])
+    expect(await device.disk.names(`${vault}/${userId}`)).toEqual([]);
 });
 
 it('never sends a queue under another user’s cookie', async () => {

@@ -3,7 +3,7 @@ import { TestDevice } from '../testing/test-device';
 import { createApi } from './api';
 import { routes } from './routes';
 
-const CASELOAD = { students: [{ id: 'sam', cursor: '1' }] };
+const CASELOAD = { students: [{ id: 'sam', cursor: '1' }], plannerCursor: '1' };
 const refusal = (status, code, field) =>
   Response.json({ error: { code, message: 'No.', field } }, { status });
 const dropped = () => Promise.reject(new TypeError('Network request failed'));

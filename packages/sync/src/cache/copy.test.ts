@@ -44,6 +44,7 @@ it('stores any entries without changing them', () => {
     value: fc.constantFrom(null, 0, 1, 52.5),
     note: fc.option(fc.oneof(fc.constantFrom('0', 'null'), fc.string({ unit: 'grapheme' }))),
     sdiMinutes: fc.nat(2),
+    steps: fc.option(fc.array(fc.constantFrom('Wash', 'Dry', 'Wash,Dry'), { maxLength: 2 })),
   });
   fc.assert(
     fc.property(fc.array(fields), (all) => {
@@ -55,6 +56,13 @@ it('stores any entries without changing them', () => {
     }),
     { seed: 1 },
   );
+});
+
+it('stores a list once, however many entries hold it', () => {
+  const entries = [1, 2, 3].map(() => anEntry(goal, '2026-03-01', { steps: ['Wash'], accommodationIds: [] }));
+  const { steps, accommodationIds } = stored({ cursor: 'a', record: aRecord({ entries }) }).record.entries
+    .columns;
+  expect([steps, accommodationIds]).toEqual([{ values: [['Wash']] }, { values: [[]] }]);
 });
 
 it('does not read a stored copy whose entries lack a field', () => {

@@ -71,11 +71,10 @@ export function createRefresher(store: UserStore, send: Send, cache: Cache, queu
     for (const id of heldBefore.filter((held) => !listed.has(held))) await purgeStudent(id);
     const stale = students.filter(({ id, cursor }) => !cache.isStoredAt(id, cursor)).map(({ id }) => id);
     if (stale.length > 0) await cache.noteContact(askedAt, false);
-    await Promise.all([
-      refreshStudents([...stale, ...queue.studentsAwaitingRefresh()]),
+    await refreshStudents([...stale, ...queue.studentsAwaitingRefresh()]).finally(() =>
       // The records do not depend on it, and the next refresh tries again.
       refreshPlanner(plannerCursor).catch(() => undefined),
-    ]);
+    );
     await cache.noteContact(askedAt, true);
   }
 

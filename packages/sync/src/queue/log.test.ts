@@ -7,6 +7,8 @@ const FORMAT_1 = `{"format":1,"stamp":"s","value":{"studentId":"sam",
   "unsent":[{"id":"write-ID","order":1,"action":"save","entry":{"id":"ID","iepId":"iep","sessionId":"session",
     "goalId":"goal","objectiveId":null,"measure":"trials","sessionDate":"2027-01-05",
     "recordedAt":"2027-01-05T15:00:00.000Z","value":70,"correct":7,"attempts":10,"sdiMinutes":15,
+    "marks":null,"steps":null,"count":null,"observedMinutes":null,"promptLevel":null,"serviceId":null,
+    "missedMinutes":0,"makesUpId":null,"accommodationIds":[],"linkId":null,
     "missedReason":null,"note":null,"authorId":"dana","authorRole":"owner","authorLabel":null,
     "voidReason":null,"version":1}}]}}`;
 

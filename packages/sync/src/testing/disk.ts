@@ -4,6 +4,7 @@ export class TestDisk {
   /** A full disk still lets items be removed. */
   isFull = false;
   reads = 0;
+  writes = 0;
   bytesWritten = 0;
 
   items(vault) {
@@ -32,6 +33,7 @@ export class TestDisk {
 
   write = async (vault, items) => {
     if (this.isFull && items.some(([, text]) => text !== null)) throw new Error('QuotaExceededError');
+    this.writes++;
     for (const [name, text] of items) {
       this.bytesWritten += text?.length ?? 0;
       if (text === null) this.items(vault).delete(name);

@@ -58,8 +58,11 @@ export function openSchool() {
     await app.auth.signInWithCode({ email, code: await inbox.codeFor(email) });
   }
 
+  const unusedDevice = (sessionKind) =>
+    new TestDevice((path, request) => fetch(server.url + path, request), sessionKind);
+
   async function aDevice(email, { sessionKind, refresh = true } = {}) {
-    const device = new TestDevice((path, request) => fetch(server.url + path, request), sessionKind);
+    const device = unusedDevice(sessionKind);
     const app = await device.launch();
     await signIn(app, email);
     if (refresh) await app.refresh();
@@ -69,7 +72,9 @@ export function openSchool() {
   return {
     signIn,
     aDevice,
+    aBrowser: () => unusedDevice('cookie'),
     addStudent,
+
     /** A new account on a device of its own, with one student. */
     async aTeacher(firstName = 'Sam', sessionKind = 'token') {
       const teacher = await aDevice(`${randomUUID()}@school.example`, { sessionKind });
@@ -86,6 +91,7 @@ export function openSchool() {
       run(
         sql`update private.users set trial_ends_at = now() - make_interval(days => ${daysAgo}) where id = ${userWith(email)}`,
       ),
+    expireLink: (linkId) => run(sql`update app.links set expires_at = now() where id = ${linkId}`),
     ageSignIns: (email) =>
       run(
         sql`update private.sessions set created_at = now() - interval '1 hour' where user_id = ${userWith(email)}`,
