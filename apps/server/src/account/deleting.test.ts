@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { describeServer } from '../testing/engines';
+import { aGroup } from '../testing/planners';
 import { addStudent } from '../testing/students';
 import { acceptHandover, caseloadOf, invite, offerHandover } from '../testing/teams';
+import { fillRecord } from '../testing/whole-record';
 
 describeServer('deleting an account', (server) => {
   const aStudent = async () => addStudent(await server.signIn());
@@ -24,6 +26,8 @@ describeServer('deleting an account', (server) => {
     const leaver = await server.join(theirs, 'ot');
     const [own, NAME] = [await addStudent(leaver), 'Quillon Marsh'];
     await leaver.put('/account', { displayName: NAME });
+    await fillRecord(server, own, NAME);
+    await aGroup(leaver, [theirs], { name: NAME }).save();
     const entry = await theirs.addEntry(leaver);
     await entry.send(leaver, { version: 2, sdiMinutes: 20 });
     await offerHandover([theirs], leaver);

@@ -7,7 +7,7 @@ describeServer('keeping a copy of the caseload', (server) => {
 
   test('the caseload lists current cursors, and is 304 until one changes', async () => {
     const owner = await server.signIn();
-    expect((await owner.get('/caseload')).body).toEqual({ students: [] });
+    expect((await owner.get('/caseload')).body).toEqual({ students: [], plannerCursor: expect.any(String) });
     const sam = await addStudent(owner);
     const { body, headers } = await owner.get('/caseload');
     expect(body.students).toEqual([{ id: sam.id, cursor: (await sam.read()).cursor }]);

@@ -3,6 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { describeServer } from '../testing/engines';
 import { addStudent } from '../testing/students';
 import { invite } from '../testing/teams';
+import { fillRecord } from '../testing/whole-record';
 
 const DENIED = /permission denied|row-level security/;
 
@@ -16,6 +17,7 @@ describeServer('policies, in plain SQL', (server) => {
     await sam.addEntry(revoked);
     await server.revoke(revoked);
     await sam.editGoal({ target: 90 });
+    await fillRecord(server, sam);
     await invite([sam], 'new@school.example');
     const rows = await server.sql`select tablename from pg_tables where schemaname = 'app' order by 1`;
     tables = rows.map(({ tablename }) => tablename);
@@ -41,17 +43,21 @@ describeServer('policies, in plain SQL', (server) => {
     "update app.ieps set end_date = '2025-08-30'",
     'update app.goals set target = 95',
     'update app.objectives set target = 95',
+    "update app.services set name = 'Changed'",
+    'update app.accommodations set retired = true',
   ];
 
   test('the owner reads every table, a contributor the shared ones, and anyone else none', async () => {
     expect(await readableBy(sam.owner)).toEqual(tables);
     expect(await readableBy(therapist)).toEqual([
+      'accommodations',
       'entries',
       'goals',
       'ieps',
       'members',
       'objectives',
       'revisions',
+      'services',
       'students',
     ]);
     expect(await readableBy(revoked)).toEqual([]);
@@ -68,6 +74,10 @@ describeServer('policies, in plain SQL', (server) => {
     const additions = [
       newGoal(sam),
       newIep(sam),
+      `insert into app.services (id, student_id, iep_id, name, terms)
+       values (gen_random_uuid(), '${sam.id}', '${sam.iepId}', 'New', '[]')`,
+      `insert into app.accommodations (id, student_id, iep_id, text)
+       values (gen_random_uuid(), '${sam.id}', '${sam.iepId}', 'New')`,
       `insert into app.student_notes values ('${sam.id}', 'Mine')`,
       `insert into app.receipts values ('${sam.id}', '${sam.id}', 9, '')`,
       `insert into app.objectives (id, student_id, goal_id, position, text)
@@ -103,7 +113,15 @@ describeServer('policies, in plain SQL', (server) => {
       "update app.members set handover = 'asked'",
       "update app.invites set status = 'accepted'",
       'insert into app.invites select * from app.invites',
-      'update app.goals set removed_at = now()',
+      ...['goals', 'services', 'accommodations', 'groups'].map(
+        (table) => `update app.${table} set removed_at = now()`,
+      ),
+      'update app.entries set link_id = null',
+      'update app.links set revoked_at = null',
+      'insert into app.links (id) values (gen_random_uuid())',
+      "update app.groups set student_ids = '{}'",
+      'insert into app.groups (id) values (gen_random_uuid())',
+      "update app.calendars set breaks = '[]'",
       `select private.erase_student('${sam.id}')`,
       `select private.record_purchase('${sam.owner.id}', '${sam.id}', 'yearly', 12)`,
       "insert into private.grants (grantee, ends_at) values ('school.example', 'infinity')",
@@ -118,6 +136,8 @@ describeServer('policies, in plain SQL', (server) => {
       await addStudent(await server.signIn()),
       await addStudent(await server.signIn()),
     ];
+    await fillRecord(server, lapsed);
+    await fillRecord(server, archived);
     await server.lapse(lapsed.owner);
     await server.archive(archived);
     for (const write of [...planEdits, newGoal(lapsed), newEntry(lapsed)]) {
@@ -149,11 +169,10 @@ describeServer('policies, in plain SQL', (server) => {
     ]);
 
     await max.addEntry(max.owner, { objectiveId: max.objectiveId });
+    const { link, service } = await fillRecord(server, max);
+    await max.addEntry(max.owner, { serviceId: service.id });
+    await link.anEntry().send();
     await server.sql`delete from app.students where id = ${max.id}`;
-    for (const table of tables.filter((name) => name !== 'students')) {
-      expect(
-        await server.sql`select 1 from ${sql.table(`app.${table}`)} where student_id = ${max.id}`,
-      ).toEqual([]);
-    }
+    expect(await server.tablesHolding(max.id)).toEqual([]);
   });
 });

@@ -1,4 +1,5 @@
-import { addDays, utcDateOf } from '@iep/domain';
+import { addDays, EntryInput, utcDateOf } from '@iep/domain';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { describeServer } from '../testing/engines';
 import { addStudent } from '../testing/students';
@@ -11,14 +12,20 @@ describeServer('entries', (server) => {
   test('an entry is acknowledged by name and comes back as sent, under its true author', async () => {
     const sam = await aStudent();
     const entry = sam.anEntry({ objectiveId: sam.objectiveId, note: `Zoë’s "'); drop \\ 😀\nsecond line` });
-    const forged = { authorId: sam.id, authorRole: 'slp', authorLabel: 'Someone', voidReason: 'No' };
+    const forged = {
+      authorId: sam.id,
+      authorRole: 'slp',
+      authorLabel: 'Someone',
+      voidReason: 'No',
+      linkId: sam.id,
+    };
     expect((await sam.owner.put(entry.path, { ...entry.body, ...forged })).body).toEqual({
       id: entry.id,
       version: 1,
     });
     const author = { authorId: sam.owner.id, authorRole: 'owner', authorLabel: null };
     expect((await sam.read()).entries).toEqual([
-      { id: entry.id, ...entry.body, ...author, missedReason: null, voidReason: null },
+      { id: entry.id, ...v.parse(EntryInput, entry.body), ...author, linkId: null, voidReason: null },
     ]);
   });
 

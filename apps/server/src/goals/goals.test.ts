@@ -38,6 +38,8 @@ describeServer('goals', (server) => {
         ...sam.goalForm,
         measure,
         unit: 'cm',
+        steps: ['First', 'Second'],
+        intervals: { seconds: 30, count: 10, method: 'whole' },
         baseline: null,
         target: 1,
         direction: 'increase',

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { withToken } from '../testing/api-client';
 import { describeServer } from '../testing/engines';
+import { addLink, withSecret } from '../testing/links';
 import { addStudent } from '../testing/students';
 import { invite } from '../testing/teams';
+import { fillRecord } from '../testing/whole-record';
 
 const NOT_FOUND = { error: { code: 'not_found', message: 'You no longer have access' } };
 
@@ -20,6 +22,8 @@ describeServer('strangers', (server) => {
       })),
     );
   }
+  const operationsFor = async (scheme) =>
+    (await operations()).filter(({ security }) => security.some((way) => scheme in way));
   const fill = (path, idFor) => path.replace(/\{(\w+)\}/g, (_, name) => idFor(name));
 
   test('only health, the version and sign-in are open', async () => {
@@ -30,12 +34,19 @@ describeServer('strangers', (server) => {
     ]);
   });
 
-  test('every other route answers 401 before it checks anything else', async () => {
-    const closed = (await operations()).filter(({ security }) => security.length > 0);
-    expect(closed.length).toBeGreaterThanOrEqual(25);
+  test('every route for users answers 401 before it checks anything else', async () => {
+    const closed = await operationsFor('bearer');
+    expect(closed.length).toBeGreaterThanOrEqual(35);
+    const link = await addLink(server, await aStudent());
     const ended = await server.signIn();
     await ended.post('/auth/sign-out', {});
-    for (const caller of [server.visitor, withToken(server.url, 'made-up'), ended]) {
+    for (const caller of [
+      server.visitor,
+      withToken(server.url, 'made-up'),
+      ended,
+      link.holder,
+      withToken(server.url, link.secret),
+    ]) {
       for (const { method, path, requestBody } of [...closed, { method: 'POST', path: '/unknown' }]) {
         for (const id of [randomUUID(), 'not-an-id']) {
           const reply = await caller.request(
@@ -49,15 +60,49 @@ describeServer('strangers', (server) => {
     }
   });
 
+  test('so does every route for links', async () => {
+    const forLinks = await operationsFor('link');
+    expect(forLinks.map(({ path }) => path)).toEqual(['/link', '/link/entries/{entryId}']);
+    const sam = await aStudent();
+    const revoked = await addLink(server, sam);
+    await revoked.revoke();
+    for (const caller of [server.visitor, withSecret(server.url, 'made-up'), revoked.holder, sam.owner]) {
+      for (const { method, path, requestBody } of forLinks) {
+        for (const id of [randomUUID(), 'not-an-id']) {
+          const reply = await caller.request(
+            method,
+            fill(path, () => id),
+            requestBody && '{',
+          );
+          expect(reply.outcome, `${method} ${path}`).toBe('401 link_ended');
+        }
+      }
+    }
+  });
+
   test('every route about a student answers a stranger as if there were no such student', async () => {
     const [sam, stranger] = [await aStudent(), await server.signIn()];
     const entry = await sam.addEntry();
     const [aide, invited] = [await server.join(sam), await invite([sam], 'new@school.example')];
     await sam.owner.put('/handovers', { toUserId: aide.id, studentIds: [sam.id] });
+    const { service, accommodation, link } = await fillRecord(server, sam);
     const before = await sam.read();
     const { id, goalId, iepId } = sam;
-    const ids = { id, goalId, iepId, entryId: entry.id, inviteId: invited.id, userId: aide.id };
+    const ids = {
+      id,
+      goalId,
+      iepId,
+      entryId: entry.id,
+      inviteId: invited.id,
+      userId: aide.id,
+      serviceId: service.id,
+      accommodationId: accommodation.id,
+      linkId: link.id,
+    };
     const bodies = {
+      'PUT /students/{id}/services/{serviceId}': service.form,
+      'PUT /students/{id}/accommodations/{accommodationId}': accommodation.form,
+      'PUT /students/{id}/links/{linkId}': link.form,
       'PUT /students/{id}': sam.form,
       'PUT /students/{id}/goals/{goalId}': sam.goalForm,
       'PUT /students/{id}/entries/{entryId}': entry.body,
@@ -66,7 +111,7 @@ describeServer('strangers', (server) => {
       'PUT /students/{id}/ieps/{iepId}/status': { status: 'archived' },
     };
     const withIds = (await operations()).filter(({ path }) => path.startsWith('/students/'));
-    expect(withIds.length).toBeGreaterThanOrEqual(14);
+    expect(withIds.length).toBeGreaterThanOrEqual(20);
     for (const { method, path, requestBody } of withIds) {
       const name = `${method} ${path}`;
       expect(name in bodies, `${name} needs a body in this test`).toBe(Boolean(requestBody));
@@ -92,10 +137,10 @@ describeServer('strangers', (server) => {
     const naming = (await operations()).filter(
       ({ requestBody }) => requestBody?.content['application/json'].schema.properties?.studentIds,
     );
-    expect(naming).toHaveLength(3);
+    expect(naming).toHaveLength(4);
     for (const { method, path } of naming) {
       for (const studentIds of [[sam.id], [own.id, sam.id], [own.id, randomUUID()]]) {
-        const body = { studentIds, email: 'new@school.example', role: 'aide', toUserId: aide.id };
+        const body = { version: 1, studentIds, email: 'new@school.example', role: 'aide', toUserId: aide.id };
         const reply = await own.owner.request(
           method,
           fill(path, () => randomUUID()),
@@ -112,6 +157,7 @@ describeServer('strangers', (server) => {
     const other = whose === 'another team’s' ? await aStudent() : await addStudent(mine.owner);
     const [me, myEntry, otherEntry] = [mine.owner, await mine.addEntry(), await other.addEntry()];
     const otherInvite = await invite([other], 'new@school.example');
+    const [myParts, otherParts] = [await fillRecord(server, mine), await fillRecord(server, other)];
     const before = [await mine.read(), await other.read()];
     const put = async (path, body) => (await me.put(mine.path + path, body)).outcome;
 
@@ -129,6 +175,25 @@ describeServer('strangers', (server) => {
       outcomes.push(await mine.anEntry({ [field]: other[field] }).send(me));
       outcomes.push(await myEntry.send(me, { version: 2, [field]: other[field] }));
     }
+    for (const part of ['service', 'accommodation', 'link']) {
+      const [{ form }, taken, fresh] = [
+        myParts[part],
+        `/${part}s/${otherParts[part].id}`,
+        `/${part}s/${randomUUID()}`,
+      ];
+      outcomes.push(
+        await put(taken, form),
+        await put(taken, { ...form, version: 2 }),
+        (await me.delete(mine.path + taken)).outcome,
+        await put(fresh, { ...form, iepId: other.iepId }),
+      );
+    }
+    outcomes.push(
+      await put(`/links/${randomUUID()}`, { ...myParts.link.form, goalIds: [other.goalId] }),
+      await put(`/links/${randomUUID()}`, otherParts.link.form),
+      await mine.anEntry({ serviceId: otherParts.service.id }).send(me),
+      await mine.anEntry({ accommodationIds: [otherParts.accommodation.id] }).send(me),
+    );
     const next = { ...mine.form.iep, previousIepId: mine.iepId, carriedGoals: [] };
     outcomes.push(
       await put(`/entries/${otherEntry.id}/void`, { reason: 'Wrong probe' }),
@@ -139,13 +204,15 @@ describeServer('strangers', (server) => {
       (await me.delete(`${mine.path}/goals/${other.goalId}`)).outcome,
       (await me.delete(`${mine.path}/invites/${otherInvite.id}`)).outcome,
     );
-    expect(outcomes).toEqual(Array(21).fill('404 not_found'));
+    expect(outcomes).toEqual(Array(37).fill('404 not_found'));
     expect([await mine.read(), await other.read()]).toEqual(before);
   });
 
   test('every route that takes a body refuses a missing or malformed one', async () => {
-    const person = await server.signIn();
-    for (const { method, path } of (await operations()).filter(({ requestBody }) => requestBody)) {
+    const sam = await aStudent();
+    const link = await addLink(server, sam);
+    for (const { method, path, security } of (await operations()).filter(({ requestBody }) => requestBody)) {
+      const person = security[0]?.link ? link.holder : sam.owner;
       for (const body of [undefined, '', '{', 'null', '7']) {
         const reply = await person.request(
           method,

@@ -67,3 +67,5 @@ export async function addStudent(owner: Person) {
     read: async (reader = owner, cursor = '') => (await reader.get(`${path}/changes?since=${cursor}`)).body,
   };
 }
+
+export type TestStudent = Awaited<ReturnType<typeof addStudent>>;

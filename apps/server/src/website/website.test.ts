@@ -32,19 +32,23 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test.each(['/', '/students/1/goals/2', '/settings?tab=a.b', '/invite/TEAM2468', '/invite/team-2468/'])(
-  '%s is the page, checked on each visit',
-  async (path) => {
-    const page = await get(path);
-    expect(await page.text()).toBe(FILES['/index.html']);
-    expect(Object.fromEntries(page.headers)).toMatchObject({
-      'content-type': expect.stringContaining('text/html'),
-      'cache-control': 'no-cache',
-      'x-frame-options': 'SAMEORIGIN',
-      'referrer-policy': 'no-referrer',
-    });
-  },
-);
+test.each([
+  '/',
+  '/students/1/goals/2',
+  '/settings?tab=a.b',
+  '/invite/TEAM2468',
+  '/invite/team-2468/',
+  '/link',
+])('%s is the page, checked on each visit', async (path) => {
+  const page = await get(path);
+  expect(await page.text()).toBe(FILES['/index.html']);
+  expect(Object.fromEntries(page.headers)).toMatchObject({
+    'content-type': expect.stringContaining('text/html'),
+    'cache-control': 'no-cache',
+    'x-frame-options': 'SAMEORIGIN',
+    'referrer-policy': 'no-referrer',
+  });
+});
 
 test('only files with a hash in their name are cached for good', async () => {
   for (const path of [SCRIPT, FONT])

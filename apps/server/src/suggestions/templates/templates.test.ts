@@ -1,10 +1,10 @@
-import { AREA_LABELS, MEASURE_NAMES, MEASURES } from '@iep/domain';
+import { AREA_LABELS, MEASURES } from '@iep/domain';
 import { describe, expect, test } from 'vitest';
 import { SKILL_AREAS } from '.';
 import { matchSkill } from '../engine/match-skill';
 import { withParticulars } from '../engine/particulars';
 import { readGoal } from '../engine/read-goal';
-import { requestFor } from '../engine/testing/goals';
+import { MEASURES_TO_TRY, requestFor } from '../engine/testing/goals';
 import { soundObjectives } from '../engine/testing/sound-objectives';
 
 const SKILLS = SKILL_AREAS.flatMap(({ skills }) => skills);
@@ -40,7 +40,7 @@ describe.each(SKILLS)('$name', ({ name, cues, task, leadUps, supports }) => {
   });
 
   test('gives sound steps of its own under every measure and direction', () => {
-    for (const measure of MEASURE_NAMES) {
+    for (const measure of MEASURES_TO_TRY) {
       const { min, max, hasUnit } = MEASURES[measure];
       const high = Math.min(max, 80);
       for (const [baseline, target, direction] of [
