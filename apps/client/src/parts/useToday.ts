@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 
 export const today = (): CalendarDate => localDateOf(new Date());
 
-function everyMinute(notify: () => void) {
+export function everyMinute(notify: () => void) {
   const interval = setInterval(notify, 60_000);
   return () => clearInterval(interval);
 }

@@ -2,6 +2,7 @@ import { paths } from '@/parts/paths';
 
 export const DESTINATIONS = [
   { label: 'Caseload', icon: 'caseload', href: paths.caseload, route: 'index' },
+  { label: 'Today', icon: 'today', href: paths.today, route: 'today' },
   { label: 'Reports', icon: 'report', href: paths.reports, route: 'reports' },
   { label: 'Settings', icon: 'settings', href: paths.settings, route: 'settings' },
 ] as const;
@@ -9,6 +10,8 @@ export const DESTINATIONS = [
 /** The destination that an address belongs to. */
 export function destinationOf(pathname: string): string {
   if (pathname.includes('/report')) return paths.reports;
+  if (/^\/(today|groups|record)\b/.test(pathname)) return paths.today;
+  if (pathname.startsWith(paths.calendar)) return paths.settings;
   return [paths.settings, paths.subscription, paths.help, paths.deleteAccount].includes(pathname)
     ? paths.settings
     : paths.caseload;

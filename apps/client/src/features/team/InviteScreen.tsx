@@ -10,7 +10,6 @@ import { useRef, useState } from 'react';
 import { newId, useActions, useCaseload } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useSchemaForm } from '@/forms/useSchemaForm';
-import { useTask } from '@/forms/useTask';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
@@ -20,8 +19,8 @@ import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { ChoiceField } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Card } from '@/ui/layout';
-import { useGoBack } from '@/ui/useLeaving';
 import { Text } from '@/ui/Text';
+import { DoneScreen } from './DoneScreen';
 import { InviteCode } from './InviteCode';
 import { StudentChecklist } from './StudentChecklist';
 
@@ -31,16 +30,8 @@ const ROLE_OPTIONS = INVITED_ROLES.map((role) => ({
 }));
 
 function InviteMade({ invite, parent }: { invite: InviteReply & { email: string }; parent: string }) {
-  const goBack = useGoBack(parent);
-  const done = useTask(async () => goBack());
   return (
-    <FormScreen
-      title={invite.emailed ? 'Invite sent' : 'Invite ready'}
-      parent={parent}
-      state={done}
-      saveLabel="Done"
-      savesOffline
-    >
+    <DoneScreen title={invite.emailed ? 'Invite sent' : 'Invite ready'} parent={parent}>
       <Card>
         <Text>
           {invite.emailed
@@ -50,7 +41,7 @@ function InviteMade({ invite, parent }: { invite: InviteReply & { email: string 
         </Text>
         <InviteCode invite={invite} />
       </Card>
-    </FormScreen>
+    </DoneScreen>
   );
 }
 

@@ -8,6 +8,7 @@ import { ScreenBody } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/theme';
 import { InviteRow } from './InviteRow';
+import { LinkList } from './links/LinkList';
 import { MemberRow } from './MemberRow';
 
 function Team({ record }: RecordProps) {
@@ -42,6 +43,7 @@ function Team({ record }: RecordProps) {
           style={wide && { alignSelf: 'flex-start' }}
         />
       )}
+      {canEditStudent(record) && <LinkList record={record} />}
     </ScreenBody>
   );
 }

@@ -1,0 +1,1 @@
+export { GroupEditorScreen as default } from '@/features/groups/GroupEditorScreen';

@@ -1,0 +1,1 @@
+export { PickStudentsScreen as default } from '@/features/groups/PickStudentsScreen';
