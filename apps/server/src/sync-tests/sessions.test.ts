@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { blankAttendee, blankLesson } from '@iep/domain';
 import { expect, it, vi } from 'vitest';
 import { isEntryWrite, isRecordFetch, loseNextReply } from './testing/networks';
 import { openSchool, TODAY } from './testing/school';
@@ -127,23 +126,22 @@ it('writes a tap while the store is busy, without rebuilding the view', async ()
 
 it('takes a purged student out of a group’s draft, and keeps the others’ taps', async () => {
   const { app, device, students } = await aGroup();
-  const [sam, ava] = students.map(({ id, iepId }) => blankAttendee(id, iepId, []));
-  const lessonWith = (minutes, attendees) => ({
-    ...blankLesson('session', TODAY, attendees),
+  const [sam, ava] = students.map(({ id }) => id);
+  const lesson = (minutes, ...ids) => ({
     minutes,
-    taps: [{}, ...attendees].map(({ studentId }) => ({ place: { studentId }, before: {} })),
+    students: Object.fromEntries(ids.map((id) => [id, '+-+'])),
   });
   const { drafts } = app.workspace();
-  drafts.setLesson('lesson', lessonWith('15', [sam, ava]));
-  await app.actions().deleteStudent(sam.studentId);
-  expect(device.disk.everything()).not.toContain(sam.studentId);
-  expect(drafts.get('lesson')).toEqual(lessonWith('15', [ava]));
-  drafts.setLesson('lesson', lessonWith('20', [sam, ava]));
+  drafts.setForGroup('lesson', lesson(15, sam, ava));
+  await app.actions().deleteStudent(sam);
+  expect(device.disk.everything()).not.toContain(sam);
+  expect(drafts.get('lesson')).toEqual(lesson(15, ava));
+  drafts.setForGroup('lesson', lesson(20, sam, ava));
   await device.settled();
   app.kill();
 
   const restarted = await device.launch();
-  expect(restarted.workspace().drafts.get('lesson')).toEqual(lessonWith('20', [ava]));
-  await restarted.actions().deleteStudent(ava.studentId);
+  expect(restarted.workspace().drafts.get('lesson')).toEqual(lesson(20, ava));
+  await restarted.actions().deleteStudent(ava);
   expect(restarted.workspace().drafts.get('lesson')).toBeUndefined();
 });
