@@ -6,6 +6,7 @@ export * from './analysis/progress';
 export * from './analysis/standing';
 export * from './analysis/steps';
 export * from './analysis/summary';
+export type { Trend } from './analysis/trend';
 export * from './dates';
 export * from './direction';
 export * from './entries';

@@ -1,6 +1,8 @@
 import {
   entriesWithin,
   goalProgress,
+  localDateOf,
+  minutesSummary,
   totalMinutes,
   type DateRange,
   type Progress,
@@ -8,14 +10,15 @@ import {
 } from '@iep/domain';
 import { groupBy } from '@iep/sheets';
 
-const progressFigures = ({ aim, summary, slopePerWeek, mastery, outlook }: Progress) => ({
+const progressFigures = ({ aim, summary, trend, mastery, outlook }: Progress) => ({
   baseline: aim.baseline,
   target: aim.target,
   scored: summary.scored,
   mean: summary.mean,
   latest: summary.latest?.value ?? null,
+  independence: summary.independence,
   sdiMinutes: summary.sdiMinutes,
-  slopePerWeek,
+  slopePerWeek: trend?.perWeek ?? null,
   metOn: mastery.firstMetOn,
   outlook,
 });
@@ -23,6 +26,7 @@ const progressFigures = ({ aim, summary, slopePerWeek, mastery, outlook }: Progr
 /** What `--json` prints for a student. Scripts depend on these names. */
 export function figuresOf(record: StudentRecord, range: DateRange) {
   const { firstName, lastInitial, grade, school, externalId } = record.student;
+  const { services, accommodations } = minutesSummary(record, range, localDateOf(new Date()));
   const entriesByGoal = groupBy(record.entries, ({ goalId }) => goalId);
   return {
     firstName,
@@ -31,9 +35,11 @@ export function figuresOf(record: StudentRecord, range: DateRange) {
     school,
     externalId,
     sdiMinutes: totalMinutes(entriesWithin(record.entries, range)),
+    services: services.map(({ service, ...minutes }) => ({ name: service?.name ?? null, ...minutes })),
+    accommodations: accommodations.map(({ accommodation, given }) => ({ text: accommodation.text, given })),
     goals: record.goals.map((goal) => {
       const progress = goalProgress({ ...record, entries: entriesByGoal.get(goal.id) ?? [] }, goal, range);
-      const { n, of, by } = goal.mastery;
+      const { n, of, by, mostHelp } = goal.mastery;
       return {
         text: goal.text,
         measure: goal.measure,
@@ -41,6 +47,7 @@ export function figuresOf(record: StudentRecord, range: DateRange) {
         direction: goal.direction,
         mastery: { n, of },
         masteryBy: by,
+        mostHelp,
         startDate: progress.aim.startDate,
         dueDate: progress.aim.dueDate,
         ...progressFigures(progress),

@@ -17,8 +17,8 @@ it('is unclear without a target', () => {
 });
 
 it('fits the trend over real dates, given three of them', () => {
-  expect(weeklyProgress({}, [10, {}, {}, 16, 18]).slopePerWeek).toBeCloseTo(2, 9);
-  expect(weeklyProgress({}, [10, 12, { value: 14, sessionDate: '2025-09-22' }]).slopePerWeek).toBeNull();
+  expect(weeklyProgress({}, [10, {}, {}, 16, 18]).trend?.perWeek).toBeCloseTo(2, 9);
+  expect(weeklyProgress({}, [10, 12, { value: 14, sessionDate: '2025-09-22' }]).trend).toBeNull();
 });
 
 it('mirrors every result when the goal is mirrored', () => {
@@ -31,7 +31,7 @@ it('mirrors every result when the goal is mirrored', () => {
         weeks.map((value) => 100 - value),
       );
       expect([down.outlook, down.mastery]).toEqual([up.outlook, up.mastery]);
-      expect(down.slopePerWeek ?? 0).toBeCloseTo(-(up.slopePerWeek ?? 0), 6);
+      expect(down.trend?.perWeek ?? 0).toBeCloseTo(-(up.trend?.perWeek ?? 0), 6);
     }),
     { seed: 1, numRuns: 500 },
   );

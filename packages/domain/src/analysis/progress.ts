@@ -5,12 +5,13 @@ import type { Entry, Goal, Objective, StudentRecord } from '../schemas/record';
 import { masteryOf, type Mastery } from './mastery';
 import { outlookOf, type Outlook } from './outlook';
 import { summarize, type Summary } from './summary';
-import { slopePerWeek } from './trend';
+import { trendOf, type Trend } from './trend';
 
 export const ALL_TIME: DateRange = { from: '0001-01-01', to: '9999-12-31' };
 
 /** The figures of a goal itself, or of one objective. */
 export interface Progress {
+  /** With only the changes of instruction made by the range's end. */
   aim: Aim;
   /** The entries in the range, and their figures. */
   entries: Entry[];
@@ -18,7 +19,7 @@ export interface Progress {
   /** Every score up to the range's end: the evidence for mastery, trend and outlook. */
   scores: ScoredEntry[];
   mastery: Mastery;
-  slopePerWeek: number | null;
+  trend: Trend | null;
   outlook: Outlook;
 }
 
@@ -29,7 +30,9 @@ export interface GoalProgress extends Progress {
   totalMinutes: number;
 }
 
-function progressOf(allEntries: Entry[], aim: Aim, range: DateRange): Progress {
+function progressOf(allEntries: Entry[], wholeAim: Aim, range: DateRange): Progress {
+  const instructionChanges = wholeAim.instructionChanges.filter(({ date }) => date <= range.to);
+  const aim = { ...wholeAim, instructionChanges };
   const entries = entriesWithin(allEntries, range);
   const scores = allEntries.filter(isScored).filter(({ sessionDate }) => sessionDate <= range.to);
   const mastery = masteryOf(scores, aim);
@@ -39,7 +42,7 @@ function progressOf(allEntries: Entry[], aim: Aim, range: DateRange): Progress {
     summary: summarize(entries),
     scores,
     mastery,
-    slopePerWeek: slopePerWeek(scores),
+    trend: trendOf(scores, aim),
     outlook: outlookOf(scores, aim, mastery),
   };
 }

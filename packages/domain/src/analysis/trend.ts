@@ -1,6 +1,14 @@
-import { dayNumber } from '../dates';
+import { dayNumber, type CalendarDate } from '../dates';
 import type { ScoredEntry } from '../entries';
+import type { Aim } from '../goals';
 import { sum } from './summary';
+
+export interface Trend {
+  perWeek: number;
+  /** The fitted line on the first and last dates with a score. It may leave the measure's range. */
+  from: { date: CalendarDate; value: number };
+  to: { date: CalendarDate; value: number };
+}
 
 export interface Point {
   day: number;
@@ -32,7 +40,12 @@ export function fitLine(points: Point[]): Line | null {
   };
 }
 
-export function slopePerWeek(scores: ScoredEntry[]): number | null {
-  const line = fitLine(pointsOf(scores));
-  return line && line.slopePerDay * 7;
+/** The line through the scores from the day of the last change of instruction on. */
+export function trendOf(scores: ScoredEntry[], { instructionChanges }: Aim): Trend | null {
+  const since = instructionChanges.at(-1)?.date ?? '';
+  const phase = scores.filter(({ sessionDate }) => sessionDate >= since);
+  const [line, first, last] = [fitLine(pointsOf(phase)), phase[0], phase.at(-1)];
+  if (!line || !first || !last) return null;
+  const fitted = ({ sessionDate: date }: ScoredEntry) => ({ date, value: line.valueOn(dayNumber(date)) });
+  return { perWeek: line.slopePerDay * 7, from: fitted(first), to: fitted(last) };
 }
