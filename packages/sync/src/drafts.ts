@@ -1,3 +1,4 @@
+import type { Lesson } from '@iep/domain';
 import * as v from 'valibot';
 import { coalesce } from './coalesce';
 import type { Device, StoredChange } from './device';
@@ -5,17 +6,15 @@ import { createObservable } from './observable';
 import { createShelf, type ShelfKind } from './store/shelf';
 import type { UserStore } from './store/user-store';
 
-/** All that it holds about a student is under that student's id. */
-const GroupContent = v.looseObject({ students: v.record(v.string(), v.unknown()) });
-type GroupContent = { students: Record<string, unknown> };
+/** Only what purging reads is checked. */
+const LessonParts = v.object({
+  attendees: v.array(v.object({})),
+  taps: v.array(v.object({ place: v.object({}) })),
+});
 
-const Draft = v.variant('isGroup', [
-  v.object({ isGroup: v.literal(true), content: GroupContent }),
-  v.object({
-    isGroup: v.literal(false),
-    content: v.optional(v.unknown()),
-    studentId: v.optional(v.string()),
-  }),
+const Draft = v.variant('kind', [
+  v.object({ kind: v.literal('lesson'), content: v.custom<Lesson>((lesson) => v.is(LessonParts, lesson)) }),
+  v.object({ kind: v.literal('form'), content: v.optional(v.unknown()), studentId: v.optional(v.string()) }),
 ]);
 type Draft = v.InferOutput<typeof Draft>;
 const DRAFTS: ShelfKind<Draft> = { prefix: 'draft/', format: 1, schema: Draft };
@@ -35,12 +34,12 @@ export const wipeDrafts = ({ lock, storage }: Device, userId: string) =>
 
 /** The same draft if it holds nothing about those students, and null if it holds nothing else. */
 function without(draft: Draft, isGone: (studentId: string) => boolean): Draft | null {
-  if (!draft.isGroup) return draft.studentId !== undefined && isGone(draft.studentId) ? null : draft;
-  const all = Object.entries(draft.content.students);
-  const kept = all.filter(([studentId]) => !isGone(studentId));
-  if (kept.length === all.length) return draft;
-  if (kept.length === 0) return null;
-  return { ...draft, content: { ...draft.content, students: Object.fromEntries(kept) } };
+  const stays = ({ studentId }: { studentId?: string }) => studentId === undefined || !isGone(studentId);
+  if (draft.kind === 'form') return stays(draft) ? draft : null;
+  const lesson = draft.content;
+  if (lesson.attendees.every(stays)) return draft;
+  const [attendees, taps] = [lesson.attendees.filter(stays), lesson.taps.filter(({ place }) => stays(place))];
+  return attendees.length > 0 ? { ...draft, content: { ...lesson, attendees, taps } } : null;
 }
 
 export type Drafts = ReturnType<typeof createDrafts>;
@@ -95,10 +94,9 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
     forScreens: {
       get: <Content>(key: string) => find(key)?.content as Content | undefined,
       set: (key: string, content: unknown, studentId?: string) =>
-        change(key, { isGroup: false, content, studentId }),
-      /** A student who is purged leaves `students`, and the draft goes with the last of them. */
-      setForGroup: <Content extends GroupContent>(key: string, content: Content) =>
-        change(key, { isGroup: true, content }),
+        change(key, { kind: 'form', content, studentId }),
+      /** A student who is purged leaves the lesson, which goes with the last of them. */
+      setLesson: (key: string, content: Lesson) => change(key, { kind: 'lesson', content }),
       remove(key: string) {
         if (find(key)) change(key, null);
       },

@@ -2,7 +2,7 @@ export type { Billing } from './actions/billing';
 export { ApiError } from './api/error';
 export { openClient, type Client, type ClientSession } from './client';
 export type { Device, Lock, Storage, StoredChange, Tabs } from './device';
-export type { LinkState } from './link/state';
+export type { LinkState, OpenLink } from './link/state';
 export { createLocalLock } from './local-lock';
 export { createObservable } from './observable';
 export type { EntryChange } from './queue/queue';

@@ -24,10 +24,9 @@ interface FormScreenProps<Values extends FieldValues> {
   actions?: ReactNode;
   state: FormState<Values>;
   saveLabel: string;
-  /** True of entries, which go through the queue. */
-  savesOffline?: boolean;
-  /** May still change the form. */
-  beforeSave?: () => void;
+
+  /** True where the button needs no server. */
+  worksOffline?: boolean;
   rivalry?: Rivalry;
   /** Shown beside the form on screens wide enough for two panes. */
   aside?: ReactNode;
@@ -36,14 +35,11 @@ interface FormScreenProps<Values extends FieldValues> {
 
 /** A form with Save at the bottom, and a failed save explained right above it. */
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>) {
-  const { state, saveLabel, savesOffline, beforeSave, rivalry, aside, children, ...screen } = props;
+  const { state, saveLabel, worksOffline, rivalry, aside, children, ...screen } = props;
   const { control, busy, failure, restored, discardDraft } = state;
   const { wide, twoPanes } = useLayout();
   const isOffline = useSyncStatus().state === 'offline';
-  function submit() {
-    beforeSave?.();
-    void state.submit();
-  }
+  const { submit } = state;
   useShortcut('enter', submit);
   useShortcut('mod+enter', submit);
 
@@ -68,7 +64,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   return (
     <Screen {...screen} width="form" footer={footer} aside={pane}>
       <ScreenBody width="form">
-        {isOffline && !savesOffline && <Notice icon="offline" message="Saving this needs a connection." />}
+        {isOffline && !worksOffline && <Notice icon="offline" message="Saving this needs a connection." />}
         {Boolean(restored) && (
           <Notice tone="accent" message="This is the draft you had not saved yet.">
             <Button kind="plain" label="Discard draft" onPress={discardDraft} />

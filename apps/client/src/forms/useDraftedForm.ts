@@ -12,8 +12,7 @@ interface DraftedFormOptions<Values extends FieldValues, Output> extends Omit<
   draftKey: string;
   /** The draft is removed from the device along with this student. */
   studentId?: string;
-  /** By default, any change is. */
-  isWorthKeeping?: (values: Values) => boolean;
+
   /** Runs once the draft is gone; usually it leaves the screen. */
   onSaved?: (input: Output, values: Values) => void;
 }
@@ -33,10 +32,10 @@ const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(
 export function useDraftedForm<Values extends FieldValues, Output>(
   options: DraftedFormOptions<Values, Output>,
 ) {
-  const { blank, draftKey, studentId, isWorthKeeping, save, onSaved, ...formOptions } = options;
+  const { blank, draftKey, studentId, save, onSaved, ...formOptions } = options;
   const drafts = useDrafts();
   const watchDrafts = useDraftWatch();
-  const isDraft = ({ base, values }: Draft<Values>) => isWorthKeeping?.(values) ?? !isSame(values, base);
+  const isDraft = ({ base, values }: Draft<Values>) => !isSame(values, base);
   const readDraft = () => drafts.get<Draft<Values>>(draftKey);
 
   function opening() {

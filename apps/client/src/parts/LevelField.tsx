@@ -18,11 +18,12 @@ export function LevelField<Values extends FieldValues>({
   spokenLabel,
   ...field
 }: LevelFieldProps<Values>) {
-  const { valueNames, format } = MEASURES[measure ?? 'number'];
+  const { valueNames, inSeconds, format } = MEASURES[measure ?? 'number'];
   if (valueNames) {
     const options = valueNames.map((label, value) => ({ label, value: String(value) }));
     return <ChoiceField {...field} size="even" clearable={field.optional} options={options} />;
   }
+  if (inSeconds) return <TextField {...field} isTime aria-label={spokenLabel ?? field.label} />;
   // What follows the number, such as % or “of 4”.
   const suffix = format(0, null).slice(1).trim();
   return <TextField {...field} aria-label={spokenLabel ?? field.label} inputMode="decimal" suffix={suffix} />;

@@ -10,6 +10,7 @@ export const paths = {
   newGroup: '/groups/new',
   pickStudents: '/groups/pick',
   editGroup: (groupId: string) => `/groups/${groupId}/edit`,
+  link: '/link',
   recordGroup: (groupId: string) => `/groups/${groupId}/record`,
   /** Students picked for one lesson, with no saved group. */
   recordTogether: (studentIds: string[]) => `/record?students=${studentIds.join(',')}`,

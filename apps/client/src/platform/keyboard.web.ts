@@ -2,14 +2,16 @@
 function appliesAt(shortcut: string, target: Element): boolean {
   if (target.closest('[aria-modal]')) return false;
   if (shortcut.startsWith('mod+')) return true;
+  if (shortcut.startsWith('arrow') && target.matches('[role=radio]')) return false;
   return shortcut === 'enter' ? target.matches('input:not([type=date])') : !target.matches('input, textarea');
 }
 
-/** `shortcut` is a key such as `/` or `enter`, or `mod+b` for Ctrl or Command with B. */
-export function listenForShortcut(shortcut: string, run: () => void): () => void {
+/** A shortcut is a key such as `/` or `enter`, or `mod+b` for Ctrl or Command with B. */
+export function listenForShortcuts(actionOf: (shortcut: string) => (() => unknown) | undefined): () => void {
   const onKeyDown = (event: KeyboardEvent) => {
-    const pressed = (event.ctrlKey || event.metaKey ? 'mod+' : '') + String(event.key).toLowerCase();
-    if (pressed !== shortcut || event.altKey || event.repeat || event.isComposing) return;
+    const shortcut = (event.ctrlKey || event.metaKey ? 'mod+' : '') + String(event.key).toLowerCase();
+    const run = actionOf(shortcut);
+    if (!run || event.altKey || event.repeat || event.isComposing) return;
     if (!(event.target instanceof Element) || !appliesAt(shortcut, event.target)) return;
     event.preventDefault();
     run();
@@ -40,6 +42,10 @@ export const keysOfChoice = (press: () => void): object => ({
     event.preventDefault();
   },
 });
+
+export function bringIntoView(element: unknown): void {
+  if (element instanceof HTMLElement) element.scrollIntoView({ block: 'nearest' });
+}
 
 /** The link that opened a screen is hidden with the screen before, which would drop the focus to the page. */
 export function takeIdleFocus(element: unknown): void {

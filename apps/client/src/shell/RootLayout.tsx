@@ -1,21 +1,33 @@
-import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { DefaultTheme, Slot, ThemeProvider, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DataProvider, useSession } from '@/data';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { WelcomeScreen } from '@/features/sign-in/WelcomeScreen';
 import { UpdatePrompt } from '@/features/update/UpdatePrompt';
+import { paths } from '@/parts/paths';
+import { ToastProvider } from '@/ui/Toast';
 import { WholeScreenState, Loading } from '@/ui/status';
 import { useColors } from '@/ui/theme';
 import { Workspace } from './Workspace';
 
+const WithoutAccount = () => (
+  <View role="main" style={{ flex: 1 }}>
+    <ToastProvider>
+      <Slot />
+    </ToastProvider>
+  </View>
+);
+
 /** Sign-in takes the place of the screens and leaves the address alone, so that a link survives it. */
 function Gate() {
   const session = useSession();
+  const isLink = usePathname() === paths.link;
   const [sawSignIn, setSawSignIn] = useState(false);
   if (session.status === 'signed-out' && !sawSignIn) setSawSignIn(true);
+  if (isLink) return <WithoutAccount />;
   if (session.status === 'starting') return <Loading label="Opening IEP Tracker" />;
   if (session.status === 'failed')
     return <WholeScreenState icon="alert" title="IEP Tracker can’t start" message={session.message} />;

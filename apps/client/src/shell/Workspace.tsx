@@ -8,7 +8,7 @@ import { destinationOf } from './destinations';
 import { Sidebar } from './Sidebar';
 import { SubscriptionBanner } from './SubscriptionBanner';
 import { SyncBanners } from './SyncBanners';
-import { TimerBanners } from './TimerBanners';
+import { LessonBanners } from './LessonBanners';
 
 /** Everything that a signed-in person sees. */
 export function Workspace({ justSignedIn }: { justSignedIn: boolean }) {
@@ -26,7 +26,7 @@ export function Workspace({ justSignedIn }: { justSignedIn: boolean }) {
       <View role="main" style={{ flex: 1 }}>
         <ToastProvider>
           <SyncBanners />
-          <TimerBanners />
+          <LessonBanners />
           <SubscriptionBanner />
           <Stack screenOptions={{ headerShown: false }} />
         </ToastProvider>

@@ -22,6 +22,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Delete from 'lucide-react-native/icons/delete';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -78,6 +79,7 @@ const ICONS = {
   delete: Trash2,
   down: ArrowDown,
   edit: Pencil,
+  erase: Delete,
   expand: ChevronDown,
   falling: TrendingDown,
   forward: ChevronRight,

@@ -14,8 +14,9 @@ interface Toast {
   undo?: () => Promise<void> | void;
 }
 
-const ToastContext = createContext<(toast: Toast) => void>(() => {});
+const ToastContext = createContext<(toast: Toast | null) => void>(() => {});
 
+/** Null takes the toast away. */
 export const useToast = () => use(ToastContext);
 
 /** Follows work that has no place of its own to show a failure. */

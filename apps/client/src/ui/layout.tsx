@@ -1,10 +1,11 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { themedStyles } from './styles';
 import { Text } from './Text';
 import { radius, space } from './theme';
 
 interface BoxProps extends ViewProps {
+  ref?: Ref<ComponentRef<typeof View>>;
   gap?: keyof typeof space | 'none';
   /** Takes the room that its siblings leave. */
   grow?: boolean;

@@ -1,13 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { listenForShortcut } from '@/platform/keyboard';
+import { listenForShortcuts } from '@/platform/keyboard';
 
 /** Listens only while its screen is in front, since screens further down the stack stay mounted. */
-export function useShortcut(shortcut: string, run: () => void, enabled = true): void {
+export function useShortcuts(actions: Partial<Record<string, () => unknown>>, enabled = true): void {
   const listening = useIsFocused() && enabled;
-  const onShortcut = useEffectEvent(run);
+  const actionOf = useEffectEvent((shortcut: string) => actions[shortcut]);
   useEffect(
-    () => (listening ? listenForShortcut(shortcut, () => onShortcut()) : undefined),
-    [shortcut, listening],
+    () => (listening ? listenForShortcuts((shortcut) => actionOf(shortcut)) : undefined),
+    [listening],
   );
 }
+
+export const useShortcut = (shortcut: string, run: () => void, enabled = true): void =>
+  useShortcuts({ [shortcut]: run }, enabled);

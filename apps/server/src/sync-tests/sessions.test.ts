@@ -129,14 +129,15 @@ it('takes a purged student out of a group’s draft, and keeps the others’ tap
   const [sam, ava] = students.map(({ id }) => id);
   const lesson = (minutes, ...ids) => ({
     minutes,
-    students: Object.fromEntries(ids.map((id) => [id, '+-+'])),
+    attendees: ids.map((studentId) => ({ studentId, tallies: [{ marks: '+-+' }] })),
+    taps: [{ place: {} }, ...ids.map((studentId) => ({ place: { studentId } }))],
   });
   const { drafts } = app.workspace();
-  drafts.setForGroup('lesson', lesson(15, sam, ava));
+  drafts.setLesson('lesson', lesson(15, sam, ava));
   await app.actions().deleteStudent(sam);
   expect(device.disk.everything()).not.toContain(sam);
   expect(drafts.get('lesson')).toEqual(lesson(15, ava));
-  drafts.setForGroup('lesson', lesson(20, sam, ava));
+  drafts.setLesson('lesson', lesson(20, sam, ava));
   await device.settled();
   app.kill();
 

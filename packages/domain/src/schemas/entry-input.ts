@@ -25,10 +25,14 @@ export const Minutes = WholeNumber(0, MOST_MINUTES);
 export const EntryNote = OptionalText({ max: ENTRY_NOTE_LIMIT, multiline: true });
 
 export const MOST_STEPS = 40;
-export const Steps = v.pipe(
-  v.array(RequiredText({ max: 120 }, 'Name this step.'), 'Send a list.'),
-  v.maxLength(MOST_STEPS, `A task can have at most ${MOST_STEPS} steps.`),
-);
+const StepNames = (longest: number) =>
+  v.pipe(
+    v.array(RequiredText({ max: longest }, 'Name this step.'), 'Send a list.'),
+    v.maxLength(MOST_STEPS, `A task can have at most ${MOST_STEPS} steps.`),
+  );
+export const GoalSteps = StepNames(120);
+/** Longer than a goal's, since a link shows “the student” in place of a short name. */
+export const Steps = StepNames(800);
 export const PromptLevelField = Optional(v.picklist(PROMPT_LEVELS, 'Choose a prompt level.'));
 
 const Marks = v.pipe(

@@ -9,7 +9,7 @@ import {
   INTERVAL_METHODS,
   namesOf,
 } from '../vocabulary';
-import { PromptLevelField, Steps } from './entry-input';
+import { GoalSteps, PromptLevelField } from './entry-input';
 import {
   DateField,
   fieldRules,
@@ -97,7 +97,7 @@ export const GoalInput = v.pipe(
     direction: Optional(v.picklist(namesOf(DIRECTION_LABELS), 'Choose a direction.')),
     mastery: v.optional(MasteryInput, DEFAULT_MASTERY),
     tracksPrompts: v.optional(v.boolean('Use true or false.'), false),
-    steps: v.optional(Steps, []),
+    steps: v.optional(GoalSteps, []),
     intervals: Optional(IntervalsInput),
     instructionChanges: v.optional(
       v.pipe(v.array(InstructionChangeInput, 'Send a list.'), v.maxLength(30, 'Note at most 30 changes.')),

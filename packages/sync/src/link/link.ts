@@ -101,6 +101,7 @@ export function createLink(device: Device, id: string, secret: string, show: (st
         if (held.view()) drafts.forScreens.set(DRAFT, content);
       },
       remove: () => drafts.forScreens.remove(DRAFT),
+      subscribe: drafts.forScreens.subscribe,
     },
   };
 

@@ -28,7 +28,12 @@ export interface OpenLink {
   retry(entryId: string): Promise<void>;
   discard(entryId: string): Promise<void>;
   /** Keeps its identity, and setting it changes no state. */
-  draft: { get<Content>(): Content | undefined; set(content: unknown): void; remove(): void };
+  draft: {
+    get<Content>(): Content | undefined;
+    set(content: unknown): void;
+    remove(): void;
+    subscribe(notify: () => void): () => void;
+  };
 }
 
 export type LinkState =

@@ -5,13 +5,14 @@ import { SelectField } from '@/ui/form/Select';
 import { SideBySide } from '@/ui/layout';
 
 const NO_GOAL = 'none';
+const BY_LINK = 'link';
 
 export const NO_FILTERS = { goalId: '', authorId: '', from: '', to: '' };
 type Filters = typeof NO_FILTERS;
 
 export const passes = (entry: Entry, { goalId, authorId, from, to }: Partial<Filters>): boolean =>
   (!goalId || (entry.goalId ?? NO_GOAL) === goalId) &&
-  (!authorId || entry.authorId === authorId) &&
+  (!authorId || (entry.linkId === null ? entry.authorId : BY_LINK) === authorId) &&
   (!from || entry.sessionDate >= from) &&
   (!to || entry.sessionDate <= to);
 
@@ -32,6 +33,9 @@ export function ActivityFilters({ record, control }: { record: StudentRecord; co
       label: memberName(member),
       detail: ROLE_LABELS[member.role],
     })),
+    ...(record.entries.some(({ linkId }) => linkId !== null)
+      ? [{ value: BY_LINK, label: 'Recording links' }]
+      : []),
   ];
   return (
     <SideBySide minWidth={144}>

@@ -2,7 +2,9 @@ import {
   authorName,
   canChangeEntry,
   canVoidEntry,
+  countOf,
   formatDate,
+  formatHelp,
   formatOutcome,
   type Entry,
   type StudentRecord,
@@ -73,8 +75,20 @@ export const EntryRow = memo(function EntryRow({
       {formatOutcome(entry, goal?.unit ?? null)}
     </Text>
   );
+  const context = joinDetails(
+    scored && formatHelp(entry),
+    record.services.find(({ id }) => id === entry.serviceId)?.name,
+    entry.missedMinutes > 0 && `${entry.missedMinutes} min missed`,
+    entry.makesUpId !== null && 'Make-up',
+    entry.accommodationIds.length > 0 && countOf(entry.accommodationIds.length, 'accommodation'),
+  );
   const remarks = (
     <>
+      {context !== '' && (
+        <Text variant="small" color="muted">
+          {context}
+        </Text>
+      )}
       {entry.note !== null && (
         <Text variant="small" color="muted" style={{ fontStyle: 'italic' }}>
           {entry.note}

@@ -1,3 +1,4 @@
+import { MEASURES } from '@iep/domain';
 import { useWatch } from 'react-hook-form';
 import { LevelField } from '@/parts/LevelField';
 import { SideBySide } from '@/ui/layout';
@@ -26,7 +27,7 @@ export function LevelFields({ control, index }: { control: GoalControl; index?: 
       />
     );
   return (
-    <SideBySide minWidth={136}>
+    <SideBySide minWidth={measure && MEASURES[measure].inSeconds ? 240 : 136}>
       {field('baseline', 'Baseline')}
       {field('target', 'Target')}
     </SideBySide>

@@ -1,25 +1,13 @@
-import {
-  DIRECTION_LABELS,
-  impliedDirection,
-  MEASURE_NAMES,
-  MEASURES,
-  type Goal,
-  type Measure,
-} from '@iep/domain';
+import { DIRECTION_LABELS, impliedDirection, MEASURES, type Goal, parseLevel } from '@iep/domain';
 import { useWatch } from 'react-hook-form';
-import { toLevel } from '@/forms/typed-values';
 import { Checkbox } from '@/ui/form/Checkbox';
 import { ChoiceField, optionsOf } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Notice } from '@/ui/status';
 import type { GoalControl, GoalFormApi } from './goal-values';
 import { LevelFields } from './LevelFields';
-
-const MEASURE_OPTIONS = MEASURE_NAMES.map((value) => ({
-  value,
-  label: MEASURES[value].label,
-  detail: MEASURES[value].example,
-}));
+import { MeasureChoice } from './MeasureChoice';
+import { SetupFields } from './SetupFields';
 
 /** Asks which way is better when the goal does not say, and points it out when that is down. */
 function DirectionField({ control }: { control: GoalControl }) {
@@ -28,7 +16,12 @@ function DirectionField({ control }: { control: GoalControl }) {
     name: ['text', 'measure', 'baseline', 'target', 'direction'],
   });
   if (measure === '' || target === '') return null;
-  const implied = impliedDirection({ text, measure, baseline: toLevel(baseline), target: toLevel(target) });
+  const implied = impliedDirection({
+    text,
+    measure,
+    baseline: parseLevel(baseline),
+    target: parseLevel(target),
+  });
   if (implied === null) {
     return (
       <ChoiceField
@@ -54,35 +47,11 @@ function DirectionField({ control }: { control: GoalControl }) {
 export function MeasureFields({ form, recorded }: { form: GoalFormApi; recorded?: Goal }) {
   const { control } = form;
   const [measure, unit, sameUnit] = useWatch({ control, name: ['measure', 'unit', 'sameUnit'] });
-  const locked = Boolean(recorded?.measure);
-
-  /** Yes and No are stored as 1 and 0, which mean something else in any other measure. */
-  function clearLevels(next: string) {
-    if (
-      ![measure, next as Measure].some((name) => name !== '' && MEASURES[name].valueNames) ||
-      next === measure
-    )
-      return;
-    for (const prefix of [
-      '',
-      ...form.getValues('objectives').map((_, index) => `objectives.${index}.` as const),
-    ] as const) {
-      form.setValue(`${prefix}baseline`, '');
-      form.setValue(`${prefix}target`, '');
-    }
-  }
 
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="measure"
-        label="Measured by"
-        size="tile"
-        options={locked ? MEASURE_OPTIONS.filter(({ value }) => value === measure) : MEASURE_OPTIONS}
-        hint={locked ? 'The measure can’t change once a goal has entries.' : undefined}
-        onChange={clearLevels}
-      />
+      <MeasureChoice form={form} locked={Boolean(recorded?.measure)} />
+      <SetupFields control={control} measure={measure} />
       {measure !== '' && MEASURES[measure].hasUnit && (
         <TextField
           control={control}

@@ -1,6 +1,7 @@
-import { AREA_LABELS, DATA_SCHEDULES, DIRECTION_LABELS } from '@iep/domain';
-import { useFormState } from 'react-hook-form';
+import { AREA_LABELS, DATA_SCHEDULES, DIRECTION_LABELS, MEASURES, PROMPT_LABELS } from '@iep/domain';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { Disclosure } from '@/ui/Disclosure';
+import { Checkbox } from '@/ui/form/Checkbox';
 import { ChoiceField, optionsOf } from '@/ui/form/Choices';
 import { DateField } from '@/ui/form/DateField';
 import { SelectField } from '@/ui/form/Select';
@@ -11,8 +12,13 @@ import type { GoalControl } from './goal-values';
 const FOLDED_FIELDS = ['area', 'mastery', 'instructions', 'dataSchedule', 'startDate', 'dueDate'] as const;
 const SCHEDULE_OPTIONS = Object.entries(DATA_SCHEDULES).map(([value, { label }]) => ({ value, label }));
 
+const HELP_OPTIONS = optionsOf({ '': 'Any help', ...PROMPT_LABELS, independent: 'None (independent)' });
+
 export function MoreOptions({ control }: { control: GoalControl }) {
   const { errors } = useFormState({ control });
+  const [measure, by, mostHelp] = useWatch({ control, name: ['measure', 'mastery.by', 'mastery.mostHelp'] });
+  const { field: tracksPrompts } = useController({ control, name: 'tracksPrompts' });
+  const isSummed = measure !== '' && MEASURES[measure].perDay === 'sum';
   return (
     <Disclosure label="More options" reveal={FOLDED_FIELDS.some((name) => errors[name])}>
       <Card title="When it counts as met">
@@ -25,6 +31,14 @@ export function MoreOptions({ control }: { control: GoalControl }) {
           name="mastery.by"
           label="Counting"
           options={optionsOf({ entries: 'Scored entries', days: 'Days' })}
+          hint={by === 'days' ? `A day’s scores are ${isSummed ? 'added up' : 'taken together'}.` : undefined}
+        />
+        <SelectField
+          control={control}
+          name="mastery.mostHelp"
+          label="Most help allowed"
+          options={HELP_OPTIONS}
+          hint={mostHelp ? 'A response with more help does not count toward the target.' : undefined}
         />
         <SelectField
           control={control}
@@ -59,6 +73,14 @@ export function MoreOptions({ control }: { control: GoalControl }) {
           />
           <SelectField control={control} name="dataSchedule" label="Data is due" options={SCHEDULE_OPTIONS} />
         </SideBySide>
+        {mostHelp === '' && (
+          <Checkbox
+            label="Record prompt levels"
+            detail="From independent to full physical, for each trial or for the entry."
+            checked={tracksPrompts.value}
+            onChange={tracksPrompts.onChange}
+          />
+        )}
         <TextField
           control={control}
           name="instructions"

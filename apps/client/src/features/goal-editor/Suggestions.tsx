@@ -6,12 +6,13 @@ import {
   withName,
   withoutName,
   type Student,
+  parseLevel,
 } from '@iep/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useActions, useEntitlement } from '@/data';
-import { orNull, toLevel } from '@/forms/typed-values';
+import { orNull } from '@/forms/typed-values';
 import { useTask } from '@/forms/useTask';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -38,8 +39,8 @@ function requestOf({ text, measure, unit, baseline, target, direction }: GoalVal
     goal_text: withoutName(text, student),
     measure,
     unit: withoutName(unit, student),
-    baseline: toLevel(baseline),
-    target: toLevel(target),
+    baseline: parseLevel(baseline),
+    target: parseLevel(target),
     direction: orNull(direction),
   });
 }

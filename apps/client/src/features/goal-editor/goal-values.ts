@@ -8,11 +8,12 @@ import {
   type Goal,
   type Measure,
   type Objective,
+  parseLevel,
 } from '@iep/domain';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { newId } from '@/data';
-import { asTyped, orNull, toLevel } from '@/forms/typed-values';
+import { asTyped, orNull } from '@/forms/typed-values';
 
 export const objectiveValues = (objective?: Partial<Objective>) => ({
   id: objective?.id ?? newId(),
@@ -41,7 +42,20 @@ export function goalValues(iepId: string, goal?: Goal) {
     baseline: asTyped(goal?.baseline),
     target: asTyped(goal?.target),
     direction: setByHand ? goal.direction : '',
-    mastery: { n: asTyped(mastery.n), of: asTyped(mastery.of), by: mastery.by },
+    mastery: {
+      n: asTyped(mastery.n),
+      of: asTyped(mastery.of),
+      by: mastery.by,
+      mostHelp: asTyped(mastery.mostHelp),
+    },
+    tracksPrompts: goal?.tracksPrompts ?? false,
+    steps: goal?.steps.join('\n') ?? '',
+    intervals: {
+      seconds: asTyped(goal?.intervals?.seconds ?? 30),
+      count: asTyped(goal?.intervals?.count ?? 20),
+      method: goal?.intervals?.method ?? 'momentary',
+    },
+    instructionChanges: goal?.instructionChanges ?? [],
     instructions: asTyped(goal?.instructions),
     dataSchedule: goal?.dataSchedule ?? 'weekly',
     startDate: asTyped(goal?.startDate),
@@ -58,10 +72,17 @@ export type GoalFormApi = Pick<UseFormReturn<GoalValues>, 'getValues' | 'setValu
 };
 
 const levelsOf = (typed: Record<'baseline' | 'target' | 'dueDate', string>) => ({
-  baseline: toLevel(typed.baseline),
-  target: toLevel(typed.target),
+  baseline: parseLevel(typed.baseline),
+  target: parseLevel(typed.target),
   dueDate: orNull(typed.dueDate),
 });
+
+/** A pasted list loses its bullets and numbers. */
+const stepsIn = (typed: string): string[] =>
+  typed
+    .split(/[\r\n\v]+/)
+    .map((line) => line.replace(/^\s*(?:\d+[.)]|[-•*])\s+/, '').trim())
+    .filter(Boolean);
 
 export const toGoalInput = (values: GoalValues) => ({
   ...values,
@@ -70,7 +91,21 @@ export const toGoalInput = (values: GoalValues) => ({
   area: orNull(values.area),
   direction: orNull(values.direction),
   startDate: orNull(values.startDate),
-  mastery: { ...values.mastery, n: parseNumber(values.mastery.n), of: parseNumber(values.mastery.of) },
+  mastery: {
+    ...values.mastery,
+    n: parseNumber(values.mastery.n),
+    of: parseNumber(values.mastery.of),
+    mostHelp: orNull(values.mastery.mostHelp),
+  },
+  steps: values.measure === 'task_analysis' ? stepsIn(values.steps) : [],
+  intervals:
+    values.measure === 'interval'
+      ? {
+          ...values.intervals,
+          seconds: parseNumber(values.intervals.seconds),
+          count: parseNumber(values.intervals.count),
+        }
+      : null,
   objectives: values.objectives.map((objective) => ({ ...objective, ...levelsOf(objective) })),
 });
 

@@ -23,6 +23,7 @@ import { Screen, ScreenBody } from '@/ui/Screen';
 import { RichText, Text } from '@/ui/Text';
 import { useLayout } from '@/ui/theme';
 import { GoalMenu } from './GoalMenu';
+import { InstructionChanges } from './InstructionChanges';
 import { ObjectiveCard } from './ObjectiveCard';
 
 function masterySentence({ aim, mastery: { firstMetOn, stillMeeting } }: Progress): string {
@@ -92,6 +93,7 @@ function GoalDetail({ record, goal }: GoalProps) {
             <Text>{goal.instructions}</Text>
           </Card>
         )}
+        <InstructionChanges record={record} goal={goal} />
         {progress.objectives.map((objective, index) => (
           <ObjectiveCard key={objective.objective.id} progress={objective} number={index + 1} />
         ))}

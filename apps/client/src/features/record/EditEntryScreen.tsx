@@ -1,84 +1,98 @@
-import { activeIep, canChangeEntry, type Entry, type Iep } from '@iep/domain';
+import { activeIep, canChangeEntry, lessonOf, type Entry, type Iep } from '@iep/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { newId, useAccount, useActions, useSyncStatus } from '@/data';
-import { FormScreen } from '@/forms/FormScreen';
-import { useDraftedForm } from '@/forms/useDraftedForm';
+import { useAccount, useActions, useSyncStatus } from '@/data';
 import { DeadEnd } from '@/parts/DeadEnd';
+import { useLessonStore } from '@/parts/lesson/kept-lessons';
+import { useLesson } from '@/parts/lesson/useLesson';
+import { useLessonSave } from '@/parts/lesson/useLessonSave';
 import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
 import { behindPaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/status';
+import { useToast } from '@/ui/Toast';
 import { useGoBack } from '@/ui/useLeaving';
-import { useAttempt, useToast } from '@/ui/Toast';
-import { entryFormRules } from './entry-form';
-import { entryValues, recordableGoals } from './entry-values';
-import { EntryFields } from './EntryFields';
+import { DeleteEntryButton } from './DeleteEntryButton';
+import { LessonScreen } from './LessonScreen';
+import { settingOf } from './setting';
+import { StudentFields } from './StudentFields';
 
 interface EditProps extends RecordProps {
   entry: Entry;
+  session: [Entry, ...Entry[]];
   iep: Iep;
   refused: boolean;
 }
 
-function EditEntryForm({ record, entry, iep, refused }: EditProps) {
-  const { saveEntry, deleteEntry } = useActions();
+/** Entries saved together are edited together, so that their date, service and minutes stay one session's. */
+function EditSession({ record, entry, session, iep, refused }: EditProps) {
+  const { changeEntries } = useActions();
+  const userId = useAccount().id;
   const toast = useToast();
-  const attempt = useAttempt();
+  const name = useStudentLabel(record.student);
   const studentId = record.student.id;
   const parent = refused ? paths.attention : paths.activity(studentId);
   const goBack = useGoBack(parent);
-  const recordable = recordableGoals(record, iep.id);
-  const goals = record.goals.filter(
-    (goal) => recordable.includes(goal) || (goal.id === entry.goalId && goal.iepId === iep.id),
-  );
 
-  const state = useDraftedForm({
-    ...entryFormRules(goals),
-    blank: () => entryValues({ ...entry, iepId: iep.id }),
-    draftKey: `entry:${entry.id}:${studentId}`,
-    studentId,
-    save: (input) => saveEntry(studentId, entry.id, input),
+  /** A refused entry may be moving to another IEP or student, where its own references mean nothing. */
+  function placed(each: Entry): Entry {
+    const accommodationIds = each.accommodationIds.filter((id) =>
+      record.accommodations.some((listed) => listed.id === id && listed.iepId === iep.id),
+    );
+    const moved = each.iepId !== iep.id && { iepId: iep.id, serviceId: null, makesUpId: null };
+    return { ...each, accommodationIds, ...moved };
+  }
+  const [first, ...rest] = session;
+  const state = useLesson({
+    store: useLessonStore(`entry:${first.id}:${studentId}`),
+    blank: (today) => lessonOf(studentId, [placed(first), ...rest.map(placed)], today),
+  });
+  const saving = useLessonSave(state, {
+    emptyMessage: 'Enter a score, minutes or a note.',
+    settingOf: (attendee, lesson) => settingOf(record, attendee, lesson, userId),
+    save(entries) {
+      const removed = session.filter(({ id }) => !entries.some(({ entryId }) => entryId === id));
+      return changeEntries([
+        ...entries,
+        ...removed.map(({ id }) => ({ studentId, entryId: id, input: null })),
+      ]);
+    },
     onSaved() {
       toast({ message: 'Entry saved' });
       goBack();
     },
   });
-
-  async function remove() {
-    await deleteEntry(studentId, entry.id);
-    state.discardDraft();
-    // A deleted entry never comes back, so Undo records the same thing anew.
-    toast({
-      message: 'Entry deleted',
-      undo: () => saveEntry(studentId, newId(), { ...entry, version: 1 }),
-    });
+  const { lesson, editor, isRestored } = state;
+  const discard = () => editor.replace(undefined);
+  function leave() {
+    discard();
     goBack();
   }
 
   return (
-    <FormScreen
-      title={useStudentLabel(record.student)}
-      subtitle="Edit entry"
+    <LessonScreen
+      isEdit
+      title={name}
+      subtitle={session.length > 1 ? 'Edit session' : 'Edit entry'}
       parent={parent}
       state={state}
+      saving={saving}
       saveLabel="Save entry"
-      savesOffline
       actions={
-        !refused && (
-          <Button
-            kind="danger"
-            icon="delete"
-            label="Delete"
-            aria-label="Delete entry"
-            onPress={() => attempt(remove())}
-          />
-        )
+        !refused && <DeleteEntryButton studentId={studentId} entry={entry} session={session} onDone={leave} />
       }
     >
-      <EntryFields form={state.form} iep={iep} goals={goals} />
-    </FormScreen>
+      {isRestored && (
+        <Notice tone="accent" message="This is the draft you had not saved yet.">
+          <Button kind="plain" label="Discard draft" onPress={discard} />
+        </Notice>
+      )}
+      {lesson.attendees.map((attendee) => (
+        <StudentFields key={attendee.studentId} lesson={lesson} attendee={attendee} record={record} />
+      ))}
+    </LessonScreen>
   );
 }
 
@@ -89,9 +103,16 @@ function EditEntry({ record }: RecordProps) {
   // Held from the start, so that the form stays put while it is being saved or deleted.
   const [refusedEntry] = useState(() => refused.find(({ entry }) => entry.id === entryId)?.entry);
   const [entry] = useState(() => refusedEntry ?? record.entries.find(({ id }) => id === entryId));
+  const [[first, ...rest]] = useState(() =>
+    refusedEntry
+      ? [refusedEntry]
+      : record.entries.filter(
+          (each) => each.sessionId === entry?.sessionId && canChangeEntry(record, each, userId),
+        ),
+  );
   const [isOutOfReach] = useState(state !== 'online' && !pendingIds.has(entryId) && !refusedEntry);
   const iep = activeIep(record);
-  if (!entry)
+  if (!entry) {
     return (
       <DeadEnd
         parent={paths.activity(record.student.id)}
@@ -99,17 +120,27 @@ function EditEntry({ record }: RecordProps) {
         message="This entry has been deleted."
       />
     );
-  if (!iep || !(refusedEntry ?? canChangeEntry(record, entry, userId))) {
+  }
+  if (!iep || !first || !(refusedEntry ?? canChangeEntry(record, entry, userId))) {
     return <DeadEnd title="Read-only" message="You can change only your own entries, on an active IEP." />;
   }
-  if (isOutOfReach)
+  if (isOutOfReach) {
     return (
       <DeadEnd
         title="Needs a connection"
         message="This entry has been sent, so it can be changed only while you are online."
       />
     );
-  return <EditEntryForm record={record} entry={entry} iep={iep} refused={refusedEntry !== undefined} />;
+  }
+  return (
+    <EditSession
+      record={record}
+      entry={entry}
+      session={[first, ...rest]}
+      iep={iep}
+      refused={refusedEntry !== undefined}
+    />
+  );
 }
 
 export const EditEntryScreen = behindPaywall(withRecord(EditEntry));

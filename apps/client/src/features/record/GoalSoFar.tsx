@@ -1,18 +1,21 @@
 import { formatDate, formatOutcome, goalProgress, type StudentRecord } from '@iep/domain';
-import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
+import { memo, useMemo } from 'react';
 import { subjectOf } from '@/parts/entry-labels';
 import { ProgressFigures } from '@/parts/ProgressFigures';
 import { GoalChart } from '@/ui/chart/GoalChart';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import type { EntryControl } from './entry-values';
 
 const RECENT_ENTRIES = 4;
 
+interface GoalSoFarProps {
+  record: StudentRecord;
+  goalId?: string | null;
+  objectiveId: string | null;
+}
+
 /** The chosen goal's chart and last entries, beside the form where there is room. */
-export function GoalSoFar({ record, control }: { record: StudentRecord; control: EntryControl }) {
-  const [goalId, objectiveId] = useWatch({ control, name: ['goalId', 'objectiveId'] });
+export const GoalSoFar = memo(function GoalSoFar({ record, goalId, objectiveId }: GoalSoFarProps) {
   const goal = record.goals.find(({ id }) => id === goalId);
   const whole = useMemo(() => goal && goalProgress(record, goal), [record, goal]);
   if (!whole) return null;
@@ -37,4 +40,4 @@ export function GoalSoFar({ record, control }: { record: StudentRecord; control:
       </Column>
     </Card>
   );
-}
+});

@@ -1,87 +1,78 @@
-import { activeIep, formatOutcome, type Iep } from '@iep/domain';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { newId, useAccount, useActions } from '@/data';
-import { FormScreen } from '@/forms/FormScreen';
-import { useDraftedForm } from '@/forms/useDraftedForm';
+import { activeIep, shownTally } from '@iep/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { useAccount } from '@/data';
 import { DeadEnd } from '@/parts/DeadEnd';
+
 import { paths } from '@/parts/paths';
-import { useStudentLabel } from '@/parts/student-labels';
+import { joinDetails, useStudentLabel } from '@/parts/student-labels';
 import { behindPaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
-import { useGoBack } from '@/ui/useLeaving';
-import { useToast } from '@/ui/Toast';
-import { entryFormRules } from './entry-form';
-import { entryValues, hasData, recordableGoals, suggestedSubject } from './entry-values';
-import { EntryFields } from './EntryFields';
+import { DiscardButton } from '@/parts/lesson/DiscardButton';
 import { GoalSoFar } from './GoalSoFar';
-import { OldDraftDialog } from './OldDraftDialog';
-import { useMinutesTimer } from './useMinutesTimer';
-import { useTodayUntilUsed } from './useTodayUntilUsed';
+import { LessonScreen } from './LessonScreen';
+import { OldLessonDialog } from './OldLessonDialog';
+import { settingOf } from './setting';
+import { StudentFields } from './StudentFields';
+import { useNewLesson } from './useNewLesson';
 
-function RecordForm({ record, iep }: RecordProps & { iep: Iep }) {
-  const { goalId } = useLocalSearchParams<{ goalId?: string }>();
-  const { saveEntry, deleteEntry } = useActions();
+function RecordForm({ record }: RecordProps) {
+  const { goalId, makesUp } = useLocalSearchParams<{ goalId?: string; makesUp?: string }>();
   const userId = useAccount().id;
-  const toast = useToast();
-  const studentId = record.student.id;
   const name = useStudentLabel(record.student);
-  const goBack = useGoBack(paths.student(studentId));
-  const goals = recordableGoals(record, iep.id);
-  const inFront = useIsFocused();
-  const [entryId] = useState(newId);
-
-  const state = useDraftedForm({
-    ...entryFormRules(goals),
-    blank: () => entryValues({ iepId: iep.id, ...suggestedSubject(record, iep.id, userId, goalId) }),
-    draftKey: `new-entry:${iep.id}`,
-    studentId,
-    // The app may have been killed between saving the entry and removing its draft.
-    isWorthKeeping: (values) =>
-      hasData(values) && !record.entries.some(({ sessionId }) => sessionId === values.sessionId),
-    save: (input) => saveEntry(studentId, entryId, input),
-    onSaved(input) {
-      const unit = goals.find(({ id }) => id === input.goalId)?.unit ?? null;
-      const outcome = input.value === null ? 'entry' : formatOutcome(input, unit);
-      toast({ message: `Saved ${outcome} for ${name}`, undo: () => deleteEntry(studentId, entryId) });
-      goBack();
-    },
+  const parent = paths.student(record.student.id);
+  const records = useMemo(() => [record], [record]);
+  const { state, saving, recordOf } = useNewLesson({
+    path: paths.record(record.student.id),
+    parent,
+    name,
+    records,
+    caseload: records,
+    askedGoalId: goalId,
+    makesUpId: makesUp,
   });
-  const { form } = state;
-  const timer = useMinutesTimer(iep.id, form);
-  useTodayUntilUsed(form);
+  const { lesson } = state;
+  const [attendee] = lesson.attendees;
+  if (!attendee) return null;
+  const { tallies, makesUpId, missedReason } = attendee;
+  const tally = shownTally(attendee);
+  const { serviceId, usualMinutes } = settingOf(record, attendee, lesson, userId);
 
   return (
-    <FormScreen
+    <LessonScreen
       title={name}
-      subtitle="Record progress"
-      parent={paths.student(studentId)}
-      state={state}
-      saveLabel="Save entry"
-      savesOffline
-      beforeSave={timer.stop}
-      aside={<GoalSoFar record={record} control={form.control} />}
-    >
-      <EntryFields form={form} iep={iep} goals={goals} timer={timer} />
-      {inFront && state.restored && (
-        <OldDraftDialog
-          draft={state.restored}
-          goals={goals}
-          askedGoalId={goalId}
-          onDiscard={state.discardDraft}
-        />
+      subtitle={joinDetails(
+        makesUpId ? 'Make-up' : 'Record progress',
+        record.services.find(({ id }) => id === serviceId)?.name,
       )}
-    </FormScreen>
+      parent={parent}
+      state={state}
+      saving={saving}
+      saveLabel={tallies.length > 1 && !missedReason ? `Save ${tallies.length} goals` : 'Save entry'}
+      usualMinutes={usualMinutes}
+      aside={<GoalSoFar record={record} goalId={tally?.goalId} objectiveId={tally?.objectiveId ?? null} />}
+    >
+      <StudentFields lesson={lesson} attendee={attendee} record={record} />
+      <DiscardButton state={state} />
+      <OldLessonDialog
+        state={state}
+        recordOf={recordOf}
+        isForAnother={
+          (makesUp ?? makesUpId) !== makesUpId ||
+          !tallies.some((each) => each.goalId === (goalId ?? each.goalId))
+        }
+      />
+    </LessonScreen>
   );
 }
 
-function RecordProgress({ record }: RecordProps) {
+function StudentLesson({ record }: RecordProps) {
   const iep = activeIep(record);
   return iep ? (
-    <RecordForm key={iep.id} record={record} iep={iep} />
+    <RecordForm key={iep.id} record={record} />
   ) : (
     <DeadEnd title="Read-only" message="This IEP is archived, so nothing can be recorded on it." />
   );
 }
 
-export const RecordScreen = behindPaywall(withRecord(RecordProgress));
+export const RecordScreen = behindPaywall(withRecord(StudentLesson));

@@ -2,7 +2,7 @@ import { TRIAL_DAYS } from '@iep/domain';
 import { usePathname } from 'expo-router';
 import { OpenInApp } from '@/parts/OpenInApp';
 import { paths } from '@/parts/paths';
-import { Doorway } from './Doorway';
+import { Doorway } from '@/parts/Doorway';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen() {

@@ -1,5 +1,5 @@
 import { NameForm } from '@/parts/account/NameForm';
-import { Doorway } from './Doorway';
+import { Doorway } from '@/parts/Doorway';
 
 export function WelcomeScreen() {
   return (

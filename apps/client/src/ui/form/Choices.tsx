@@ -25,7 +25,7 @@ const SIZES = {
   key: { flexGrow: 1, paddingHorizontal: space.sm },
   tile: { flexGrow: 1, flexBasis: '31%', minWidth: 136, alignItems: 'flex-start' },
   even: { flex: 1 },
-  tally: { flex: 1, minHeight: touch.tally },
+  tally: { flex: 1, flexBasis: touch.target, minHeight: touch.tally, paddingHorizontal: 0 },
 } as const;
 
 interface ChoicesLook {

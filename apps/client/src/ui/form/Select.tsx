@@ -1,8 +1,9 @@
-import { useState, type Ref } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
+import { Divider } from '../layout';
 import { ListRow } from '../ListRow';
 import { Tap, type TapHandle } from '../Tap';
 import { Text } from '../Text';
@@ -20,6 +21,41 @@ interface SelectProps extends SelectLook {
   onChange: (value: string) => void;
   invalid?: boolean;
   focusRef?: Ref<TapHandle>;
+}
+
+interface OptionListProps extends SelectLook {
+  value?: string;
+  onChange: (value: string) => void;
+  onClose: () => void;
+  /** Rows after the options. */
+  children?: ReactNode;
+}
+
+/** The list that a `Select` opens. It is open while mounted. */
+export function OptionList({ label, options, value, onChange, onClose, children }: OptionListProps) {
+  return (
+    <Dialog flush title={label} onClose={onClose}>
+      <View role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <ListRow
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            detail={option.detail}
+            leading={option.nested && <View style={{ width: 8 }} />}
+            trailing={option.value === value && <Icon name="check" color="accent" />}
+            onPress={() => {
+              onClose();
+              onChange(option.value);
+            }}
+          />
+        ))}
+      </View>
+      {children && <Divider />}
+      {children}
+    </Dialog>
+  );
 }
 
 /** One of many options, chosen from a list that opens. */
@@ -41,25 +77,13 @@ export function Select({ label, options, value, onChange, invalid, focusRef }: S
         <Icon name="expand" color="muted" />
       </Tap>
       {open && (
-        <Dialog flush title={label} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
-            {options.map((option) => (
-              <ListRow
-                key={option.value}
-                role="radio"
-                aria-checked={option.value === value}
-                title={option.label}
-                detail={option.detail}
-                leading={option.nested && <View style={{ width: 8 }} />}
-                trailing={option.value === value && <Icon name="check" color="accent" />}
-                onPress={() => {
-                  setOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </View>
-        </Dialog>
+        <OptionList
+          label={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );
@@ -81,3 +105,10 @@ export function SelectField<Values extends FieldValues>(props: FieldName<Values>
     </Field>
   );
 }
+
+/** For a value that no form holds. */
+export const LabeledSelect = (props: SelectProps) => (
+  <Field label={props.label} messageId={useId()}>
+    <Select {...props} />
+  </Field>
+);

@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Text } from '../Text';
 import { describedBy, Field, type FieldLabels } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
+import { TimeBoxes } from './TimeBoxes';
 import { useField, type FieldName } from './useField';
 
 type TextFieldProps<Values extends FieldValues> = FieldName<Values> &
@@ -9,14 +10,17 @@ type TextFieldProps<Values extends FieldValues> = FieldName<Values> &
   Omit<TextBoxProps, 'ref'> & {
     /** A unit shown inside the box, after the text. */
     suffix?: string | null;
+    /** Takes minutes and seconds. */
+    isTime?: boolean;
   };
 
 export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>) {
-  const { control, name, label, hint, optional, suffix, ...box } = props;
+  const { control, name, label, hint, optional, suffix, isTime, ...box } = props;
+  const Box = isTime ? TimeBoxes : TextBox;
   const { value, setValue, focusRef, error, messageId } = useField<string, Values>({ control, name });
   return (
     <Field label={label} hint={hint} optional={optional} messageId={messageId} error={error}>
-      <TextBox
+      <Box
         aria-label={label}
         {...describedBy(messageId, error)}
         ref={focusRef}

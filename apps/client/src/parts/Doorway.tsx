@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Brand } from '@/parts/Brand';
+import { Brand } from './Brand';
 import { Card, Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
@@ -10,14 +10,16 @@ interface DoorwayProps {
   title: string;
   message: string;
   footnote?: string;
+  /** Whether something around it is already the page's main part. */
+  inMain?: boolean;
   children: ReactNode;
 }
 
 /** The frame of the screens that come before the caseload. */
-export function Doorway({ title, message, footnote, children }: DoorwayProps) {
+export function Doorway({ title, message, footnote, inMain, children }: DoorwayProps) {
   return (
     <ScrollView
-      role="main"
+      role={inMain ? undefined : 'main'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: space.lg }}
     >

@@ -1,0 +1,1 @@
+export { RecordGroupScreen as default } from '@/features/record/GroupScreens';

@@ -1,0 +1,1 @@
+export { RecordTogetherScreen as default } from '@/features/record/GroupScreens';

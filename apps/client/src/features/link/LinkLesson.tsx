@@ -1,0 +1,124 @@
+import { countOf, formatDate, formatDateOfInstant, withoutTally, type LinkView } from '@iep/domain';
+import { View } from 'react-native';
+import type { OpenLink } from '@/data';
+import { SubmitButton } from '@/forms/SubmitButton';
+import { ActiveCard } from '@/parts/lesson/ActiveCard';
+import { Cues } from '@/parts/lesson/Cues';
+import { DiscardButton } from '@/parts/lesson/DiscardButton';
+import { LessonProvider } from '@/parts/lesson/editing';
+import { KeyLegend } from '@/parts/lesson/KeyLegend';
+import { LessonError, LessonField } from '@/parts/lesson/LessonField';
+import { runningScore } from '@/parts/lesson/ScoreSummary';
+import { SessionDate } from '@/parts/lesson/SessionDate';
+import { TallyScore } from '@/parts/lesson/TallyScore';
+import { UndoButton } from '@/parts/lesson/UndoButton';
+import { useActiveRow } from '@/parts/lesson/useActiveRow';
+import { useLessonSave } from '@/parts/lesson/useLessonSave';
+import { joinDetails } from '@/parts/student-labels';
+import { useToday } from '@/parts/useToday';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { Screen, ScreenBody } from '@/ui/Screen';
+import { Notice } from '@/ui/status';
+import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
+import { UnsentEntries } from './UnsentEntries';
+import { THE_STUDENT, useLinkLesson } from './useLinkLesson';
+
+export function LinkLesson({
+  link,
+  view,
+  onRename,
+}: {
+  link: OpenLink;
+  view: LinkView;
+  onRename: () => void;
+}) {
+  const toast = useToast();
+  const today = useToday();
+  const state = useLinkLesson(link, view);
+  const { lesson, editor } = state;
+  const tallies = lesson.attendees.flatMap((attendee) => attendee.tallies);
+  const [activeKey, setActiveKey] = useActiveRow(tallies.map(({ key }) => key));
+  const goalOf = (key?: number) => {
+    const tally = tallies.find((each) => each.key === key);
+    return view.goals.find(({ id, measure }) => id === tally?.goalId && measure === tally.measure);
+  };
+  const saving = useLessonSave(state, {
+    emptyMessage: 'Enter a score or a note.',
+    settingOf: () => ({ goals: view.goals, serviceId: null, usualMinutes: 0 }),
+    save: (entries) => link.saveEntries(entries),
+    onSaved: (entries) =>
+      toast({ message: `Saved ${countOf(entries.length, 'entry', 'entries')}. Thank you.` }),
+  });
+  const sending = link.isOnline ? link.pendingCount > 0 && 'sending' : 'offline';
+
+  return (
+    <LessonProvider state={state}>
+      <Cues lesson={lesson} />
+      <Screen
+        title={view.initials}
+        subtitle={joinDetails(`Recording as ${link.recorder}`, sending)}
+        width="form"
+        actions={<UndoButton state={state} />}
+        footer={<SubmitButton state={saving} label="Save" />}
+      >
+        <ScreenBody width="form">
+          <UnsentEntries link={link} />
+          {lesson.openedOn !== today && (
+            <Notice
+              tone="caution"
+              message={`This was started on ${formatDate(lesson.openedOn)} and not saved. Save or discard it before you record today.`}
+            />
+          )}
+          {tallies.map((tally) => {
+            const goal = goalOf(tally.key);
+            const place = { studentId: THE_STUDENT, tallyKey: tally.key };
+            if (!goal) {
+              const message = `A goal has left this link, so its score can’t be saved: ${joinDetails(runningScore(tally, null), tally.note)}`;
+              return (
+                <Notice key={tally.key} tone="caution" message={message}>
+                  <Button
+                    label="Remove it"
+                    onPress={() =>
+                      editor.type({ studentId: THE_STUDENT }, (attendee) => withoutTally(attendee, tally.key))
+                    }
+                  />
+                  <LessonError place={place} fields={['goalId']} />
+                </Notice>
+              );
+            }
+            const active = tally.key === activeKey;
+            return (
+              <ActiveCard
+                key={tally.key}
+                label={goal.title}
+                singledOut={active && tallies.length > 1}
+                onUse={() => setActiveKey(tally.key)}
+              >
+                <Column gap="xs">
+                  <Text variant="heading" level={2}>
+                    {goal.title}
+                  </Text>
+                  {goal.instructions && <Text color="muted">{goal.instructions}</Text>}
+                </Column>
+                <TallyScore place={place} tally={tally} goal={goal} measure={goal.measure} active={active} />
+                <LessonField place={place} part={tally} name="note" label="Note" optional multiline />
+              </ActiveCard>
+            );
+          })}
+          <KeyLegend goal={goalOf(activeKey)} more={[tallies.length > 1 && ['↑ ↓', 'Goal']]} />
+          <View style={{ maxWidth: 360 }}>
+            <SessionDate date={lesson.sessionDate} />
+          </View>
+          <DiscardButton state={state} />
+          <Button kind="plain" icon="edit" label={`Not ${link.recorder}?`} onPress={onRename} />
+          <Text variant="small" color="muted" style={{ textAlign: 'center' }}>
+            This link works until {formatDateOfInstant(view.expiresAt)}. Saved entries can’t be seen or
+            changed here.
+          </Text>
+        </ScreenBody>
+      </Screen>
+    </LessonProvider>
+  );
+}

@@ -1,0 +1,122 @@
+import {
+  canRecord,
+  countOf,
+  formatRecentDate,
+  isCalendarDate,
+  LARGEST_GROUP,
+  type StudentRecord,
+} from '@iep/domain';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { useCaseload, usePlanner } from '@/data';
+import { DeadEnd } from '@/parts/DeadEnd';
+import { groupName } from '@/parts/group-labels';
+
+import { paths } from '@/parts/paths';
+import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
+import { joinDetails } from '@/parts/student-labels';
+import { behindPaywall } from '@/parts/subscription';
+import { useToday } from '@/parts/useToday';
+import { Screen } from '@/ui/Screen';
+import { GroupFields } from './GroupFields';
+import { LessonScreen } from './LessonScreen';
+import { OldLessonDialog } from './OldLessonDialog';
+
+import { useNewLesson } from './useNewLesson';
+
+interface GroupProps {
+  name: string;
+  studentIds: string[];
+
+  path: string;
+  usualMinutes?: number | null;
+}
+
+function GroupLesson({ name, path, usualMinutes, records }: GroupProps & { records: StudentRecord[] }) {
+  const today = useToday();
+  const parent = paths.today;
+  const { state, saving, recordOf } = useNewLesson({
+    path,
+    parent,
+    name,
+    records,
+    caseload: useCaseload().records,
+  });
+  const { attendees, sessionDate } = state.lesson;
+  return (
+    <LessonScreen
+      title={name}
+      subtitle={joinDetails(
+        countOf(attendees.length, 'student'),
+        isCalendarDate(sessionDate) && formatRecentDate(sessionDate, today),
+      )}
+      parent={parent}
+      state={state}
+      saving={saving}
+      saveLabel="Save for everyone"
+      usualMinutes={usualMinutes}
+      width="page"
+    >
+      <GroupFields state={state} recordOf={recordOf} />
+      <OldLessonDialog state={state} recordOf={recordOf} />
+    </LessonScreen>
+  );
+}
+
+function Attending(props: GroupProps) {
+  const caseload = useCaseload().records;
+  const listed = props.studentIds.join();
+  const records = useMemo(
+    () =>
+      listed
+        .split(',')
+        .flatMap((id) => caseload.filter((record) => record.student.id === id && canRecord(record))),
+    [caseload, listed],
+  );
+  const [first] = records;
+  if (!first) {
+    return (
+      <DeadEnd
+        parent={paths.today}
+        title="Nobody to record for"
+        message="These students are archived, or no longer on your caseload."
+      />
+    );
+  }
+  if (props.studentIds.length === 1) return <Redirect href={paths.record(first.student.id)} />;
+  return <GroupLesson key={props.path} {...props} records={records} />;
+}
+
+function Waiting({ status }: { status: 'loading' | 'unavailable' | 'locked' }) {
+  return (
+    <Screen title="Group" parent={paths.today}>
+      <RecordsUnavailable status={status} />
+    </Screen>
+  );
+}
+
+export const RecordGroupScreen = behindPaywall(function RecordGroup() {
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const { status, records } = useCaseload();
+  const planner = usePlanner();
+  if (status !== 'ready' || !planner) return <Waiting status={status === 'ready' ? 'unavailable' : status} />;
+  const group = planner.groups.find(({ id }) => id === groupId);
+  if (!group)
+    return <DeadEnd parent={paths.today} title="Group not found" message="This group has been deleted." />;
+  return (
+    <Attending
+      name={groupName(group, records)}
+      studentIds={group.studentIds}
+      path={paths.recordGroup(groupId)}
+      usualMinutes={group.minutes}
+    />
+  );
+});
+
+export const RecordTogetherScreen = behindPaywall(function RecordTogether() {
+  const { students = '' } = useLocalSearchParams<{ students?: string }>();
+  const { status } = useCaseload();
+  if (status !== 'ready') return <Waiting status={status} />;
+  const studentIds = [...new Set(students.split(','))].slice(0, LARGEST_GROUP);
+  return <Attending name="Group lesson" studentIds={studentIds} path={paths.recordTogether(studentIds)} />;
+});

@@ -1,0 +1,105 @@
+import { stepped, withTimerStopped, type Lesson } from '@iep/domain';
+import { useEditing, useProblem } from '@/parts/lesson/editing';
+import { Elapsed } from '@/parts/timers';
+import { Button } from '@/ui/Button';
+import { describedBy, FieldError } from '@/ui/form/Field';
+import { TextBox } from '@/ui/form/TextBox';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/layout';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, space, touch, useColors } from '@/ui/theme';
+import { useShortcuts } from '@/ui/useShortcut';
+
+const SNUG = { paddingHorizontal: 10 };
+
+interface MinutesBarProps {
+  lesson: Lesson;
+  /** A length to offer beside 5 and 15. */
+  usualMinutes?: number | null;
+  withTimer: boolean;
+}
+
+export function MinutesBar({ lesson, usualMinutes, withTimer }: MinutesBarProps) {
+  const { tap, type } = useEditing<Lesson>({});
+  const { error: refusal, messageId, focusRef } = useProblem({}, 'minutes');
+  const { accentSoft } = useColors();
+  const error = lesson.minutesQuestion ?? refusal;
+  const add = (more: number) => () =>
+    tap(({ minutes }) => ({ minutes: stepped(minutes, more), minutesQuestion: null }));
+  const toggleTimer = () =>
+    tap((now) =>
+      now.timerStartedAt === null ? { timerStartedAt: Date.now() } : withTimerStopped(now, Date.now()),
+    );
+  useShortcuts({ m: add(5), t: withTimer ? toggleTimer : undefined });
+  const startedAt = lesson.timerStartedAt;
+  const steps = [...new Set([5, 15, (startedAt === null && usualMinutes) || 15])];
+
+  return (
+    <Column gap="xs">
+      <FieldError id={messageId} message={error} />
+      <Row>
+        <Column grow>
+          <TextBox
+            aria-label="SDI minutes"
+            {...describedBy(messageId, error)}
+            ref={focusRef}
+            inputMode="numeric"
+            placeholder="0"
+            invalid={Boolean(error)}
+            value={lesson.minutes}
+            onChangeText={(minutes) => type({ minutes, minutesQuestion: null })}
+            after={
+              <Text variant="small" color="muted">
+                {steps.length > 2 ? 'min' : 'SDI min'}
+              </Text>
+            }
+          />
+        </Column>
+        {withTimer &&
+          (startedAt === null ? (
+            <Button
+              icon="timer"
+              iconOnly={steps.length > 2}
+              label="Timer"
+              aria-label="Start timer"
+              onPress={toggleTimer}
+              style={SNUG}
+            />
+          ) : (
+            <Tap
+              aria-label="Stop timer"
+              accessibilityHint="Its minutes are added when you stop or save"
+              onPress={toggleTimer}
+              style={[
+                SNUG,
+                {
+                  flexDirection: 'row',
+                  alignItems: 'center',
+                  gap: space.xs,
+                  minHeight: touch.target,
+                  borderRadius: radius.control,
+                  backgroundColor: accentSoft,
+                },
+              ]}
+            >
+              <Icon name="stop" color="accent" />
+              <Text variant="strong" color="accent">
+                <Elapsed since={startedAt} />
+              </Text>
+            </Tap>
+          ))}
+        {steps.map((minutes) => (
+          <Button
+            key={minutes}
+            guarded
+            label={`+${minutes}`}
+            aria-label={`Add ${minutes} minutes`}
+            onPress={add(minutes)}
+            style={SNUG}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}

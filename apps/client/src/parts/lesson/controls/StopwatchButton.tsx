@@ -1,0 +1,40 @@
+import { clockDoubt, formatElapsed, withWatchStopped, type Tally } from '@iep/domain';
+import { Button, type ButtonProps } from '@/ui/Button';
+import { useShortcuts } from '@/ui/useShortcut';
+import { useNow } from '../../timers';
+import { useEditing } from '../editing';
+import type { ControlProps } from './control';
+
+function StopButton({ since, ...look }: Partial<ButtonProps> & { since: number }) {
+  const now = Math.max(useNow(), since);
+  return (
+    <Button
+      {...look}
+      kind="primary"
+      icon="stop"
+      label={`Stop ${formatElapsed(now - since)}`}
+      aria-label="Stop stopwatch"
+    />
+  );
+}
+
+type StopwatchProps = Pick<ControlProps, 'place' | 'tally' | 'active'> & Pick<ButtonProps, 'label' | 'style'>;
+
+export function StopwatchButton({ place, tally, active, label, style }: StopwatchProps) {
+  const { tap } = useEditing<Tally>(place);
+  const toggle = () =>
+    tap((watched) => {
+      const [since, now] = [watched.watchStartedAt, Date.now()];
+      if (since === null) return { watchStartedAt: now };
+      // Left running overnight: the time is dropped, and the boxes wait for the real one.
+      return clockDoubt(since, now) ? { watchStartedAt: null } : withWatchStopped(watched, now);
+    });
+  useShortcuts({ s: toggle }, active);
+  // Not guarded: Start and Stop are one place, and a short latency is two quick taps on it.
+  const look = { tally: true, guarded: tally.watchStartedAt === null, onPress: toggle, style };
+  return tally.watchStartedAt === null ? (
+    <Button {...look} kind="soft" icon="timer" label={label} aria-label={`${label} stopwatch`} />
+  ) : (
+    <StopButton {...look} since={tally.watchStartedAt} />
+  );
+}

@@ -1,0 +1,17 @@
+import type { Measure, Place, Tally, TallyGoal } from '@iep/domain';
+
+export interface ControlProps {
+  place: Place;
+  tally: Tally;
+  measure: Measure;
+  goal: TallyGoal;
+  /** A whole card, a row of a group, or a row of a large group. */
+  size: 'full' | 'row' | 'tight';
+  /** Whether the keyboard records for this one. */
+  active: boolean;
+}
+
+export const FILL = { flex: 1 };
+
+/** The height of a large group's buttons. */
+export const TIGHT = { minHeight: 56 };

@@ -1,0 +1,41 @@
+import { isSamePlace, type LessonProblem, type Place } from '@iep/domain';
+import { createContext, use, useEffect, useId, useRef, type ReactNode } from 'react';
+import type { LessonEditor, LessonState } from './useLesson';
+
+const EditorContext = createContext<LessonEditor | null>(null);
+const ProblemContext = createContext<LessonProblem | null>(null);
+
+export const LessonProvider = ({ state, children }: { state: LessonState; children: ReactNode }) => (
+  <EditorContext value={state.editor}>
+    <ProblemContext value={state.problem}>{children}</ProblemContext>
+  </EditorContext>
+);
+
+type Patch<Part> = Partial<Part> | ((part: Part) => Partial<Part>);
+
+/** Changes the lesson, an attendee or a tally. Undo takes back a `tap`, and leaves what is typed alone. */
+export function useEditing<Part>(place: Place) {
+  const editor = use(EditorContext);
+  const patchOf = (patch: Patch<Part>) => (part: Part) => (typeof patch === 'function' ? patch(part) : patch);
+  return {
+    tap: (patch: Patch<Part>) => editor?.tap(place, patchOf(patch)),
+    type: (patch: Patch<Part>) => editor?.type(place, patchOf(patch)),
+  };
+}
+
+/** Why the save was refused, if one of these fields is at fault. The focus moves to whatever takes `focusRef`. */
+export function useProblem(place: Place, ...fields: string[]) {
+  const shown = use(ProblemContext);
+  const problem = shown && isSamePlace(shown, place) && fields.includes(shown.field) ? shown : null;
+  const control = useRef<{ focus?(): void } | null>(null);
+  useEffect(() => {
+    if (problem) control.current?.focus?.();
+  }, [problem]);
+  return {
+    error: problem?.message,
+    messageId: useId(),
+    focusRef(handle: unknown) {
+      control.current = handle as typeof control.current;
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import {
+  afterTap,
+  afterTyping,
+  afterUndo,
+  hasLessonData,
+  partAt,
+  type Lesson,
+  type LessonProblem,
+  type Place,
+} from '@iep/domain';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { today, useToday } from '../useToday';
+
+/** Where a lesson is kept between taps. */
+export interface LessonStore {
+  get(): Lesson | undefined;
+  /** Undefined removes it. */
+  set(lesson: Lesson | undefined): void;
+  subscribe(notify: () => void): () => void;
+}
+
+export interface LessonOptions {
+  store: LessonStore;
+  /** The lesson before its first tap, with fresh ids. */
+  blank: (today: string) => Lesson;
+  /** Brings a kept lesson up to date, or drops it. */
+  resume?: (kept: Lesson) => Lesson | undefined;
+}
+
+type Change = (place: Place, patchOf: (part: never) => object) => void;
+
+export interface LessonEditor {
+  /** Read at the moment of a tap, since several can land between two draws. */
+  current(): Lesson;
+  /** Undefined discards it. */
+  replace(lesson: Lesson | undefined): void;
+  tap: Change;
+  type: Change;
+  undo(): void;
+}
+
+/** A lesson that holds nothing must not carry yesterday's date into today. */
+function resumed(kept: Lesson | undefined, day: string, { resume }: LessonOptions): Lesson | undefined {
+  if (!kept || (kept.openedOn !== day && !hasLessonData(kept))) return undefined;
+  return resume ? resume(kept) : kept;
+}
+
+export type LessonState = ReturnType<typeof useLesson>;
+
+/** The stored lesson is the only copy, so every screen and tab that shows it agrees, and a restart loses no tap. */
+export function useLesson(options: LessonOptions) {
+  const { store, blank } = options;
+  const day = useToday();
+  const kept = resumed(useSyncExternalStore(store.subscribe, store.get), day, options);
+  const [problem, setProblem] = useState<LessonProblem | null>(null);
+  const [restored] = useState(() => (kept && hasLessonData(kept) ? kept.sessionId : null));
+  const latest = useRef(options);
+  useLayoutEffect(() => {
+    latest.current = options;
+  });
+
+  const current = useCallback(
+    () => resumed(latest.current.store.get(), today(), latest.current) ?? latest.current.blank(today()),
+    [],
+  );
+  const editor = useMemo((): LessonEditor => {
+    function replace(lesson: Lesson | undefined) {
+      store.set(lesson);
+      setProblem(null);
+    }
+    const changing =
+      (apply: typeof afterTap): Change =>
+      (place, patchOf) => {
+        const lesson = current();
+        const part = partAt(lesson, place);
+        if (part) replace(apply(lesson, place, patchOf(part as never)));
+      };
+    const undo = () => replace(afterUndo(current()));
+    return { current, replace, tap: changing(afterTap), type: changing(afterTyping), undo };
+  }, [store, current]);
+
+  // A goal that was chosen and then left must not greet the next visit.
+  useEffect(
+    () => () => {
+      const left = store.get();
+      if (left && !hasLessonData(left)) store.set(undefined);
+    },
+    [store],
+  );
+
+  const lesson = kept ?? blank(day);
+  return { lesson, editor, problem, setProblem, isRestored: restored === lesson.sessionId };
+}
