@@ -1,5 +1,6 @@
 export * from './analysis/help';
 export * from './analysis/mastery';
+export * from './analysis/median';
 export * from './analysis/needs';
 export * from './analysis/outlook';
 export * from './analysis/progress';
