@@ -1,6 +1,7 @@
 import { formatValue, MEASURES, type Measure, type Scale } from './measures';
 import { INCORRECT, levelOfMark, PROMPT_LABELS, type PromptLevel } from './prompts';
 import { formatNumber } from './text/numbers';
+import { roundHalfUp } from './text/rounding';
 
 /** What was observed. A null value is "no score", and then the rest is null too. */
 export interface Score {
@@ -57,7 +58,7 @@ export const markedScore = (marks: string): Score => ({
 /** Keeps two decimals, or two digits of a small rate, which must not turn into zero. */
 export function rateScore(measure: Measure, count: number, observedMinutes: number): Score {
   const rate = (count * (MEASURES[measure].perMinutes ?? 1)) / observedMinutes;
-  const value = rate < 1 ? Number(rate.toPrecision(2)) : Math.round(rate * 100) / 100;
+  const value = roundHalfUp(rate, rate > 0 && rate < 1 ? 1 - Math.floor(Math.log10(rate)) : 2);
   return { ...NO_SCORE, value, count, observedMinutes };
 }
 

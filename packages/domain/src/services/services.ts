@@ -5,7 +5,7 @@ import { countSchoolDays, monthOf, splitRange } from './school-days';
 export const servicesOf = ({ services }: Plan, iepId: string): Service[] =>
   services.filter((service) => service.iepId === iepId);
 
-/** When a service runs. It stops with its IEP, so that two IEPs never schedule the same day. */
+/** When a service runs. It gives way to the IEPs beside its own, so that two never schedule the same day. */
 export function serviceRange({ ieps }: Plan, service: Service): DateRange {
   const place = ieps.findIndex(({ id }) => id === service.iepId);
   const [iep, next] = [ieps[place], ieps[place + 1]];
@@ -13,8 +13,9 @@ export function serviceRange({ ieps }: Plan, service: Service): DateRange {
   const ends = iep.archivedAt
     ? [utcDateOf(new Date(iep.archivedAt)), next && addDays(next.startDate, -1)]
     : [];
+  const first = service.terms[0]?.from ?? iep.startDate;
   return {
-    from: service.terms[0]?.from ?? iep.startDate,
+    from: place > 0 && first < iep.startDate ? iep.startDate : first,
     to: earliest(service.endDate ?? iep.endDate, ...ends),
   };
 }
@@ -50,13 +51,14 @@ function exactMinutes({ minutes, times, per }: ServiceTerm, range: DateRange, br
 
 /** Rounds the running total, not each period, so that weeks and months add up to any range that they cover. */
 export function scheduledMinutes(plan: Plan, service: Service, range: DateRange): number {
-  const { to: end } = serviceRange(plan, service);
+  const { from: start, to: end } = serviceRange(plan, service);
   const through = (date: CalendarDate) =>
     Math.round(
       service.terms.reduce((total, term, index) => {
         const next = service.terms[index + 1];
+        const from = term.from < start ? start : term.from;
         const to = earliest(date, end, next && addDays(next.from, -1));
-        return term.from > to ? total : total + exactMinutes(term, { from: term.from, to }, plan.breaks);
+        return from > to ? total : total + exactMinutes(term, { from, to }, plan.breaks);
       }, 0),
     );
   return range.from > range.to ? 0 : through(range.to) - through(addDays(range.from, -1));
