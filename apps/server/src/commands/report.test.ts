@@ -3,8 +3,12 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { ALL_TIME } from '@iep/domain';
 import { pdfText } from '@iep/report/testing';
+import { caseloadCsv } from '@iep/sheets/export';
 import { afterEach, beforeEach, expect, it } from 'vitest';
+import { demoCaseload } from '../demo/caseload';
+import { figuresOf } from './report-figures';
 
 const COMMAND = fileURLToPath(new URL('../../../../bin/iep-tracker.js', import.meta.url));
 const SAMPLE = fileURLToPath(new URL('../../../../packages/sheets/src/testing/long.csv', import.meta.url));
@@ -76,6 +80,32 @@ it.each(['America/Los_Angeles', 'Pacific/Kiritimati'])('prints only the figures 
       ],
     },
   ]);
+});
+
+it('gives times in seconds, and holds mastery to the help that is allowed', () => {
+  const lines = [
+    'Student,Goal,Target,Baseline,Mastery,Most help,Date,Score,Prompt level',
+    'Sam,Stays seated,2:00,45 sec,1 of 1,Gesture,2026-03-02,2:30,Verbal',
+    ',,,,,,2026-03-03,3 min 30 sec,Independent',
+  ];
+  expect(JSON.parse(report([sheet(...lines), '--json']).stdout).students[0].goals).toMatchObject([
+    {
+      measure: 'duration',
+      baseline: 45,
+      target: 120,
+      mean: 180,
+      latest: 210,
+      metOn: '2026-03-03',
+      independence: { entries: { verbal: 1, independent: 1 } },
+    },
+  ]);
+});
+
+it('gives the app’s own figures for a caseload that the app exported', () => {
+  const { records } = demoCaseload('2026-03-10');
+  const { stdout, stderr } = report([sheet(caseloadCsv(records)), '--json']);
+  expect(stderr).toBe('');
+  expect(JSON.parse(stdout).students).toEqual(records.map((record) => figuresOf(record, ALL_TIME)));
 });
 
 it('keeps notices off standard output, and gives null for what is unknown', () => {

@@ -12,7 +12,7 @@ interface ReportFlags {
 const HELP = `
 The sheet has a header row, then one row an entry. Only Student is required:
   Student, Grade, IEP start, IEP end, Goal, Measure, Baseline, Target, Mastery,
-  Date, Score, Minutes, Note
+  Most help, Date, Score, Prompt level, Minutes, Note
 
 Example:
   iep-tracker report data.csv --from 2027-03-01 --to 2027-03-31 --out reports`;

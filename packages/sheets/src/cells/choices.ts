@@ -2,7 +2,10 @@ import {
   AREA_LABELS,
   GOAL_STATUS_LABELS,
   GRADES,
+  LARGEST_RUBRIC,
   MasteryInput,
+  MEASURES,
+  rubricMeasure,
   type Direction,
   type Grade,
   type MasteryRule,
@@ -36,17 +39,45 @@ export function readGrade(cell: Cell): Grade {
   return grade ?? refuse(cell, 'Write PK, K, a number from 1 to 12, or Ungraded.');
 }
 
-const namedMeasure = spelledAs<Measure>({
+const namedMeasure = spelledAs({
   trials: 'trials, trial',
   percent: 'percent, percentage, %, percent correct, accuracy',
   frequency: 'frequency, count, tally',
   number: 'number, numeric',
-  rating_1_4: 'rating_1_4, rating, rubric',
+  rating_1_4: 'rating, rubric',
   yes_no: 'yes_no, yes or no, y/n',
-});
+  duration: 'duration',
+  latency: 'latency',
+  rate: 'rate, rate per minute, per minute',
+  hourly_rate: 'hourly rate, rate per hour, per hour',
+  interval:
+    'interval, intervals, interval recording, time sampling, momentary time sampling, partial interval, whole interval',
+  task_analysis: 'task analysis, steps',
+} satisfies Partial<Record<Measure, string>>);
+
+/** A rubric's label has its size, which the app shows elsewhere. */
+export function measureLabel(measure: Measure): string {
+  const { kind, label, min, max } = MEASURES[measure];
+  return kind === 'rating' ? `${label} ${min} to ${max}` : label;
+}
+
+function rubricIn(cell: Cell): Measure | undefined {
+  const size = cell.text.replace(/rating|rubric|scale|[()_]/gi, ' ').trim();
+  const [, lowest, highest] = /^(\d+) ?(?:to|[-–]| ) ?(\d+)$/i.exec(size) ?? [];
+  if (!highest) return undefined;
+  if (Number(lowest) > 1 || Number(highest) < 2 || Number(highest) > LARGEST_RUBRIC)
+    refuse(cell, `A rubric starts at 0 or 1, and ends at 2 to ${LARGEST_RUBRIC}.`);
+  return rubricMeasure(Number(lowest) === 0 ? 0 : 1, Number(highest));
+}
 
 export const readMeasure = (cell: Cell): Measure =>
-  namedMeasure(cell.text) ?? refuse(cell, 'Write trials, percent, frequency, number, rating or yes/no.');
+  namedMeasure(cell.text) ??
+  rubricIn(cell) ??
+  refuse(
+    cell,
+    'Write trials, percent, frequency, number, yes/no, duration, latency, rate per minute, rate per hour, ' +
+      'intervals, task analysis, or a rating like “rating 1 to 5”.',
+  );
 
 const namedDirection = spelledAs<Direction>({
   increase: 'increase, increasing, up, higher, higher is better',

@@ -1,13 +1,22 @@
-import { MOST_ATTEMPTS, scoreProblem, trialsPercent, trialsScore, type MissedReason } from '@iep/domain';
-import { refuse, type Cell } from '../problems';
+import {
+  EntryInput,
+  MOST_ATTEMPTS,
+  scoreProblem,
+  trialsPercent,
+  trialsScore,
+  type MissedReason,
+} from '@iep/domain';
+import { checked, refuse, type Cell } from '../problems';
 import { looksLikeDate } from './dates';
 import { readNumber } from './numbers';
+import { readTime } from './times';
 import { spelledAs } from './words';
 
 /** A score, baseline or target as it is written, before its goal's measure says what it means. */
 export type Mark =
   | { kind: 'trials'; correct: number; attempts: number }
-  | { kind: 'percent' | 'yes_no'; value: number }
+  | { kind: 'rate'; count: number; minutes: number; statedRate: number | null }
+  | { kind: 'percent' | 'yes_no' | 'duration'; value: number }
   | { kind: 'number'; value: number; unit: string | null };
 
 export const missedReasonOf = spelledAs<MissedReason>({
@@ -21,8 +30,10 @@ export const missedReasonOf = spelledAs<MissedReason>({
 
 const answerOf = spelledAs({ yes: 'yes, y, true', no: 'no, n, false' });
 
-const TRIALS = /^(\d+) ?(?:\/|of|out of) ?(\d+)(?: correct| trials)?(?: ?[(=] ?(\d+(?:\.\d+)?) ?%\)?)?$/i;
-const AMOUNT = /^([-+]?[\d.,]+) ?(%|\p{L}[\p{L} /.]*)?$/u;
+const TRIALS =
+  /^(\d+) ?(?:\/|of|out of) ?(\d+)(?: correct| trials| steps| intervals)?(?: ?[(=] ?(\d+(?:\.\d+)?) ?%\)?)?$/i;
+const RATE = /^(\d+)(?: times?)? in ([\d.,]+) ?min(?:ute)?s?\.?(?: \(([\d.]+) per \w+\))?$/i;
+const AMOUNT = /^([-+]?[\d.,]+) ?(%|[\p{L}/][\p{L} /.]*)?$/u;
 
 function trialsMark(cell: Cell, correct: number, attempts: number, percent?: string): Mark {
   if (attempts > MOST_ATTEMPTS) refuse(cell, `Write a score with at most ${MOST_ATTEMPTS} attempts.`);
@@ -37,6 +48,12 @@ function trialsMark(cell: Cell, correct: number, attempts: number, percent?: str
   return { kind: 'trials', correct, attempts };
 }
 
+export function rateMark(cell: Cell, count: number, minutes: number, rate?: string): Mark {
+  checked(cell, EntryInput.entries.count, count);
+  checked(cell, EntryInput.entries.observedMinutes, minutes);
+  return { kind: 'rate', count, minutes, statedRate: rate ? Number(rate) : null };
+}
+
 export function readMark(cell: Cell, mayUseDecimalCommas: boolean): Mark {
   // A leading apostrophe is how people stop a spreadsheet from making a date of 7/10.
   const text = cell.text.replace(/\s+/g, ' ').replace(/^'/, '');
@@ -45,6 +62,11 @@ export function readMark(cell: Cell, mayUseDecimalCommas: boolean): Mark {
   if (looksLikeDate(text)) {
     refuse(cell, 'This is a date, which a spreadsheet makes of a score like 7/10. Retype it like “7 of 10”.');
   }
+  const [, count, minutes, statedRate] = RATE.exec(text) ?? [];
+  if (minutes)
+    return rateMark(cell, Number(count), readNumber(cell, minutes, mayUseDecimalCommas), statedRate);
+  const seconds = readTime(cell, text, mayUseDecimalCommas);
+  if (seconds !== null) return { kind: 'duration', value: seconds };
   const [, digits, unit = null] = AMOUNT.exec(text) ?? [];
   if (digits) {
     const value = readNumber(cell, digits.replace('+', ''), mayUseDecimalCommas);
@@ -52,6 +74,6 @@ export function readMark(cell: Cell, mayUseDecimalCommas: boolean): Mark {
       ? { kind: 'percent', value }
       : { kind: 'number', value, unit };
   }
-  const answer = answerOf(text) ?? refuse(cell, 'Write a score like 7/10, 70%, 52, yes or no.');
+  const answer = answerOf(text) ?? refuse(cell, 'Write a score like 7/10, 70%, 52, 2:30, yes or no.');
   return { kind: 'yes_no', value: Number(answer === 'yes') };
 }

@@ -1,4 +1,4 @@
-import { Minutes, parseNumber } from '@iep/domain';
+import { EntryInput, Minutes, parseNumber } from '@iep/domain';
 import { checked, refuse, type Cell } from '../problems';
 
 export const hasDecimalComma = (text: string): boolean => /^\d+,\d\d?\s?%?$/.test(text);
@@ -16,5 +16,9 @@ export function readNumber(cell: Cell, digits: string, mayUseDecimalCommas: bool
   return Number.isFinite(number) ? number : refuse(cell, 'Write a number like 52 or 52.5.');
 }
 
-export const readMinutes = (cell: Cell): number =>
-  checked(cell, Minutes, parseNumber(cell.text.replace(/(?:m|mins?|minutes?)\.?$/i, '')));
+const minutesIn = ({ text }: Cell) => parseNumber(text.replace(/(?:m|mins?|minutes?)\.?$/i, ''));
+
+export const readMinutes = (cell: Cell): number => checked(cell, Minutes, minutesIn(cell));
+
+export const readObservedMinutes = (cell: Cell): number | null =>
+  checked(cell, EntryInput.entries.observedMinutes, minutesIn(cell));

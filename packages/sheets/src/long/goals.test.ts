@@ -28,7 +28,10 @@ it.each([
   ['3 consecutive days', { n: 3, of: 3, by: 'days' }],
   ['', { n: 3, of: 3, by: 'entries' }],
 ])('reads the mastery rule “%s”', (Mastery, rule) => {
-  expect(recordsOf(...scoreSheet(['1'], { Mastery }))[0].goals[0].mastery).toEqual(rule);
+  expect(recordsOf(...scoreSheet(['1'], { Mastery }))[0].goals[0].mastery).toEqual({
+    ...rule,
+    mostHelp: null,
+  });
 });
 
 it.each(['5 of 4', '5-Apr'])('refuses the mastery rule “%s”', (Mastery) => {

@@ -2,6 +2,7 @@ import {
   DEFAULT_MASTERY,
   directionOf,
   impliedDirection,
+  MEASURES,
   MOST_OBJECTIVES,
   NO_SCORE,
   plainText,
@@ -9,11 +10,13 @@ import {
   type Goal,
   type Objective,
 } from '@iep/domain';
+import { ANY_HELP } from '../cells/help';
 import { groupBy } from '../grouping';
 import { readEach, refuse } from '../problems';
-import { entryOf, type Reading } from './entries';
+import { entryOf, type IepReading } from './entries';
 import { areExported, keyOf } from './keys';
 import { isEntry, type Line } from './lines';
+import { withObservedMinutes } from './observed-minutes';
 import { ONE_GOAL_FIX, scaleOf } from './scale';
 import { agreed, type Stated } from './stated';
 import { valueReader, type ValueReader } from './values';
@@ -35,12 +38,21 @@ function byWording(lines: Line[], column: 'goal' | 'objective'): Map<string, Lin
 }
 
 const said = <Value>(lines: Line[], read: (line: Line) => Stated<Value> | null) =>
-  agreed(lines.map(read), ONE_GOAL_FIX)?.value ?? null;
+  agreed(lines.map(read), ONE_GOAL_FIX, JSON.stringify)?.value ?? null;
 
 const standingOf = (lines: Line[]) => ({
   dueDate: said(lines, (line) => line.dueDate),
   status: said(lines, (line) => line.status) ?? 'active',
 });
+
+function masteryAndHelpOf(lines: Line[]) {
+  const rule = said(lines, (line) => line.mastery) ?? DEFAULT_MASTERY;
+  const mostHelp = said(lines, (line) => line.mostHelp);
+  return {
+    mastery: { ...rule, mostHelp: mostHelp === ANY_HELP ? null : mostHelp },
+    tracksPrompts: mostHelp !== null || (!areExported(lines) && lines.some((line) => line.promptLevel)),
+  };
+}
 
 function levelsOf(lines: Line[], values: ValueReader) {
   const level = (column: 'baseline' | 'target') =>
@@ -50,13 +62,14 @@ function levelsOf(lines: Line[], values: ValueReader) {
 
 function goalOf(
   text: string,
-  lines: Line[],
+  written: Line[],
   iepId: string,
-  reading: Reading,
+  reading: IepReading,
 ): { goal: Goal; entries: Entry[] } {
-  const scale = scaleOf(lines);
+  const { timeUnit, ...scale } = scaleOf(written);
+  const lines = MEASURES[scale.measure ?? 'number'].perMinutes ? withObservedMinutes(written) : written;
   const values = valueReader(
-    scale.measure,
+    { measure: scale.measure, timeUnit },
     lines.flatMap((line) => line.score?.value ?? []),
     !areExported(lines),
   );
@@ -102,12 +115,10 @@ function goalOf(
     ...scale,
     direction,
     ...levels,
-    mastery:
-      agreed(
-        lines.map((line) => line.mastery),
-        ONE_GOAL_FIX,
-        JSON.stringify,
-      )?.value ?? DEFAULT_MASTERY,
+    ...masteryAndHelpOf(lines),
+    steps: said(lines, (line) => line.steps) ?? [],
+    intervals: said(lines, (line) => line.intervals),
+    instructionChanges: said(lines, (line) => line.instructionChanges) ?? [],
     instructions: null,
     dataSchedule: 'weekly',
     startDate: said(lines, (line) => line.goalStart),
@@ -130,7 +141,7 @@ function goalOf(
 }
 
 /** One IEP's goals in the sheet's order, with its entries, some of which may have no goal. */
-export function goalsAndEntriesOf(lines: Line[], iepId: string, reading: Reading) {
+export function goalsAndEntriesOf(lines: Line[], iepId: string, reading: IepReading) {
   const parts = readEach(byWording(lines, 'goal').values(), (part) => {
     const text = part[0]?.goal?.value;
     if (text) return goalOf(text, part, iepId, reading);

@@ -2,7 +2,7 @@ import { groupBy, type Group } from '../grouping';
 import { refuse } from '../problems';
 import type { Line } from './lines';
 
-type Key = 'studentKey' | 'iepKey' | 'goalKey' | 'objectiveKey';
+type Key = 'studentKey' | 'iepKey' | 'goalKey' | 'objectiveKey' | 'serviceKey';
 
 /** An export's keys tell apart what reads alike, such as two students of one name. */
 export const areExported = (lines: Line[]): boolean => lines.some((line) => line.studentKey);

@@ -4,15 +4,25 @@ import {
   GoalText,
   ObjectiveText,
   OptionalText,
+  ServiceInput,
   StudentInput,
   VoidInput,
 } from '@iep/domain';
 import type * as v from 'valibot';
 import { readArea, readDirection, readGrade, readMastery, readMeasure, readStatus } from '../cells/choices';
 import { dateOrderOf, readDate, type DateOrder } from '../cells/dates';
+import { readMostHelp, readPromptLevel, readTrials } from '../cells/help';
+import {
+  readAccommodations,
+  readBreaks,
+  readInstructionChanges,
+  readIntervals,
+  readSteps,
+  readTerms,
+} from '../cells/lists';
 import { missedReasonOf, readMark } from '../cells/marks';
 import { readExportedName, readName, type Name } from '../cells/names';
-import { hasDecimalComma, readMinutes } from '../cells/numbers';
+import { hasDecimalComma, readMinutes, readObservedMinutes } from '../cells/numbers';
 import { isDitto, meansNothing } from '../cells/words';
 import { checked, readEach, refuse, type Cell } from '../problems';
 import type { TableRow } from '../table';
@@ -20,8 +30,10 @@ import type { Column } from './columns';
 import type { Sheet } from './sheet';
 import type { Stated } from './stated';
 
-const DATE_COLUMNS = ['date', 'iepStart', 'iepEnd', 'goalStart', 'dueDate'] as const;
+const DATE_COLUMNS = ['date', 'iepStart', 'iepEnd', 'goalStart', 'dueDate', 'serviceEnd'] as const;
 const MARK_COLUMNS = ['score', 'baseline', 'target'] as const;
+
+const LONGEST_RECORDER = 60 + ' (by link)'.length;
 
 const textOf =
   <Schema extends v.GenericSchema>(schema: Schema) =>
@@ -75,22 +87,38 @@ function lineReader(sheet: Sheet, separator: string) {
     baseline: column('baseline', mark),
     target: column('target', mark),
     mastery: column('mastery', readMastery),
+    mostHelp: column('mostHelp', readMostHelp),
     date: dates('date'),
     score: column('score', (cell) => (missedReasonOf(cell.text) ? null : mark(cell))),
     missed: column('score', (cell) => missedReasonOf(cell.text) ?? null),
+    observedMinutes: column('observedMinutes', readObservedMinutes),
+    promptLevel: column('promptLevel', readPromptLevel),
     minutes: column('minutes', readMinutes),
+    missedMinutes: column('missedMinutes', readMinutes),
     note: column('note', textOf(EntryNote)),
-    recordedBy: column('recordedBy', textOf(OptionalText({ max: 60 }))),
+    recordedBy: column('recordedBy', textOf(OptionalText({ max: LONGEST_RECORDER }))),
     studentKey: column('studentKey', asWritten),
     iepKey: column('iepKey', asWritten),
     goalKey: column('goalKey', asWritten),
     objectiveKey: column('objectiveKey', asWritten),
+    serviceKey: column('serviceKey', asWritten),
+    sessionKey: column('sessionKey', asWritten),
+    missedKey: column('missedKey', asWritten),
     goalTitle: column('goalTitle', textOf(GoalInput.entries.title)),
     area: column('area', readArea),
     status: column('status', readStatus),
     goalStart: dates('goalStart'),
     dueDate: dates('dueDate'),
     voidReason: column('voidReason', textOf(VoidInput.entries.reason)),
+    steps: column('steps', readSteps),
+    intervals: column('intervals', readIntervals),
+    instructionChanges: column('instructionChanges', readInstructionChanges),
+    trials: column('trials', readTrials),
+    service: column('service', textOf(ServiceInput.entries.name)),
+    schedule: column('schedule', readTerms),
+    serviceEnd: dates('serviceEnd'),
+    accommodations: column('accommodations', readAccommodations),
+    breaks: column('breaks', readBreaks),
   };
   const attempts = column('attempts', asWritten);
 
@@ -127,7 +155,9 @@ export type Line = ReturnType<ReturnType<typeof lineReader>>;
 
 /** A row with a date and nothing else is a lesson still to come, and a note with no date is not about one. */
 export const isEntry = (line: Line): boolean =>
-  Boolean(line.score || line.missed || line.minutes?.value || (line.date && line.note));
+  Boolean(
+    line.score || line.missed || line.minutes?.value || (line.date && (line.note || line.accommodations)),
+  );
 
 export const linesOf = (sheet: Sheet, separator: string): Line[] =>
   readEach(sheet.rows, lineReader(sheet, separator));

@@ -9,6 +9,7 @@ import { goalsAndEntriesOf } from './goals';
 import { gradeOf } from './grades';
 import { iepsOf, type IepLines } from './ieps';
 import { isEntry, linesOf } from './lines';
+import { servicePlanOf } from './services';
 import { sheetOf } from './sheet';
 import { agreed, TWO_STUDENTS_FIX } from './stated';
 import { fullestName, studentsOf, type NamedLine } from './students';
@@ -25,7 +26,8 @@ function yearOf({ lines, ...dates }: IepLines, isLatest: boolean, reading: Readi
   );
   if (outside)
     reading.notices.push({ cell: outside.cell('date'), message: 'This date is outside the IEP’s dates.' });
-  return { iep, ...goalsAndEntriesOf(lines, iep.id, reading) };
+  const { tiesOf, ...plan } = servicePlanOf(lines, iep.id, reading.newId);
+  return { iep, ...plan, ...goalsAndEntriesOf(lines, iep.id, { ...reading, tiesOf }) };
 }
 
 function recordOf(lines: Group<NamedLine>, hasGoalColumn: boolean, reading: Reading): StudentRecord {
@@ -58,6 +60,10 @@ function recordOf(lines: Group<NamedLine>, hasGoalColumn: boolean, reading: Read
     members: [],
     ieps: years.map(({ iep }) => iep),
     goals: years.flatMap(({ goals }) => goals),
+    services: years.flatMap(({ services }) => services),
+    accommodations: years.flatMap(({ accommodations }) => accommodations),
+    breaks: lines.flatMap((line) => line.breaks?.value ?? []),
+    links: [],
     entries: years.flatMap(({ entries }) => entries).sort(compareEntries),
   };
 }

@@ -1,5 +1,6 @@
-import type { Measure, Scale } from '@iep/domain';
+import { MEASURES, type Measure, type Scale } from '@iep/domain';
 import type { Mark } from '../cells/marks';
+import { secondsPer } from '../cells/times';
 import { wordKey } from '../cells/words';
 import { quote, refuse } from '../problems';
 import type { Line } from './lines';
@@ -19,19 +20,22 @@ function isSameUnit(a: string, b: string): boolean {
   return abbreviates(a, b) || abbreviates(b, a);
 }
 
-function unitOf(lines: Line[], marks: Stated<Mark>[]): string | null {
+function unitOf(stated: Stated<string> | null, marks: Stated<Mark>[]): string | null {
   const written = marks.flatMap(({ value, cell }) =>
     value.kind === 'number' && value.unit ? { value: value.unit, cell } : [],
   );
-  const unit =
-    agreed(
-      lines.map((line) => line.unit),
-      ONE_GOAL_FIX,
-      wordKey,
-    ) ?? written[0];
+  const unit = stated ?? written[0];
   const other = unit && written.find(({ value }) => !isSameUnit(value, unit.value));
   if (other) contradict(other, unit, 'Use one unit for a goal.');
   return unit?.value ?? null;
+}
+
+/** Whether the marks are times: one is written like 2:30, or all are amounts of a unit of time. */
+function areTimes(marks: Stated<Mark>[], unit: string | null): boolean {
+  if (marks.some(({ value }) => value.kind === 'duration')) return true;
+  const isTime = ({ value }: Stated<Mark>) =>
+    value.kind === 'number' && secondsPer(value.unit ?? unit) !== null;
+  return marks.length > 0 && marks.every(isTime);
 }
 
 /** Plain numbers could be counts, ratings or percentages, so they name no measure. */
@@ -41,6 +45,8 @@ function inferredMeasure(
   unit: string | null,
 ): Measure | null {
   if (unit && /^(?:%|percent)/i.test(unit)) return 'percent';
+  const rate = [...scores, ...levels].find(({ value }) => value.kind === 'rate');
+  if (rate) refuse(rate.cell, 'Fill in Measure with “rate per minute” or “rate per hour”.');
   const plain = scores.find(({ value }) => value.kind === 'number');
   const telling = [...scores, ...levels].find(({ value }) => value.kind !== 'number');
   if (!telling) return unit ? 'number' : null;
@@ -56,14 +62,25 @@ function inferredMeasure(
   return scores.some(({ value }) => value.kind === 'trials') ? 'trials' : telling.value.kind;
 }
 
-export function scaleOf(lines: Line[]): Scale {
+/** `timeUnit` says what a plain number means as a time or a rate. */
+export function scaleOf(lines: Line[]): Scale & { timeUnit: string | null } {
   const scores = lines.map((line) => line.score).filter(isStated);
   const levels = lines.flatMap((line) => [line.target, line.baseline]).filter(isStated);
-  const unit = unitOf(lines, [...scores, ...levels]);
-  const measure =
+  const marks = [...scores, ...levels];
+  const statedUnit = agreed(
+    lines.map((line) => line.unit),
+    ONE_GOAL_FIX,
+    wordKey,
+  );
+  const timeUnit = statedUnit?.value ?? null;
+  const named =
     agreed(
       lines.map((line) => line.measure),
       ONE_GOAL_FIX,
-    )?.value ?? inferredMeasure(scores, levels, unit);
-  return { measure, unit: measure === 'number' ? unit : null };
+    )?.value ?? (areTimes(marks, timeUnit) ? 'duration' : null);
+  // One goal's times may be in different units.
+  if (named && MEASURES[named].inSeconds) return { measure: named, unit: null, timeUnit };
+  const unit = unitOf(statedUnit, marks);
+  const measure = named ?? inferredMeasure(scores, levels, unit);
+  return { measure, unit: measure === 'number' ? unit : null, timeUnit };
 }

@@ -19,6 +19,25 @@ describe('a score', () => {
     ['number', '52 wcpm', 52],
     ['number', '1,200', 1200],
     ['rating', '3/4', 3],
+    ['Rubric 0-3', '0', 0],
+    ['rating_1_5', '4/5', 4],
+    ['1 to 10 scale', '9', 9],
+    ['duration', '2:30', 150],
+    ['duration', ':45', 45],
+    ['duration', '1:02:30', 3750],
+    ['duration', '0:02:00', 120],
+    ['duration', '45 sec', 45],
+    ['duration', '4.1 minutes', 246],
+    ['duration', '2 min 30 sec', 150],
+    ['duration', '2m30s', 150],
+    ['duration', '0', 0],
+    ['latency', '2,5 s', 2.5],
+    ['rate', '6 in 20 min', 0.3],
+    ['rate', '0.3/min', 0.3],
+    ['rate per hour', '6 times in 20 minutes', 18],
+    ['rate per hour', '18', 18],
+    ['intervals', '16 of 20 intervals', 80],
+    ['task analysis', '5/7', 71],
     ['Yes/No', 'Y', 1],
     ['Yes/No', 'no', 0],
   ])('of a %s goal typed “%s” is %d', (Measure, typed, value) => {
@@ -41,7 +60,18 @@ describe('a score', () => {
     ['frequency', ['70%'], 'does not fit'],
     ['rating', ['5'], 'from 1 to 4'],
     ['number', ['1,200', '52,5'], 'could be 1200 or 1.2'],
-    ['number', ['2:30'], 'Write a score like'],
+    ['number', ['2:30'], 'does not fit'],
+    ['duration', ['5'], 'could be minutes or seconds'],
+    ['duration', ['2:30:00'], 'Retype it like'],
+    ['duration', ['2:30 AM'], 'Retype it like'],
+    ['duration', ['2:75'], 'Write a score like'],
+    ['duration', ['5 m'], 'does not fit'],
+    ['duration', ['25 hours'], 'up to 24 hours'],
+    ['rate', ['6', '3 in 20 min'], 'could be a count or a rate'],
+    ['rate', ['6 per hour'], 'does not fit'],
+    ['rate', ['6 in 0 min'], 'from 0.01'],
+    ['', ['6 in 20 min'], 'Fill in Measure'],
+    ['rubric 0-3', ['4'], 'from 0 to 3'],
     ['', ['7', '70%'], 'fill in Measure'],
   ])('of a “%s” goal typed %j is refused', (Measure, scores, cause) => {
     const message = refusalOf(...scoreSheet(scores, { Measure }));
@@ -61,7 +91,35 @@ describe('a score', () => {
     expect(recordWith(['52 wcpm'], { Unit: 'words correct per minute' }).goals[0].unit).toBe(
       'words correct per minute',
     );
-    expect(refusalOf(...scoreSheet(['3 min', '40 sec']))).toContain('Use one unit');
+    expect(refusalOf(...scoreSheet(['3 min', '40 sec'], { Measure: 'number' }))).toContain('Use one unit');
+  });
+
+  it('takes a time’s unit and a rate’s minutes from a column', () => {
+    const { goals, entries } = recordWith(['2.5', '40 sec'], {
+      Measure: 'duration',
+      Unit: 'minutes',
+      Target: '10',
+    });
+    expect([goals[0].target, ...entries.map(({ value }) => value)]).toEqual([600, 150, 40]);
+    expect(refusalOf(...scoreSheet(['6'], { Measure: 'rate', Unit: 'per hour' }))).toContain('does not fit');
+    expect(refusalOf(...scoreSheet(['2:30'], { Unit: 'hours' }))).toContain('could be hours or minutes');
+    expect(
+      recordWith(['6'], { Measure: 'rate per hour', 'Observed minutes': '20 min' }).entries,
+    ).toMatchObject([{ value: 18, count: 6, observedMinutes: 20 }]);
+  });
+
+  it('is a count, whatever minutes were observed, unless its goal is a rate', () => {
+    expect(recordWith(['6'], { Measure: 'count', 'Observed minutes': '20' }).entries[0].value).toBe(6);
+  });
+
+  it('keeps the help that was given, and the most that the goal allows', () => {
+    const { goals, entries } = recordWith(['8/10', 'absent'], {
+      'Prompt level': 'Hand over hand',
+      'Most help': 'verbal prompts',
+    });
+    expect(goals[0]).toMatchObject({ tracksPrompts: true, mastery: { mostHelp: 'verbal' } });
+    expect(entries.map(({ promptLevel }) => promptLevel)).toEqual(['full_physical', null]);
+    expect(refusalOf(...scoreSheet(['8/10'], { 'Prompt level': 'V' }))).toContain('Verbal, Visual');
   });
 });
 
@@ -72,6 +130,11 @@ describe('a row without a score', () => {
       [null, 'student_absent'],
       [null, 'student_refused'],
     ]);
+  });
+
+  it('has missed minutes only if it was missed', () => {
+    expect(recordWith(['absent'], { 'Missed minutes': '30' }).entries[0].missedMinutes).toBe(30);
+    expect(refusalOf(...scoreSheet(['7/10'], { 'Missed minutes': '30' }))).toContain('Only a missed session');
   });
 
   it('keeps its minutes', () => {
@@ -96,6 +159,8 @@ describe('a missing measure', () => {
     [['70'], { Target: '80%' }, 'percent'],
     [['Y', 'N'], {}, 'yes_no'],
     [['52 wcpm', '58'], {}, 'number'],
+    [['2:30', '45 sec'], {}, 'duration'],
+    [['3 min', '40 sec'], {}, 'duration'],
     [['1', '0', '3'], {}, null],
     [[''], {}, null],
   ])('with %j and %j is %s', (scores, cells, measure) => {
