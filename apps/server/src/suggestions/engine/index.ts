@@ -1,6 +1,7 @@
 import { MEASURES, type SuggestionRequest } from '@iep/domain';
-import { consistencyIn, partOf, withCriterion, type Scoring } from './criterion';
+import { consistencyIn, withCriterion } from './criterion';
 import { capitalized, mended } from './grammar';
+import { partOf, type Scoring } from './level-phrase';
 import { courseOf, LESSENS, STEP_COUNT } from './levels';
 import { matchSkill } from './match-skill';
 import { readGoal } from './read-goal';
@@ -28,9 +29,14 @@ export function suggestObjectives(given: SuggestionRequest): { text: string; tar
     consistency: consistencyIn((stated?.outOf ? stated.after : goal.behavior) ?? ''),
   };
 
-  // A count, a rate or a drop belongs to the goal's own task, and means nothing for an easier one.
-  const { bounded } = MEASURES[request.measure];
-  const scoresAnyTask = bounded && direction === 'increase' && !LESSENS.test(goal.behavior ?? '');
+  // A count, a time, named steps or a drop belongs to the goal's own task, and means nothing for an easier one.
+  const { bounded, kind } = MEASURES[request.measure];
+  const scoresAnyTask =
+    bounded &&
+    kind !== 'task_analysis' &&
+    kind !== 'interval' &&
+    direction === 'increase' &&
+    !LESSENS.test(goal.behavior ?? '');
   const task = finalStep(goal, skill, scoresAnyTask);
   const leadUps = skill && scoresAnyTask ? leadUpSteps(goal, skill) : [];
   const countsPrompts =

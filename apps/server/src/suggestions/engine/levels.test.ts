@@ -1,11 +1,11 @@
-import { MEASURE_NAMES, MEASURES, type Direction } from '@iep/domain';
+import { MEASURES, type Direction } from '@iep/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { requestFor } from './testing/goals';
+import { MEASURES_TO_TRY, requestFor } from './testing/goals';
 import { LABELED_GOALS } from './testing/labeled-goals';
 import { soundObjectives } from './testing/sound-objectives';
 
-const scales = fc.constantFrom(...MEASURE_NAMES).chain((measure) => {
+const scales = fc.constantFrom(...MEASURES_TO_TRY).chain((measure) => {
   const { min, max, wholeScores, hasUnit } = MEASURES[measure];
   const whole = fc.oneof(fc.integer({ min, max }), fc.integer({ min, max: Math.min(max, 12) }));
   const level = wholeScores
@@ -53,7 +53,7 @@ test('so do jumbled words and any other text', () => {
 test.each(['1 ', 'a', ', ', 'will ', 'by the ', 'from 1 to ', '*a', '(', 'with no ', '/r/ ', '😀'])(
   'so does %j to the length limit',
   (part) => {
-    for (const measure of MEASURE_NAMES)
+    for (const measure of MEASURES_TO_TRY)
       soundObjectives(requestFor(`The student will read ${part.repeat(1970 / part.length)}`, measure));
   },
 );

@@ -1,4 +1,11 @@
-import { directionSign, MEASURES, type Direction, type Measure, type SuggestionRequest } from '@iep/domain';
+import {
+  directionSign,
+  MEASURES,
+  type Direction,
+  type Measure,
+  type MeasureKind,
+  type SuggestionRequest,
+} from '@iep/domain';
 import type { GoalWords } from './read-goal';
 import type { StatedLevel } from './mentions';
 import { statedBaseline, statedGain, statedLevel } from './stated-level';
@@ -11,16 +18,27 @@ export interface Course {
   levels: number[];
 }
 
-const DEFAULT_TARGETS: Record<Measure, Record<Direction, number>> = {
+const DEFAULT_TARGETS: Record<Exclude<MeasureKind, 'rating'>, Record<Direction, number>> = {
   trials: { increase: 80, decrease: 10 },
   percent: { increase: 80, decrease: 10 },
   frequency: { increase: 5, decrease: 1 },
   number: { increase: 10, decrease: 2 },
-  rating_1_4: { increase: 3, decrease: 2 },
   yes_no: { increase: 1, decrease: 0 },
+  duration: { increase: 600, decrease: 120 },
+  latency: { increase: 30, decrease: 10 },
+  rate: { increase: 5, decrease: 1 },
+  interval: { increase: 80, decrease: 20 },
+  task_analysis: { increase: 80, decrease: 10 },
 };
 
-export const isShare = (measure: Measure) => measure === 'trials' || measure === 'percent';
+/** On a rubric it is most of the way along: 3 of 4, or 4 of 5. */
+function defaultTarget(measure: Measure, direction: Direction): number {
+  const { kind, min, max } = MEASURES[measure];
+  if (kind !== 'rating') return DEFAULT_TARGETS[kind][direction];
+  return Math.round(min + (max - min) * (direction === 'increase' ? 0.7 : 0.3));
+}
+
+export const isShare = (measure: Measure) => MEASURES[measure].hasTrials ?? measure === 'percent';
 export const LESSENS = /^(?:\w+ly )?(?:reduce|decrease|lower|limit|eliminate)\b/i;
 const AVOIDS = /^(?:not|refrain|avoid)\b|\b(?:no|zero) (?:instances|incidents)\b/i;
 
@@ -31,6 +49,8 @@ function directionIn(goal: GoalWords, request: SuggestionRequest, stated: Stated
   if (stated?.direction) return stated.direction;
   if (request.target === 0 || /\b(?:error|miscue|prompt|incident)/i.test(request.unit ?? ''))
     return 'decrease';
+  if (request.measure === 'latency')
+    return /^(?:wait|pause|increase)\b/.test(behavior) ? 'increase' : 'decrease';
   if (MEASURES[request.measure].bounded) {
     const level = request.target ?? stated?.value ?? 0;
     return LESSENS.test(behavior) && level <= 50 ? 'decrease' : 'increase';
@@ -40,8 +60,11 @@ function directionIn(goal: GoalWords, request: SuggestionRequest, stated: Stated
 
 function defaultBaseline(measure: Measure, target: number, direction: Direction): number {
   const sign = directionSign(direction);
+  const { kind, bounded, min, max } = MEASURES[measure];
   if (isShare(measure)) return sign > 0 ? Math.max(target - 40, target / 5) : target + 40;
-  if (MEASURES[measure].bounded) return target - 2 * sign;
+  if (bounded) return target - sign * Math.max(2, (max - min) / 2);
+  if (sign < 0 && target > 0 && (kind === 'rate' || kind === 'latency')) return 3 * target;
+  if (sign < 0 && MEASURES[measure].inSeconds) return Math.max(60, 2 * target);
   if (sign < 0) return target + Math.max(4, target);
   return target * (target >= 30 ? 0.6 : 0.2);
 }
@@ -50,19 +73,29 @@ function defaultBaseline(measure: Measure, target: number, direction: Direction)
 function spacingFor(measure: Measure, baseline: number, target: number, outOf: number | null): number {
   const stride = Math.abs(target - baseline) / STEP_COUNT;
   if (outOf && 100 % outOf === 0 && 100 / outOf <= stride) return 100 / outOf;
-  const mayBeFraction = !MEASURES[measure].wholeScores && ![baseline, target].every(Number.isInteger);
-  const spacings = [1000, 100, 5, 1, ...(mayBeFraction ? [0.5, 0.1, 0.01] : [])];
-  return spacings.find((spacing) => spacing * (spacing > 5 ? 2 : 1) <= stride) ?? Math.min(...spacings);
+  const { kind, wholeScores, inSeconds } = MEASURES[measure];
+  const mayBeFraction =
+    (kind === 'rate' && stride < 0.75) || (!wholeScores && ![baseline, target].every(Number.isInteger));
+  const spacings = [
+    ...(inSeconds ? [300, 60, 30, 15] : [1000, 100]),
+    5,
+    1,
+    ...(mayBeFraction ? [0.5, 0.1, 0.01] : []),
+  ];
+  return (
+    spacings.find((spacing) => spacing * (spacing > 5 && !inSeconds ? 2 : 1) <= stride) ??
+    Math.min(...spacings)
+  );
 }
 
 /** The request's numbers come first, then those in the text, then defaults. */
 export function courseOf(goal: GoalWords, request: SuggestionRequest, own: StatedLevel | null): Course {
   const { measure } = request;
-  const { min, max, valueNames, wholeScores } = MEASURES[measure];
+  const { min, max, valueNames, wholeScores, perMinutes } = MEASURES[measure];
   const inRange = (level: number) => Math.min(max, Math.max(min, level));
   const stated = own ?? statedLevel(goal.text.slice(goal.text.search(/[.;] |$/)), request);
   const knownTarget = request.target ?? stated?.value ?? null;
-  const known = request.baseline ?? statedBaseline(goal.text, isShare(measure));
+  const known = request.baseline ?? statedBaseline(goal.text, measure);
   const byNumbers =
     known === null || knownTarget === null || known === knownTarget
       ? null
@@ -72,11 +105,11 @@ export function courseOf(goal: GoalWords, request: SuggestionRequest, own: State
   const direction = request.direction ?? byNumbers ?? directionIn(goal, request, stated);
   const sign = directionSign(direction);
 
-  let target = knownTarget ?? DEFAULT_TARGETS[measure][direction];
+  let target = knownTarget ?? defaultTarget(measure, direction);
   if (knownTarget === null && known !== null) {
     const beyond = MEASURES[measure].bounded
       ? known + (sign * max) / 5
-      : known + sign * (statedGain(goal.behavior ?? '', known) ?? known / 2);
+      : known + sign * (statedGain(goal.behavior ?? '', known, measure) ?? known / 2);
     const further = sign > 0 ? Math.ceil(beyond) : Math.floor(beyond);
     const isDefaultFurther = sign * (target - further) > 0 && (MEASURES[measure].bounded || known === 0);
     if (!isDefaultFurther) target = further;
@@ -85,7 +118,8 @@ export function courseOf(goal: GoalWords, request: SuggestionRequest, own: State
   if (valueNames) return { direction, levels: Array.from({ length: STEP_COUNT }, () => target) };
 
   // A baseline already at or past the target leaves only help to fade.
-  const baseline = inRange(known ?? Math.round(defaultBaseline(measure, target, direction)));
+  const usual = defaultBaseline(measure, target, direction);
+  const baseline = inRange(known ?? (perMinutes ? usual : Math.round(usual)));
   const start = sign * (target - baseline) > 0 ? baseline : target;
   const spacing = spacingFor(measure, start, target, own?.outOf ?? null);
   const firstPastStart = sign * (Math.floor((sign * start) / spacing + 1e-9) + 1) * spacing;

@@ -1,6 +1,7 @@
-import { trialsPercent, type SuggestionRequest } from '@iep/domain';
+import { MEASURES, trialsPercent, type Measure, type SuggestionRequest } from '@iep/domain';
 import { NUMBER, pattern, readNumber } from './grammar';
 import { follows, mentionsIn, type Mention, type StatedLevel } from './mentions';
+import { asRate, asTime, baselineSeconds, inPlaceOfCount, likeliest } from './times';
 
 const OCCASIONS =
   /^ (?:[\w-]+ ){0,2}(?:sessions|days|weeks|probes|observations|samples|timings|periods|occasions|months|data)\b/i;
@@ -34,13 +35,13 @@ function shareIn(mentions: Mention[], { target, direction }: SuggestionRequest):
   );
 }
 
-function ratingIn(mentions: Mention[]): Mention | undefined {
+function ratingIn(mentions: Mention[], highest: number): Mention | undefined {
   const found = mentions.find(
     (one) =>
       !one.isPercent &&
-      one.value <= 4 &&
+      one.value <= highest &&
       !OCCASIONS.test(one.after) &&
-      !/^ (?:\w+ )?(?:trials|opportunities|times)\b|^-point/i.test(one.after) &&
+      !/^ (?:\w+ )?(?:trials|opportunities|times)\b|^-(?:point|to|\d)/i.test(one.after) &&
       (follows(/\b(?:scor\w+|rating|rated|earn\w*|level)(?: of)?(?: at least)?(?: an?)? $/i, one) ||
         /^(?: points)?(?: or \w+)? on (?:[\w’'-]+ ){1,4}(?:rubric|scale)/i.test(one.after)),
   );
@@ -87,12 +88,27 @@ export function statedLevel(text: string, request: SuggestionRequest): StatedLev
       !follows(/\b(?:from|baseline|currently)\b(?:(?! to )[a-z :=]){0,20}$/i, one) ||
       (!/^[^,]{0,50}? to |^\W*$/.test(one.after) && !follows(/baseline|currently/i, one)),
   );
-  switch (request.measure) {
+  const { kind, max, perMinutes = 1 } = MEASURES[request.measure];
+  switch (kind) {
     case 'trials':
     case 'percent':
+    case 'interval':
+    case 'task_analysis':
       return shareIn(mentions, request) ?? null;
-    case 'rating_1_4':
-      return ratingIn(mentions) ?? null;
+    case 'rating':
+      return ratingIn(mentions, max) ?? null;
+    case 'duration':
+    case 'latency':
+      return likeliest(mentions, request.target, asTime) ?? null;
+    case 'rate':
+      return (
+        likeliest(
+          mentions,
+          request.target,
+          (amount, after) =>
+            asRate(amount, after, perMinutes) ?? inPlaceOfCount(request.target ?? amount, after, perMinutes),
+        ) ?? null
+      );
     case 'frequency':
     case 'number':
       return amountIn(mentions, request) ?? null;
@@ -101,14 +117,21 @@ export function statedLevel(text: string, request: SuggestionRequest): StatedLev
   }
 }
 
-export function statedBaseline(text: string, isShare: boolean): number | null {
+export function statedBaseline(text: string, measure: Measure): number | null {
   const found = BASELINE.exec(text);
   if (!found?.[1]) return null;
   const after = text.slice(found.index + found[0].length);
   const isClear = !/^from/i.test(found[0]) || /baseline/i.test(found[0]) || /^[^,]{0,50}? to /.test(after);
   if (!isClear) return null;
   const [value, whole] = [readNumber(found[1]), found[2] ? readNumber(found[2]) : 0];
-  if (!isShare) return after.startsWith('%') ? null : value;
+  const { kind, hasTrials, inSeconds, perMinutes } = MEASURES[measure];
+  if (inSeconds) return baselineSeconds(value, after);
+  // In "from 6 to 2 times in 20 minutes", the first number borrows the second's time.
+  if (perMinutes)
+    return (
+      asRate(value, after.replace(/^(?: [a-z-]+){0,2} to [a-z ]*[\d.]+/i, ''), perMinutes)?.value ?? null
+    );
+  if (!hasTrials && kind !== 'percent') return after.startsWith('%') ? null : value;
   return whole ? trialsPercent(value, whole) : after.startsWith('%') ? value : null;
 }
 
@@ -117,9 +140,11 @@ export const GAIN = pattern(
 );
 
 /** The change that a goal such as "increase fluency by 30 wcpm" asks for, from its baseline. */
-export function statedGain(behavior: string, baseline: number): number | null {
-  const [, amount, percent] =
+export function statedGain(behavior: string, baseline: number, measure: Measure): number | null {
+  const [gain = '', amount, percent] =
     (/^(?:increase|improve|reduce|decrease)\b/.test(behavior) && GAIN.exec(behavior)) || [];
   if (!amount) return null;
-  return percent ? Math.round((baseline * readNumber(amount)) / 100) : readNumber(amount);
+  if (percent) return Math.round((baseline * readNumber(amount)) / 100);
+  if (!MEASURES[measure].inSeconds) return readNumber(amount);
+  return asTime(readNumber(amount), gain.slice(gain.indexOf(amount) + amount.length))?.value ?? null;
 }

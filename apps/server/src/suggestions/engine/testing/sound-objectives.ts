@@ -10,11 +10,20 @@ import {
 import * as v from 'valibot';
 import { expect } from 'vitest';
 import { suggestObjectives } from '..';
+import { isShare } from '../levels';
+
+const SPOKEN_TIME = /(?=\d)(?:(\d+) hours? ?)?(?:(\d+) minutes? ?)?(?:([\d.]+) seconds?)?/g;
 
 function statesLevel(text: string, level: number, { measure }: SuggestionRequest): boolean {
   if (measure === 'yes_no') return true;
+  if (MEASURES[measure].inSeconds) {
+    return [...text.matchAll(SPOKEN_TIME)].some(
+      ([found, hours = 0, minutes = 0, seconds = 0]) =>
+        found && Math.abs(3600 * Number(hours) + 60 * Number(minutes) + Number(seconds) - level) < 1e-6,
+    );
+  }
   const numbers: string[] = text.match(/\d+(?:[,.]\d+)*%?/g) ?? [];
-  if (measure !== 'trials' && measure !== 'percent') return numbers.includes(formatNumber(level));
+  if (!isShare(measure)) return numbers.includes(formatNumber(level));
   const ratios = [...text.matchAll(/(\d+) of (\d+)/g)].map(([, part, whole]) =>
     trialsPercent(Number(part), Number(whole)),
   );
