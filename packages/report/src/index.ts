@@ -1,6 +1,7 @@
 export { chartOf, type Chart } from './chart/chart-data';
 export { describeChart } from './chart/describe-chart';
-export type { Ink, Stroke } from './chart/drawing';
+export type { Position, Stroke } from './chart/drawing';
+export { distance } from './chart/geometry';
 export { layOutChart } from './chart/lay-out-chart';
 export { layOutSparkline } from './chart/lay-out-sparkline';
 export { reportFileName, serviceLogFileName } from './file-name';

@@ -6,7 +6,10 @@ import {
   isScored,
   NO_SCORE,
   needsSetup,
+  rateScore,
   scoreIn,
+  stepResults,
+  sum,
   totalMinutes,
   type Area,
   type CalendarDate,
@@ -18,6 +21,7 @@ import {
   type Progress,
   type ReportOptions,
   type Score,
+  type StepResult,
   type StudentRecord,
   type Summary,
 } from '@iep/domain';
@@ -42,6 +46,10 @@ export interface ReportProgress extends Chart, Omit<Summary, 'latest'> {
   text: string;
   status: GoalStatus;
   latest: { date: CalendarDate; value: number } | null;
+  /** For a rate: every count over every observed minute. */
+  pooledRate: Score | null;
+  intervals: Goal['intervals'];
+  steps: StepResult[];
   mastery: Mastery;
   entries: ReportEntry[];
 }
@@ -79,6 +87,14 @@ function reportEntry(record: StudentRecord, entry: Entry, { includeEntryNotes }:
   };
 }
 
+function pooledRate({ aim, entries }: Progress): Score | null {
+  const scores = entries.filter(isScored);
+  if (!aim.measure || scores.length === 0 || scores.some(({ observedMinutes }) => !observedMinutes))
+    return null;
+  const total = (field: 'count' | 'observedMinutes') => sum(scores.map((score) => score[field] ?? 0));
+  return rateScore(aim.measure, total('count'), total('observedMinutes'));
+}
+
 function reportGoal(record: StudentRecord, goal: Goal, options: ReportOptions): ReportGoal {
   const reportProgress = (progress: Progress, { text, status }: Pick<Goal, 'text' | 'status'>) => {
     const { latest, ...summary } = progress.summary;
@@ -88,6 +104,9 @@ function reportGoal(record: StudentRecord, goal: Goal, options: ReportOptions): 
       text,
       status,
       latest: latest && { date: latest.sessionDate, value: latest.value },
+      pooledRate: pooledRate(progress),
+      intervals: goal.intervals,
+      steps: stepResults(progress.entries, goal.steps),
       mastery: progress.mastery,
       entries: progress.entries.map((entry) => reportEntry(record, entry, options)),
     };

@@ -1,31 +1,52 @@
-import type { Aim, CalendarDate, Progress } from '@iep/domain';
+import {
+  addDays,
+  independentTrials,
+  isWithin,
+  trialsPercent,
+  type Aim,
+  type CalendarDate,
+  type DateRange,
+  type Progress,
+  type ScoredEntry,
+} from '@iep/domain';
 
 export interface ChartPoint {
   date: CalendarDate;
   value: number;
   /** From before the chosen range. It is drawn for context, and counts in none of the range's figures. */
   earlier: boolean;
+  /** The percent that was correct with no prompt, where help was noted by trial. */
+  independent: number | null;
+  /** Whether a prompt was noted for the entry as a whole. */
+  prompted: boolean;
 }
 
 export interface Chart {
   aim: Aim;
   /** Oldest first. */
   points: ChartPoint[];
+  trend: Progress['trend'];
 }
 
-export function chartOf({ aim, scores, summary }: Progress): Chart {
-  const earlierCount = scores.length - summary.scored;
+function pointOf(score: ScoredEntry, earlier: boolean): ChartPoint {
+  const { sessionDate, value, attempts, promptLevel } = score;
+  const independent = independentTrials(score);
   return {
-    aim,
-    points: scores.map(({ sessionDate, value }, index) => ({
-      date: sessionDate,
-      value,
-      earlier: index < earlierCount,
-    })),
+    date: sessionDate,
+    value,
+    earlier,
+    independent: independent !== null && attempts ? trialsPercent(independent, attempts) : null,
+    prompted: promptLevel !== null && promptLevel !== 'independent',
   };
 }
 
-type Level = Pick<ChartPoint, 'date' | 'value'>;
+/** Its points are `scores`, one for one. */
+export function chartOf({ aim, scores, summary, trend }: Progress): Chart {
+  const earlierCount = scores.length - summary.scored;
+  return { aim, trend, points: scores.map((score, index) => pointOf(score, index < earlierCount)) };
+}
+
+export type Level = Pick<ChartPoint, 'date' | 'value'>;
 
 /** Null when there is no path to draw: an end is unset, or the goal is to hold a level. */
 export function aimLineOf({ baseline, target, startDate, dueDate }: Aim): [Level, Level] | null {
@@ -34,6 +55,20 @@ export function aimLineOf({ baseline, target, startDate, dueDate }: Aim): [Level
     { date: startDate, value: baseline },
     { date: dueDate, value: target },
   ];
+}
+
+/** From the goal's start to its due date, widened to take in any score outside them. */
+export function datesOf({ aim, points }: Chart): DateRange {
+  const { startDate, dueDate } = aim;
+  const dates = [dueDate, ...points.map(({ date }) => date)];
+  const from = dates.reduce((a, b) => (a < b ? a : b), startDate);
+  return { from, to: dates.reduce((a, b) => (a > b ? a : b), addDays(from, 1)) };
+}
+
+/** The changes of instruction that fall within the chart. */
+export function changesOf(chart: Chart): Aim['instructionChanges'] {
+  const dates = datesOf(chart);
+  return chart.aim.instructionChanges.filter(({ date }) => isWithin(date, dates));
 }
 
 export interface Extent {

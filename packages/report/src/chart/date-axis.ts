@@ -9,17 +9,8 @@ import {
   type CalendarDate,
   type DateRange,
 } from '@iep/domain';
-import type { Chart } from './chart-data';
 import { label, lineHeightOf, type Box, type Label, type Lettering } from './drawing';
 import { linearScale } from './scale';
-
-/** From the goal's start to its due date, widened to take in any score outside them. */
-export function datesOf({ aim, points }: Chart): DateRange {
-  const { startDate, dueDate } = aim;
-  const dates = [dueDate, ...points.map(({ date }) => date)];
-  const from = dates.reduce((a, b) => (a < b ? a : b), startDate);
-  return { from, to: dates.reduce((a, b) => (a > b ? a : b), addDays(from, 1)) };
-}
 
 export function dateScale({ from, to }: DateRange, left: number, right: number) {
   const scale = linearScale([dayNumber(from), dayNumber(to)], [left, right]);

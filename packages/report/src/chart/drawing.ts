@@ -18,9 +18,10 @@ export interface Pen {
   dash?: [on: number, off: number];
 }
 
-/** An SVG path, stroked with round ends and corners and never filled. */
+/** An SVG path, stroked with round ends and corners. */
 export interface Stroke extends Pen {
   path: string;
+  fill?: Ink;
 }
 
 export interface Label {
@@ -34,8 +35,13 @@ export interface Label {
 }
 
 export interface Drawing {
+  height: number;
   strokes: Stroke[];
   labels: Label[];
+  /** What did not fit in the chart, to be set as text under it. */
+  notes: string[];
+  /** Where each of the chart's points is. */
+  points: Position[];
 }
 
 export interface Lettering {
@@ -51,9 +57,13 @@ export const PENS = {
   baseline: { ink: 'muted', width: 1.25, dash: [0.1, 3.5] },
   aim: { ink: 'muted', width: 1.25, dash: [5, 5] },
   scores: { ink: 'accent', width: 1.5 },
+  independent: { ink: 'muted', width: 0.9 },
+  trend: { ink: 'text', width: 2 },
+  change: { ink: 'text', width: 0.9, dash: [2, 3] },
+  leader: { ink: 'muted', width: 0.6 },
 } satisfies Record<string, Pen>;
 
-const coordinates = ([x, y]: Position) => `${x.toFixed(1)},${y.toFixed(1)}`;
+export const coordinates = ([x, y]: Position) => `${x.toFixed(1)},${y.toFixed(1)}`;
 
 export const lines = (pen: Pen, ...runs: Position[][]): Stroke => ({
   ...pen,

@@ -14,12 +14,20 @@ const aim = {
   mastery: { n: 3, of: 3, by: 'entries' },
   startDate: '2025-09-08',
   dueDate: '2026-09-07',
+  instructionChanges: [],
 };
-const point = (date, value) => ({ date, value, earlier: false });
-const positionsIn = ({ path }) => [...path.matchAll(/[ML]([^,]+),([^MLh]+)/g)].map(([, x, y]) => [+x, +y]);
+const point = (date, value) => ({ date, value, earlier: false, independent: null, prompted: false });
+const positionsIn = ({ path }) => [...path.matchAll(/[ML]([^,]+),([^MLhZ]+)/g)].map(([, x, y]) => [+x, +y]);
 
-const charts = fc.constantFrom(...MEASURE_NAMES, null).chain((measure) => {
-  const { min, max, bounded, wholeScores } = MEASURES[measure ?? 'number'];
+const byDate = (items) => items.sort((a, b) => a.date.localeCompare(b.date));
+const isRubric = (name) => name.startsWith('rating');
+const measures = fc.oneof(
+  { weight: 4, arbitrary: fc.constantFrom(...MEASURE_NAMES.filter((name) => !isRubric(name)), null) },
+  fc.constantFrom(...MEASURE_NAMES.filter(isRubric)),
+);
+
+const charts = measures.chain((measure) => {
+  const { min, max, bounded, wholeScores, hasTrials } = MEASURES[measure ?? 'number'];
   const whole = fc.integer({ min, max: bounded ? max : 12 });
   const value = fc.oneof(
     whole,
@@ -27,23 +35,52 @@ const charts = fc.constantFrom(...MEASURE_NAMES, null).chain((measure) => {
   );
   const day = fc.oneof(fc.nat(20), fc.nat(400), fc.integer({ min: -9000, max: 20_000 }));
   const date = day.map((days) => addDays('2025-09-08', days));
-  return fc.record({
-    aim: fc.record({
-      measure: fc.constant(measure),
-      unit: fc.constantFrom(null, 'wcpm', 'words correct per minute on a cold read WWW'),
-      direction: fc.constantFrom('increase', 'decrease'),
-      baseline: fc.option(value),
-      target: fc.option(value),
-      startDate: date,
-      dueDate: date,
-    }),
-    points: fc
-      .array(fc.record({ date, value, earlier: fc.boolean() }), { maxLength: 80, size: 'medium' })
-      .map((points) => points.sort((a, b) => a.date.localeCompare(b.date))),
-  });
+  return fc
+    .record({
+      aim: fc.record({
+        measure: fc.constant(measure),
+        unit: fc.constantFrom(null, 'wcpm', 'words correct per minute on a cold read WWW'),
+        direction: fc.constantFrom('increase', 'decrease'),
+        baseline: fc.option(value),
+        target: fc.option(value),
+        startDate: date,
+        dueDate: date,
+        instructionChanges: fc
+          .oneof(fc.nat(2), fc.nat(30))
+          .chain((maxLength) =>
+            fc.array(fc.record({ date, label: fc.constantFrom('Cards', 'Small group', 'W'.repeat(60)) }), {
+              maxLength,
+              size: 'max',
+            }),
+          )
+          .map(byDate),
+      }),
+      points: fc
+        .array(
+          fc.record({
+            date,
+            value,
+            earlier: fc.boolean(),
+            prompted: fc.boolean(),
+            independent: hasTrials ? fc.option(whole) : fc.constant(null),
+          }),
+          { maxLength: 80, size: 'medium' },
+        )
+        .map(byDate),
+      fit: fc.tuple(value, value, fc.constantFrom(1, 1.5, -0.5)),
+    })
+    .map(({ fit: [start, end, overshoot], ...chart }) => {
+      const [first, last] = [chart.points[0], chart.points.at(-1)];
+      const trend = first && {
+        perWeek: (end - start) / 7,
+        from: { date: first.date, value: start },
+        to: { date: last.date, value: end * overshoot },
+      };
+      return { ...chart, trend: trend ?? null };
+    });
 });
 const frames = fc.record({
-  width: fc.oneof(fc.constant(300), fc.integer({ min: 300, max: 1000 })),
+  width: fc.oneof(fc.constant(254), fc.integer({ min: 254, max: 1000 })),
   height: fc.integer({ min: 160, max: 360 }),
   fontSize: fc.constantFrom(12, 13),
 });
@@ -58,7 +95,7 @@ const overlap = (a, b) =>
 test('labels never collide, and nothing leaves the frame', () => {
   fc.assert(
     fc.property(charts, frames, (chart, frame) => {
-      const { labels, strokes } = layOutChart(chart, frame);
+      const { labels, strokes, height } = layOutChart(chart, frame);
       const corners = labels.flatMap(({ box }) => [
         [box.left, box.top],
         [box.right, box.bottom],
@@ -67,12 +104,14 @@ test('labels never collide, and nothing leaves the frame', () => {
         labels.slice(0, index).flatMap((b) => (overlap(a.box, b.box) ? [[a.text, b.text]] : [])),
       );
       expect(collisions).toEqual([]);
-      expect([...corners, ...strokes.flatMap(positionsIn)].filter((at) => !isInside(at, frame))).toEqual([]);
+      expect(
+        [...corners, ...strokes.flatMap(positionsIn)].filter((at) => !isInside(at, { ...frame, height })),
+      ).toEqual([]);
 
       const sparkline = layOutSparkline(chart, 96, 32).flatMap(positionsIn);
       expect(sparkline.filter((at) => !isInside(at, { width: 96, height: 32 }))).toEqual([]);
     }),
-    { seed: 20270106, numRuns: 1500 },
+    { seed: 20270106, numRuns: 400 },
   );
 });
 

@@ -1,26 +1,29 @@
-import type { Aim } from '@iep/domain';
 import { WORDS } from '../words';
-import { aimLineOf, type Chart, type ChartPoint } from './chart-data';
-import { dateAxis, dateScale, datesOf } from './date-axis';
+import { caption } from './caption';
+import { changeLabels } from './change-labels';
+import { aimLineOf, changesOf, datesOf, type Chart, type Level } from './chart-data';
+import { dateAxis, dateScale } from './date-axis';
 import {
-  dots,
   label,
   lineHeightOf,
   lines,
   PENS,
-  shortenToFit,
   visible,
   type Drawing,
   type Lettering,
   type Position,
-  type Stroke,
 } from './drawing';
-import { aimLabel, levelLabels } from './line-labels';
+import { grown, lineAround } from './geometry';
+import { legend } from './legend';
+import { levelLabels, levelsOf } from './level-labels';
+import { plotLabels, type NamedLine } from './plot-labels';
 import { linearScale } from './scale';
-import { formatLevel, valueAxis } from './value-axis';
+import { scoreSeries, trendLine } from './series';
+import { formatTick, valueAxis } from './value-axis';
 
 export interface ChartFrame {
   width: number;
+  /** Changes of instruction add a row to it, and so does a legend. */
   height: number;
   fontSize: number;
   /** Exact widths, where the typeface is known. */
@@ -34,77 +37,105 @@ const NARROW = 440;
 /** In ems, and generous for the system typefaces of phones and browsers. */
 function estimatedWidth(text: string): number {
   const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
-  return 0.6 * text.length - 0.28 * count(/[ .,ijl]/g) + 0.4 * count(/[%mwMW]|[^ -\u024f]/g);
+  return 0.6 * text.length - 0.28 * count(/[ .,ijl]/g) + 0.4 * count(/[%mwMW]|[^ -\u024f–]/g);
 }
 
-function levelsOf(aim: Aim, stacked: boolean) {
-  return (['target', 'baseline'] as const).flatMap((name) => {
-    const value = aim[name];
-    if (value === null) return [];
-    const rows = [WORDS[name], formatLevel(aim, value)];
-    return { value, pen: PENS[name], rows: stacked ? rows : [rows.join(' ')] };
-  });
-}
-
-function scoreStrokes(points: ChartPoint[], positions: Position[]): Stroke[] {
-  const gaps = positions.slice(1).map(([x], index) => x - (positions[index]?.[0] ?? x));
-  const usualGap = gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 2)] ?? 0;
-  const diameter = positions.length < 8 ? 7 : Math.min(Math.max(usualGap, 4.5), 7);
-  const earlier = positions.filter((_, index) => points[index]?.earlier);
-  return [
-    lines({ ...PENS.scores, width: (PENS.scores.width * diameter) / 7 }, positions),
-    dots('accent', diameter, positions),
-    dots('surface', diameter * 0.6, earlier),
-  ];
+function trendName({ aim, trend }: Chart): Pick<NamedLine, 'name' | 'stacked'> {
+  const name = `${WORDS.chart.trend} ${WORDS.chart.weeklyChange(aim, trend?.perWeek ?? 0)}`;
+  const words = name.split(' ');
+  const half = words.length > 3 ? -2 : 1;
+  return { name, stacked: [words.slice(0, half).join(' '), words.slice(half).join(' ')] };
 }
 
 export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
-  const { aim, points } = chart;
-  const { width, height, fontSize, widthOf = (text) => estimatedWidth(text) * fontSize } = frame;
+  const { aim } = chart;
+  const { width, fontSize, widthOf = (text) => estimatedWidth(text) * fontSize } = frame;
   const lettering = { fontSize, widthOf };
   const lineHeight = lineHeightOf(lettering);
   const widest = (texts: string[]) => Math.max(GAP, ...texts.map(widthOf));
 
-  const [top, bottom] = [lineHeight * 2.1, height - lineHeight * 2.5];
-  const { lowest, highest, ticks } = valueAxis(chart, (bottom - top) / (lineHeight * 1.5));
+  const changes = changesOf(chart);
+  const changeRow = changes.length > 0 ? lineHeight * 1.2 : 0;
+  const height = frame.height + changeRow;
+  const [top, bottom] = [lineHeight * 2.1 + changeRow, height - lineHeight * 2.5];
+  const axis = valueAxis(chart, (bottom - top) / (lineHeight * 1.5));
   const levels = levelsOf(aim, width < NARROW);
-  const left = widest(ticks.map((tick) => formatLevel(aim, tick))) + GAP;
+  const left = widest(axis.ticks.map((tick) => formatTick(aim, tick))) + GAP;
   const right = width - widest(levels.flatMap(({ rows }) => rows)) - GAP;
   const plot = { left, top, right, bottom };
+  const headroom = lineHeight * 1.2 + changeRow;
 
   const dates = datesOf(chart);
-  const [x, y] = [dateScale(dates, left, right), linearScale([lowest, highest], [bottom, top])];
-  const place = ({ date, value }: Pick<ChartPoint, 'date' | 'value'>): Position => [x(date), y(value)];
+  const [x, y] = [dateScale(dates, left, right), linearScale([axis.lowest, axis.highest], [bottom, top])];
+  const place = ({ date, value }: Level): Position => [x(date), y(value)];
   const across = (value: number) => [dates.from, dates.to].map((date) => place({ date, value }));
-  const positions = points.map(place);
-  const aimLine = aimLineOf(aim);
+  const upright = (at: number, ...ys: number[]) => ys.map((end): Position => [at, end]);
+
+  const series = scoreSeries(chart, place);
+  const [aimLine, trend] = [aimLineOf(aim)?.map(place) ?? [], trendLine(chart.trend, axis, place)];
+  const changeLines = changes.map(({ date }) => upright(x(date), headroom + 1, bottom));
   const months = dateAxis(dates, plot, width, lettering);
-  const caption = [
-    WORDS.chart.axis(aim),
-    aim.direction === 'decrease' && WORDS.lowerIsBetter,
-    points.length === 0 && WORDS.chart.empty,
-  ];
+  const heading = caption(chart, width, lettering);
+  const changeNames = changeLabels(
+    changes.map((change) => ({ ...change, x: x(change.date) })),
+    headroom - lineHeight / 2,
+    width,
+    lettering,
+  );
+  // The trend's name stays on its own side of a change, or it would read as the trend of the scores before.
+  const trendStart = Math.max(
+    left,
+    ...changes.map(({ date }) => x(date)).filter((at) => at <= (trend[0]?.[0] ?? 0)),
+  );
+  const inPlot = plotLabels(
+    [
+      { ...trendName(chart), runs: [trend], pen: PENS.trend, room: { ...plot, left: trendStart } },
+      {
+        name: WORDS.chart.independent,
+        runs: series.independent,
+        pen: PENS.independent,
+        marker: 'square',
+        room: plot,
+      },
+      { name: WORDS.chart.aimLine, runs: [aimLine], pen: PENS.aim, room: plot },
+    ],
+    [...series.scores, ...changeLines, ...levels.map(({ value }) => across(value))],
+    lettering,
+  );
+  const below = legend(inPlot.crowded, height, width, lettering);
+  const gaps = inPlot.labels.map(({ box }) => grown(box, 1));
 
   const strokes = [
-    lines(PENS.grid, ...ticks.map(across)),
-    lines(PENS.axis, ...months.ticks.map((at) => [0, 4].map((drop): Position => [at, bottom + drop]))),
+    lines(PENS.grid, ...axis.ticks.flatMap((tick) => lineAround(gaps, y(tick), plot))),
+    lines(PENS.axis, ...months.ticks.map((at) => upright(at, bottom, bottom + 4))),
+    lines(PENS.change, ...changeLines),
     ...levels.map(({ pen, value }) => lines(pen, across(value))),
-    lines(PENS.aim, aimLine?.map(place) ?? []),
-    ...scoreStrokes(points, positions),
+    lines(PENS.aim, aimLine),
+    lines(PENS.leader, ...inPlot.leaders),
+    lines(PENS.trend, trend),
+    ...series.strokes,
+    ...heading.strokes,
+    ...below.strokes,
   ];
-  const captionText = shortenToFit(caption.filter(Boolean).join(' · '), right, widthOf);
-  const otherLines = {
-    scores: [positions],
-    levels: levels.map(({ value }) => across(value)),
-    grid: ticks.map(across),
-  };
-  const levelLines = levels.map(({ value, rows, pen }) => ({ y: y(value), rows, ink: pen.ink }));
+  const beside = { left: right + GAP, top: headroom, bottom: bottom + lineHeight / 2 };
   const labels = [
-    label(lettering, captionText, [0, lineHeight / 2], 'start'),
-    ...ticks.map((tick) => label(lettering, formatLevel(aim, tick), [left - GAP, y(tick)], 'end')),
+    ...heading.labels,
+    ...changeNames.labels,
+    ...axis.ticks.map((tick) => label(lettering, formatTick(aim, tick), [left - GAP, y(tick)], 'end')),
     ...months.labels,
-    ...levelLabels(levelLines, right + GAP, bottom + lineHeight / 2, lettering),
-    ...(aimLine ? aimLabel([place(aimLine[0]), place(aimLine[1])], otherLines, plot, lettering) : []),
+    ...levelLabels(
+      levels.map((level) => ({ ...level, y: y(level.value) })),
+      beside,
+      lettering,
+    ),
+    ...inPlot.labels,
+    ...below.labels,
   ];
-  return { strokes: visible(strokes), labels };
+  return {
+    height: height + below.height,
+    strokes: visible(strokes),
+    labels,
+    notes: changeNames.notes,
+    points: series.scores.flat(),
+  };
 }

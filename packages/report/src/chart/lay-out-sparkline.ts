@@ -1,5 +1,5 @@
-import { aimLineOf, extentOf, valuesOf, type Chart, type ChartPoint } from './chart-data';
-import { dateScale, datesOf } from './date-axis';
+import { aimLineOf, datesOf, extentOf, valuesOf, type Chart, type Level } from './chart-data';
+import { dateScale } from './date-axis';
 import { dots, lines, PENS, visible, type Position, type Stroke } from './drawing';
 import { linearScale } from './scale';
 
@@ -10,7 +10,7 @@ export function layOutSparkline(chart: Chart, width: number, height: number): St
   const { lowest, highest } = extentOf(valuesOf(chart));
   const x = dateScale(datesOf(chart), DOT / 2, width - DOT / 2);
   const y = linearScale([lowest, highest], [height - DOT / 2, DOT / 2]);
-  const place = ({ date, value }: Pick<ChartPoint, 'date' | 'value'>): Position => [x(date), y(value)];
+  const place = ({ date, value }: Level): Position => [x(date), y(value)];
   const positions = chart.points.map(place);
   return visible([
     lines({ ...PENS.aim, width: 1, dash: [2, 3] }, aimLineOf(chart.aim)?.map(place) ?? []),

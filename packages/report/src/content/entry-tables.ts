@@ -1,4 +1,4 @@
-import { formatDate, formatNumber, formatScore, type Scale } from '@iep/domain';
+import { formatDate, formatHelp, formatNumber, formatScore, type Scale } from '@iep/domain';
 import type { ReportEntry } from '../model';
 import { WORDS } from '../words';
 import { joined, type Cell, type Table } from './blocks';
@@ -34,7 +34,7 @@ export const scoresTable = (entries: ReportEntry[], scale: Scale): Table =>
   entryTable(entries, WORDS.score, ({ score, voided }) =>
     score.value === null
       ? { text: voided ? WORDS.voided : WORDS.noScore, muted: true }
-      : { text: formatScore(scale, score) },
+      : { text: formatScore(scale, score), detail: formatHelp(score) ?? undefined },
   );
 
 export const sessionsTable = (entries: ReportEntry[]): Table =>

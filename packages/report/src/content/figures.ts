@@ -1,4 +1,18 @@
-import { formatDate, formatMean, formatNumber, formatValue, MEASURES, sum, type Aim } from '@iep/domain';
+import {
+  formatDate,
+  formatMean,
+  formatNumber,
+  formatScore,
+  formatSeconds,
+  formatValue,
+  MEASURES,
+  PROMPT_LEVELS,
+  sum,
+  trialsPercent,
+  type Aim,
+  type MeasureKind,
+  type PromptLevel,
+} from '@iep/domain';
 import type { ReportProgress } from '../model';
 import { WORDS } from '../words';
 import { joined, paragraph, plain, type Block, type Cell, type Table } from './blocks';
@@ -60,14 +74,35 @@ function masteryOutcome({ points, mastery: { firstMetOn, stillMeeting } }: Repor
   return (stillMeeting ? WORDS.stillMeeting : WORDS.noLongerMeeting)(formatDate(firstMetOn));
 }
 
-/** What the figures leave unsaid: pooled trials, whose minutes they are, and the mastery rule. */
+function helpSentences({ independence }: ReportProgress, kind: MeasureKind): string {
+  if (!independence) return '';
+  const { trials, entries } = independence;
+  const counts = PROMPT_LEVELS.map((level): [PromptLevel, number] => [level, entries[level] ?? 0]).filter(
+    ([, count]) => count > 0,
+  );
+  return joined(' ', [
+    trials &&
+      WORDS.measures.independentTrials(
+        kind,
+        trials.independent,
+        trials.attempts,
+        trialsPercent(trials.independent, trials.attempts),
+      ),
+    counts.length > 0 && WORDS.measures.helpByEntry(counts),
+  ]);
+}
+
+/** What the figures leave unsaid: pooled counts, help, whose minutes they are, and the mastery rule. */
 export function figureNotes(progress: ReportProgress, minutes: number): Block[] {
-  const { aim, pooled, sdiMinutes } = progress;
+  const { aim, pooled, pooledRate, intervals, sdiMinutes } = progress;
+  const { kind } = MEASURES[aim.measure ?? 'number'];
   const totals = joined(' ', [
-    pooled && WORDS.pooled(pooled.correct, pooled.attempts),
+    pooled && WORDS.measures.pooled(kind, pooled.correct, pooled.attempts),
+    pooledRate && WORDS.measures.pooledRate(formatScore(aim, pooledRate)),
+    intervals && WORDS.measures.intervals(formatSeconds(intervals.seconds), intervals.method),
     minutes > sdiMinutes && WORDS.minutesOnObjectives(minutes - sdiMinutes),
   ]);
   const mastery =
     aim.target !== null && joined('\n', [WORDS.masteryRule(aim.mastery), masteryOutcome(progress)]);
-  return paragraph(plain(joined('\n', [totals, mastery])));
+  return paragraph(plain(joined('\n', [totals, helpSentences(progress, kind), mastery])));
 }

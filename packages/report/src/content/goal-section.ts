@@ -5,8 +5,9 @@ import { heading, joined, paragraph, plain, type Block } from './blocks';
 import { scoresTable } from './entry-tables';
 import { figureNotes, figurePanels } from './figures';
 import { iepLabel } from './headed-content';
+import { stepTable } from './step-table';
 
-const CHART_HEIGHTS = { goal: 196, objective: 160 };
+const CHART_HEIGHTS = { goal: 196, objective: 176 };
 
 interface Part {
   name: string;
@@ -20,14 +21,14 @@ interface Part {
 
 /** A goal and an objective are reported by the same rules. */
 function partBlocks({ name, level, progress, labels, notices, minutes, chartHeight }: Part): Block[] {
-  const { aim, points, entries } = progress;
+  const { aim, points, trend, steps, entries } = progress;
   const about = joined(' · ', [
     ...labels,
     WORDS.due(formatDate(aim.dueDate)),
     aim.direction === 'decrease' && WORDS.lowerIsBetter,
     WORDS.retired[progress.status],
   ]);
-  const chart: Block = { kind: 'figure', chart: { aim, points }, height: chartHeight };
+  const chart: Block = { kind: 'figure', chart: { aim, points, trend }, height: chartHeight };
   return [
     heading(level, name),
     ...paragraph(plain(about), { tone: 'muted', leadsIn: true }),
@@ -36,6 +37,7 @@ function partBlocks({ name, level, progress, labels, notices, minutes, chartHeig
     ...(progress.scored > 0 ? [chart] : []),
     ...figurePanels(progress, minutes),
     ...figureNotes(progress, minutes),
+    ...(steps.length > 0 ? [stepTable(steps)] : []),
     ...(entries.length > 0 ? [scoresTable(entries, aim)] : []),
   ];
 }

@@ -1,30 +1,11 @@
-import { parseRichText } from '@iep/domain';
-import { aimLineOf } from '../chart/chart-data';
 import type { ReportModel } from '../model';
 import { WORDS } from '../words';
-import { heading, paragraph, plain, type Block, type Content } from './blocks';
+import { heading, paragraph, plain, type Content } from './blocks';
 import { sessionsTable } from './entry-tables';
 import { goalSection } from './goal-section';
 import { headedContent } from './headed-content';
 import { overviewTable } from './overview-table';
-
-/** Explains only what this report shows, on one page. */
-function key({ goals }: ReportModel): Block[] {
-  const parts = goals.flatMap((goal) => [goal, ...goal.objectives]);
-  const charted = parts.filter(({ scored }) => scored > 0);
-  const terms = [
-    WORDS.key.sdi,
-    goals.length > 0 && WORDS.key.levels,
-    charted.length > 0 && WORDS.key.mean,
-    charted.some(({ aim }) => aimLineOf(aim)) && WORDS.key.aimLine,
-    charted.some(({ points }) => points[0]?.earlier) && WORDS.key.earlier,
-    parts.some(({ entries }) => entries.some(({ voided }) => voided)) && WORDS.key.voided,
-  ].filter((term) => term !== false);
-  return [
-    heading(2, WORDS.keyHeading),
-    ...terms.flatMap((term) => paragraph(parseRichText(term), { leadsIn: true })),
-  ];
-}
+import { reportKey } from './report-key';
 
 export function reportContent(model: ReportModel): Content {
   const { goals, notes, entriesWithoutGoal } = model;
@@ -41,6 +22,6 @@ export function reportContent(model: ReportModel): Content {
         ? [heading(2, WORDS.withoutGoal), sessionsTable(entriesWithoutGoal)]
         : []),
     ],
-    key: key(model),
+    key: reportKey(model),
   });
 }

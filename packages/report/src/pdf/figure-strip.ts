@@ -1,15 +1,16 @@
 import { describeChart } from '../chart/describe-chart';
 import { layOutChart } from '../chart/lay-out-chart';
-import { plain, type Figure } from '../content/blocks';
+import { paragraph, plain, type Figure } from '../content/blocks';
 import { addTag, COLORS, COLUMN_WIDTH, drawTagged, PAGE, type Sheet } from './page';
 import type { Strip } from './paginate';
+import { paragraphStrips } from './text-strips';
 
 const FONT_SIZE = 12;
 
-export function figureStrip(sheet: Sheet, { chart, height }: Figure): Strip {
+export function figureStrips(sheet: Sheet, { chart, height }: Figure): Strip[] {
   const { doc, type } = sheet;
   const linesOf = (text: string) => type.wrap(plain(text), FONT_SIZE, Infinity);
-  const { strokes, labels } = layOutChart(chart, {
+  const drawing = layOutChart(chart, {
     width: COLUMN_WIDTH,
     height,
     fontSize: FONT_SIZE,
@@ -19,14 +20,26 @@ export function figureStrip(sheet: Sheet, { chart, height }: Figure): Strip {
 
   function draw(top: number) {
     doc.save().translate(PAGE.left, top).lineCap('round').lineJoin('round');
-    for (const { path, ink, width, dash } of strokes) {
+    for (const { path, ink, width, dash, fill } of drawing.strokes) {
       if (dash) doc.dash(dash[0], { space: dash[1] });
-      doc.path(path).lineWidth(width).stroke(COLORS[ink]).undash();
+      doc.lineWidth(width).strokeColor(COLORS[ink]);
+      if (fill) doc.fillColor(COLORS[fill]).path(path).fillAndStroke();
+      else doc.path(path).stroke();
+      doc.undash();
     }
     doc.restore();
-    for (const { text, box, y, ink } of labels) {
+    for (const { text, box, y, ink } of drawing.labels) {
       for (const line of linesOf(text)) type.draw(line, PAGE.left + box.left, top + y, COLORS[ink]);
     }
   }
-  return { height, spaceBefore: 12, draw: (top) => drawTagged(sheet, tag, 'Figure', () => draw(top)) };
+  const notes = paragraph(plain(drawing.notes.join('\n')), { tone: 'muted' });
+  return [
+    {
+      height: drawing.height,
+      spaceBefore: 12,
+      keepWithNext: notes.length > 0,
+      draw: (top) => drawTagged(sheet, tag, 'Figure', () => draw(top)),
+    },
+    ...notes.flatMap((note) => paragraphStrips(sheet, note)),
+  ];
 }

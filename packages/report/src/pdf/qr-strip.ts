@@ -3,7 +3,7 @@ import { qrPath } from '../qr-path';
 import { addTag, COLUMN_WIDTH, drawTagged, PAGE, type Sheet } from './page';
 import type { Strip } from './paginate';
 
-const SIDE = 216;
+const SIDE = 192;
 
 export function qrStrip(sheet: Sheet, { text, description }: QrCode): Strip {
   const { size, path } = qrPath(text);

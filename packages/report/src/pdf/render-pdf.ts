@@ -6,7 +6,7 @@ import { toBytes } from 'pdfkit/output';
 import { paragraph, type Block, type Content } from '../content/blocks';
 import { WORDS } from '../words';
 import { loadFaces, type LoadFont } from './faces';
-import { figureStrip } from './figure-strip';
+import { figureStrips } from './figure-strip';
 import { footerOf } from './footer';
 import { PAGE, type Sheet } from './page';
 import { paginate, type Strip } from './paginate';
@@ -29,7 +29,7 @@ function stripsOf(sheet: Sheet, block: Block): Strip[] {
     case 'table':
       return tableStrips(sheet, block);
     case 'figure':
-      return [figureStrip(sheet, block)];
+      return figureStrips(sheet, block);
     case 'qr':
       return [qrStrip(sheet, block)];
   }

@@ -60,10 +60,10 @@ const shared = (a: DateRange, b: DateRange): DateRange => ({
 const hasDays = ({ from, to }: DateRange) => from <= to;
 
 function termsOf(record: StudentRecord, service: Service): LoggedService['terms'] {
-  const { to } = serviceRange(record, service);
+  const runs = serviceRange(record, service);
   return service.terms.map((term, index) => {
     const next = service.terms[index + 1];
-    return { ...term, to: earliest(to, next && addDays(next.from, -1)) };
+    return { ...term, ...shared(runs, { from: term.from, to: next ? addDays(next.from, -1) : runs.to }) };
   });
 }
 

@@ -1,5 +1,5 @@
 /** Reads a PDF back as a viewer does, for tests. */
-import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, type PDFDocumentProxy, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 export interface PdfRun {
   text: string;
@@ -21,13 +21,16 @@ export interface PdfTag {
   children?: PdfTag[];
 }
 
-async function readPages<Result>(bytes: Uint8Array, read: (page: PDFPageProxy) => Promise<Result>) {
+async function readPages<Result>(
+  bytes: Uint8Array,
+  read: (page: PDFPageProxy, pdf: PDFDocumentProxy) => Promise<Result>,
+) {
   // pdf.js takes over the array that it is given, and refuses a Buffer.
   const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
   try {
     const results: Result[] = [];
     for (let number = 1; number <= pdf.numPages; number++)
-      results.push(await read(await pdf.getPage(number)));
+      results.push(await read(await pdf.getPage(number), pdf));
     return results;
   } finally {
     await pdf.destroy();
@@ -71,3 +74,25 @@ export async function pdfRuns(bytes: Uint8Array): Promise<PdfRun[]> {
 /** Each page's part of the structure that a screen reader follows. */
 export const pdfTags = (bytes: Uint8Array): Promise<PdfTag[]> =>
   readPages(bytes, async (page) => (await page.getStructTree()) as PdfTag);
+
+/** pdf.js draws with a canvas of its own under Node, and gives it no type. */
+interface Surface {
+  canvas: Parameters<PDFPageProxy['render']>[0]['canvas'];
+  context: { getImageData(x: number, y: number, width: number, height: number): PdfPicture };
+}
+
+export interface PdfPicture {
+  data: Uint8ClampedArray;
+  width: number;
+  height: number;
+}
+
+/** Each page as RGBA pixels, 108 to the inch. */
+export const pdfPictures = (bytes: Uint8Array): Promise<PdfPicture[]> =>
+  readPages(bytes, async (page, pdf) => {
+    const viewport = page.getViewport({ scale: 1.5 });
+    const factory = pdf.canvasFactory as { create(width: number, height: number): Surface };
+    const { canvas, context } = factory.create(viewport.width, viewport.height);
+    await page.render({ canvas, viewport }).promise;
+    return context.getImageData(0, 0, viewport.width, viewport.height);
+  });

@@ -64,8 +64,6 @@ export const REPORT_WORDS = {
   noScore: 'No score',
   scored: (count: number) => `${formatNumber(count)} scored`,
   wereAnswer: (answer: string) => `were ${answer}`,
-  pooled: (correct: number, attempts: number) =>
-    `All trials together: ${formatNumber(correct)} correct of ${formatNumber(attempts)}.`,
   minutesOnObjectives: (minutes: number) => `The SDI minutes include ${formatNumber(minutes)} on objectives.`,
   masteryRule: (rule: MasteryRule) => `Counts as met once the target is reached in ${formatMastery(rule)}.`,
   notMet: 'Not met yet.',
@@ -90,6 +88,9 @@ export const REPORT_WORDS = {
     levels: '**Baseline** is where the student started. **Target** is the level to reach.',
     mean: '**Mean** is the average score. An entry with no score is not a zero.',
     aimLine: '**Aim line** is the steady path from the baseline to the target on its due date.',
+    trend:
+      '**Trend** is the straight line that best fits the scores since instruction last changed. A rise from 50% to 52% is 2 points.',
+    change: '**An upright dashed line** marks a change of instruction.',
     earlier: '**Hollow points** are scores from before this report’s dates.',
     voided: '**Score voided** means that it was set aside. Its minutes still count.',
     unprintable: '**A code such as [U+0915]** stands for a typed character that this report cannot print.',

@@ -4,11 +4,11 @@ import { useColors } from '@/ui/theme';
 
 export function Strokes({ strokes }: { strokes: Stroke[] }) {
   const colors = useColors();
-  return strokes.map(({ path, ink, width, dash }, index) => (
+  return strokes.map(({ path, ink, width, dash, fill }, index) => (
     <Path
       key={index}
       d={path}
-      fill="none"
+      fill={fill ? colors[fill] : 'none'}
       stroke={colors[ink]}
       strokeWidth={width}
       strokeDasharray={dash}

@@ -1,0 +1,61 @@
+import type { Box, Position } from './drawing';
+
+export const grown = ({ left, top, right, bottom }: Box, by: number): Box => ({
+  left: left - by,
+  top: top - by,
+  right: right + by,
+  bottom: bottom + by,
+});
+
+export const overlap = (a: Box, b: Box): boolean =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+export const nearestIn = ({ left, top, right, bottom }: Box, [x, y]: Position): Position => [
+  Math.min(Math.max(x, left), right),
+  Math.min(Math.max(y, top), bottom),
+];
+
+export const distance = (a: Position, b: Position): number => Math.hypot(a[0] - b[0], a[1] - b[1]);
+
+/** A straight piece of a line, from left to right. A lone point is a piece of no length. */
+export type Piece = [Position, Position];
+
+export const piecesOf = (runs: Position[][]): Piece[] =>
+  runs.flatMap((run) =>
+    run.flatMap((end, index): Piece[] =>
+      index > 0 || run.length === 1 ? [[run[index - 1] ?? end, end]] : [],
+    ),
+  );
+
+export function crosses(box: Box, [[x1, y1], [x2, y2]]: Piece): boolean {
+  if (x1 > box.right || x2 < box.left) return false;
+  const slope = (y2 - y1) / (x2 - x1);
+  const from = x1 < box.left ? y1 + slope * (box.left - x1) : y1;
+  const to = x2 > box.right ? y1 + slope * (box.right - x1) : y2;
+  return Math.max(from, to) >= box.top && Math.min(from, to) <= box.bottom;
+}
+
+/** A level line, with gaps where the boxes lie on it. */
+export function lineAround(boxes: Box[], y: number, { left, right }: Box): Position[][] {
+  const runs: Position[][] = [];
+  let x = left;
+  for (const box of boxes
+    .filter(({ top, bottom }) => top <= y && y <= bottom)
+    .sort((a, b) => a.left - b.left)) {
+    if (box.left > x)
+      runs.push([
+        [x, y],
+        [box.left, y],
+      ]);
+    x = Math.max(x, box.right);
+  }
+  return x < right
+    ? [
+        ...runs,
+        [
+          [x, y],
+          [right, y],
+        ],
+      ]
+    : runs;
+}

@@ -1,0 +1,48 @@
+import { coordinates, dots, type Ink, type Position, type Stroke } from './drawing';
+
+/** Corners, for a marker that looks as large as a dot one unit across. */
+const OUTLINES = {
+  square: [
+    [-0.4, -0.4],
+    [0.4, -0.4],
+    [0.4, 0.4],
+    [-0.4, 0.4],
+  ],
+  triangle: [
+    [0, -0.75],
+    [0.7, 0.48],
+    [-0.7, 0.48],
+  ],
+} satisfies Record<string, Position[]>;
+
+export interface Marker {
+  at: Position;
+  hollow: boolean;
+}
+
+/** Kinds of point differ in shape, so that they can be told apart without color. */
+export function markers(
+  shape: 'dot' | keyof typeof OUTLINES,
+  ink: Ink,
+  size: number,
+  all: Marker[],
+): Stroke[] {
+  const centers = (hollow: boolean) => all.filter((one) => one.hollow === hollow).map(({ at }) => at);
+  if (shape === 'dot')
+    return [
+      dots(
+        ink,
+        size,
+        all.map(({ at }) => at),
+      ),
+      dots('surface', size * 0.6, centers(true)),
+    ];
+  const outline = ([x, y]: Position) =>
+    `M${OUTLINES[shape].map(([dx, dy]) => coordinates([x + dx * size, y + dy * size])).join('L')}Z`;
+  return [true, false].map((hollow) => ({
+    ink,
+    width: 1,
+    fill: hollow ? 'surface' : ink,
+    path: centers(hollow).map(outline).join(''),
+  }));
+}

@@ -1,0 +1,122 @@
+/** Names the sloping lines inside the plot, each where it is clearest. */
+import {
+  label,
+  lineHeightOf,
+  type Box,
+  type Label,
+  type Lettering,
+  type Pen,
+  type Position,
+} from './drawing';
+import { crosses, distance, grown, nearestIn, overlap, piecesOf, type Piece } from './geometry';
+
+export interface NamedLine {
+  name: string;
+  /** The name in two rows, for a tight place. */
+  stacked?: string[];
+  runs: Position[][];
+  pen: Pen;
+  marker?: 'square';
+  /** The part of the plot in which its name may sit. */
+  room: Box;
+}
+
+const CLEARANCE = 3;
+/** A name farther than this from its line, or as near to another, is tied to it by a leader. */
+const BESIDE = 9;
+const FARTHEST = 40;
+/** In pixels of distance from the line. */
+const COSTS = { leader: 14, stacked: 6, atStart: 8 };
+const ANCHORS = 12;
+const GRID = { columns: 28, rows: 14 };
+
+const spread = (from: number, to: number, steps: number): number[] =>
+  from > to ? [] : Array.from({ length: steps + 1 }, (_, index) => from + ((to - from) * index) / steps);
+
+/** A few places along a line at which its name may point. */
+function anchorsOf(runs: Position[][]): Position[] {
+  const points = runs.flat();
+  const [first, last] = points;
+  if (runs.length === 1 && points.length === 2 && first && last)
+    return spread(0.1, 1, ANCHORS).map((share) => [
+      first[0] + share * (last[0] - first[0]),
+      first[1] + share * (last[1] - first[1]),
+    ]);
+  const every = Math.ceil(points.length / ANCHORS);
+  return points.filter((_, index) => (points.length - 1 - index) % every === 0);
+}
+
+/** Every place in the room for a name of this size, with its way to the line. */
+function placesFor(width: number, height: number, room: Box, anchors: Position[]) {
+  return spread(room.left + CLEARANCE, room.right - width, GRID.columns).flatMap((left) =>
+    spread(room.top, room.bottom - height, GRID.rows).flatMap((top) => {
+      const box = { left, top, right: left + width, bottom: top + height };
+      const near = anchors.filter(([x]) => x > left - FARTHEST && x < box.right + FARTHEST);
+      const gaps = near.map((anchor) => distance(anchor, nearestIn(box, anchor)));
+      const gap = Math.min(...gaps);
+      const anchor = near[gaps.indexOf(gap)];
+      return anchor && gap <= FARTHEST ? { box, anchor, gap } : [];
+    }),
+  );
+}
+
+function bestPlace(
+  { name, stacked, runs, room }: NamedLine,
+  lines: Piece[],
+  boxes: Box[],
+  lettering: Lettering,
+) {
+  const [anchors, own] = [anchorsOf(runs), piecesOf(runs)];
+  const touches = (pieces: Piece[], box: Box) => pieces.some((piece) => crosses(box, piece));
+  return [[name], ...(stacked ? [stacked] : [])]
+    .flatMap((rows) =>
+      placesFor(
+        Math.max(...rows.map(lettering.widthOf)),
+        rows.length * lineHeightOf(lettering),
+        room,
+        anchors,
+      ).flatMap(({ box, anchor, gap }) => {
+        const clear = grown(box, CLEARANCE);
+        if (boxes.some((other) => overlap(other, clear)) || touches(own, clear) || touches(lines, clear))
+          return [];
+        const hasLeader = gap > BESIDE || touches(lines, grown(box, BESIDE));
+        const cost =
+          gap +
+          COSTS.leader * Number(hasLeader) +
+          COSTS.stacked * (rows.length - 1) +
+          (COSTS.atStart * (room.right - anchor[0])) / (room.right - room.left);
+        return { box, anchor, rows, hasLeader, cost };
+      }),
+    )
+    .sort((a, b) => a.cost - b.cost)[0];
+}
+
+/** Earlier lines choose first. Those with no clear place nearby are `crowded`. */
+export function plotLabels(named: NamedLine[], unnamed: Position[][], lettering: Lettering) {
+  const result = { labels: [] as Label[], leaders: [] as Position[][], crowded: [] as NamedLine[] };
+  const lineHeight = lineHeightOf(lettering);
+  for (const line of named.filter(({ runs }) => runs.flat().length > 0)) {
+    const others = named.flatMap((other) => (other === line ? [] : other.runs));
+    const lines = piecesOf([...unnamed, ...result.leaders, ...others]);
+    const place = bestPlace(
+      line,
+      lines,
+      result.labels.map(({ box }) => box),
+      lettering,
+    );
+    if (!place) {
+      result.crowded.push(line);
+      continue;
+    }
+    const { box, rows, anchor, hasLeader } = place;
+    const middle = (box.left + box.right) / 2;
+    result.labels.push(
+      ...rows.map((text, row) =>
+        label(lettering, text, [middle, box.top + (row + 0.5) * lineHeight], 'middle', line.pen.ink),
+      ),
+    );
+    if (hasLeader)
+      result.leaders.push([anchor, nearestIn(grown(box, 1), anchor)].sort((a, b) => a[0] - b[0]));
+  }
+  return result;
+}
