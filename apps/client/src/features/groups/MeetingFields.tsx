@@ -22,7 +22,7 @@ export function MeetingFields({ control }: { control: Control<GroupValues, unkno
           Schedule
         </Text>
         <Text variant="small" color="muted">
-          Optional. On these days it is among the sessions on Today.
+          Optional. Today lists it on the days that you choose.
         </Text>
       </Column>
       {fields.map(({ id }, index) => {

@@ -14,6 +14,9 @@ import { space } from '@/ui/theme';
 
 const BUTTON_KINDS = { next: 'primary', waiting: 'soft', recorded: 'secondary' } as const;
 
+/** A line must not break between a first name and its initial. */
+const keepingInitials = (names: string) => names.replace(/ (?=\S\.)/g, '\u00a0');
+
 interface GroupRowProps {
   group: Group;
   /** Today's time, or the week's. */
@@ -50,7 +53,8 @@ export function GroupRow({ group, when, standing = 'waiting' }: GroupRowProps) {
         </Text>
         {who && (
           <Text variant="small" color="muted" numberOfLines={2}>
-            {who}
+            {' '}
+            {keepingInitials(who)}
           </Text>
         )}
         {standing === 'recorded' && (

@@ -18,7 +18,7 @@ function iepEnd(daysLeft: number): string {
 function describe(need: Need, studentId: string): { icon: IconName; words: string; href: string } {
   switch (need.kind) {
     case 'data_overdue': {
-      const title = goalTitle(need.goal);
+      const title = `“${goalTitle(need.goal)}”`;
       return {
         icon: 'clock',
         words:
@@ -31,7 +31,7 @@ function describe(need: Need, studentId: string): { icon: IconName; words: strin
     case 'behind':
       return {
         icon: 'falling',
-        words: ` is behind on ${goalTitle(need.goal)}`,
+        words: ` is behind on “${goalTitle(need.goal)}”`,
         href: paths.goal(studentId, need.goal.id),
       };
     case 'minutes_short': {

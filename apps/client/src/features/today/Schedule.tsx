@@ -14,14 +14,10 @@ import { useAccount, useCaseload, usePlanner, useSyncStatus } from '@/data';
 import { paths } from '@/parts/paths';
 import { everyMinute } from '@/parts/useToday';
 import { formatWeekdays } from '@/parts/weekdays';
-import { Button } from '@/ui/Button';
-import { Column, RowGroup, SideBySide } from '@/ui/layout';
+import { Column, RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { space } from '@/ui/theme';
 import { GroupRow } from './GroupRow';
 import { SectionTitle } from './SectionTitle';
-
-const SNUG = { paddingHorizontal: space.sm };
 
 const weeklyLabel = ({ meetings }: Group): string =>
   weeklyTimesOf(meetings)
@@ -51,6 +47,7 @@ function NoSessions({ day, today }: { day: Day | null; today: CalendarDate }) {
       icon="today"
       title="Put your week here"
       detail="Save a group, or one student, with its days and time. Each session then starts with one tap."
+      href={paths.newGroup}
     />
   );
 }
@@ -74,7 +71,7 @@ function Sessions({ day, today }: { day: Day | null; today: CalendarDate }) {
   );
 }
 
-/** Today's sessions, then every other way to start a lesson. */
+/** Today's sessions, then the groups that do not meet today. */
 export function Schedule({ today }: { today: CalendarDate }) {
   const { records } = useCaseload();
   const planner = usePlanner();
@@ -99,10 +96,6 @@ export function Schedule({ today }: { today: CalendarDate }) {
           </RowGroup>
         </Column>
       )}
-      <SideBySide>
-        <Button icon="add" label="New group" href={paths.newGroup} style={SNUG} />
-        <Button icon="caseload" label="Pick students" href={paths.pickStudents} style={SNUG} />
-      </SideBySide>
     </Column>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Screen, ScreenBody, useGutter } from '@/ui/Screen';
 import { WholeScreenState } from '@/ui/status';
-import { useLayout } from '@/ui/theme';
+import { space, useLayout } from '@/ui/theme';
 import { NeedsList } from './NeedsList';
 import { Schedule } from './Schedule';
 
@@ -43,8 +43,21 @@ function TodayBody({ today }: { today: CalendarDate }) {
 
 export function TodayScreen() {
   const today = useToday();
+  const { wide } = useLayout();
+  const hasStudents = useCaseload().records.length > 0;
+  const actions = hasStudents && (
+    <>
+      <Button
+        label="Pick students"
+        icon={wide ? 'caseload' : undefined}
+        href={paths.pickStudents}
+        style={!wide && { paddingHorizontal: space.md }}
+      />
+      <Button label="New group" icon="add" iconOnly={!wide} href={paths.newGroup} />
+    </>
+  );
   return (
-    <Screen title="Today" subtitle={`${formatWeekday(today)}, ${formatMonthDay(today)}`}>
+    <Screen title="Today" subtitle={`${formatWeekday(today)}, ${formatMonthDay(today)}`} actions={actions}>
       <TodayBody today={today} />
     </Screen>
   );

@@ -71,7 +71,7 @@ function LinkForm({ record, iep, goals }: RecordProps & { iep: Iep; goals: Goal[
     <Card title="What the link shows">
       <Notice
         tone="caution"
-        message="The first name is taken out for you. Check for a nickname, a surname or anything else that says who this is, and edit the goal if you find one."
+        message="The student’s first name is removed. Check for a nickname, a surname or anything else that says who this is, and edit the goal if you find one."
       />
       <LinkPreview view={linkView(student, goals, { iepId: iep.id, goalIds, expiresAt: '' })} />
     </Card>
