@@ -1,16 +1,15 @@
 import {
   countOf,
   countSchoolDays,
-  formatDateRange,
+  formatMonthDay,
   formatSchoolYear,
+  formatWeekday,
   schoolYearOf,
   type SchoolBreak,
 } from '@iep/domain';
 import { paths } from '@/parts/paths';
-import { joinDetails } from '@/parts/student-labels';
 import { useToday } from '@/parts/useToday';
 import { Button } from '@/ui/Button';
-import { Disclosure } from '@/ui/Disclosure';
 import { Column, Row, RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen, ScreenBody } from '@/ui/Screen';
@@ -22,21 +21,21 @@ import { withCalendar, type CalendarProps } from './withCalendar';
 const PURPOSE =
   'No service minutes are scheduled on these days, for any student you manage. Add the summer too, where an IEP runs through it.';
 
+/** The heading above says which year. */
+function describe(days: SchoolBreak): string {
+  const first = formatMonthDay(days.from);
+  return days.from === days.to
+    ? `${formatWeekday(days.from)}, ${first}`
+    : `${first} – ${formatMonthDay(days.to)} · ${countOf(countSchoolDays(days, []), 'weekday')}`;
+}
+
 function YearOfBreaks({ breaks, year }: { breaks: SchoolBreak[]; year: number }) {
   return (
     <RowGroup>
       {breaks.map(
         (each, place) =>
           schoolYearOf(each.from) === year && (
-            <ListRow
-              key={place}
-              title={each.name}
-              detail={joinDetails(
-                formatDateRange(each),
-                each.to > each.from && countOf(countSchoolDays(each, []), 'weekday'),
-              )}
-              href={paths.editBreak(place)}
-            />
+            <ListRow key={place} title={each.name} detail={describe(each)} href={paths.editBreak(place)} />
           ),
       )}
     </RowGroup>
@@ -47,6 +46,10 @@ function Calendar({ breaks }: CalendarProps) {
   const { wide } = useLayout();
   const thisYear = schoolYearOf(useToday());
   const years = [...new Set(breaks.map(({ from }) => schoolYearOf(from)))];
+  const pastLast = [
+    ...years.filter((year) => year >= thisYear),
+    ...years.filter((year) => year < thisYear).reverse(),
+  ];
   const grow = !wide && { flexGrow: 1 };
   const buttons = (
     <Row wrap>
@@ -72,22 +75,12 @@ function Calendar({ breaks }: CalendarProps) {
         ) : (
           <Text color="muted">{PURPOSE}</Text>
         )}
-        {years
-          .filter((year) => year >= thisYear)
-          .map((year) => (
-            <Column key={year} gap="sm">
-              <Text variant="label" color="muted" level={2}>{`${formatSchoolYear(year)} school year`}</Text>
-              <YearOfBreaks breaks={breaks} year={year} />
-            </Column>
-          ))}
-        {years
-          .filter((year) => year < thisYear)
-          .reverse()
-          .map((year) => (
-            <Disclosure key={year} label={`${formatSchoolYear(year)} school year`}>
-              <YearOfBreaks breaks={breaks} year={year} />
-            </Disclosure>
-          ))}
+        {pastLast.map((year) => (
+          <Column key={year} gap="sm">
+            <Text variant="label" color="muted" level={2}>{`${formatSchoolYear(year)} school year`}</Text>
+            <YearOfBreaks breaks={breaks} year={year} />
+          </Column>
+        ))}
       </ScreenBody>
     </Screen>
   );

@@ -77,47 +77,46 @@ function ServiceHeader({ record, service, period }: ServiceCardProps) {
   const amounts = service.terms
     .filter((term) => term === first || term.from > period.from)
     .map((term) => formatTerm(term) + (term === first ? '' : ` from ${formatDate(term.from)}`));
-  const details = joinDetails(
-    service.providerRole && ROLE_LABELS[service.providerRole],
+  const dates = joinDetails(
     start && start.from > period.from && start.from <= today && `Started ${formatDate(start.from)}`,
     describeDates(record, service, today),
     isArchived(record, service.iepId) && 'Archived IEP',
   );
   return (
-    <Row align="flex-start">
-      <Column grow gap="none">
-        <Text variant="heading" level={2}>
+    <Column gap="none">
+      <Row align="flex-start">
+        <Text variant="heading" level={2} style={{ flex: 1 }}>
           {service.name}
-        </Text>
-        <Text variant="small" color="muted">
-          {amounts.join(', then ')}
-        </Text>
-        {details !== '' && (
-          <Text variant="small" color="muted">
-            {details}
-          </Text>
+        </Text>{' '}
+        {canEditGoals(record, service.iepId) && (
+          <Button
+            kind="plain"
+            icon="edit"
+            iconOnly
+            label={`Edit ${service.name}`}
+            href={paths.editService(record.student.id, service.id)}
+            style={{ marginVertical: -space.md, marginRight: -space.md }}
+          />
         )}
-      </Column>
-      {canEditGoals(record, service.iepId) && (
-        <Button
-          kind="plain"
-          icon="edit"
-          iconOnly
-          label={`Edit ${service.name}`}
-          href={paths.editService(record.student.id, service.id)}
-          style={{ marginTop: -space.md, marginRight: -space.md }}
-        />
+      </Row>
+      <Text variant="small" color="muted" style={{ marginTop: space.xs }}>
+        {joinDetails(amounts.join(', then '), service.providerRole && ROLE_LABELS[service.providerRole])}
+      </Text>
+      {dates !== '' && (
+        <Text variant="small" color="muted">
+          {dates}
+        </Text>
       )}
-    </Row>
+    </Column>
   );
 }
 
 export function ServiceCard({ figures, ...props }: ServiceCardProps & { figures: ServiceMinutes }) {
   const { scheduled, delivered, madeUp, notDelivered, total } = figures;
   const parts = [
-    { label: 'Delivered', minutes: delivered, swatch: 'accent' },
-    { label: 'Made up', minutes: madeUp, swatch: 'text' },
-    { label: 'Not delivered', minutes: notDelivered, swatch: 'line', strong: notDelivered > 0 },
+    { label: 'Delivered', minutes: delivered, swatch: 'solid' },
+    { label: 'Made up', minutes: madeUp, swatch: 'tinted' },
+    { label: 'Not delivered', minutes: notDelivered, swatch: 'empty', strong: notDelivered > 0 },
   ] as const;
   return (
     <Card gap="md" style={{ paddingBottom: space.xs }}>
@@ -129,7 +128,7 @@ export function ServiceCard({ figures, ...props }: ServiceCardProps & { figures:
         </Text>
         {scheduled > 0 && notDelivered === 0 && <Badge tone="good" icon="check" label="All delivered" />}
       </Row>
-      <LedgerBar parts={[...parts]} />
+      <LedgerBar parts={parts} />
       <Column gap="xs">
         {parts.map((part) => (
           <LedgerLine key={part.label} {...part} />

@@ -45,7 +45,7 @@ export function ServiceList({ record, iep, period, summary }: ServiceListProps) 
           title="No services on this IEP"
           message={
             canEdit
-              ? 'Add each one as the IEP lists it, such as speech, 30 minutes twice a week, to compare what is delivered with what is scheduled.'
+              ? 'Add each as the IEP lists it, such as speech, 30 minutes twice a week.'
               : 'Only the case manager can add services, on an active IEP. Recorded minutes still show here.'
           }
         >

@@ -10,12 +10,13 @@ import {
   NextIepInput,
   type GoalProgress,
   type Iep,
+  parseLevel,
 } from '@iep/domain';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { newId, useActions } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
-import { asTyped, toLevel } from '@/forms/typed-values';
+import { asTyped } from '@/forms/typed-values';
 import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { IepDateFields } from '@/parts/IepDateFields';
@@ -71,7 +72,7 @@ function NextIepForm({ record, iep }: RecordProps & { iep: Iep }) {
     }),
     toInput: (values) => ({
       ...values,
-      carriedGoals: values.carriedGoals.map((goal) => ({ ...goal, baseline: toLevel(goal.baseline) })),
+      carriedGoals: values.carriedGoals.map((goal) => ({ ...goal, baseline: parseLevel(goal.baseline) })),
     }),
     save: (input) => startNextIep(studentId, nextIepId, input),
     onSaved() {

@@ -14,7 +14,7 @@ import { withActiveIep, type IepProps } from '../withActiveIep';
 import { serviceForm, serviceValues, toServiceForm } from './service-values';
 import { AmountFields, NameFields } from './ServiceFields';
 import { ServiceMenu } from './ServiceMenu';
-import { TermsPreview } from './TermsPreview';
+import { RecountWarning, TermsPreview } from './TermsPreview';
 
 function ServiceForm({ record, iep, service }: IepProps & { service?: Service }) {
   const { saveService } = useActions();
@@ -43,6 +43,7 @@ function ServiceForm({ record, iep, service }: IepProps & { service?: Service })
     onSaved: () => leave('Service saved'),
   });
   const { form, control } = state;
+  const edit = { record, iep, control, stored: service };
 
   return (
     <FormScreen
@@ -58,8 +59,8 @@ function ServiceForm({ record, iep, service }: IepProps & { service?: Service })
         <NameFields control={control} setValue={form.setValue} isNew={!service} />
       </Card>
       <Card>
-        <AmountFields control={control} />
-        <TermsPreview record={record} iep={iep} control={control} stored={service} />
+        <AmountFields control={control} warning={<RecountWarning {...edit} />} />
+        <TermsPreview {...edit} />
       </Card>
     </FormScreen>
   );

@@ -1,4 +1,5 @@
 import { ROLE_LABELS, SERVICE_PERIODS, type Role } from '@iep/domain';
+import type { ReactNode } from 'react';
 import { useWatch, type UseFormSetValue } from 'react-hook-form';
 import { ChoiceField, Choices, optionsOf } from '@/ui/form/Choices';
 import { DateField } from '@/ui/form/DateField';
@@ -46,7 +47,8 @@ export function NameFields({ control, setValue, isNew }: NameFieldsProps) {
   );
 }
 
-export function AmountFields({ control }: { control: ServiceControl }) {
+/** `warning` follows the date that is most likely to have caused it. */
+export function AmountFields({ control, warning }: { control: ServiceControl; warning: ReactNode }) {
   const dateField = amountDateField(useWatch({ control }) as ServiceValues);
   return (
     <>
@@ -64,6 +66,7 @@ export function AmountFields({ control }: { control: ServiceControl }) {
         />
       )}
       {dateField === 'since' && <DateField control={control} name="since" label="This amount holds from" />}
+      {dateField !== 'startDate' && warning}
       <SideBySide minWidth={220}>
         <DateField
           control={control}
@@ -73,6 +76,7 @@ export function AmountFields({ control }: { control: ServiceControl }) {
         />
         <DateField control={control} name="endDate" label="Ends" optional placeholder="With the IEP" />
       </SideBySide>
+      {dateField === 'startDate' && warning}
     </>
   );
 }

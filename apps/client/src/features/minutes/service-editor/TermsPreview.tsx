@@ -17,25 +17,39 @@ import { Text } from '@/ui/Text';
 import type { IepProps } from '../withActiveIep';
 import { serviceForm, toServiceForm, type ServiceControl, type ServiceValues } from './service-values';
 
-interface TermsPreviewProps extends IepProps {
+interface ServiceEdit extends IepProps {
   control: ServiceControl;
   stored?: Service;
 }
 
-/** The amounts as they would be saved, and what that would do to the days already counted. */
-export function TermsPreview({ record, iep, control, stored }: TermsPreviewProps) {
+/** The service as it would be saved or, while the form has a mistake, as it is stored. */
+function useRevised({ iep, control, stored }: ServiceEdit): Service | undefined {
   const values = useWatch({ control }) as ServiceValues;
-  const { errors } = useFormState({ control });
-  const yesterday = addDays(useToday(), -1);
   // The name has no part in the terms, and may not be typed yet.
   const parsed = v.safeParse(serviceForm(iep), toServiceForm({ ...values, name: 'Service' }));
-  const revised = parsed.success ? { ...parsed.output, id: values.id } : stored;
-  if (!revised) return null;
+  return parsed.success ? { ...parsed.output, id: values.id } : stored;
+}
 
-  const { to: end } = serviceRange(record, revised);
-  const pastMinutes = (service: Service) =>
-    scheduledMinutes(record, service, { from: serviceRange(record, service).from, to: yesterday });
-  const [before, after] = [stored ? pastMinutes(stored) : 0, pastMinutes(revised)];
+export function RecountWarning(edit: ServiceEdit) {
+  const { record, stored } = edit;
+  const yesterday = addDays(useToday(), -1);
+  const pastMinutes = (service?: Service) =>
+    service
+      ? scheduledMinutes(record, service, { from: serviceRange(record, service).from, to: yesterday })
+      : 0;
+  const [before, after] = [pastMinutes(stored), pastMinutes(useRevised(edit))];
+  if (before === after) return null;
+  const message = stored
+    ? `This recounts the past. Scheduled minutes before today go from ${formatNumber(before)} to ${formatNumber(after)}.`
+    : `This schedules ${formatNumber(after)} minutes before today. They show as not delivered until sessions of this service are recorded for those days.`;
+  return <Notice tone="caution" message={message} />;
+}
+
+export function TermsPreview(edit: ServiceEdit) {
+  const { errors } = useFormState({ control: edit.control });
+  const revised = useRevised(edit);
+  if (!revised) return null;
+  const { to: end } = serviceRange(edit.record, revised);
   return (
     <>
       <Divider />
@@ -53,16 +67,6 @@ export function TermsPreview({ record, iep, control, stored }: TermsPreviewProps
         })}
       </Column>
       <FieldError message={errors.terms?.message} />
-      {before !== after && (
-        <Notice
-          tone="caution"
-          message={
-            stored
-              ? `This recounts the past. Scheduled minutes before today go from ${formatNumber(before)} to ${formatNumber(after)}.`
-              : `This schedules ${formatNumber(after)} minutes before today. They show as not delivered until sessions of this service are recorded for those days.`
-          }
-        />
-      )}
     </>
   );
 }

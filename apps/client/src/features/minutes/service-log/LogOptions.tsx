@@ -8,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Checkbox } from '@/ui/form/Checkbox';
 import { TextField } from '@/ui/form/TextField';
+import { useLayout } from '@/ui/theme';
 
 export type LogChoices = Pick<ReportOptions, 'fullName' | 'includeEntryNotes'>;
 
@@ -49,9 +50,10 @@ function OptionsForm({ choices, onChange }: LogOptionsProps) {
 
 export function LogOptions({ choices, onChange }: LogOptionsProps) {
   const [open, setOpen] = useState(false);
+  const { twoPanes } = useLayout();
   return (
     <>
-      <Button label="Log options" icon="settings" iconOnly onPress={() => setOpen(true)} />
+      <Button label="Log options" icon="settings" iconOnly={!twoPanes} onPress={() => setOpen(true)} />
       {open && (
         <Dialog title="Log options" onClose={() => setOpen(false)}>
           <OptionsForm
