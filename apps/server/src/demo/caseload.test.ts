@@ -2,6 +2,7 @@ import {
   activeIep,
   addDays,
   compareEntries,
+  countSchoolDays,
   daysBetween,
   EntryInput,
   goalDatesProblem,
@@ -15,6 +16,7 @@ import {
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { demoCaseload } from './caseload';
+import { daysSinceLongBreak } from './caseload-calendar';
 import { STORIES } from './stories';
 
 const TODAYS = [
@@ -93,10 +95,17 @@ describe('on any day of the year', () => {
       records.flatMap((record, index) =>
         STORIES[index].ieps
           .flatMap((iep) => iep.goals)
-          .flatMap(({ course, title }, position) => {
-            const { outlook, mastery } = goalProgress(record, record.goals[position]);
+          .flatMap(({ course, title, regresses }, position) => {
+            const { aim, outlook, mastery } = goalProgress(record, record.goals[position]);
             const intended = RESULTS[course];
-            const isTold = outlook === intended.outlook && Boolean(mastery.firstMetOn) === intended.wasMet;
+            // An improving goal may well be behind as its last weeks run out, or just after it lost ground.
+            const mayBeBehind =
+              course === 'improving' &&
+              (countSchoolDays({ from: today, to: aim.dueDate }, record.breaks) < 30 ||
+                (regresses && daysSinceLongBreak(today, record.breaks) < 21));
+            const isTold =
+              (outlook === intended.outlook || mayBeBehind) &&
+              Boolean(mastery.firstMetOn) === intended.wasMet;
             return isTold ? [] : [`${title} (${course}) is ${outlook} on ${today}`];
           }),
       ),

@@ -9,7 +9,7 @@ export const SECOND_GRADE_STORIES: StudentStory[] = [
     schoolDaysOverdue: 14,
     ieps: [
       {
-        startedDaysAgo: 205,
+        startedDaysAgo: 240,
         goals: [
           {
             title: 'Decoding blends',
