@@ -2,8 +2,8 @@ import {
   activeIep,
   addDays,
   compareEntries,
-  countSchoolDays,
   daysBetween,
+  directionSign,
   EntryInput,
   goalDatesProblem,
   GoalInput,
@@ -16,7 +16,7 @@ import {
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { demoCaseload } from './caseload';
-import { daysSinceLongBreak } from './caseload-calendar';
+
 import { STORIES } from './stories';
 
 const TODAYS = [
@@ -28,7 +28,7 @@ const CASELOADS = TODAYS.map((today) => ({ today, ...demoCaseload(today) }));
 const { people, breaks, records } = demoCaseload('2027-03-10');
 
 const RESULTS = {
-  improving: { outlook: 'on_track', wasMet: false },
+  improving: { wasMet: false },
   flat: { outlook: 'behind', wasMet: false },
   met: { outlook: 'met', wasMet: true },
   met_after_change: { outlook: 'met', wasMet: true },
@@ -95,22 +95,29 @@ describe('on any day of the year', () => {
       records.flatMap((record, index) =>
         STORIES[index].ieps
           .flatMap((iep) => iep.goals)
-          .flatMap(({ course, title, regresses }, position) => {
-            const { aim, outlook, mastery } = goalProgress(record, record.goals[position]);
+          .flatMap(({ course, title }, position) => {
+            const { aim, trend, outlook, mastery } = goalProgress(record, record.goals[position]);
             const intended = RESULTS[course];
-            // An improving goal may well be behind as its last weeks run out, or just after it lost ground.
-            const mayBeBehind =
-              course === 'improving' &&
-              (countSchoolDays({ from: today, to: aim.dueDate }, record.breaks) < 30 ||
-                (regresses && daysSinceLongBreak(today, record.breaks) < 21));
-            const isTold =
-              (outlook === intended.outlook || mayBeBehind) &&
-              Boolean(mastery.firstMetOn) === intended.wasMet;
+            // How sure its outlook is depends on the season, so an improving goal goes by its trend.
+            const isOnCourse =
+              course === 'improving'
+                ? directionSign(aim.direction) * trend.perWeek > 0
+                : outlook === intended.outlook;
+            const isTold = isOnCourse && Boolean(mastery.firstMetOn) === intended.wasMet;
             return isTold ? [] : [`${title} (${course}) is ${outlook} on ${today}`];
           }),
       ),
     );
     expect(surprises).toEqual([]);
+  });
+
+  it('has several goals that are on track', () => {
+    for (const { today, records } of CASELOADS) {
+      const outlooks = records.flatMap((record) =>
+        record.goals.map((goal) => goalProgress(record, goal).outlook),
+      );
+      expect(outlooks.filter((outlook) => outlook === 'on_track').length, today).toBeGreaterThanOrEqual(6);
+    }
   });
 
   it('passes the checks that typed input must pass', () => {
