@@ -1,8 +1,11 @@
+export * from './analysis/break-evidence';
+export { FOUR_POINT_LABELS, type FourPoints } from './analysis/four-points';
 export * from './analysis/help';
 export * from './analysis/mastery';
 export * from './analysis/median';
 export * from './analysis/needs';
 export * from './analysis/outlook';
+export * from './analysis/outlook-reason';
 export * from './analysis/progress';
 export * from './analysis/standing';
 export * from './analysis/steps';

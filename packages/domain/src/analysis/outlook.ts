@@ -1,10 +1,12 @@
-import { dayNumber } from '../dates';
-import type { ScoredEntry } from '../entries';
+import type { CalendarDate, DateRange } from '../dates';
 import { directionSign } from '../direction';
+import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
+import { forecastOf, type Forecast } from './forecast';
+import { fourPointsOf, type FourPoints } from './four-points';
 import { creditedScore } from './help';
 import type { Mastery } from './mastery';
-import { fitLine, pointsOf } from './trend';
+import type { Trend } from './trend';
 
 export const OUTLOOK_LABELS = {
   met: 'Met',
@@ -16,24 +18,83 @@ export const OUTLOOK_LABELS = {
 };
 export type Outlook = keyof typeof OUTLOOK_LABELS;
 
-const FEWEST_SCORES = 6;
-/** A shortfall within this many standard errors could be noise. */
-const BEHIND_MARGIN = 0.7;
+const OUTLOOK_BY_REASON = {
+  no_scores: 'no_data',
+  mastery_holds: 'met',
+  few_scores: 'too_early',
+  no_target: 'unclear',
+  past_due: 'behind',
+  met_earlier: 'unclear',
+  too_much_help: 'unclear',
+  few_dates: 'unclear',
+  falls_short: 'behind',
+  too_close: 'unclear',
+  too_noisy: 'unclear',
+  trend_disagrees: 'unclear',
+  reaches_target: 'on_track',
+} satisfies Record<string, Outlook>;
+export type OutlookReason = keyof typeof OUTLOOK_BY_REASON;
 
-/** Whether a line through the baseline and the scores reaches the target by the due date. */
-export function outlookOf(scores: ScoredEntry[], aim: Aim, mastery: Mastery): Outlook {
-  if (scores.length === 0) return 'no_data';
-  if (mastery.stillMeeting) return 'met';
-  if (scores.length < FEWEST_SCORES) return 'too_early';
+/** The facts behind an outlook. The levels are estimates, null without a projection; for yes or no, the share of Yes. */
+export interface OutlookBasis {
+  reason: OutlookReason;
+  /** On the date of the last score. */
+  levelNow: number | null;
+  /** On the due date, within the measure's range. Null once that date has passed. */
+  projected: number | null;
+  /** The target or, for yes or no, the share of Yes that the mastery rule asks for. */
+  needed: number | null;
+  fourPoints: FourPoints;
+}
+
+interface Evidence {
+  scores: ScoredEntry[];
+  aim: Aim;
+  mastery: Mastery;
+  trend: Trend | null;
+  breaks: DateRange[];
+  /** The day that the outlook speaks for. */
+  asOf: CalendarDate;
+}
+
+export const FEWEST_SCORES = 6;
+
+/** Among the last six scores. More than this, and the rest say too little about work without the help. */
+const MOST_OVER_HELPED = 1;
+
+function reasonOf({ scores, aim, mastery, trend, asOf }: Evidence, forecast: Forecast | null): OutlookReason {
+  if (scores.length === 0) return 'no_scores';
+  if (mastery.stillMeeting) return 'mastery_holds';
+  if (scores.length < FEWEST_SCORES) return 'few_scores';
+  if (aim.target === null) return 'no_target';
+
+  const sign = directionSign(aim.direction);
+  const isThereNow = forecast !== null && sign * (forecast.needed - forecast.levelNow) <= 1e-9;
+  if (asOf > aim.dueDate) return mastery.firstMetOn && isThereNow ? 'met_earlier' : 'past_due';
+  if (forecast?.verdict === 'falls_short') return 'falls_short';
+
+  const overHelped = (some: ScoredEntry[]) => some.filter((score) => !creditedScore(score, aim)).length;
+  if (overHelped(scores.slice(-FEWEST_SCORES)) > MOST_OVER_HELPED) return 'too_much_help';
+  if (!forecast) return scores.length - overHelped(scores) < FEWEST_SCORES ? 'too_much_help' : 'few_dates';
+  if (forecast.verdict !== 'reaches_target') return forecast.verdict;
+  // "On track" is never printed beside a chart whose trend leads away from the target.
+  return !isThereNow && trend && sign * trend.perWeek < -1e-9 ? 'trend_disagrees' : 'reaches_target';
+}
+
+/** Whether the student will reach the target by the due date. docs/outlook.md has the method. */
+export function outlookOf(evidence: Evidence): { outlook: Outlook; outlookBasis: OutlookBasis } {
+  const { scores, aim, breaks, asOf } = evidence;
   const credited = scores.flatMap((score) => creditedScore(score, aim) ?? []);
-  if (credited.length < FEWEST_SCORES) return 'unclear';
-
-  const baseline = aim.baseline === null ? [] : [{ day: dayNumber(aim.startDate), value: aim.baseline }];
-  const line = fitLine([...baseline, ...pointsOf(credited)]);
-  if (!line || aim.target === null) return 'unclear';
-
-  const due = dayNumber(aim.dueDate);
-  const shortfall = directionSign(aim.direction) * (aim.target - line.valueOn(due));
-  if (shortfall <= 1e-9) return 'on_track';
-  return shortfall > BEHIND_MARGIN * line.standardErrorOn(due) ? 'behind' : 'unclear';
+  const forecast = credited.length < FEWEST_SCORES ? null : forecastOf(credited, aim, breaks);
+  const reason = reasonOf(evidence, forecast);
+  return {
+    outlook: OUTLOOK_BY_REASON[reason],
+    outlookBasis: {
+      reason,
+      levelNow: forecast?.levelNow ?? null,
+      projected: forecast && asOf <= aim.dueDate ? forecast.projected : null,
+      needed: forecast?.needed ?? null,
+      fourPoints: fourPointsOf(scores, aim),
+    },
+  };
 }

@@ -1,13 +1,17 @@
-import type { DateRange } from '../dates';
+import type { CalendarDate, DateRange } from '../dates';
 import { entriesAgainst, entriesWithin, isScored, totalMinutes, type ScoredEntry } from '../entries';
 import { aimOf, type Aim } from '../goals';
 import type { Entry, Goal, Objective, StudentRecord } from '../schemas/record';
 import { masteryOf, type Mastery } from './mastery';
-import { outlookOf, type Outlook } from './outlook';
+import { median } from './median';
+import { outlookOf, type Outlook, type OutlookBasis } from './outlook';
 import { summarize, type Summary } from './summary';
 import { trendOf, type Trend } from './trend';
 
 export const ALL_TIME: DateRange = { from: '0001-01-01', to: '9999-12-31' };
+
+/** Everything so far. Unlike `ALL_TIME`, it lets the outlook see that a due date has passed since the last score. */
+export const upTo = (today: CalendarDate): DateRange => ({ from: ALL_TIME.from, to: today });
 
 /** The figures of a goal itself, or of one objective. */
 export interface Progress {
@@ -20,7 +24,10 @@ export interface Progress {
   scores: ScoredEntry[];
   mastery: Mastery;
   trend: Trend | null;
+  /** The median of the last three scores. Null with fewer. */
+  recentLevel: number | null;
   outlook: Outlook;
+  outlookBasis: OutlookBasis;
 }
 
 export interface GoalProgress extends Progress {
@@ -30,27 +37,34 @@ export interface GoalProgress extends Progress {
   totalMinutes: number;
 }
 
-function progressOf(allEntries: Entry[], wholeAim: Aim, range: DateRange): Progress {
+function progressOf(allEntries: Entry[], wholeAim: Aim, range: DateRange, breaks: DateRange[]): Progress {
   const instructionChanges = wholeAim.instructionChanges.filter(({ date }) => date <= range.to);
   const aim = { ...wholeAim, instructionChanges };
   const entries = entriesWithin(allEntries, range);
   const scores = allEntries.filter(isScored).filter(({ sessionDate }) => sessionDate <= range.to);
-  const mastery = masteryOf(scores, aim);
+  const [mastery, trend] = [masteryOf(scores, aim), trendOf(scores, aim)];
+  const asOf = range.to === ALL_TIME.to ? (scores.at(-1)?.sessionDate ?? aim.startDate) : range.to;
   return {
     aim,
     entries,
     summary: summarize(entries),
     scores,
     mastery,
-    trend: trendOf(scores, aim),
-    outlook: outlookOf(scores, aim, mastery),
+    trend,
+    recentLevel: scores.length < 3 ? null : median(scores.slice(-3).map(({ value }) => value)),
+    ...outlookOf({ scores, aim, mastery, trend, breaks, asOf }),
   };
 }
 
 export function goalProgress(record: StudentRecord, goal: Goal, range: DateRange = ALL_TIME): GoalProgress {
   const entries = record.entries.filter(({ goalId }) => goalId === goal.id);
   const progressFor = (objective?: Objective) =>
-    progressOf(entriesAgainst(entries, goal.id, objective?.id), aimOf(record, goal, objective), range);
+    progressOf(
+      entriesAgainst(entries, goal.id, objective?.id),
+      aimOf(record, goal, objective),
+      range,
+      record.breaks,
+    );
   return {
     ...progressFor(),
     goal,
