@@ -13,7 +13,7 @@ export async function createGroup(person, { name = '', students, days = [], time
   if (days.length > 0) await person.type('Start time', time);
   await person.type('Usual length', String(minutes));
   await person.press('Save group');
-  await person.see(`Added ${name || students.join(', ')}`);
+  await person.control(`Start ${name || students.join(', ')}`).waitFor();
 }
 
 /** From a student's page, and ends on their Team tab. `goals` are titles; a student's only goal is ticked already. Returns the address. */

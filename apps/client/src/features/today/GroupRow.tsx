@@ -53,7 +53,6 @@ export function GroupRow({ group, when, standing = 'waiting' }: GroupRowProps) {
         </Text>
         {who && (
           <Text variant="small" color="muted" numberOfLines={2}>
-            {' '}
             {keepingInitials(who)}
           </Text>
         )}

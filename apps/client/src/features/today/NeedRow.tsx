@@ -7,7 +7,7 @@ import { themedStyles } from '@/ui/styles';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import type { StudentNeed } from './caseload-needs';
+import type { StudentNeed } from './useCaseloadNeeds';
 
 function iepEnd(daysLeft: number): string {
   if (daysLeft < 0) return daysLeft === -1 ? 'ended yesterday' : `ended ${countOf(-daysLeft, 'day')} ago`;

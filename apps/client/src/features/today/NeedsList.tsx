@@ -1,13 +1,13 @@
-import type { CalendarDate, StudentRecord } from '@iep/domain';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useAccount, useCaseload } from '@/data';
+import type { CalendarDate } from '@iep/domain';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/CardList';
 import { Column, RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { caseloadNeeds, firstOfEachKind } from './caseload-needs';
+import { Loading } from '@/ui/status';
 import { NeedRow } from './NeedRow';
 import { SectionTitle } from './SectionTitle';
+import { firstOfEachKind, useCaseloadNeeds } from './useCaseloadNeeds';
 
 const LISTED_OF_A_KIND = 3;
 
@@ -23,13 +23,8 @@ const allIsWell = (
 
 /** `children` scroll with the list, above it. */
 export function NeedsList({ today, children }: { today: CalendarDate; children?: ReactNode }) {
-  const userId = useAccount().id;
-  // The sessions are drawn first, since going through a large caseload takes a moment.
-  const records = useDeferredValue<StudentRecord[] | null>(useCaseload().records, null);
-  const needs = useMemo(
-    () => (records ? caseloadNeeds(records, userId, today) : []),
-    [records, userId, today],
-  );
+  const found = useCaseloadNeeds(today);
+  const needs = found ?? [];
   const [showsAll, setShowsAll] = useState(false);
   const first = firstOfEachKind(needs, LISTED_OF_A_KIND);
   const toggle = (
@@ -44,7 +39,7 @@ export function NeedsList({ today, children }: { today: CalendarDate; children?:
       items={showsAll ? needs : first}
       keyOf={({ key }) => key}
       renderItem={(item) => <NeedRow item={item} />}
-      empty={records ? allIsWell : <Column />}
+      empty={found ? allIsWell : <Loading label="Checking your caseload" />}
       footer={first.length < needs.length ? toggle : undefined}
       header={
         <Column gap="xl">
