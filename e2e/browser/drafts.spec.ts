@@ -43,12 +43,13 @@ test('a timer keeps its goal, and a draft for another goal or day asks first', a
   await teacher.press(SAM);
   await teacher.press(/^Reads 20 words/);
   await teacher.press('Record progress');
-  await teacher.see(`Calls out · ${shown(Date.now())} · 1 time`);
+  await teacher.see('Calls out · 1 time');
   await teacher.press('Discard it and start a new one');
   await teacher.press('Correct');
 
   await teacher.setClock(Date.now() + DAY);
-  await teacher.see(`Reads 20 words aloud · ${shown(Date.now())} · 100% (1 of 1)`);
+  await teacher.see('You have an unsaved session');
+  await teacher.see('Reads 20 words aloud · 1 of 1 · 100%');
 });
 
 test('a blank form left open overnight records under the new day', async ({ newPerson }) => {

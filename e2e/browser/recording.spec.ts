@@ -44,8 +44,7 @@ test('each measure is recorded with its own control', async ({ newPerson }) => {
 test('taps are counted, undone, and survive a reload', async ({ newPerson }) => {
   const teacher = await teacherOfSam({ newPerson });
   await teacher.press('Record progress');
-  for (const tap of ['Correct', 'Incorrect', 'Correct', 'Correct', 'Undo last trial'])
-    await teacher.press(tap);
+  for (const tap of ['Correct', 'Incorrect', 'Correct', 'Correct', 'Undo last tap']) await teacher.press(tap);
   await teacher.press('Add 5 minutes');
   await teacher.see('2 of 3 · 67%');
   await teacher.page.reload();
@@ -136,6 +135,7 @@ test('Activity filters, totals, edits, deletes and undoes', async ({ newPerson }
   await teacher.press('Save entry');
   await teacher.press(/^80%/);
   await teacher.press('Delete entry');
+  await teacher.press('Delete the whole session');
   await teacher.see('No entries match');
   await teacher.press('Undo');
   await teacher.see('80% (8 of 10)');

@@ -31,7 +31,7 @@ export async function addStudent(person: Person, firstName = 'Sam', lastInitial 
 }
 
 /** From the student's page, and back to it. */
-async function addTrialsGoal(person: Person, text = GOAL) {
+export async function addTrialsGoal(person: Person, text = GOAL) {
   await person.press('Add goal');
   await person.type('Goal', text);
   await person.press(/^Trials/);

@@ -8,7 +8,7 @@ import { destinationOf } from './destinations';
 import { Sidebar } from './Sidebar';
 import { SubscriptionBanner } from './SubscriptionBanner';
 import { SyncBanners } from './SyncBanners';
-import { LessonBanners } from './LessonBanners';
+import { LessonBanner } from './LessonBanner';
 
 /** Everything that a signed-in person sees. */
 export function Workspace({ justSignedIn }: { justSignedIn: boolean }) {
@@ -26,7 +26,7 @@ export function Workspace({ justSignedIn }: { justSignedIn: boolean }) {
       <View role="main" style={{ flex: 1 }}>
         <ToastProvider>
           <SyncBanners />
-          <LessonBanners />
+          <LessonBanner />
           <SubscriptionBanner />
           <Stack screenOptions={{ headerShown: false }} />
         </ToastProvider>

@@ -16,6 +16,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -45,7 +46,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
-import Square from 'lucide-react-native/icons/square';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -109,7 +109,7 @@ const ICONS = {
   settings: Settings,
   share: Share,
   signOut: LogOut,
-  stop: Square,
+  stop: CircleStop,
   subscription: CreditCard,
   suggest: Lightbulb,
   synced: CloudCheck,

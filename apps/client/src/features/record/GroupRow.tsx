@@ -69,7 +69,7 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
     />
   );
   const status = missedReason ? (
-    <Button label="Present" onPress={toggleAbsent} style={SNUG} />
+    <Button kind="plain" label="Mark present" onPress={toggleAbsent} />
   ) : hasAttendeeData(attendee) ? (
     <Column gap="none" align="flex-end">
       <Text aria-live="polite" variant="strong">
@@ -78,7 +78,14 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
       {tally.marks !== '' && <LastMarks marks={tally.marks} most={isOneLine ? 3 : 5} />}
     </Column>
   ) : (
-    <Button guarded kind="plain" label="Absent" onPress={toggleAbsent} />
+    <Button
+      guarded
+      kind="plain"
+      label="Mark absent"
+      icon={isOneLine ? 'absent' : undefined}
+      iconOnly={isOneLine}
+      onPress={toggleAbsent}
+    />
   );
 
   return (
@@ -92,7 +99,9 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
         <Tap aria-label={`${name}, goal: ${subject}`} onPress={() => setChoosing(true)} style={WHO}>
           <Text variant="strong" numberOfLines={1}>
             {name}
-            {service && !isOneLine && <Text variant="small" color="muted">{` · ${service.name}`}</Text>}
+            {service && !isOneLine && !hasAttendeeData(attendee) && (
+              <Text variant="small" color="muted">{` · ${service.name}`}</Text>
+            )}
           </Text>
           {missedReason ? (
             <Row>
@@ -152,7 +161,6 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
   );
 });
 
-const SNUG = { paddingHorizontal: space.md };
 const CARD = { gap: 0, paddingTop: 2, paddingBottom: space.sm, paddingHorizontal: space.sm, flexGrow: 1 };
 const WHO = {
   flex: 1,

@@ -38,13 +38,12 @@ function RecordForm({ record }: RecordProps) {
   const tally = shownTally(attendee);
   const { serviceId, usualMinutes } = settingOf(record, attendee, lesson, userId);
 
+  const service = record.services.find(({ id }) => id === serviceId);
+
   return (
     <LessonScreen
       title={name}
-      subtitle={joinDetails(
-        makesUpId ? 'Make-up' : 'Record progress',
-        record.services.find(({ id }) => id === serviceId)?.name,
-      )}
+      subtitle={joinDetails(makesUpId && 'Make-up', service?.name ?? 'Record progress')}
       parent={parent}
       state={state}
       saving={saving}

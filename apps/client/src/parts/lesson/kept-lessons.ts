@@ -20,14 +20,18 @@ export function useLessonStore(key: string): LessonStore {
   );
 }
 
-/** The addresses of the lessons that were started and not saved. */
-export function useUnsavedLessonPaths(): string[] {
+/** The lessons that were started and not saved, apart from the one at `openPath`, whose taps must redraw nothing else. */
+export function useUnsavedLessons(openPath: string): { path: string; lesson: Lesson }[] {
   const drafts = useDrafts();
-  const listed = () =>
+  const read = () =>
     drafts
       .keys()
-      .filter((key) => key.startsWith(NEW_LESSON))
       .sort()
-      .join('');
-  return useSyncExternalStore(drafts.subscribe, listed).split(NEW_LESSON).slice(1);
+      .flatMap((key) => {
+        const lesson =
+          key.startsWith(NEW_LESSON) && key !== newLessonKey(openPath) && drafts.get<Lesson>(key);
+        return lesson ? { path: key.slice(NEW_LESSON.length), lesson } : [];
+      });
+  // As text, which is the same value for as long as nothing changes.
+  return JSON.parse(useSyncExternalStore(drafts.subscribe, () => JSON.stringify(read())));
 }

@@ -83,7 +83,7 @@ export function MarkButtons(props: MarkButtonsProps) {
         <Button
           {...look}
           kind="primary"
-          icon="check"
+          icon={withPrompts && !isCrowded ? undefined : 'check'}
           label={withPrompts ? PROMPT_LABELS.independent : labels.yes}
           onPress={() => onMark(yesMark)}
         />

@@ -1,0 +1,124 @@
+import { addStudent, addTrialsGoal, signUp } from '../journeys/steps';
+import { expect, LAPTOP, test } from './fixtures';
+import { createGroup } from './planning-steps';
+
+/** Leaves a teacher on Today, with a group whose students each have a trials goal. */
+async function teacherOfGroup(newPerson, names, options) {
+  const teacher = await newPerson(options);
+  await signUp(teacher);
+  for (const name of names) {
+    await addStudent(teacher, name, 'K');
+    await teacher.press(new RegExp(`${name} K\\..*Grade 3`));
+    await addTrialsGoal(teacher);
+    await teacher.press('Back');
+  }
+  await createGroup(teacher, { name: 'Reading group', students: names.map((name) => `${name} K.`) });
+  const row = (name) => teacher.page.getByRole('group', { name: `${name} K.` });
+  async function entriesOnServer() {
+    const get = async (path) => (await teacher.page.request.get(`/api/${path}`)).json();
+    const records = await Promise.all(
+      (await get('caseload')).students.map(({ id }) => get(`students/${id}/changes`)),
+    );
+    return Object.fromEntries(records.map(({ plan, entries }) => [plan.student.firstName, entries]));
+  }
+  return {
+    ...teacher,
+    row,
+    entriesOnServer,
+    tap: (name, button) => row(name).getByRole('button', { name: button, exact: true }).click({ delay: 20 }),
+  };
+}
+
+test('a group lesson that a reload interrupts while offline loses no tap, and is sent once', async ({
+  newPerson,
+}) => {
+  const teacher = await teacherOfGroup(newPerson, ['Ava', 'Linh', 'Sam']);
+  await teacher.page.evaluate(() => navigator.serviceWorker.ready);
+  const start = Date.now() - 20 * 60_000;
+  await teacher.setClock(start);
+  await teacher.setOnline(false);
+  await teacher.press('Start Reading group');
+  await teacher.press('Start timer');
+  await teacher.tap('Linh', 'Mark absent');
+  for (const [name, button] of [
+    ['Ava', 'Correct'],
+    ['Sam', 'Incorrect'],
+    ['Ava', 'Correct'],
+    ['Sam', 'Incorrect'],
+  ])
+    await teacher.tap(name, button);
+  await teacher.see('0 of 2 · 0%');
+
+  await teacher.page.reload();
+  await expect(teacher.row('Ava')).toContainText('2 of 2');
+  await expect(teacher.row('Linh')).toContainText('Student absent');
+  await teacher.press('Undo last tap');
+  await expect(teacher.row('Sam')).toContainText('0 of 1');
+  await teacher.tap('Sam', 'Correct');
+  await teacher.setClock(start + 20 * 60_000);
+
+  // As after the app was killed: it opens at the caseload, and points to the lesson.
+  await teacher.openApp();
+  await teacher.press('Timing Ava K. and 2 others · 20:00');
+  await teacher.press('Save for everyone');
+  await teacher.see('Saved 3 entries for Reading group');
+  await teacher.page.reload();
+  await teacher.see(/3 entries/);
+
+  await teacher.setOnline(true);
+  await expect.poll(teacher.entriesOnServer).toMatchObject({
+    Ava: [{ marks: '++', value: 100, sdiMinutes: 20 }],
+    Linh: [{ missedReason: 'student_absent', value: null, sdiMinutes: 0, missedMinutes: 20 }],
+    Sam: [{ marks: '-+', value: 50, sdiMinutes: 20 }],
+  });
+  await teacher.notSee(/^Timing|^Not saved/);
+});
+
+test('on a laptop a whole lesson is recorded from the keyboard', async ({ newPerson }) => {
+  const teacher = await teacherOfGroup(newPerson, ['Ava', 'Linh', 'Sam'], { viewport: LAPTOP });
+  await teacher.control('Start Reading group').press('Enter');
+  await teacher.row('Ava').waitFor();
+  for (const key of [
+    'c',
+    'c',
+    'x',
+    'ArrowDown',
+    'a',
+    'ArrowDown',
+    'x',
+    'z',
+    'c',
+    'm',
+    'm',
+    'm',
+    'Control+Enter',
+  ])
+    await teacher.page.keyboard.press(key);
+  await expect.poll(teacher.entriesOnServer).toMatchObject({
+    Ava: [{ marks: '++-', sdiMinutes: 15 }],
+    Linh: [{ missedReason: 'student_absent' }],
+    Sam: [{ marks: '+', sdiMinutes: 15 }],
+  });
+});
+
+test('undoing a save brings the lesson back, and one student can have minutes of their own', async ({
+  newPerson,
+}) => {
+  const teacher = await teacherOfGroup(newPerson, ['Ava', 'Sam']);
+  await teacher.press('Start Reading group');
+  await teacher.press('Add 15 minutes');
+  await teacher.tap('Ava', 'Correct');
+  await teacher.press('Save for everyone');
+  await teacher.press('Undo');
+  await teacher.press('Not saved yet: Ava K. and 1 other');
+  await teacher.press('More for Sam K.');
+  await teacher.type('Minutes present', 'ten');
+  await teacher.press('Whole group');
+  await teacher.press('Save for everyone');
+  await expect(teacher.input('Minutes present')).toBeFocused();
+  await teacher.type('Minutes present', '10');
+  await teacher.press('Save for everyone');
+  await expect
+    .poll(teacher.entriesOnServer)
+    .toMatchObject({ Ava: [{ marks: '+', sdiMinutes: 15 }], Sam: [{ value: null, sdiMinutes: 10 }] });
+});
