@@ -77,7 +77,7 @@ const rate = (per: 'minute' | 'hour'): MeasureDefinition => ({
   perMinutes: per === 'hour' ? 60 : 1,
   perDay: 'mean',
   format: (value, _unit, decimals) => `${formatNumber(value, decimals)} per ${per}`,
-  meanDecimals: 3,
+  meanDecimals: 2,
 });
 
 const rating = (min: number, max: number): MeasureDefinition => ({

@@ -64,9 +64,16 @@ export function rateScore(measure: Measure, count: number, observedMinutes: numb
 
 export const hasLevelsByTrial = ({ marks }: Pick<Score, 'marks'>): boolean => /\d/.test(marks ?? '');
 
+/**
+ * Whether a score tells how many of its trials were independent. One with none correct has no level to show,
+ * and leaving it out would overstate independence wherever its neighbors have levels.
+ */
+export const showsIndependence = (score: Score, amongLevels: boolean): boolean =>
+  hasLevelsByTrial(score) || (amongLevels && score.correct === 0 && score.promptLevel === null);
+
 /** How many trials were correct with no prompt, or null if help was not noted by trial. */
-export const independentTrials = (score: Pick<Score, 'marks'>): number | null =>
-  hasLevelsByTrial(score)
+export const independentTrials = (score: Score, amongLevels = false): number | null =>
+  showsIndependence(score, amongLevels)
     ? [...(score.marks ?? '')].filter((mark) => mark === '+' || levelOfMark(mark) === 'independent').length
     : null;
 

@@ -36,6 +36,9 @@ export const ROLE_LABELS = {
 };
 export type Role = keyof typeof ROLE_LABELS;
 
+/** Family are invited like members, but join no team: they see issued reports and nothing else. */
+export const INVITE_ROLE_LABELS = { ...ROLE_LABELS, family: 'Family' };
+
 export const AREA_LABELS = {
   reading: 'Reading',
   writing: 'Writing',
@@ -84,3 +87,17 @@ export const INTERVAL_METHODS = {
   partial: { label: 'Any part of the interval', question: 'Did it happen at any point?' },
   whole: { label: 'The whole interval', question: 'Did it last the whole interval?' },
 };
+
+/** What a report says of a goal. An owner can rename these to the district's terms. */
+export const REPORT_STATUS_LABELS = {
+  mastered: 'Mastered',
+  sufficient: 'Sufficient progress',
+  insufficient: 'Insufficient progress',
+  no_progress: 'No progress',
+  not_introduced: 'Not introduced',
+  not_enough_data: 'Not enough data',
+};
+export type ReportStatus = keyof typeof REPORT_STATUS_LABELS;
+
+export const LANGUAGE_LABELS = { en: 'English', es: 'Spanish' };
+export type Language = keyof typeof LANGUAGE_LABELS;

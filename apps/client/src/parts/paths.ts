@@ -54,5 +54,9 @@ export const paths = {
     `${student(studentId)}/record?makesUp=${missedEntryId}`,
   entry: (studentId: string, entryId: string) => `${student(studentId)}/entries/${entryId}`,
   report: (studentId: string) => `${student(studentId)}/report`,
+  review: (studentId: string, { from, to }: DateRange) =>
+    `${student(studentId)}/review?from=${from}&to=${to}`,
+  issuedReports: (studentId: string) => `${student(studentId)}/reports`,
+  issuedReport: (studentId: string, reportId: string) => `${student(studentId)}/issued/${reportId}`,
   reportPdf: (studentId: string) => `${student(studentId)}/report/pdf`,
 };

@@ -31,9 +31,10 @@ export interface Independence {
 /** Null when no help was noted on any of the scores. */
 export function independenceOf(scores: Score[]): Independence | null {
   const result: Independence = { trials: null, entries: {} };
+  const amongLevels = scores.some(hasLevelsByTrial);
   for (const score of scores) {
     const { promptLevel, attempts } = score;
-    const independent = independentTrials(score);
+    const independent = independentTrials(score, amongLevels);
     if (promptLevel) result.entries[promptLevel] = (result.entries[promptLevel] ?? 0) + 1;
     if (independent === null) continue;
     result.trials ??= { independent: 0, attempts: 0 };

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { isScored } from '../entries';
 import { INCORRECT, levelOfMark, type PromptLevel } from '../prompts';
 import type { Entry } from '../schemas/record';
-import { hasLevelsByTrial } from '../scores';
+import { hasLevelsByTrial, showsIndependence } from '../scores';
 
 /** How one step of a task analysis has gone. */
 export interface StepResult {
@@ -32,6 +32,7 @@ export function stepResults(entries: Entry[], steps: string[]): StepResult[] {
   const marked = entries.filter((entry) => isScored(entry) && entry.steps !== null);
   if (marked.length === 0) return [];
   const results = new Map(keysOf(steps).map((key, index) => [key, untried(steps[index] ?? '')]));
+  const amongLevels = marked.some(hasLevelsByTrial);
   for (const entry of marked) {
     keysOf(entry.steps ?? []).forEach((key, index) => {
       const result = results.get(key) ?? untried(entry.steps?.[index] ?? '');
@@ -40,7 +41,7 @@ export function stepResults(entries: Entry[], steps: string[]): StepResult[] {
       result.attempts++;
       result.done += Number(done);
       result.latest = { date: entry.sessionDate, done, level };
-      if (hasLevelsByTrial(entry)) {
+      if (showsIndependence(entry, amongLevels)) {
         result.help ??= { independent: 0, attempts: 0 };
         result.help.independent += Number(done && (level ?? 'independent') === 'independent');
         result.help.attempts++;

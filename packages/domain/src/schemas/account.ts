@@ -63,5 +63,7 @@ export const AccountSchema = v.object({
   /** When the entitlement ends, or ended. */
   entitledUntil: v.string(),
   trialEndsAt: v.string(),
+  /** `only` has joined as family and never had a student or a team. Such an account is shown no trial or paywall. */
+  family: v.optional(v.nullable(v.picklist(['only', 'also'])), null),
 });
 export type Account = v.InferOutput<typeof AccountSchema>;

@@ -13,6 +13,7 @@ import {
   WholeNumber,
 } from './fields';
 import { BreakSchema } from './record';
+import { ReportingSchema } from './reporting';
 
 export const LARGEST_GROUP = 12;
 export const MOST_GROUPS = 200;
@@ -37,6 +38,12 @@ export const PlannerSchema = v.object({
   groups: v.array(GroupSchema),
   /** Version 0 until it is first saved. The breaks are in date order. */
   calendar: v.object({ breaks: v.array(BreakSchema), version: v.number() }),
+  /** Version 0 until it is first saved. */
+  reporting: v.optional(v.object({ ...ReportingSchema.entries, version: v.number() }), {
+    periods: [],
+    statusLabels: {},
+    version: 0,
+  }),
 });
 export type Planner = v.InferOutput<typeof PlannerSchema>;
 

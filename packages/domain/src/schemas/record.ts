@@ -10,11 +10,13 @@ import {
   GRADES,
   IEP_STATUS_LABELS,
   INTERVAL_METHODS,
+  INVITE_ROLE_LABELS,
   MISSED_REASON_LABELS,
   namesOf,
   ROLE_LABELS,
   SERVICE_PERIODS,
 } from '../vocabulary';
+import { CommentSchema, IssuedReportSchema, ReportingSchema, ReviewSchema } from './reporting';
 
 const text = v.string();
 const number = v.number();
@@ -52,7 +54,7 @@ export type Member = v.InferOutput<typeof MemberSchema>;
 const InviteSchema = v.object({
   id: text,
   email: text,
-  role,
+  role: v.picklist(namesOf(INVITE_ROLE_LABELS)),
   code: text,
   expiresAt: text,
 });
@@ -216,6 +218,19 @@ export const PlanSchema = v.object({
   breaks: v.array(BreakSchema),
   /** Not revoked, though perhaps expired. Always empty for anyone but the owner. */
   links: v.array(LinkSchema),
+  /** The owner's reporting periods and names for statuses. */
+  reporting: v.optional(ReportingSchema, { periods: [], statusLabels: {} }),
+  /** In date order. */
+  comments: v.optional(v.array(CommentSchema), []),
+  /** Always empty for anyone but the owner. */
+  reviews: v.optional(v.array(ReviewSchema), []),
+  /** Newest first, without their files. */
+  reports: v.optional(v.array(IssuedReportSchema), []),
+  /** The parents who can read the issued reports. They are not members. Always empty for anyone but the owner. */
+  family: v.optional(
+    v.array(v.object({ userId: text, displayName: maybeText, email: text, joinedAt: text })),
+    [],
+  ),
 });
 export type Plan = v.InferOutput<typeof PlanSchema>;
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { namesOf, ROLE_LABELS } from '../vocabulary';
+import { INVITE_ROLE_LABELS, namesOf } from '../vocabulary';
 import { Email } from './account';
 import { Fields, Id, RequiredText } from './fields';
 
@@ -8,7 +8,7 @@ export const INVITE_CODE_LENGTH = 8;
 const MOST_STUDENTS = 500;
 
 /** An invite never makes someone the owner. */
-export const INVITED_ROLES = namesOf(ROLE_LABELS).filter((role) => role !== 'owner');
+export const INVITED_ROLES = namesOf(INVITE_ROLE_LABELS).filter((role) => role !== 'owner');
 
 const StudentIds = v.pipe(
   v.array(Id, 'Send a list.'),

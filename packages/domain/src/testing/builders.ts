@@ -122,6 +122,11 @@ export const aRecord = (fields: Partial<StudentRecord> = {}): StudentRecord => (
   accommodations: [],
   breaks: [],
   links: [],
+  reporting: { periods: [], statusLabels: {} },
+  comments: [],
+  reviews: [],
+  reports: [],
+  family: [],
   ...fields,
   entries: [...(fields.entries ?? [])].sort(compareEntries),
 });

@@ -1,5 +1,6 @@
 import {
   addDays,
+  hasLevelsByTrial,
   independentTrials,
   isWithin,
   trialsPercent,
@@ -28,9 +29,9 @@ export interface Chart {
   trend: Progress['trend'];
 }
 
-function pointOf(score: ScoredEntry, earlier: boolean): ChartPoint {
+function pointOf(score: ScoredEntry, earlier: boolean, amongLevels: boolean): ChartPoint {
   const { sessionDate, value, attempts, promptLevel } = score;
-  const independent = independentTrials(score);
+  const independent = independentTrials(score, amongLevels);
   return {
     date: sessionDate,
     value,
@@ -43,7 +44,12 @@ function pointOf(score: ScoredEntry, earlier: boolean): ChartPoint {
 /** Its points are `scores`, one for one. */
 export function chartOf({ aim, scores, summary, trend }: Progress): Chart {
   const earlierCount = scores.length - summary.scored;
-  return { aim, trend, points: scores.map((score, index) => pointOf(score, index < earlierCount)) };
+  const amongLevels = scores.some(hasLevelsByTrial);
+  return {
+    aim,
+    trend,
+    points: scores.map((score, index) => pointOf(score, index < earlierCount, amongLevels)),
+  };
 }
 
 export type Level = Pick<ChartPoint, 'date' | 'value'>;

@@ -64,6 +64,11 @@ function recordOf(lines: Group<NamedLine>, hasGoalColumn: boolean, reading: Read
     accommodations: years.flatMap(({ accommodations }) => accommodations),
     breaks: lines.flatMap((line) => line.breaks?.value ?? []),
     links: [],
+    reporting: { periods: [], statusLabels: {} },
+    comments: [],
+    reviews: [],
+    reports: [],
+    family: [],
     entries: years.flatMap(({ entries }) => entries).sort(compareEntries),
   };
 }
