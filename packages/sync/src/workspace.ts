@@ -3,6 +3,7 @@ import { accountActions } from './actions/account';
 import { createBilling } from './actions/billing';
 import { createOnline } from './actions/online';
 import { plannerActions } from './actions/planner';
+import { reportActions } from './actions/reports';
 import { studentActions } from './actions/students';
 import { teamActions } from './actions/team';
 import type { Send } from './api/api';
@@ -68,8 +69,10 @@ export function createWorkspace(device: Device, owner: Owner) {
   const showSent = coalesce(() => refresher.refreshStudents(queue.studentsAwaitingRefresh()));
   const sendSoon = () => void sendQueue().then(showSent).catch(ignore);
   const changeEntries = (changes: EntryChange[]) => queue.changeEntries(changes).then(sendSoon);
-  const online = createOnline(send, refresher, queue, sendQueue);
+  const online = createOnline(send, cache, refresher, queue, sendQueue);
   const billing = createBilling(device, owner, send, queue, sendSoon);
+
+  const showAccount = () => billing.checkEntitlements().catch(ignore);
 
   const refresh = coalesce(async () => {
     try {
@@ -81,7 +84,7 @@ export function createWorkspace(device: Device, owner: Owner) {
       });
       await refresher.refreshCaseload();
       refreshFailed = false;
-      await billing.checkEntitlements().catch(ignore);
+      await showAccount();
     } catch {
       refreshFailed = true;
     }
@@ -97,7 +100,8 @@ export function createWorkspace(device: Device, owner: Owner) {
     actions: {
       ...accountActions(owner, { ...connection, send }, sendQueue),
       ...studentActions(online),
-      ...teamActions(online, owner.userId),
+      ...teamActions(online, owner.userId, showAccount),
+      ...reportActions(online, send),
       ...plannerActions(online, owner.userId),
       /** All or nothing on disk, then sent in this order. */
       changeEntries,

@@ -6,10 +6,12 @@ import {
   CodeReply,
   DeletedReply,
   DoneReply,
+  FamilyReply,
   InviteReply,
   LinkViewSchema,
   NewLinkReply,
   PlannerReply,
+  ReportFileReply,
   SavedReply,
   SignInReply,
   StudentsReply,
@@ -22,6 +24,7 @@ import {
   type CalendarInput,
   type CodeRequest,
   type CodeSignIn,
+  type CommentInput,
   type EntryInput,
   type FeedbackInput,
   type GoalInput,
@@ -29,6 +32,7 @@ import {
   type HandoverInput,
   type IepStatusInput,
   type InviteInput,
+  type IssueInput,
   type LinkEntryInput,
   type LinkInput,
   type NextIepInput,
@@ -36,6 +40,8 @@ import {
   type PasswordSignIn,
   type ProfileInput,
   type PurchaseInput,
+  type ReportingInput,
+  type ReviewInput,
   type ServiceInput,
   type StudentInput,
   type SuggestionRequest,
@@ -82,6 +88,9 @@ const deleted = (id: string) =>
 
 /** The server may wait for its mail server before it answers. */
 const MAIL_TIMEOUT = 30_000;
+
+/** A report may be several megabytes. */
+const FILE_TIMEOUT = 120_000;
 
 export const routes = {
   requestCode: (body: CodeRequest) => call('POST', 'auth/code', CodeReply, { body, timeout: MAIL_TIMEOUT }),
@@ -146,6 +155,26 @@ export const routes = {
   deleteGroup: (id: string) => call('DELETE', `groups/${id}`, deleted(id)),
   saveCalendar: (userId: string, body: CalendarInput) =>
     call('PUT', 'calendar', saved(userId, body), { body }),
+
+  saveReporting: (userId: string, body: ReportingInput) =>
+    call('PUT', 'reporting', saved(userId, body), { body }),
+  saveComment: (studentId: string, id: string, body: CommentInput) =>
+    call('PUT', `${student(studentId)}/comments/${id}`, saved(id, body), { body }),
+  deleteComment: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/comments/${id}`, deleted(id)),
+  saveReview: (studentId: string, id: string, body: ReviewInput) =>
+    call('PUT', `${student(studentId)}/reviews/${id}`, saved(id, body), { body }),
+  issueReport: (studentId: string, id: string, body: IssueInput) =>
+    call('PUT', `${student(studentId)}/reports/${id}`, DoneReply, { body, timeout: FILE_TIMEOUT }),
+  withdrawReport: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/reports/${id}`, deleted(id)),
+  report: (studentId: string, id: string) =>
+    call('GET', `${student(studentId)}/reports/${encodeURIComponent(id)}`, ReportFileReply, {
+      timeout: FILE_TIMEOUT,
+    }),
+  family: () => call('GET', 'family', FamilyReply),
+  removeFamily: (studentId: string, id: string) =>
+    call('DELETE', `${student(studentId)}/family/${id}`, deleted(id)),
 
   createLink: (studentId: string, id: string, body: LinkInput) =>
     call('PUT', `${student(studentId)}/links/${id}`, NewLinkReply, { body }),
