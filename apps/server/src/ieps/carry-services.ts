@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { servicesOf, type Iep, type Plan } from '@iep/domain';
+import { supportsToCarry, type Iep, type Plan } from '@iep/domain';
 import type { Queries } from '../db/database';
 
 /** Copies the services that ran to the previous IEP's end, at their last amounts, and its unretired accommodations. */
@@ -11,19 +11,17 @@ export async function carryServices(
 ) {
   const afresh = () => ({ id: randomUUID(), studentId: plan.student.id, iepId: next.id, version: 1 });
 
-  const services = servicesOf(plan, previous.id)
-    .filter(({ endDate }) => endDate === null || endDate >= previous.endDate)
-    .map((service) => ({
-      ...service,
-      ...afresh(),
-      terms: service.terms.slice(-1).map((term) => ({ ...term, from: next.startDate })),
-      endDate: null,
-    }));
+  const carried = supportsToCarry(plan, previous);
+
+  const services = carried.services.map((service) => ({
+    ...service,
+    ...afresh(),
+    terms: service.terms.slice(-1).map((term) => ({ ...term, from: next.startDate })),
+    endDate: null,
+  }));
   if (services.length > 0) await queries.insertInto('app.services').values(services).execute();
 
-  const accommodations = plan.accommodations
-    .filter(({ iepId, retired }) => iepId === previous.id && !retired)
-    .map((accommodation) => ({ ...accommodation, ...afresh() }));
+  const accommodations = carried.accommodations.map((accommodation) => ({ ...accommodation, ...afresh() }));
   if (accommodations.length > 0)
     await queries.insertInto('app.accommodations').values(accommodations).execute();
 }

@@ -46,3 +46,9 @@ it('leaves the mean as it was scored, and counts independence without voided sco
   expect(independence).toEqual({ trials: { independent: 5, attempts: 9 }, entries: { verbal: 1 } });
   expect(progressWith(null, [markedScore('++-')]).summary.independence).toBeNull();
 });
+
+it('counts a session with nothing correct toward independence, where other sessions have levels', () => {
+  const trialsOf = (...marks) => progressWith(null, marks.map(markedScore)).summary.independence?.trials;
+  expect(trialsOf('0000', '----')).toEqual({ independent: 4, attempts: 8 });
+  expect(trialsOf('++++', '----')).toBeUndefined();
+});

@@ -35,6 +35,8 @@ export interface GoalProgress extends Progress {
   objectives: (Progress & { objective: Objective })[];
   /** The minutes in the range on the goal and its objectives, each counted once. */
   totalMinutes: number;
+  /** The school's breaks, in which no data is due. */
+  breaks: DateRange[];
 }
 
 function progressOf(allEntries: Entry[], wholeAim: Aim, range: DateRange, breaks: DateRange[]): Progress {
@@ -69,6 +71,7 @@ export function goalProgress(record: StudentRecord, goal: Goal, range: DateRange
     ...progressFor(),
     goal,
     objectives: goal.objectives.map((objective) => ({ ...progressFor(objective), objective })),
+    breaks: record.breaks,
     totalMinutes: totalMinutes(entriesWithin(entries, range)),
   };
 }

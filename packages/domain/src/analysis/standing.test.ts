@@ -26,3 +26,10 @@ test('a goal that was just typed in is not overdue, and a retired one is left ou
     dataOverdue: false,
   });
 });
+
+test('no data is due during a break', () => {
+  const breaks = [{ name: 'Spring break', from: '2026-03-09', to: '2026-03-20' }];
+  const record = aRecord({ breaks, goals: [goal], entries: [anEntry(goal, '2026-03-02', { value: 50 })] });
+  expect(standingOf(record, '2026-04-02').dataOverdue).toBe(false);
+  expect(standingOf(record, '2026-04-03').dataOverdue).toBe(true);
+});

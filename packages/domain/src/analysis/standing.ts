@@ -1,16 +1,26 @@
-import { daysBetween, localDateOf, type CalendarDate } from '../dates';
+import { daysBetween, localDateOf, type CalendarDate, type DateRange } from '../dates';
 import { goalsOf } from '../goals';
 import type { StudentRecord } from '../schemas/record';
 import { activeIep } from '../students';
 import { DATA_SCHEDULES } from '../vocabulary';
 import type { Outlook } from './outlook';
 import { goalProgress, upTo, type GoalProgress } from './progress';
+import { schoolDaysAfter } from './readings';
 
 // A weekend and a holiday.
 const GRACE_DAYS = 3;
 
+/** Calendar days, less a week for every five weekdays of break. */
+function daysInSession(from: CalendarDate, to: CalendarDate, breaks: DateRange[]): number {
+  const weekdaysOff = schoolDaysAfter(from, to, []) - schoolDaysAfter(from, to, breaks);
+  return daysBetween(from, to) - (weekdaysOff * 7) / 5;
+}
+
 /** Whether a whole round of data was skipped, on the goal and on all of its objectives. */
-export function isDataOverdue({ goal, aim, scores, objectives }: GoalProgress, today: CalendarDate): boolean {
+export function isDataOverdue(
+  { goal, aim, scores, objectives, breaks }: GoalProgress,
+  today: CalendarDate,
+): boolean {
   if (goal.status !== 'active') return false;
   const lastScores = [scores, ...objectives.map((objective) => objective.scores)].flatMap((each) =>
     each.slice(-1),
@@ -20,7 +30,7 @@ export function isDataOverdue({ goal, aim, scores, objectives }: GoalProgress, t
     lastScores.length > 0
       ? lastScores.map((score) => score.sessionDate)
       : [aim.startDate, localDateOf(new Date(goal.updatedAt))];
-  const waited = Math.min(...since.map((date) => daysBetween(date, today)));
+  const waited = Math.min(...since.map((date) => daysInSession(date, today, breaks)));
   return waited > 2 * DATA_SCHEDULES[goal.dataSchedule].days + GRACE_DAYS;
 }
 

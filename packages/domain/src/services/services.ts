@@ -1,5 +1,5 @@
 import { addDays, earliest, isWithin, utcDateOf, type CalendarDate, type DateRange } from '../dates';
-import type { Plan, Service, ServiceTerm } from '../schemas/record';
+import type { Iep, Plan, Service, ServiceTerm } from '../schemas/record';
 import { countSchoolDays, monthOf, splitRange } from './school-days';
 
 export const servicesOf = ({ services }: Plan, iepId: string): Service[] =>
@@ -19,6 +19,12 @@ export function serviceRange({ ieps }: Plan, service: Service): DateRange {
     to: earliest(service.endDate ?? iep.endDate, ...ends),
   };
 }
+
+/** What the next IEP can take over: the services that run to this one's end, and its accommodations in use. */
+export const supportsToCarry = (plan: Plan, iep: Iep) => ({
+  services: servicesOf(plan, iep.id).filter(({ endDate }) => endDate === null || endDate >= iep.endDate),
+  accommodations: plan.accommodations.filter(({ iepId, retired }) => iepId === iep.id && !retired),
+});
 
 export const servicesOn = (plan: Plan, iepId: string, date: CalendarDate): Service[] =>
   servicesOf(plan, iepId).filter((service) => isWithin(date, serviceRange(plan, service)));

@@ -3,18 +3,16 @@ import {
   AREA_LABELS,
   canEditGoals,
   DIRECTION_LABELS,
-  formatDate,
-  formatMastery,
-  goalProgress,
   goalTitle,
-  type Progress,
+  outlookReason,
 } from '@iep/domain';
-import { useMemo } from 'react';
+
 import { GoalBadges } from '@/parts/badges';
 import { paths } from '@/parts/paths';
 import { ProgressFigures } from '@/parts/ProgressFigures';
 import { RecordButton } from '@/parts/RecordButton';
 import { joinDetails, useStudentLabel } from '@/parts/student-labels';
+import { useGoalProgress } from '@/parts/useGoalProgress';
 import { withGoal, type GoalProps } from '@/parts/withGoal';
 import { Button } from '@/ui/Button';
 import { GoalChart } from '@/ui/chart/GoalChart';
@@ -22,21 +20,19 @@ import { Card, Divider, Row } from '@/ui/layout';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { RichText, Text } from '@/ui/Text';
 import { useLayout } from '@/ui/theme';
+import { BreaksCard, IndependenceCard, StepsCard } from './EvidenceCards';
 import { GoalMenu } from './GoalMenu';
 import { InstructionChanges } from './InstructionChanges';
 import { ObjectiveCard } from './ObjectiveCard';
-
-function masterySentence({ aim, mastery: { firstMetOn, stillMeeting } }: Progress): string {
-  const rule = `Counts as met once the target is reached in ${formatMastery(aim.mastery)}.`;
-  if (!firstMetOn) return `${rule} Not met yet. Due ${formatDate(aim.dueDate)}.`;
-  return `${rule} First met on ${formatDate(firstMetOn)}, ${stillMeeting ? 'and still meeting it' : 'but not meeting it now'}.`;
-}
+import { MasteryLine, OutlookDetails } from './OutlookDetails';
 
 function GoalDetail({ record, goal }: GoalProps) {
   const { wide } = useLayout();
-  const progress = useMemo(() => goalProgress(record, goal), [record, goal]);
+  const progress = useGoalProgress(record, goal);
   const studentId = record.student.id;
   const archived = activeIep(record)?.id !== goal.iepId;
+  const isRunning = !archived && goal.status === 'active';
+  const isJudged = isRunning && progress.scores.length > 0;
   const blockedBecause =
     (archived && 'This IEP is archived.') ||
     (goal.status !== 'active' && 'This goal is retired.') ||
@@ -78,13 +74,15 @@ function GoalDetail({ record, goal }: GoalProps) {
               )}
             </Text>
           </Row>
-          <GoalChart progress={progress} height={wide ? 280 : 200} />
+          {isJudged && <Text>{outlookReason(progress)}</Text>}
+          <GoalChart progress={progress} record={record} height={wide ? 280 : 200} />
           <ProgressFigures progress={progress} minutes={progress.totalMinutes} />
           <Divider />
-          <Text variant="small" color="muted">
-            {masterySentence(progress)}
-          </Text>
+          <MasteryLine progress={progress} />
+          {isJudged && <OutlookDetails progress={progress} />}
         </Card>
+        <IndependenceCard progress={progress} />
+        <StepsCard progress={progress} />
         {goal.instructions !== null && (
           <Card gap="xs">
             <Text variant="label" color="muted" level={2}>
@@ -93,10 +91,18 @@ function GoalDetail({ record, goal }: GoalProps) {
             <Text>{goal.instructions}</Text>
           </Card>
         )}
-        <InstructionChanges record={record} goal={goal} />
+
         {progress.objectives.map((objective, index) => (
-          <ObjectiveCard key={objective.objective.id} progress={objective} number={index + 1} />
+          <ObjectiveCard
+            key={objective.objective.id}
+            record={record}
+            progress={objective}
+            number={index + 1}
+            isRunning={isRunning}
+          />
         ))}
+        <InstructionChanges record={record} goal={goal} />
+        <BreaksCard record={record} goal={goal} />
       </ScreenBody>
     </Screen>
   );

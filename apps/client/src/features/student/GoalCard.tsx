@@ -2,17 +2,17 @@ import {
   countOf,
   DIRECTION_LABELS,
   formatValue,
-  goalProgress,
   goalTitle,
   type Goal,
   type StudentRecord,
 } from '@iep/domain';
-import { useMemo } from 'react';
+
 import { GoalBadges } from '@/parts/badges';
 import { paths } from '@/parts/paths';
 import { ProgressFigures } from '@/parts/ProgressFigures';
 import { joinDetails } from '@/parts/student-labels';
 import { GoalChart } from '@/ui/chart/GoalChart';
+import { useGoalProgress } from '@/parts/useGoalProgress';
 import { Sparkline } from '@/ui/chart/Sparkline';
 import { Column, Row, useSurfaceStyles } from '@/ui/layout';
 import { Tap } from '@/ui/Tap';
@@ -30,7 +30,7 @@ export function GoalCard({
 }) {
   const surface = useSurfaceStyles();
   const { wide } = useLayout();
-  const progress = useMemo(() => goalProgress(record, goal), [record, goal]);
+  const progress = useGoalProgress(record, goal);
   const { latest } = progress.summary;
   const details = joinDetails(
     goal.objectives.length > 0 && countOf(goal.objectives.length, 'objective'),
