@@ -17,6 +17,8 @@ export interface Forecast {
 }
 
 const FEWEST_DATES = 3;
+/** A baseline of No means less than half of the time. Taken as zero, it would make any Yes look like growth. */
+const SELDOM = 0.25;
 /** Shares of the distance to the target. The first keeps a student who is right on the aim line on track. */
 const CLOSE_ENOUGH = 0.03;
 const CLOSE_TO_SCALE_END = 0.1;
@@ -55,12 +57,14 @@ export function forecastOf(scores: ScoredEntry[], aim: Aim, breaks: DateRange[])
   const best = sign > 0 ? max : min;
   // "Yes in 4 of the last 5" asks for Yes 80% of the time.
   const needed = valueNames && target === best ? best - sign * (1 - mastery.n / mastery.of) : target;
+
+  const start = baseline !== null && valueNames && baseline !== target ? baseline + sign * SELDOM : baseline;
   const { levelNow, levelWhenDue, doubt, noise, distance } = project({
     observations: observationsOf(readings, aim, breaks),
-    baseline: baseline === null ? null : sign * baseline,
+    baseline: start === null ? null : sign * start,
     target: sign * needed,
-    // The error of rounding to a step.
-    leastNoise: stepOf(scores, aim) / Math.sqrt(12),
+    // A coin toss, since a short run of No is no sign of steadiness; or else the error of rounding to a step.
+    leastNoise: valueNames ? 0.5 : stepOf(scores, aim) / Math.sqrt(12),
   });
 
   // Scores cannot pass 100% or 0, so their average stays short of it even when most of them are there.
@@ -68,6 +72,7 @@ export function forecastOf(scores: ScoredEntry[], aim: Aim, breaks: DateRange[])
   const gap = sign * needed - levelWhenDue;
   const isThere = gap <= Math.max(CLOSE_ENOUGH * distance, atScaleEnd) + 1e-9;
   const isUnlikely = gap - atScaleEnd > UNLIKELY * doubt;
+
   const mayEndFarShort =
     gap + UNLIKELY * doubt > (distance > 0 ? FAR_SHORT * distance + atScaleEnd : 2 * noise);
   const [ifThere, ifShort] = [

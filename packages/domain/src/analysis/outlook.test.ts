@@ -122,7 +122,7 @@ it('asks yes-or-no scores for the share in the mastery rule', () => {
   expect(
     reason(
       goal,
-      weeks(24, (week) => week % 2),
+      weeks(12, (week) => week % 2),
     ),
   ).toBe('too_noisy');
 });
