@@ -41,6 +41,18 @@ create index on app.members (user_id) include (student_id, role, left_at);
 create unique index one_owner_a_student on app.members (student_id) where role = 'owner' and left_at is null;
 create unique index one_handover_a_student on app.members (student_id) where handover = 'asked';
 
+-- Parents, who read issued reports. They are not members, so no policy of the team's can admit them.
+create table app.family (
+  student_id uuid not null references app.students on delete cascade,
+  user_id uuid not null references private.users on delete cascade,
+  -- Copies, as in app.members. An account's address never changes.
+  display_name text,
+  email text not null,
+  joined_at timestamptz not null default now(),
+  primary key (student_id, user_id)
+);
+create index on app.family (user_id) include (student_id);
+
 -- One row for each student of an invite, so that no record says who else it covers.
 create table app.invites (
   student_id uuid not null,
@@ -228,10 +240,13 @@ create table app.revisions (
   student_id uuid primary key references app.students on delete cascade,
   revision bigint not null default 0,
   -- The last revision that changed anything other than an entry.
-  plan_revision bigint not null default 0
+  plan_revision bigint not null default 0,
+  -- The last of those that a report could show: not a change to a review, or to who has access.
+  printed_revision bigint not null default 0
 ) with (fillfactor = 70);
 
--- Every replaced version of a student, an entry, an IEP or a part of one. The current version is the row itself.
+-- Every replaced version of a student, an entry, a comment, an IEP or a part of one.
+-- The current version is the row itself.
 create table app.history (
   student_id uuid not null references app.students on delete cascade,
   row_id uuid not null,

@@ -15,7 +15,13 @@ begin
     select student_id from app.members where user_id = app.user_id() and left_at is null and role = 'owner');
 end $$;
 
-grant execute on function app.team_students, app.owned_students to :"app_role";
+create function app.family_students() returns uuid[]
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  return array(select student_id from app.family where user_id = app.user_id());
+end $$;
+
+grant execute on function app.team_students, app.owned_students, app.family_students to :"app_role";
 
 alter table app.students enable row level security;
 create policy team_reads on app.students for select using (id = any ((select app.team_students())::uuid[]));
@@ -33,6 +39,10 @@ grant select, insert, update (note) on app.student_notes to :"app_role";
 alter table app.members enable row level security;
 create policy team_reads on app.members for select using (student_id = any ((select app.team_students())::uuid[]));
 grant select on app.members to :"app_role";
+
+alter table app.family enable row level security;
+create policy owner_reads on app.family for select using (student_id = any ((select app.owned_students())::uuid[]));
+grant select on app.family to :"app_role";
 
 alter table app.invites enable row level security;
 create policy inviter_reads on app.invites for select

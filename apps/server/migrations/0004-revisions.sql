@@ -20,14 +20,17 @@ language plpgsql security definer set search_path = '' as $$
 declare
   changed jsonb := to_jsonb(coalesce(new, old));
   student uuid := coalesce(changed ->> 'student_id', changed ->> 'id');
+  -- What has a history is also what reports print.
+  has_history boolean := tg_nargs > 0;
   next_revision bigint;
 begin
   if new is not distinct from old then
     return null;
   end if;
-  update app.revisions set revision = revision + 1, plan_revision = revision + 1
+  update app.revisions set revision = revision + 1, plan_revision = revision + 1,
+    printed_revision = case when has_history then revision + 1 else printed_revision end
   where student_id = student returning revision into next_revision;
-  if tg_op = 'UPDATE' and tg_argv[0] = 'with history' and exists (select from app.students where id = student) then
+  if tg_op = 'UPDATE' and has_history and exists (select from app.students where id = student) then
     insert into app.history (student_id, row_id, revision, table_name, previous, replaced_by)
     values (student, old.id, next_revision, tg_table_name, to_jsonb(old), app.user_id());
   end if;
@@ -49,6 +52,8 @@ create trigger revise after insert or update or delete on app.accommodations
 create trigger revise after insert or update or delete on app.links
   for each row execute function private.revise_plan();
 create trigger revise after insert or update or delete on app.members
+  for each row execute function private.revise_plan();
+create trigger revise after insert or update or delete on app.family
   for each row execute function private.revise_plan();
 create trigger revise after insert or update of status or delete on app.invites
   for each row execute function private.revise_plan();
@@ -83,14 +88,17 @@ begin
   return new;
 end $$;
 create trigger name_member before insert on app.members for each row execute function private.name_member();
+create trigger name_member before insert on app.family for each row execute function private.name_member();
 
 create function private.rename_member() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
   -- In a fixed order, so that two teammates who rename themselves at once cannot deadlock.
-  perform from app.revisions where student_id in (select student_id from app.members where user_id = new.id)
-  order by student_id for no key update;
+  perform private.lock_records(array(
+    select student_id from app.members where user_id = new.id
+    union select student_id from app.family where user_id = new.id));
   update app.members set display_name = nullif(new.name, '') where user_id = new.id;
+  update app.family set display_name = nullif(new.name, '') where user_id = new.id;
   return null;
 end $$;
 create trigger rename_member after update of name on private.users

@@ -63,7 +63,27 @@ begin
       select to_json(l) from (
         select id, iep_id as "iepId", label, goal_ids as "goalIds", app.instant(created_at) as "createdAt",
           app.instant(expires_at) as "expiresAt"
-        from app.links where student_id = student and revoked_at is null order by created_at, id) l));
+        from app.links where student_id = student and revoked_at is null order by created_at, id) l),
+    'reporting', app.owner_reporting(student),
+    'comments', array(
+      select to_json(c) from (
+        select id, goal_id as "goalId", date, text, author_id as "authorId", author_role as "authorRole", version
+        from app.comments where student_id = student and removed_at is null order by date, position) c),
+    'reviews', array(
+      select to_json(r) from (
+        select id, "from", "to", language, goals, left_out_comment_ids as "leftOutCommentIds", notes,
+          include_entry_notes as "includeEntryNotes", include_break_evidence as "includeBreakEvidence",
+          confirmed_digest as "confirmedDigest", version
+        from app.reviews where student_id = student order by "from", "to") r),
+    'reports', array(
+      select to_json(r) from (
+        select id, "from", "to", language, app.instant(issued_at) as "issuedAt", issued_by as "issuedBy", status,
+          supersedes_id as "supersedesId", review_mark as "reviewMark"
+        from app.reports where student_id = student order by revision desc) r),
+    'family', array(
+      select to_json(f) from (
+        select user_id as "userId", display_name as "displayName", email, app.instant(joined_at) as "joinedAt"
+        from app.family where student_id = student order by joined_at, user_id) f));
 end $$;
 
 -- Null when the cursor is current.

@@ -19,8 +19,40 @@ create table private.purchases (
   primary key (user_id, id)
 );
 
+-- When a person first had a student or a team (`members`), and first joined as `family`. It outlasts both.
+create table private.first_joins (
+  user_id uuid not null references private.users on delete cascade,
+  joined text not null,
+  joined_at timestamptz not null default now(),
+  primary key (user_id, joined)
+);
+
+alter table private.first_joins enable row level security;
 alter table private.grants enable row level security;
 alter table private.purchases enable row level security;
+
+create function private.note_join() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  insert into private.first_joins (user_id, joined) values (new.user_id, tg_table_name) on conflict do nothing;
+  return null;
+end $$;
+create trigger note_join after insert on app.members for each row execute function private.note_join();
+create trigger note_join after insert on app.family for each row execute function private.note_join();
+
+-- Someone who came as family starts their trial with their first student or team. Until then it starts
+-- tomorrow, and not now, so that their account reads the same all day.
+create function private.trial_end(person uuid) returns timestamptz language plpgsql stable as $$
+begin
+  return (
+    select case when family.joined_at < coalesce(team.joined_at, 'infinity')
+      then coalesce(team.joined_at, date_trunc('day', now(), 'UTC') + interval '24 hours') + 30 * interval '24 hours'
+      else u.trial_ends_at end
+    from private.users u
+    left join private.first_joins family on (family.user_id, family.joined) = (u.id, 'family')
+    left join private.first_joins team on (team.user_id, team.joined) = (u.id, 'members')
+    where u.id = person);
+end $$;
 
 -- The one place that decides. It replays grants and purchases in order, starting from the trial.
 create function private.entitlement_of(person uuid, out status text, out plan text, out ends_at timestamptz)
@@ -33,7 +65,7 @@ declare
   paid_time interval;
   change record;
 begin
-  select email, trial_ends_at into address, ends_at from private.users where id = person;
+  select email, private.trial_end(person) into address, ends_at from private.users where id = person;
   for change in
     select g.granted_at as at, g.grantee, null as plan, null::interval as length, g.ends_at
     from private.grants g where g.grantee in (address, split_part(address, '@', 2))
@@ -98,7 +130,10 @@ return (
     'entitlement', e.status,
     'plan', e.plan,
     'entitledUntil', app.instant(e.ends_at),
-    'trialEndsAt', app.instant(u.trial_ends_at))
+    'trialEndsAt', app.instant(private.trial_end(u.id)),
+    'family', case
+      when array(select joined from private.first_joins where user_id = u.id) = '{family}' then 'only'
+      when app.family_students() <> '{}' then 'also' end)
   from private.users u, app.entitlement() e where u.id = app.user_id());
 
 grant execute on function app.entitlement, app.account to :"app_role";

@@ -1,6 +1,7 @@
 -- Invites. Requests cannot write to app.invites or app.members except through functions such as these.
 
--- Returns the invite, with `isNew` false for a repeat. Students whose team already has the person are left out.
+-- Returns the invite, with `isNew` false for a repeat. Students who already have the person, on
+-- the team or as family as the case may be, are left out.
 create function app.invite(
   invite uuid, address text, offered_role text, students uuid[], new_code text, days integer
 ) returns json language plpgsql security definer set search_path = '' as $$
@@ -17,6 +18,8 @@ begin
     perform app.require_entitlement();
     if invitee = app.user_id() then
       perform app.refuse('own_address');
+    elsif offered_role = 'family' and cardinality(students) > 1 then
+      perform app.refuse('one_child');
     end if;
     update app.invites set status = 'canceled'
     where student_id = any (students) and email = address and status = 'pending';
@@ -24,10 +27,12 @@ begin
     select student, invite, app.user_id(), address, offered_role, new_code, fingerprint,
       now() + make_interval(hours => 24 * days)
     from unnest(students) student
-    where not exists (select from app.members where student_id = student and user_id = invitee and left_at is null);
+    where not case when offered_role = 'family'
+      then exists (select from app.family where student_id = student and user_id = invitee)
+      else exists (select from app.members where student_id = student and user_id = invitee and left_at is null) end;
     select * into stored from app.invites where id = invite and invited_by = app.user_id();
     if not found then
-      perform app.refuse('already_member');
+      perform app.refuse(case when offered_role = 'family' then 'already_family' else 'already_member' end);
     end if;
   elsif stored.digest <> fingerprint or stored.invited_by <> app.user_id() then
     perform app.refuse('conflict');
@@ -58,7 +63,7 @@ begin
   update app.invites set status = 'canceled' where student_id = student and id = invite;
 end $$;
 
--- Returns the students that this code has admitted the user to, and whose teams they are still on.
+-- Returns the students that this code has admitted the user to, and whom they still have.
 create function app.accept_invite(given_code text) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -73,14 +78,19 @@ begin
     where i.email = address and i.code = given_code and i.status = 'pending' and now() < i.expires_at
       and (inviter.student_id, inviter.user_id) = (i.student_id, i.invited_by)
       and inviter.role = 'owner' and inviter.left_at is null
-    returning i.student_id, i.role)
-  insert into app.members as member (student_id, user_id, role) select student_id, app.user_id(), role from used
+    returning i.student_id, i.role),
+  parents as (
+    insert into app.family (student_id, user_id, email)
+    select student_id, app.user_id(), address from used where role = 'family' on conflict do nothing)
+  insert into app.members as member (student_id, user_id, role)
+  select student_id, app.user_id(), role from used where role <> 'family'
   on conflict (student_id, user_id) do update set role = excluded.role, joined_at = now(), left_at = null
   where member.left_at is not null;
 
   select json_agg(student_id order by student_id) into admitted from app.invites
   where email = address and code = given_code and status = 'accepted'
-    and student_id = any ((select app.team_students())::uuid[]);
+    and student_id = any (
+      case when role = 'family' then (select app.family_students()) else (select app.team_students()) end);
   if admitted is null then
     perform app.refuse(case when exists (
       select from app.invites where email = address and code = given_code and status = 'pending' and expires_at <= now()

@@ -28,6 +28,7 @@ begin
     perform app.refuse('goal_in_use');
   end if;
   update app.goals set removed_at = now() where id = goal;
+  update app.comments set removed_at = now() where student_id = student and goal_id = goal and removed_at is null;
   update app.goals set carried_from_id = stored.carried_from_id where student_id = student and carried_from_id = goal;
 end $$;
 
@@ -73,6 +74,7 @@ begin
     and student = any (student_ids) order by user_id, id for no key update;
   -- First, or each would be revised as its author's membership went.
   delete from app.entries where student_id = student;
+  delete from app.comments where student_id = student;
   delete from app.students where id = student;
 end $$;
 
@@ -84,7 +86,7 @@ begin
   perform private.erase_student(student);
 end $$;
 
--- Entries on other people's students lose their author, and so get a new revision and show the role alone.
+-- Entries and comments on other people's students lose their author, and so show the role alone.
 create function app.delete_account() returns uuid
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -101,6 +103,7 @@ begin
   select email into address from private.users where id = me for update;
   perform private.lock_records(array(
     select student_id from app.members where user_id = me
+    union select student_id from app.family where user_id = me
     union select student_id from app.invites where email = address));
 
   perform private.erase_student(student) from unnest(app.owned_students()) student;

@@ -106,6 +106,14 @@ begin
   where user_id = app.user_id() and id = group_id;
 end $$;
 
+-- For what travels in each owned student's plan. The others are locked since one may be handed over now.
+create function private.revise_owned_plans() returns void language plpgsql as $$
+begin
+  perform private.lock_records(app.team_students());
+  update app.revisions set revision = revision + 1, plan_revision = revision + 1, printed_revision = revision + 1
+  where student_id = any ((select app.owned_students())::uuid[]);
+end $$;
+
 -- `fields` holds `breaks` and `version`.
 create function app.save_calendar(fields jsonb) returns uuid
 language plpgsql security definer set search_path = '' as $$
@@ -125,30 +133,32 @@ begin
 
   insert into app.calendars as held (user_id, breaks, digests) values (app.user_id(), sent.breaks, array[digest])
   on conflict (user_id) do update set breaks = sent.breaks, version = sent.version, digests = held.digests || digest;
-
-  -- The calendar travels in each owned student's plan. The others are locked since one may be handed over now.
-  perform private.lock_records(app.team_students());
-  update app.revisions set revision = revision + 1, plan_revision = revision + 1
-  where student_id = any ((select app.owned_students())::uuid[]);
+  perform private.revise_owned_plans();
   return app.user_id();
 end $$;
 
--- The one part of someone else's planner that a teammate can read.
+-- The student's owner, or null if the user is not on the team.
+create function private.teammate_owning(student uuid) returns uuid language plpgsql stable as $$
+begin
+  return (
+    select owner.user_id from app.members reader
+    join app.members owner on owner.student_id = student and owner.role = 'owner' and owner.left_at is null
+    where reader.student_id = student and reader.user_id = app.user_id() and reader.left_at is null);
+end $$;
+
+-- This and app.owner_reporting are all of someone else's planner that a teammate can read.
 create function app.owner_breaks(student uuid) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$
 begin
-  return coalesce((
-    select c.breaks from app.members reader
-    join app.members owner on owner.student_id = student and owner.role = 'owner' and owner.left_at is null
-    join app.calendars c on c.user_id = owner.user_id
-    where reader.student_id = student and reader.user_id = app.user_id() and reader.left_at is null), '[]');
+  return coalesce((select breaks from app.calendars where user_id = private.teammate_owning(student)), '[]');
 end $$;
 
--- These two run with the user's rights. Both parts of the sum only grow.
+-- These two run with the user's rights. Each part of the sum only grows.
 create function app.planner_cursor() returns text language plpgsql stable as $$
 begin
   return app.epoch() || '.'
-    || coalesce((select sum(changes) from app.groups), 0) + coalesce((select version from app.calendars), 0);
+    || coalesce((select sum(changes) from app.groups), 0) + coalesce((select version from app.calendars), 0)
+    + coalesce((select version from app.reporting), 0);
 end $$;
 
 create function app.planner() returns json language plpgsql stable as $$
@@ -160,7 +170,10 @@ begin
         from app.groups where removed_at is null order by position) g),
     'calendar', coalesce(
       (select json_build_object('breaks', breaks, 'version', version) from app.calendars),
-      '{"breaks": [], "version": 0}'));
+      '{"breaks": [], "version": 0}'),
+    'reporting', coalesce(
+      (select json_build_object('periods', periods, 'statusLabels', status_labels, 'version', version) from app.reporting),
+      '{"periods": [], "statusLabels": {}, "version": 0}'));
 end $$;
 
 grant execute on function

@@ -9,6 +9,7 @@ import { billingRoutes } from './billing/routes';
 import { caseloadRoutes } from './caseload/routes';
 import type { Database } from './db/database';
 import { entryRoutes } from './entries/routes';
+import { familyRoutes } from './family/routes';
 import { feedbackRoutes } from './feedback/routes';
 import { goalRoutes } from './goals/routes';
 import { openApiRoute } from './http/openapi';
@@ -21,6 +22,8 @@ import { iepRoutes } from './ieps/routes';
 import { linkOwnerRoutes } from './links/owner-routes';
 import { linkRecorderRoutes } from './links/recorder-routes';
 import { plannerRoutes } from './planner/routes';
+import { issuedReportRoutes } from './reports/issued-routes';
+import { reviewRoutes } from './reports/review-routes';
 import { serviceRoutes } from './services/routes';
 import type { Settings } from './settings';
 import { studentRoutes } from './students/routes';
@@ -67,6 +70,9 @@ export async function createApp({ settings, database, websiteFolder, suggestions
     ...serviceRoutes,
     ...entryRoutes,
     ...plannerRoutes,
+    ...reviewRoutes,
+    ...issuedReportRoutes(settings),
+    ...familyRoutes,
     ...linkOwnerRoutes,
     ...linkRecorderRoutes,
     ...inviteRoutes(settings, owner),

@@ -1,7 +1,12 @@
 import { createTransport } from 'nodemailer';
-import { isLoopback, type Settings } from './settings';
+import type { HttpContext } from './http/route';
+import { isLoopback, urlOf, type Settings } from './settings';
 
 export type SendMail = (message: { to: string; subject: string; text: string }) => Promise<unknown>;
+
+/** The address that an email links to. Never the Host header, which the sender chooses. */
+export const siteUrlFor = (http: HttpContext, settings: Settings): string =>
+  urlOf(settings, http.env.incoming.socket.localPort ?? settings.port);
 
 /** Null when the server has no mail. */
 export function mailSender({ mail }: Settings, patienceMs = 10_000): SendMail | null {

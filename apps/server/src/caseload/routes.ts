@@ -1,12 +1,11 @@
 import { CaseloadReply, ChangesReply } from '@iep/domain';
 import { sql } from 'kysely';
 import { route } from '../http/route';
+import { cursorArguments } from './cursor';
 
 const CASELOAD = sql<{ result: CaseloadReply }>`
   select json_build_object('students', coalesce(json_agg(student), '[]'), 'plannerCursor', app.planner_cursor()) as result
   from (select student_id as id, scope || '.' || revision as cursor from app.caseload order by student_id) student`;
-
-const CURSOR = /^([\w-]{1,64})\.(\d{1,15})$/;
 
 export const caseloadRoutes = [
   route({
@@ -25,8 +24,8 @@ export const caseloadRoutes = [
     reply: ChangesReply,
     empty: 'The cursor is current.',
     handle({ http, ids, asUser }) {
-      const [, scope = null, revision = null] = CURSOR.exec(http.req.query('since') ?? '') ?? [];
-      return asUser(sql`select app.changes(${ids.id}, ${scope}, ${revision}::text::bigint) as result`);
+      const since = cursorArguments(http.req.query('since'));
+      return asUser(sql`select app.changes(${ids.id}, ${since}) as result`);
     },
   }),
 ];

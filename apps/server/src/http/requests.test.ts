@@ -5,7 +5,7 @@ import { anEmail } from '../testing/api-client';
 import { describeEngines, describeServer } from '../testing/engines';
 import { addStudent } from '../testing/students';
 import { startTestServer } from '../testing/test-server';
-import { BODY_LIMIT } from './body';
+import { MEGABYTE } from './body';
 
 /** Fetch does not let a caller set Host. */
 async function statusForHost(url, Host) {
@@ -50,7 +50,7 @@ describeServer('requests', (server) => {
 
   test('a body past the limit is refused, whether or not its length is declared', async () => {
     const person = await server.signIn();
-    const json = JSON.stringify({ displayName: 'x'.repeat(BODY_LIMIT) });
+    const json = JSON.stringify({ displayName: 'x'.repeat(MEGABYTE) });
     expect((await person.put('/account', json)).outcome).toBe('413 too_large');
     const stream = (text) =>
       fetch(`${server.url}/api/account`, {

@@ -26,6 +26,11 @@ export interface Route<Path extends string = string, Body = unknown> {
   /** Optional query parameters, with what each means. */
   query?: Record<string, string>;
   body?: v.GenericSchema<unknown, Body>;
+  /** Raises the limit on the body. `admit` throws to turn a caller away before any of it is read. */
+  largeBody?: {
+    megabytes: number;
+    admit(request: Pick<Request<Path, Body>, 'ids' | 'asUser'>): Promise<void>;
+  };
   reply?: v.GenericSchema;
   /** When the answer is 204, which `handle` asks for by returning null. */
   empty?: string;

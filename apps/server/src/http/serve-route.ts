@@ -51,7 +51,8 @@ export function serveRoute(route: Route, database: Database, cookie: SessionCook
     };
     try {
       const ids = Object.fromEntries(idNames.map((idName) => [idName, readId(http.req.param(idName))]));
-      const body = route.body && (await readBody(http.req, route.body));
+      await route.largeBody?.admit({ ids, ...principals });
+      const body = route.body && (await readBody(http.req, route.body, route.largeBody?.megabytes));
       const replyHeaders = {};
       const result = await route.handle({ http, ids, body, replyHeaders, ...principals });
       return await send(route, http, result, replyHeaders);

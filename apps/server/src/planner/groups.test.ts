@@ -14,7 +14,11 @@ describeServer('groups', (server) => {
     const [table, alone] = [aGroup(sam.owner, [max, sam]), aGroup(sam.owner, [sam], { name: null })];
     const edit = { version: 2, meetings: [], minutes: null };
     expect([await table.save(), await alone.save(), await table.save(edit)]).toEqual(Array(3).fill('200'));
-    expect(await plannerOf(aide)).toEqual({ groups: [], calendar: { breaks: [], version: 0 } });
+    expect(await plannerOf(aide)).toEqual({
+      groups: [],
+      calendar: { breaks: [], version: 0 },
+      reporting: { periods: [], statusLabels: {}, version: 0 },
+    });
     expect([await alone.save({ version: 2 }, aide), await alone.remove(aide)]).toEqual(
       Array(2).fill('404 not_found'),
     );

@@ -1,4 +1,13 @@
-import { CalendarInput, DeletedReply, GroupInput, MOST_GROUPS, PlannerReply, SavedReply } from '@iep/domain';
+import {
+  CalendarInput,
+  DeletedReply,
+  GroupInput,
+  MOST_GROUPS,
+  PlannerReply,
+  ReportingInput,
+  SavedReply,
+  type DateRange,
+} from '@iep/domain';
 import { sql } from 'kysely';
 import { asColumns } from '../db/as-columns';
 import { route } from '../http/route';
@@ -6,11 +15,14 @@ import { route } from '../http/route';
 const PLANNER = sql<{ result: PlannerReply }>`
   select json_build_object('cursor', app.planner_cursor(), 'planner', app.planner()) as result`;
 
+const inOrder = (ranges: DateRange[]) =>
+  [...ranges].sort((a, b) => a.from.localeCompare(b.from) || a.to.localeCompare(b.to));
+
 export const plannerRoutes = [
   route({
     method: 'get',
     path: '/api/planner',
-    summary: 'Read your groups and your school calendar',
+    summary: 'Read your groups, school calendar and reporting periods',
     reply: PlannerReply,
     handle: ({ asUser }) => asUser(PLANNER),
   }),
@@ -42,9 +54,22 @@ export const plannerRoutes = [
     body: CalendarInput,
     reply: SavedReply,
     async handle({ body: { version, breaks }, asUser }) {
-      const inOrder = [...breaks].sort((a, b) => a.from.localeCompare(b.from) || a.to.localeCompare(b.to));
-      const calendar = asColumns({ version, breaks: inOrder });
+      const calendar = asColumns({ version, breaks: inOrder(breaks) });
       return { id: await asUser(sql`select app.save_calendar(${calendar}) as result`), version };
+    },
+  }),
+  route({
+    method: 'put',
+    path: '/api/reporting',
+    summary: 'Replace your reporting periods and your names for statuses',
+    body: ReportingInput,
+    reply: SavedReply,
+    async handle({ body, asUser }) {
+      const reporting = asColumns({ ...body, periods: inOrder(body.periods) });
+      return {
+        id: await asUser(sql`select app.save_reporting(${reporting}) as result`),
+        version: body.version,
+      };
     },
   }),
 ];

@@ -1,12 +1,12 @@
-import { inviteMessage, type Account } from '@iep/domain';
+import { inviteMessage, type Account, type Invite } from '@iep/domain';
 import { refund, spend, type Limit } from '../auth/rate-limits';
 import type { Queries } from '../db/database';
 import { clientOf } from '../http/client-address';
 import { Refusal } from '../http/refusals';
 import type { HttpContext } from '../http/route';
 import { logFailure } from '../log';
-import { mailSender } from '../mail';
-import { urlOf, type Settings } from '../settings';
+import { mailSender, siteUrlFor } from '../mail';
+import type { Settings } from '../settings';
 
 /** Short, so that the app hears of its invite before it gives up on a mail server that hangs. */
 const PATIENCE_MS = 5000;
@@ -15,7 +15,11 @@ const PATIENCE_MS = 5000;
 export function inviteMailer(settings: Settings, owner: Queries) {
   const sendMail = mailSender(settings, PATIENCE_MS);
 
-  return async (http: HttpContext, sender: Account, email: string, code: string): Promise<boolean> => {
+  return async (
+    http: HttpContext,
+    sender: Account,
+    { email, role, code }: Pick<Invite, 'email' | 'role' | 'code'>,
+  ): Promise<boolean> => {
     if (!sendMail) return false;
     // Anyone can open an account, so a limit on the sender alone would leave the server a relay for spam.
     const limits: [Limit, string][] = [
@@ -29,13 +33,15 @@ export function inviteMailer(settings: Settings, owner: Queries) {
         await spend(owner, ...limit);
         spent.push(limit);
       }
-      // Never the Host header, which the sender chooses.
-      const siteUrl = urlOf(settings, http.env.incoming.socket.localPort ?? settings.port);
+      const siteUrl = siteUrlFor(http, settings);
       const from = sender.displayName ?? sender.email;
       await sendMail({
         to: email,
-        subject: 'You’re invited to a team in IEP Tracker',
-        text: `${inviteMessage({ code, email, from, siteUrl })}\n`,
+        subject:
+          role === 'family'
+            ? 'Your child’s progress reports / Los informes de progreso de su hijo o hija'
+            : 'You’re invited to a team in IEP Tracker',
+        text: `${inviteMessage({ code, email, role, from, siteUrl })}\n`,
       });
       return true;
     } catch (error) {

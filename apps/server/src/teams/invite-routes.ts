@@ -29,14 +29,14 @@ export function inviteRoutes(settings: Settings, owner: Queries) {
     route({
       method: 'put',
       path: '/api/invites/{inviteId}',
-      summary: 'Invite someone to the teams of students that you own',
+      summary: 'Invite someone to the teams of students that you own, or as one student’s family',
       body: InviteInput,
       reply: InviteReply,
       async handle({ http, ids, body: { email, role, studentIds }, asUser }) {
         const invite = await asUser(sql<{ result: InviteReply & { isNew: boolean } }>`
           select app.invite(${ids.inviteId}, ${email}, ${role}, ${idArray(studentIds)}, ${newCode()}, ${INVITE_DAYS}) as result`);
         if (!invite.isNew) return invite;
-        const emailed = await emailInvite(http, await asUser(ACCOUNT), email, invite.code);
+        const emailed = await emailInvite(http, await asUser(ACCOUNT), { email, role, code: invite.code });
         if (emailed) await asUser(sql`select app.mark_invite_emailed(${invite.id})`);
         return { ...invite, emailed };
       },
@@ -54,7 +54,7 @@ export function inviteRoutes(settings: Settings, owner: Queries) {
     route({
       method: 'post',
       path: '/api/invites/accept',
-      summary: 'Join the teams of an invite that was sent to your address',
+      summary: 'Accept an invite that was sent to your address',
       body: AcceptInviteInput,
       reply: StudentsReply,
       async handle({ body, asUser }) {

@@ -64,6 +64,6 @@ export const AccountSchema = v.object({
   entitledUntil: v.string(),
   trialEndsAt: v.string(),
   /** `only` has joined as family and never had a student or a team. Such an account is shown no trial or paywall. */
-  family: v.optional(v.nullable(v.picklist(['only', 'also'])), null),
+  family: v.nullable(v.picklist(['only', 'also'])),
 });
 export type Account = v.InferOutput<typeof AccountSchema>;

@@ -1,4 +1,4 @@
-/** What belongs to a user and to no student: their groups, their schedule and their school calendar. */
+/** What belongs to a user and to no student: their groups, schedule, school calendar and reporting periods. */
 import * as v from 'valibot';
 import { Minutes } from './entry-input';
 import {
@@ -39,11 +39,7 @@ export const PlannerSchema = v.object({
   /** Version 0 until it is first saved. The breaks are in date order. */
   calendar: v.object({ breaks: v.array(BreakSchema), version: v.number() }),
   /** Version 0 until it is first saved. */
-  reporting: v.optional(v.object({ ...ReportingSchema.entries, version: v.number() }), {
-    periods: [],
-    statusLabels: {},
-    version: 0,
-  }),
+  reporting: v.object({ ...ReportingSchema.entries, version: v.number() }),
 });
 export type Planner = v.InferOutput<typeof PlannerSchema>;
 

@@ -219,18 +219,15 @@ export const PlanSchema = v.object({
   /** Not revoked, though perhaps expired. Always empty for anyone but the owner. */
   links: v.array(LinkSchema),
   /** The owner's reporting periods and names for statuses. */
-  reporting: v.optional(ReportingSchema, { periods: [], statusLabels: {} }),
+  reporting: ReportingSchema,
   /** In date order. */
-  comments: v.optional(v.array(CommentSchema), []),
+  comments: v.array(CommentSchema),
   /** Always empty for anyone but the owner. */
-  reviews: v.optional(v.array(ReviewSchema), []),
+  reviews: v.array(ReviewSchema),
   /** Newest first, without their files. */
-  reports: v.optional(v.array(IssuedReportSchema), []),
+  reports: v.array(IssuedReportSchema),
   /** The parents who can read the issued reports. They are not members. Always empty for anyone but the owner. */
-  family: v.optional(
-    v.array(v.object({ userId: text, displayName: maybeText, email: text, joinedAt: text })),
-    [],
-  ),
+  family: v.array(v.object({ userId: text, displayName: maybeText, email: text, joinedAt: text })),
 });
 export type Plan = v.InferOutput<typeof PlanSchema>;
 

@@ -4,6 +4,9 @@ import { DateField, fieldRules, Fields, Id, Optional, OptionalText, RequiredText
 
 export const NARRATIVE_LIMIT = 2000;
 export const COMMENT_LIMIT = 1000;
+/** These two are for one student. The second also limits reviews. */
+export const MOST_COMMENTS = 1000;
+export const MOST_REPORTS = 500;
 export const LARGEST_REPORT_BYTES = 8_000_000;
 
 const Flag = v.optional(v.boolean('Use true or false.'), false);
@@ -92,7 +95,7 @@ export const IssueInput = v.pipe(
     pdf: v.pipe(
       v.string('Send the PDF as base64.'),
       v.maxLength(
-        (LARGEST_REPORT_BYTES / 3) * 4,
+        Math.ceil(LARGEST_REPORT_BYTES / 3) * 4,
         'A report can be at most 8 MB. Choose fewer dates or goals.',
       ),
       v.startsWith('JVBERi0', 'This is not a PDF.'),

@@ -21,6 +21,7 @@ const account = {
   plan: null,
   entitledUntil: '2027-02-01T00:00:00.000Z',
   trialEndsAt: '2027-02-01T00:00:00.000Z',
+  family: null,
 };
 
 it('sends four entries that were pending when an update installed', async () => {
