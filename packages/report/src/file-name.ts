@@ -1,3 +1,4 @@
+import { searchKey } from '@iep/domain';
 import type { Letterhead } from './letterhead';
 import { WORDS } from './words';
 
@@ -13,3 +14,15 @@ function fileName(kind: string, { studentName, range, draftAsOf }: Letterhead): 
 
 export const reportFileName = (model: Letterhead): string => fileName(WORDS.fileKind, model);
 export const serviceLogFileName = (model: Letterhead): string => fileName(WORDS.log.fileKind, model);
+
+/** Numbers the names that a file system could take for one, as Windows and macOS ignore case. */
+export function fileNamer(): (wanted: string) => string {
+  const taken = new Set<string>();
+  return (wanted) => {
+    let name = wanted;
+    for (let count = 2; taken.has(searchKey(name)); count++)
+      name = wanted.replace(/(\.\w+)?$/, ` (${count})$1`);
+    taken.add(searchKey(name));
+    return name;
+  };
+}

@@ -4,6 +4,7 @@ import {
   type CalendarDate,
   type DateRange,
   type Grade,
+  type Language,
   type Plan,
   type ReportOptions,
 } from '@iep/domain';
@@ -17,6 +18,7 @@ export interface ReportContext {
 
 /** Whom and which dates a progress report or a service log is about. */
 export interface Letterhead {
+  language: Language;
   studentName: string;
   fullName: string | null;
   grade: Grade | null;
@@ -32,11 +34,12 @@ export interface Letterhead {
 /** Lists the IEPs that the range touches, and those in `iepIds`. */
 export function letterheadOf(
   { student, ieps }: Plan,
-  { from, to, fullName }: Pick<ReportOptions, 'from' | 'to' | 'fullName'>,
+  { from, to, fullName, language }: Pick<ReportOptions, 'from' | 'to' | 'fullName' | 'language'>,
   context: ReportContext,
   iepIds: string[],
 ): Letterhead {
   return {
+    language,
     studentName: studentName(student),
     fullName,
     grade: student.grade,

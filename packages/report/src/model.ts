@@ -1,9 +1,10 @@
 import {
-  authorName,
+  breakEvidence,
   entriesWithin,
   goalProgress,
   goalTitle,
   isScored,
+  minutesSummary,
   NO_SCORE,
   needsSetup,
   rateScore,
@@ -12,21 +13,26 @@ import {
   sum,
   totalMinutes,
   type Area,
+  type BreakEvidence,
   type CalendarDate,
   type Entry,
   type Goal,
+  type GoalProgress,
   type GoalStatus,
   type Mastery,
   type MissedReason,
   type Progress,
   type ReportOptions,
+  type ReportStatus,
   type Score,
+  type ServiceMinutes,
   type StepResult,
   type StudentRecord,
   type Summary,
 } from '@iep/domain';
 import { chartOf, type Chart } from './chart/chart-data';
 import { letterheadOf, type Letterhead, type ReportContext } from './letterhead';
+import { wordsIn, type Words } from './words';
 
 export interface ReportEntry {
   date: CalendarDate;
@@ -54,6 +60,14 @@ export interface ReportProgress extends Chart, Omit<Summary, 'latest'> {
   entries: ReportEntry[];
 }
 
+/** What the team says of a goal, in a reviewed report. */
+export interface Judgment {
+  status: ReportStatus;
+  label: string;
+  narrative: string;
+  comments: { date: CalendarDate; text: string; name: string | null; role: string }[];
+}
+
 export interface ReportGoal extends ReportProgress {
   id: string;
   iepId: string;
@@ -63,6 +77,9 @@ export interface ReportGoal extends ReportProgress {
   objectives: ReportProgress[];
   /** On the goal and its objectives together. */
   totalMinutes: number;
+  judgment: Judgment | null;
+  /** Null unless evidence for extended school year was chosen. */
+  breaks: BreakEvidence[] | null;
 }
 
 /** Everything that a report prints, as plain JSON. It holds nothing that the report leaves out. */
@@ -72,16 +89,31 @@ export interface ReportModel extends Letterhead {
   entriesWithoutGoal: ReportEntry[];
   /** With the goals' own minutes, the first two add up to the total. */
   minutes: { onGoalsLeftOut: number; withoutGoal: number; total: number };
+  /** A null name is the time given under no service. */
+  services: (Omit<ServiceMinutes, 'service'> & { name: string | null; iepId: string | null })[];
 }
 
-function reportEntry(record: StudentRecord, entry: Entry, { includeEntryNotes }: ReportOptions): ReportEntry {
+type Options = Omit<ReportOptions, 'goalIds'>;
+type JudgedGoal = { progress: GoalProgress; judgment: Judgment | null };
+
+function recorderOf({ members }: StudentRecord, entry: Entry, words: Words): string {
+  const member = members.find(({ userId }) => userId === entry.authorId);
+  const name = entry.authorLabel ?? member?.displayName ?? words.roles[entry.authorRole];
+  return entry.linkId === null ? name : words.byLink(name);
+}
+
+function reportEntry(
+  record: StudentRecord,
+  entry: Entry,
+  { includeEntryNotes, language }: Options,
+): ReportEntry {
   return {
     date: entry.sessionDate,
     score: isScored(entry) ? scoreIn(entry) : NO_SCORE,
     voided: entry.voidReason !== null,
     missedReason: entry.missedReason,
     sdiMinutes: entry.sdiMinutes,
-    recordedBy: authorName(record, entry),
+    recordedBy: recorderOf(record, entry, wordsIn(language)),
     note: includeEntryNotes ? entry.note : null,
     voidReason: includeEntryNotes ? entry.voidReason : null,
   };
@@ -95,11 +127,12 @@ function pooledRate({ aim, entries }: Progress): Score | null {
   return rateScore(aim.measure, total('count'), total('observedMinutes'));
 }
 
-function reportGoal(record: StudentRecord, goal: Goal, options: ReportOptions): ReportGoal {
+function reportGoal(record: StudentRecord, { progress, judgment }: JudgedGoal, options: Options): ReportGoal {
+  const { goal } = progress;
   const reportProgress = (progress: Progress, { text, status }: Pick<Goal, 'text' | 'status'>) => {
     const { latest, ...summary } = progress.summary;
     return {
-      ...chartOf(progress),
+      ...chartOf(progress, options.language),
       ...summary,
       text,
       status,
@@ -111,7 +144,7 @@ function reportGoal(record: StudentRecord, goal: Goal, options: ReportOptions): 
       entries: progress.entries.map((entry) => reportEntry(record, entry, options)),
     };
   };
-  const progress = goalProgress(record, goal, options);
+
   return {
     ...reportProgress(progress, goal),
     id: goal.id,
@@ -121,16 +154,18 @@ function reportGoal(record: StudentRecord, goal: Goal, options: ReportOptions): 
     needsSetup: needsSetup(goal),
     objectives: progress.objectives.map((part) => reportProgress(part, part.objective)),
     totalMinutes: progress.totalMinutes,
+    judgment,
+    breaks: options.includeBreakEvidence ? breakEvidence(record, goal, options) : null,
   };
 }
 
-export function buildReport(
+export function assembleReport(
   record: StudentRecord,
-  options: ReportOptions,
+  goals: JudgedGoal[],
+  options: Options,
   context: ReportContext,
 ): ReportModel {
-  const { goalIds } = options;
-  const goals = record.goals.filter(({ id }) => goalIds.includes(id));
+  const goalIds = goals.map(({ progress }) => progress.goal.id);
   const entries = entriesWithin(record.entries, options);
   const withoutGoal = entries.filter(({ goalId }) => goalId === null);
   const leftOut = entries.filter(({ goalId }) => goalId !== null && !goalIds.includes(goalId));
@@ -139,7 +174,7 @@ export function buildReport(
       record,
       options,
       context,
-      goals.map(({ iepId }) => iepId),
+      goals.map(({ progress }) => progress.goal.iepId),
     ),
     notes: options.notes,
     goals: goals.map((goal) => reportGoal(record, goal, options)),
@@ -149,5 +184,22 @@ export function buildReport(
       withoutGoal: totalMinutes(withoutGoal),
       total: totalMinutes(entries),
     },
+    services: minutesSummary(record, options, context.preparedOn).services.map(({ service, ...minutes }) => ({
+      ...minutes,
+      name: service?.name ?? null,
+      iepId: service?.iepId ?? null,
+    })),
   };
+}
+
+/** The figures alone, with no status or narrative. */
+export function buildReport(
+  record: StudentRecord,
+  options: ReportOptions,
+  context: ReportContext,
+): ReportModel {
+  const goals = record.goals
+    .filter(({ id }) => options.goalIds.includes(id))
+    .map((goal) => ({ progress: goalProgress(record, goal, options), judgment: null }));
+  return assembleReport(record, goals, options, context);
 }

@@ -20,6 +20,7 @@ const progressFigures = ({ aim, summary, trend, mastery, outlook }: Progress) =>
   sdiMinutes: summary.sdiMinutes,
   slopePerWeek: trend?.perWeek ?? null,
   metOn: mastery.firstMetOn,
+  stillMeeting: mastery.stillMeeting,
   outlook,
 });
 

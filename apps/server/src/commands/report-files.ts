@@ -1,15 +1,15 @@
 import { mkdir, writeFile } from 'node:fs/promises';
-import { join, parse } from 'node:path';
+import { join } from 'node:path';
 import {
   ALL_TIME,
   entriesWithin,
   localDateOf,
-  searchKey,
   type DateRange,
+  type Language,
   type ReportOptions,
   type StudentRecord,
 } from '@iep/domain';
-import { buildReport, reportFileName } from '@iep/report';
+import { buildReport, fileNamer, reportFileName } from '@iep/report';
 import { renderReportOnNode } from '@iep/report/node';
 import { fileFailure } from './report-sheet';
 
@@ -32,19 +32,15 @@ function goalIdsFor({ goals, ieps, entries }: StudentRecord, asked: DateRange): 
   return goals.filter(({ iepId }) => iepIds.size === 0 || iepIds.has(iepId)).map(({ id }) => id);
 }
 
-/** Numbers the names that a file system could take for one, as Windows and macOS ignore case. */
-function fileNamer(): (wanted: string) => string {
-  const counts = new Map<string, number>();
-  return (wanted) => {
-    const { name, ext } = parse(wanted);
-    const count = (counts.get(searchKey(name)) ?? 0) + 1;
-    counts.set(searchKey(name), count);
-    return `${name}${count > 1 ? ` (${count})` : ''}${ext}`;
-  };
-}
+const NOBODY_NAMED: Record<Language, string> = { en: 'Not given', es: 'No se indica' };
 
 /** Writes one PDF a student, and yields each one's path. */
-export async function* writeReports(records: StudentRecord[], asked: DateRange, folder: string) {
+export async function* writeReports(
+  records: StudentRecord[],
+  asked: DateRange,
+  folder: string,
+  language: Language,
+) {
   await mkdir(folder, { recursive: true }).catch((error: unknown) => {
     throw fileFailure(`make the folder ${folder}`, error);
   });
@@ -56,11 +52,13 @@ export async function* writeReports(records: StudentRecord[], asked: DateRange, 
       notes: null,
       fullName: null,
       includeEntryNotes: false,
+      includeBreakEvidence: false,
+      language,
     };
     // A sheet that does not say who took the data must not be read as naming the case manager.
     const entries = record.entries.map((entry) => ({
       ...entry,
-      authorLabel: entry.authorLabel ?? 'Not given',
+      authorLabel: entry.authorLabel ?? NOBODY_NAMED[language],
     }));
     const model = buildReport({ ...record, entries }, options, {
       preparedOn: localDateOf(new Date()),

@@ -7,6 +7,7 @@ import {
   type Aim,
   type CalendarDate,
   type DateRange,
+  type Language,
   type Progress,
   type ScoredEntry,
 } from '@iep/domain';
@@ -23,6 +24,7 @@ export interface ChartPoint {
 }
 
 export interface Chart {
+  language: Language;
   aim: Aim;
   /** Oldest first. */
   points: ChartPoint[];
@@ -42,10 +44,11 @@ function pointOf(score: ScoredEntry, earlier: boolean, amongLevels: boolean): Ch
 }
 
 /** Its points are `scores`, one for one. */
-export function chartOf({ aim, scores, summary, trend }: Progress): Chart {
+export function chartOf({ aim, scores, summary, trend }: Progress, language: Language = 'en'): Chart {
   const earlierCount = scores.length - summary.scored;
   const amongLevels = scores.some(hasLevelsByTrial);
   return {
+    language,
     aim,
     trend,
     points: scores.map((score, index) => pointOf(score, index < earlierCount, amongLevels)),

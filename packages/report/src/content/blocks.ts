@@ -1,5 +1,5 @@
 /** What a document says, in reading order and with no geometry. */
-import type { CalendarDate, TextSpan } from '@iep/domain';
+import type { CalendarDate, Language, ReportStatus, TextSpan } from '@iep/domain';
 import type { Chart } from '../chart/chart-data';
 
 export interface Heading {
@@ -16,12 +16,21 @@ export interface Paragraph {
   leadsIn?: boolean;
 }
 
+/** A goal's status: its word, beside a mark. */
+export interface Status {
+  kind: 'status';
+  status: ReportStatus;
+  label: string;
+}
+
 export interface Cell {
   text: string;
   bold?: boolean;
   muted?: boolean;
   /** A quieter line under the text. */
   detail?: string;
+  /** Drawn before the text. */
+  mark?: ReportStatus;
 }
 
 interface Column {
@@ -58,9 +67,10 @@ export interface QrCode {
   description: string;
 }
 
-export type Block = Heading | Paragraph | Table | Figure | QrCode;
+export type Block = Heading | Paragraph | Status | Table | Figure | QrCode;
 
 export interface Content {
+  language: Language;
   title: string;
   preparedOn?: CalendarDate;
   /** At the foot of each page. */

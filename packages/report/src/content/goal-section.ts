@@ -14,25 +14,28 @@ interface Part {
   level: 2 | 3;
   progress: ReportProgress;
   labels: (string | null | undefined)[];
+  /** What is said before the figures. */
+  lead: Block[];
   notices: (string | false)[];
   minutes: number;
   chartHeight: number;
 }
 
 /** A goal and an objective are reported by the same rules. */
-function partBlocks({ name, level, progress, labels, notices, minutes, chartHeight }: Part): Block[] {
-  const { aim, points, trend, steps, entries } = progress;
+function partBlocks({ name, level, progress, labels, lead, notices, minutes, chartHeight }: Part): Block[] {
+  const { language, aim, points, trend, steps, entries } = progress;
   const about = joined(' · ', [
     ...labels,
     WORDS.due(formatDate(aim.dueDate)),
     aim.direction === 'decrease' && WORDS.lowerIsBetter,
     WORDS.retired[progress.status],
   ]);
-  const chart: Block = { kind: 'figure', chart: { aim, points, trend }, height: chartHeight };
+  const chart: Block = { kind: 'figure', chart: { language, aim, points, trend }, height: chartHeight };
   return [
     heading(level, name),
     ...paragraph(plain(about), { tone: 'muted', leadsIn: true }),
     ...paragraph(parseRichText(progress.text), { leadsIn: true }),
+    ...lead,
     ...paragraph(plain(joined(' ', notices)), { tone: 'notice', leadsIn: true }),
     ...(progress.scored > 0 ? [chart] : []),
     ...figurePanels(progress, minutes),
@@ -49,6 +52,12 @@ export function goalSection(model: ReportModel, goal: ReportGoal, number: number
     level: 2,
     progress: goal,
     labels: [goal.area && WORDS.areas[goal.area], iepLabel(model.ieps, model.goals, goal)],
+    lead: goal.judgment
+      ? [
+          { kind: 'status', status: goal.judgment.status, label: goal.judgment.label },
+          ...paragraph(plain(goal.judgment.narrative)),
+        ]
+      : [],
     notices: [
       goal.count === 0 && (objectivesHaveData ? WORDS.onlyOnObjectives : WORDS.noDataInRange),
       goal.needsSetup && WORDS.setupNotice(goal.aim, goal.aim.target),
@@ -61,6 +70,7 @@ export function goalSection(model: ReportModel, goal: ReportGoal, number: number
     level: 3,
     progress: objective,
     labels: [],
+    lead: [],
     notices: [objective.count === 0 && WORDS.noDataInRange],
     minutes: objective.sdiMinutes,
     chartHeight: CHART_HEIGHTS.objective,

@@ -40,6 +40,7 @@ export function headedContent(
   const name = letterhead.fullName ?? letterhead.studentName;
   const dates = formatDateRange(letterhead.range);
   return {
+    language: letterhead.language,
     title: `${title}: ${name}, ${dates}`,
     preparedOn: letterhead.preparedOn,
     footer: joined(' · ', [letterhead.draftAsOf && WORDS.draft, name, dates]),

@@ -17,6 +17,7 @@ export function linkSheetContent({ view, address }: { view: LinkView; address: s
   const words = WORDS.link;
   const goals = goalLines(view).map((line) => `• ${line}`);
   return {
+    language: 'en',
     title: `${words.title}: ${view.initials}`,
     footer: `${words.title} · ${view.initials}`,
     blocks: [

@@ -1,4 +1,5 @@
 import type { Ink } from '../chart/drawing';
+import type { Words } from '../words';
 import type { Typesetter } from './typesetter';
 
 /** US Letter, in points. */
@@ -28,6 +29,9 @@ export interface Sheet {
   doc: PDFKit.PDFDocument;
   type: Typesetter;
   root: Tag;
+  /** Where its sections are bookmarked. */
+  outline: PDFKit.PDFOutline;
+  words: Words;
 }
 
 /** Adds an element to the structure that a screen reader follows. */

@@ -1,6 +1,6 @@
 import { shortenToFit } from '../chart/drawing';
 import { bold, type Heading, type Paragraph } from '../content/blocks';
-import { WORDS } from '../words';
+
 import {
   addTag,
   drawArtifact,
@@ -22,7 +22,7 @@ const HEADINGS = {
 };
 
 function runningTitleOf(sheet: Sheet, heading: string): Strip {
-  const linesOf = (text: string) => sheet.type.wrap(bold(WORDS.continued(text)), TEXT.size, Infinity);
+  const linesOf = (text: string) => sheet.type.wrap(bold(sheet.words.continued(text)), TEXT.size, Infinity);
   return {
     height: TEXT.lineHeight + 6,
     draw: (top) =>
@@ -46,7 +46,7 @@ export function headingStrips(sheet: Sheet, { level, text }: Heading): Strip[] {
   const lines = sheet.type.wrap(bold(text), style.size, COLUMN_WIDTH).map((line, index): Strip => ({
     height: style.lineHeight,
     draw(top) {
-      if (index === 0 && level === 2) sheet.doc.outline.addItem(text);
+      if (index === 0 && level === 2) sheet.outline.addItem(text);
       drawTagged(sheet, tag, name, () =>
         sheet.type.draw(line, PAGE.left, baselineIn(top, style), style.color),
       );

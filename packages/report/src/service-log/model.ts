@@ -110,7 +110,7 @@ export function buildServiceLog(
   return {
     ...letterheadOf(
       record,
-      options,
+      { ...options, language: 'en' },
       context,
       entries.map(({ iepId }) => iepId),
     ),

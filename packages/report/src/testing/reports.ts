@@ -18,6 +18,8 @@ export const modelOf = (record: StudentRecord, choices: Choices = {}) =>
       notes: null,
       fullName: null,
       includeEntryNotes: false,
+      includeBreakEvidence: false,
+      language: 'en',
       ...choices,
     },
     { preparedOn: '2026-04-03', preparedBy: 'Dana Rivera', ...choices },

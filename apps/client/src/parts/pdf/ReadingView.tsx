@@ -1,15 +1,64 @@
-import type { Block, Cell, Content, Table } from '@iep/report';
-import { FlatList } from 'react-native';
+import type { ReportStatus } from '@iep/domain';
+import {
+  qrPath,
+  STATUS_MARK,
+  STATUS_MARK_PATHS,
+  type Block,
+  type Cell,
+  type Content,
+  type Table,
+} from '@iep/report';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { Chart } from '@/ui/chart/GoalChart';
 import { Column, Divider } from '@/ui/layout';
 import { useGutter } from '@/ui/Screen';
 import { StyledText, Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 
 /** The PDF's 14 points. */
 const READING_SIZE = { fontSize: 19, lineHeight: 28 };
+const QR_SIDE = 232;
 const HEADINGS = { 1: 'display', 2: 'title', 3: 'subtitle' } as const;
 const TONES = { muted: 'muted', accent: 'accent', notice: 'caution' } as const;
+
+function Marked({ status, children }: { status: ReportStatus; children: ReactNode }) {
+  const { size, lineWidth } = STATUS_MARK;
+  return (
+    <View style={{ flexDirection: 'row', alignItems: 'center', gap: space.sm }}>
+      <Svg
+        aria-hidden
+        width={READING_SIZE.fontSize}
+        height={READING_SIZE.fontSize}
+        viewBox={`0 0 ${size} ${size}`}
+      >
+        <Path
+          d={STATUS_MARK_PATHS[status]}
+          fill="none"
+          stroke={useColors().text}
+          strokeWidth={lineWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View style={{ flex: 1 }}>{children}</View>
+    </View>
+  );
+}
+
+/** Black on white in the dark theme too, since some scanners can't read it reversed. */
+function QrBlock({ text, description }: { text: string; description: string }) {
+  const { size, path } = qrPath(text);
+  return (
+    <View accessible role="img" aria-label={description}>
+      <Svg width={QR_SIDE} height={QR_SIDE} viewBox={`0 0 ${size} ${size}`}>
+        <Rect width={size} height={size} fill="white" />
+        <Path d={path} fill="black" />
+      </Svg>
+    </View>
+  );
+}
 
 function CellText({ cell: { text, detail, bold }, caption }: { cell: Cell; caption?: string }) {
   return (
@@ -55,7 +104,7 @@ function StackedTable({ table: { columns, rows, look } }: { table: Table }) {
   ));
 }
 
-function BlockView({ block }: { block: Block }) {
+function BlockView({ block }: { block: Block }): ReactElement {
   switch (block.kind) {
     case 'heading':
       return (
@@ -69,6 +118,16 @@ function BlockView({ block }: { block: Block }) {
       );
     case 'paragraph':
       return <StyledText spans={block.spans} color={block.tone && TONES[block.tone]} style={READING_SIZE} />;
+    case 'status':
+      return (
+        <Marked status={block.status}>
+          <Text variant="strong" style={READING_SIZE}>
+            {block.label}
+          </Text>
+        </Marked>
+      );
+    case 'qr':
+      return <QrBlock text={block.text} description={block.description} />;
     case 'table':
       return <StackedTable table={block} />;
     case 'figure':

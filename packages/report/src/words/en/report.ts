@@ -5,6 +5,8 @@ import {
   formatNumber,
   gradeLabel,
   MISSED_REASON_LABELS,
+  REPORT_STATUS_LABELS,
+  ROLE_LABELS,
   type DateRange,
   type MasteryRule,
   type Scale,
@@ -13,6 +15,7 @@ import {
 export const REPORT_WORDS = {
   language: 'en-US',
   title: 'IEP progress report',
+  printableTitle: 'IEP progress reports',
   fileKind: 'progress report',
   fileName: (kind: string, { from, to }: DateRange, draft: boolean) =>
     `${kind} ${from} to ${to}${draft ? ' draft' : ''}`,
@@ -39,6 +42,9 @@ export const REPORT_WORDS = {
   noData: 'No data',
   seeObjectives: 'See objectives',
 
+  statuses: REPORT_STATUS_LABELS,
+  roles: ROLE_LABELS,
+  byLink: (name: string) => `${name} (by link)`,
   areas: AREA_LABELS,
   lowerIsBetter: DIRECTION_LABELS.decrease,
   ofIep: (dates: string) => `IEP ${dates}`,

@@ -1,0 +1,71 @@
+import { countOf, formatMostHelp, formatNumber, type PromptLevel } from '@iep/domain';
+import type { AimFacts, Doubt, LevelFacts } from '../narrative-facts';
+
+const BASES = {
+  latest: 'the latest score',
+  scores: 'the middle of the last three scores',
+  days: 'the middle of the last three daily totals',
+};
+
+function level({ name, start, level, now, asOf, lowerIsBetter }: LevelFacts): string {
+  const began = start && `began ${start.isBaseline ? 'at' : 'with a first score of'} ${start.value}`;
+  const current =
+    level.basis === 'answers'
+      ? `scored ${now} in ${level.count} of the last ${level.of} checks${asOf ? `, up to ${asOf}` : ''}`
+      : `${asOf ? `was at ${now} on ${asOf}` : `is now at ${now}`} (${BASES[level.basis]}${lowerIsBetter ? '; lower is better' : ''})`;
+  return `${name} ${began ? `${began} and ` : ''}${current}.`;
+}
+
+const reach = ({ target, due, holding }: AimFacts) =>
+  holding ? `keep to the target of ${target} through ${due}` : `reach the target of ${target} by ${due}`;
+
+const DOUBTS: Record<Doubt, string> = {
+  few_scores: 'There are too few scores so far',
+  few_days: 'The scores come from too few days',
+  uneven: 'The scores go up and down too much so far',
+  slipping: 'The scores have been slipping, so more are needed',
+  helped: 'Too many scores came with more help than the goal allows',
+  no_gain_yet: 'The scores show no steady gain yet, and more are needed',
+};
+
+const onlyCounts = (limit: PromptLevel | null) =>
+  limit ? `, and only work ${formatMostHelp(limit)} counts toward the target` : '';
+
+export const narrative = {
+  level,
+  aim: (aim: AimFacts) => `The goal is to ${reach(aim)}.`,
+  onTrack: (aim: AimFacts) => `At this pace ${aim.name} is likely to ${reach(aim)}.`,
+  behind: (aim: AimFacts, gained: boolean) =>
+    `${aim.holding ? 'At' : gained ? 'That is a gain, but at' : 'The scores show no steady gain, and at'} this pace ${aim.name} is unlikely to ${reach(aim)}.`,
+  close: (aim: AimFacts) => `At this pace ${aim.name} would fall short, but could still ${reach(aim)}.`,
+  cannotTell: (aim: AimFacts, doubt: Doubt) =>
+    `${DOUBTS[doubt]} to tell whether ${aim.name} will ${reach(aim)}.`,
+  pastDue: ({ name, target, due, holding }: AimFacts, gained: boolean) =>
+    `${holding ? '' : gained ? 'That is a gain, but ' : 'The scores show no steady gain, and '}${name} is not meeting the target of ${target}, due ${due}.`,
+  nearAfterDue: ({ target, due }: AimFacts) => `The scores are near the target of ${target}, due ${due}.`,
+  met: ({ name, target }: AimFacts, date: string) =>
+    `${name} met the target of ${target} on ${date}, and is meeting it now.`,
+  metAndClosed: ({ name, target }: AimFacts, date: string) =>
+    `${name} met the target of ${target} on ${date}, and the team has closed this goal.`,
+  closed: ({ target }: AimFacts, as: 'mastered' | 'discontinued') =>
+    as === 'mastered'
+      ? `The team has closed this goal as mastered, though these scores do not show the target of ${target} being met steadily.`
+      : `The team has discontinued this goal, which had a target of ${target}.`,
+  noTarget: 'This goal has no target to compare scores with.',
+  lapsed: (name: string, date: string) =>
+    `${name} met the target on ${date}, but has not kept to it in the latest scores.`,
+
+  unaided: (name: string, percent: number, limit: PromptLevel | null) =>
+    `The scores include work done with help: in these dates ${name} did ${percent}% with none${onlyCounts(limit)}.`,
+  helped: (name: string, prompted: number, scored: number, limit: PromptLevel | null) =>
+    `${name} had help for ${formatNumber(prompted)} of ${countOf(scored, 'score')} in these dates${onlyCounts(limit)}.`,
+  objectivesMet: (name: string, met: number, all: number) =>
+    `${name} has met ${met} of ${countOf(all, 'objective')} (smaller steps toward this goal).`,
+  changed: (date: string, label: string) => `The team changed how it teaches this on ${date} (“${label}”).`,
+
+  notBegun: (name: string) => `No work by ${name} on this goal has been recorded yet.`,
+  startsLater: (date: string) => `Work on this goal starts on ${date}.`,
+  noScores: 'No scores were recorded for this goal in these dates, so progress cannot be judged.',
+  onlyObjectives:
+    'In these dates only this goal’s objectives were scored, so the goal as a whole cannot be judged yet.',
+};

@@ -1,0 +1,22 @@
+/** What the sentences of a narrative are made from. Levels and dates arrive formatted. */
+import type { CurrentLevel } from '../review/levels';
+
+export interface LevelFacts {
+  name: string;
+  start: { value: string; isBaseline: boolean } | null;
+  level: CurrentLevel;
+  now: string;
+  /** The date of the last score, when that is too old to be called "now". */
+  asOf: string | null;
+  lowerIsBetter: boolean;
+}
+
+export interface AimFacts {
+  name: string;
+  target: string;
+  due: string;
+  /** The goal is to keep a level, and not to reach one. */
+  holding: boolean;
+}
+
+export type Doubt = 'few_scores' | 'few_days' | 'uneven' | 'slipping' | 'helped' | 'no_gain_yet';
