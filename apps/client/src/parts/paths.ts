@@ -58,5 +58,13 @@ export const paths = {
     `${student(studentId)}/review?from=${from}&to=${to}`,
   issuedReports: (studentId: string) => `${student(studentId)}/reports`,
   issuedReport: (studentId: string, reportId: string) => `${student(studentId)}/issued/${reportId}`,
+    newComment: (studentId: string, goalId: string, period?: DateRange) =>
+    `${student(studentId)}/comments/new?goalId=${goalId}${period ? `&from=${period.from}&to=${period.to}` : ''}`,
+  editComment: (studentId: string, commentId: string) => `${student(studentId)}/comments/${commentId}`,
+  inviteFamily: (studentId: string) => `${student(studentId)}/invite-family`,
+  family: '/family',
+  familyJoin: '/family/invite',
+  familyAccount: '/family/account',
+  familyReport: (studentId: string, reportId: string) => `/family/${studentId}/${reportId}`,
   reportPdf: (studentId: string) => `${student(studentId)}/report/pdf`,
 };

@@ -28,6 +28,7 @@ import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
+import HouseHeart from 'lucide-react-native/icons/house-heart';
 import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -37,12 +38,14 @@ import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import School from 'lucide-react-native/icons/school';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -75,6 +78,7 @@ const ICONS = {
   clock: Clock,
   close: X,
   collapse: ChevronUp,
+  comment: MessageSquare,
   copy: Copy,
   delete: Trash2,
   down: ArrowDown,
@@ -82,6 +86,7 @@ const ICONS = {
   erase: Delete,
   expand: ChevronDown,
   falling: TrendingDown,
+  family: HouseHeart,
   forward: ChevronRight,
   goal: Target,
   handOver: ArrowRightLeft,
@@ -105,6 +110,7 @@ const ICONS = {
   report: FileText,
   rising: TrendingUp,
   save: Download,
+  school: School,
   search: Search,
   settings: Settings,
   share: Share,
