@@ -19,7 +19,18 @@ export const paths = {
   /** Breaks have no ids, so one goes by its place in the calendar. */
   editBreak: (place: number) => `/calendar/edit?place=${place}`,
   holidays: '/calendar/holidays',
-  reports: '/reports',
+    reports: '/reports',
+  reporting: '/reporting',
+  newPeriod: '/reporting/new',
+  newYearOfPeriods: '/reporting/year',
+  /** A period goes by its dates. */
+  editPeriod: ({ from, to }: DateRange) => `/reporting/edit?from=${from}&to=${to}`,
+  statusNames: '/reporting/statuses',
+  period: ({ from, to }: DateRange) => `/reporting/period?from=${from}&to=${to}`,
+  reviewCaseload: ({ from, to }: DateRange, studentId?: string) =>
+    `/reporting/review?from=${from}&to=${to}${studentId ? `&student=${studentId}` : ''}`,
+  reviewedPdf: (studentId: string, { from, to }: DateRange) =>
+    `${student(studentId)}/reviewed-report?from=${from}&to=${to}`,
   settings: '/settings',
   attention: '/attention',
   subscription: '/subscription',
