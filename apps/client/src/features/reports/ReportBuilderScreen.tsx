@@ -1,4 +1,5 @@
 import { ReportOptions } from '@iep/domain';
+import { buildReport } from '@iep/report';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -6,7 +7,9 @@ import { useDrafts } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { paths } from '@/parts/paths';
+import { reportFile } from '@/parts/report-file';
 import { useStudentLabel } from '@/parts/student-labels';
+import { useReportContext } from '@/parts/useReportContext';
 import { today } from '@/parts/useToday';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Screen, ScreenBody } from '@/ui/Screen';
@@ -16,13 +19,12 @@ import { LivePreview } from './LivePreview';
 import { goalsInRange, notesKey, reportValues, toReportOptions } from './report-values';
 import { ReportFields } from './ReportFields';
 import { useGeneratedReport } from './ReportLayout';
-import { useMakeReport } from './useMakeReport';
 
 function ReportBuilder({ record }: RecordProps) {
   const router = useRouter();
   const drafts = useDrafts();
   const { twoPanes } = useLayout();
-  const makeReport = useMakeReport(record);
+  const context = useReportContext();
   const [, setGenerated] = useGeneratedReport();
   const studentId = record.student.id;
 
@@ -33,7 +35,7 @@ function ReportBuilder({ record }: RecordProps) {
     async save(options) {
       if (options.goalIds.length === 0 && goalsInRange(record, options).length > 0)
         throw new Error('Choose at least one goal.');
-      setGenerated(await makeReport(options));
+      setGenerated({ record, options, file: await reportFile(buildReport(record, options, context)) });
       router.push(paths.reportPdf(studentId));
     },
   });

@@ -1,5 +1,14 @@
-import { countOf, entriesWithin, goalTitle, isArchived, type StudentRecord } from '@iep/domain';
+import {
+  canEditStudent,
+  countOf,
+  entriesWithin,
+  goalTitle,
+  isArchived,
+  type StudentRecord,
+} from '@iep/domain';
 import { useFormState, useWatch, type UseFormSetValue } from 'react-hook-form';
+import { paths } from '@/parts/paths';
+import { BreakEvidenceChoice, LanguageChoice } from '@/parts/report-choices';
 import { joinDetails } from '@/parts/student-labels';
 import { useToday } from '@/parts/useToday';
 import { Disclosure } from '@/ui/Disclosure';
@@ -7,7 +16,8 @@ import { Checkbox } from '@/ui/form/Checkbox';
 import { Choices } from '@/ui/form/Choices';
 import { DateField } from '@/ui/form/DateField';
 import { TextField } from '@/ui/form/TextField';
-import { Card, Column, SideBySide } from '@/ui/layout';
+import { Card, Column, RowGroup, SideBySide } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { goalsInRange, presetRanges, type ReportControl, type ReportValues } from './report-values';
 
@@ -18,9 +28,9 @@ interface ReportFieldsProps {
 }
 
 export function ReportFields({ record, control, setValue }: ReportFieldsProps) {
-  const [from, to, omitted, includeEntryNotes] = useWatch({
+  const [from, to, omitted, includeEntryNotes, includeBreakEvidence, language] = useWatch({
     control,
-    name: ['from', 'to', 'omittedGoalIds', 'includeEntryNotes'],
+    name: ['from', 'to', 'omittedGoalIds', 'includeEntryNotes', 'includeBreakEvidence', 'language'],
   });
   const { errors } = useFormState({ control });
   const presets = presetRanges(record, useToday());
@@ -51,6 +61,16 @@ export function ReportFields({ record, control, setValue }: ReportFieldsProps) {
           <DateField control={control} name="to" label="To" />
         </SideBySide>
       </Card>
+      {canEditStudent(record) && (
+        <RowGroup>
+          <ListRow
+            icon="edit"
+            title="Add statuses and narratives"
+            detail="Drafted from the data of these dates, for you to confirm"
+            href={paths.review(record.student.id, { from, to })}
+          />
+        </RowGroup>
+      )}
       <Card title="Goals" gap="xs">
         {goals.length === 0 && (
           <Text color="muted">This student has no goals yet, so the report will show only minutes.</Text>
@@ -83,19 +103,24 @@ export function ReportFields({ record, control, setValue }: ReportFieldsProps) {
         </Column>
       </Card>
       <TextField control={control} name="notes" label="Notes for the family" optional lines={3} />
+      <LanguageChoice value={language} onChange={(chosen) => setValue('language', chosen)} />
       <Disclosure label="More options" reveal={Boolean(errors.fullName)}>
         <TextField
           control={control}
           name="fullName"
           label="Student’s full name"
           optional
-          hint="Printed on this report, and not stored."
+          hint="Printed on this report, and not stored unless it is issued."
           autoCapitalize="words"
         />
         <Checkbox
           label="Include the team’s entry notes"
           checked={includeEntryNotes}
           onChange={(checked) => setValue('includeEntryNotes', checked)}
+        />
+        <BreakEvidenceChoice
+          value={includeBreakEvidence}
+          onChange={(checked) => setValue('includeBreakEvidence', checked)}
         />
       </Disclosure>
     </>

@@ -11,19 +11,8 @@ import {
   type StudentRecord,
 } from '@iep/domain';
 import type { Control } from 'react-hook-form';
-
-/** The current IEP up to today, widened to take in entries that were dated outside it. */
-function wholeIep(record: StudentRecord, today: CalendarDate): DateRange {
-  const iep = currentIep(record);
-  if (!iep) return { from: today, to: today };
-  const end = iep.status === 'archived' && iep.endDate < today ? iep.endDate : today;
-  const dates = [
-    iep.startDate < end ? iep.startDate : end,
-    end,
-    ...record.entries.filter(({ iepId }) => iepId === iep.id).map(({ sessionDate }) => sessionDate),
-  ].sort();
-  return { from: dates[0] ?? end, to: dates.at(-1) ?? end };
-}
+import { lastLanguage } from '@/parts/report-choices';
+import { wholeIep } from '@/parts/whole-iep';
 
 export const presetRanges = (record: StudentRecord, today: CalendarDate): Record<string, DateRange> => ({
   'Whole IEP': wholeIep(record, today),
@@ -54,6 +43,8 @@ export const reportValues = (record: StudentRecord, today: CalendarDate) => ({
   notes: '',
   fullName: '',
   includeEntryNotes: false,
+  includeBreakEvidence: false,
+  language: lastLanguage(record),
 });
 
 export const notesKey = (studentId: string) => `report-notes:${studentId}`;

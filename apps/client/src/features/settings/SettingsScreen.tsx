@@ -92,6 +92,12 @@ export function SettingsScreen() {
             detail="Breaks and days off"
             href={paths.calendar}
           />
+          <ListRow
+            icon="report"
+            title="Periods and statuses"
+            detail="For progress reports"
+            href={paths.reporting}
+          />
           <ListRow icon="invite" title="Join a team" href={paths.join} />
           <ListRow icon="handOver" title="Hand over students" href={paths.handover()} />
           <ListRow opens icon="save" title="Export everything" onPress={() => setDialog('export')} />

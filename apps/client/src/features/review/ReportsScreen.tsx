@@ -1,4 +1,12 @@
-import { activeIep, countOf, currentIep, goalsOf, studentName, type StudentRecord } from '@iep/domain';
+import {
+  activeIep,
+  canEditStudent,
+  countOf,
+  currentIep,
+  goalsOf,
+  studentName,
+  type StudentRecord,
+} from '@iep/domain';
 import { useState } from 'react';
 import { useCaseload } from '@/data';
 import { paths } from '@/parts/paths';
@@ -11,7 +19,9 @@ import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { WholeScreenState } from '@/ui/status';
-import { space } from '@/ui/theme';
+import { Text } from '@/ui/Text';
+import { space, useLayout } from '@/ui/theme';
+import { PeriodList } from './PeriodList';
 
 function StudentChoice({ record }: { record: StudentRecord }) {
   const { student } = record;
@@ -35,8 +45,17 @@ function StudentChoice({ record }: { record: StudentRecord }) {
 export function ReportsScreen() {
   const { status, records } = useCaseload();
   const [query, setQuery] = useState('');
+  const { wide } = useLayout();
+  const managesStudents = records.some(canEditStudent);
   return (
-    <Screen title="Reports" subtitle={records.length > 0 ? 'Choose a student to report on.' : undefined}>
+    <Screen
+      title="Reports"
+      actions={
+        managesStudents && (
+          <Button icon="settings" label="Periods and statuses" iconOnly={!wide} href={paths.reporting} />
+        )
+      }
+    >
       {status !== 'ready' ? (
         <RecordsUnavailable status={status} />
       ) : records.length === 0 ? (
@@ -55,6 +74,15 @@ export function ReportsScreen() {
           empty={<NoStudentsMatch />}
           header={
             <Column style={{ marginBottom: space.lg }}>
+              {managesStudents && <PeriodList records={records} />}
+              <Column gap="none" style={managesStudents && { marginTop: space.sm }}>
+                <Text variant="heading" level={2}>
+                  One student
+                </Text>
+                <Text variant="small" color="muted">
+                  Choose a student to report on.
+                </Text>
+              </Column>
               <StudentSearch query={query} onChange={setQuery} />
             </Column>
           }

@@ -1,0 +1,1 @@
+export { EditPeriodScreen as default } from '@/features/reporting-settings/PeriodFormScreen';

@@ -1,0 +1,1 @@
+export { ReportingSettingsScreen as default } from '@/features/reporting-settings/ReportingSettingsScreen';

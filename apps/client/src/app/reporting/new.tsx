@@ -1,0 +1,1 @@
+export { NewPeriodScreen as default } from '@/features/reporting-settings/PeriodFormScreen';

@@ -1,0 +1,1 @@
+export { CaseloadReviewScreen as default } from '@/features/review/CaseloadReviewScreen';

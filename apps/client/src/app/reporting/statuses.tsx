@@ -1,0 +1,1 @@
+export { StatusNamesScreen as default } from '@/features/reporting-settings/StatusNamesScreen';

@@ -1,0 +1,1 @@
+export { SchoolYearScreen as default } from '@/features/reporting-settings/SchoolYearScreen';

@@ -1,0 +1,1 @@
+export { StudentReviewScreen as default } from '@/features/review/StudentReviewScreen';

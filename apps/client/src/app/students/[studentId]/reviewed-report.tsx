@@ -1,0 +1,1 @@
+export { ReviewedPdfScreen as default } from '@/features/review/ReviewedPdfScreen';

@@ -1,0 +1,103 @@
+import { formatDate, goalTitle, outlookReason, ROLE_LABELS, type GoalComment, type Plan } from '@iep/domain';
+import type { ReportDraft } from '@iep/report';
+import { memo } from 'react';
+import { OutlookBadge } from '@/parts/badges';
+import { joinDetails } from '@/parts/student-labels';
+import { GoalChart } from '@/ui/chart/GoalChart';
+import { Checkbox } from '@/ui/form/Checkbox';
+import { Card, Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { goalChoice, withGoalChoice, type GoalChoice } from '../work/choices';
+import { isConfirmed } from '../work/review-state';
+import type { ReviewWork } from '../work/useReview';
+import { NarrativeField } from './NarrativeField';
+import { StatusField } from './StatusField';
+
+/** Typing redraws no chart. */
+const SteadyChart = memo(GoalChart);
+
+const byline = ({ members }: Plan, { authorId, authorRole, date }: GoalComment) =>
+  joinDetails(
+    members.find(({ userId }) => userId === authorId)?.displayName,
+    ROLE_LABELS[authorRole],
+    formatDate(date),
+  );
+
+function Comments({ review, comments }: { review: ReviewWork; comments: GoalComment[] }) {
+  const { record, choices, change } = review;
+  const leftOut = choices.leftOutCommentIds;
+  return (
+    <Column gap="none">
+      <Text variant="label">Team comments to include</Text>
+      {comments.map((comment) => (
+        <Checkbox
+          key={comment.id}
+          label={comment.text}
+          detail={byline(record, comment)}
+          checked={!leftOut.includes(comment.id)}
+          onChange={(included) =>
+            change({
+              ...choices,
+              leftOutCommentIds: included
+                ? leftOut.filter((id) => id !== comment.id)
+                : [...leftOut, comment.id],
+            })
+          }
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function GoalReview({
+  review,
+  drafted,
+}: {
+  review: ReviewWork;
+  drafted: ReportDraft['goals'][number];
+}) {
+  const { record, choices } = review;
+  const { goal, progress, comments } = drafted;
+  const choice = goalChoice(choices, goal.id);
+  const choose = (change: Partial<GoalChoice>) =>
+    review.change(withGoalChoice(choices, { ...choice, ...change }));
+  return (
+    <Card gap="md" role="group" aria-label={goalTitle(goal)}>
+      <Row gap="md" align="flex-start">
+        <Column grow gap="xs" align="flex-start">
+          <Text variant="heading" level={2} color={choice.leftOut ? 'muted' : 'text'}>
+            {goalTitle(goal)}
+          </Text>
+          <OutlookBadge outlook={progress.outlook} />
+        </Column>
+        <Checkbox
+          small
+          label="Leave out"
+          checked={choice.leftOut}
+          onChange={(leftOut) => choose({ leftOut })}
+        />
+      </Row>
+      {!choice.leftOut && (
+        <>
+          <Text variant="small" color="muted">
+            {outlookReason(progress)}
+          </Text>
+          {progress.scores.length > 0 && <SteadyChart progress={progress} height={170} />}
+          <StatusField
+            drafted={drafted}
+            reporting={record.reporting}
+            chosen={choice.status}
+            onChange={(status) => choose({ status })}
+          />
+          <NarrativeField
+            drafted={drafted}
+            choice={choice}
+            changeSinceTyping={isConfirmed(review.state) ? null : review.changeSinceTyping(drafted)}
+            onChange={(narrative) => choose({ narrative })}
+          />
+          {comments.length > 0 && <Comments review={review} comments={comments} />}
+        </>
+      )}
+    </Card>
+  );
+}
