@@ -122,3 +122,36 @@ test('undoing a save brings the lesson back, and one student can have minutes of
     .poll(teacher.entriesOnServer)
     .toMatchObject({ Ava: [{ marks: '+', sdiMinutes: 15 }], Sam: [{ value: null, sdiMinutes: 10 }] });
 });
+
+test('a running timer is shown in the minutes, outlasts a failed save, and gives way to typed minutes', async ({
+  newPerson,
+}) => {
+  const teacher = await teacherOfGroup(newPerson, ['Ava', 'Sam']);
+  const start = Date.now() - 30 * 60_000;
+  await teacher.setClock(start);
+  await teacher.press('Start Reading group');
+  await teacher.press('Start timer');
+  await teacher.chooseDate('Session date', '2099-01-01');
+  await teacher.press('Save for everyone');
+  await teacher.see('Choose today or an earlier date.');
+  await teacher.chooseDate('Session date', new Date(start).toLocaleDateString('sv'));
+  await teacher.setClock(start + 30 * 60_000);
+  await expect(teacher.input('SDI minutes')).toHaveValue('30');
+  await teacher.type('SDI minutes', '25');
+  await teacher.press('Save for everyone');
+  await expect
+    .poll(teacher.entriesOnServer)
+    .toMatchObject({ Ava: [{ sdiMinutes: 25 }], Sam: [{ sdiMinutes: 25 }] });
+});
+
+test('a lesson can still be saved after its group was deleted', async ({ newPerson }) => {
+  const teacher = await teacherOfGroup(newPerson, ['Ava', 'Sam']);
+  await teacher.press('Start Reading group');
+  await teacher.tap('Ava', 'Correct');
+  await teacher.page.request.delete(`/api/groups/${teacher.page.url().split('/').at(-2)}`);
+  await teacher.openApp();
+  await teacher.press('Not saved yet: Ava K. and 1 other');
+  await teacher.see('Group lesson');
+  await teacher.press('Save for everyone');
+  await expect.poll(teacher.entriesOnServer).toMatchObject({ Ava: [{ marks: '+' }], Sam: [] });
+});

@@ -48,12 +48,13 @@ test('a link is used, offline too, and then revoked', async ({ newPerson, server
     await teacher.see(shown);
 
   await aide.setOnline(false);
-  for (const tap of ['Incorrect', 'Save']) await aide.press(tap);
+  for (const tap of ['Incorrect', 'Save', 'Correct', 'Correct']) await aide.press(tap);
   await revokeLink(teacher);
   await aide.setOnline(true);
   await aide.see('This link no longer works');
   await aide.page.reload();
   await aide.see(/^Not sent: .*0% \(0 of 1\)/);
+  await aide.see(/^Not sent: .*100% \(2 of 2\)/);
   await aide.notSee(/S\. K\.|Sit beside/);
   await teacher.press('Activity');
   await teacher.see('3 entries · 0 SDI minutes');

@@ -51,6 +51,7 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
   const shelf = createShelf(store.device, vault, DRAFTS);
   const unwritten = new Map<string, Draft | null>();
   const changes = createObservable(null);
+  let isFailing = false;
   const announce = () => changes.set(null);
   const locked = <Result>(work: () => Promise<Result>) => lock(vault, work);
   const isInUse = async () => (await storage.names(vault)).includes(IN_USE);
@@ -68,8 +69,17 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
     if (unwritten.size === 0) return;
     await locked(async () => (await isInUse()) && write())
       .then((wasWritten) => wasWritten || store.whileSignedIn(() => locked(() => markInUse().then(write))))
-      .catch(() => undefined);
+      .then(
+        () => noteFailing(false),
+        () => noteFailing(true),
+      );
   });
+
+  function noteFailing(failed: boolean) {
+    if (failed === isFailing) return;
+    isFailing = failed;
+    announce();
+  }
 
   const find = (key: string) => (unwritten.has(key) ? unwritten.get(key) : shelf.items.get(key));
 
@@ -101,6 +111,8 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
         if (find(key)) change(key, null);
       },
       keys: () => [...new Set([...shelf.items.keys(), ...unwritten.keys()])].filter(find),
+      /** Whether the last change is only in memory, as on a full disk. */
+      isFailing: () => isFailing,
       subscribe: changes.subscribe,
     },
     flush,

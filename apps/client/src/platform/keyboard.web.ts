@@ -44,7 +44,11 @@ export const keysOfChoice = (press: () => void): object => ({
 });
 
 export function bringIntoView(element: unknown): void {
-  if (element instanceof HTMLElement) element.scrollIntoView({ block: 'nearest' });
+  if (!(element instanceof HTMLElement)) return;
+  // After a dialog that is closing has handed the focus back, which scrolls too.
+  requestAnimationFrame(() =>
+    element.scrollIntoView({ block: element.offsetHeight > innerHeight / 2 ? 'start' : 'nearest' }),
+  );
 }
 
 /** The link that opened a screen is hidden with the screen before, which would drop the focus to the page. */

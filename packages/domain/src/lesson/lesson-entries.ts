@@ -66,6 +66,12 @@ function sharesOf({ studentId, tallies }: Attendee, total: number | null): numbe
   return refuse(places[typed.findIndex((minutes) => minutes !== null)] ?? {}, 'minutes', message);
 }
 
+/** A make-up that is missed loses no more minutes. In a group, a student misses what the others had. */
+export function usualMissedMinutes(lesson: Lesson, attendee: Attendee, setting: Setting): number {
+  if (attendee.makesUpId !== null) return 0;
+  return (lesson.attendees.length > 1 && parseNumber(lesson.minutes)) || setting.usualMinutes;
+}
+
 function checkTally(tally: Tally, { goals }: Setting, place: Place) {
   const { goalId, objectiveId, marks, steps } = tally;
   const goal = goals.find(({ id }) => id === goalId);
@@ -96,7 +102,9 @@ function entriesOf(
       {
         version: (tally.stored?.version ?? 0) + 1,
         // A millisecond apart, so that the goals keep their order.
-        recordedAt: tally.stored?.recordedAt ?? new Date(+now + tallies.indexOf(tally)).toISOString(),
+        recordedAt:
+          tally.stored?.recordedAt ??
+          new Date(+new Date(lesson.startedAt ?? now) + tallies.indexOf(tally)).toISOString(),
         iepId,
         sessionId: lesson.sessionId,
         sessionDate: lesson.sessionDate,
@@ -111,7 +119,7 @@ function entriesOf(
     // Scores stay in the lesson but are not saved, in case marking the student absent was a slip.
     const missedMinutes =
       typedMinutes(attendee.missedMinutes, { studentId }, 'missedMinutes') ??
-      ((lesson.attendees.length > 1 && total) || setting.usualMinutes);
+      usualMissedMinutes(lesson, attendee, setting);
     const fields = { ...NO_SCORE, missedReason, missedMinutes, serviceId: setting.serviceId };
     return tallies.slice(0, 1).map((tally) => entryOf(tally, fields));
   }

@@ -15,6 +15,7 @@ import {
   totalMinutes,
   withClocksStopped,
   withGoalShown,
+  withoutMarks,
   withoutTally,
   withSubject,
   withTrial,
@@ -178,4 +179,55 @@ it('shows stored seconds as minutes and seconds', () => {
     ['', '45'],
     ['', ''],
   ]);
+});
+
+it('keeps the most help given when a tapped total is corrected', () => {
+  const tapped = ['0', '6', '-'].reduce(
+    (lesson, mark) => tapTrial(lesson, at(0), mark),
+    aLesson([attendee('sam')]),
+  );
+  const corrected = afterTyping(tapped, at(0), {
+    ...withoutMarks(tapped.attendees[0].tallies[0]),
+    correct: '3',
+  });
+  expect(inputs(corrected)).toMatchObject([{ value: 100, marks: null, promptLevel: 'full_physical' }]);
+});
+
+it('never lets Undo bring a removed goal back over what was typed since', () => {
+  const both = aLesson([attendee('sam', 2)]);
+  const one = afterTap(both, { studentId: 'sam' }, withoutTally(both.attendees[0], 1));
+  expect(inputs(afterUndo(afterTyping(one, at(0), { correct: '7', attempts: '10' })))).toMatchObject([
+    { value: 70 },
+  ]);
+});
+
+it('keeps each interval’s answer while the cues run, and a task’s marks for a goal with the same steps', () => {
+  const tally = blankTally(0, anId(), subject(goals[0]));
+  expect(withTrial({ ...tally, cues: { startedAt: 0, seconds: 30, count: 5 } }, '+').marks).toBe('+');
+  const [carried, other] = [
+    ['Wet', 'Dry'],
+    ['Open', 'Shut'],
+  ].map((steps) => aGoal({ measure: 'task_analysis', steps }));
+  const marked = { ...tally, measure: 'task_analysis', marks: '+-', steps: ['Wet', 'Dry'] };
+  expect(
+    [carried, other].map(
+      (goal) => ({ ...marked, ...withSubject(marked, subject(goal), [carried, other]) }).marks,
+    ),
+  ).toEqual(['+-', '']);
+});
+
+it('records a lesson at its first tap, and misses no more minutes when a make-up is missed', () => {
+  const absent = { ...attendee('sam'), missedReason: 'student_absent' };
+  const startedAt = `${TODAY}T13:00:00.000Z`;
+  expect(inputs(aLesson([absent], { startedAt }))).toMatchObject([
+    { recordedAt: startedAt, missedMinutes: 30 },
+  ]);
+  expect(inputs(aLesson([{ ...absent, makesUpId: anId() }]))).toMatchObject([{ missedMinutes: 0 }]);
+});
+
+it('goes on suggesting a service while the annual review is late', () => {
+  const service = aService();
+  expect(serviceOf(aRecord({ services: [service] }), attendee('sam'), OWNER_ID, '2026-10-01')).toBe(
+    service.id,
+  );
 });

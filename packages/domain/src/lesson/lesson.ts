@@ -32,6 +32,10 @@ export interface Lesson {
   sessionId: string;
   sessionDate: CalendarDate;
   openedOn: CalendarDate;
+  /** The instant of its first change, which its entries are recorded at. A save may come much later. */
+  startedAt: string | null;
+  /** The ids of the saved entries that it was opened from. */
+  edits: string[];
   minutes: string;
   timerStartedAt: number | null;
   /** Asked when the timer could not be trusted. It holds the save back until the minutes are set. */
@@ -59,6 +63,8 @@ export const blankLesson = (sessionId: string, today: CalendarDate, attendees: A
   sessionId,
   sessionDate: today,
   openedOn: today,
+  startedAt: null,
+  edits: [],
   minutes: '',
   timerStartedAt: null,
   minutesQuestion: null,
@@ -84,7 +90,12 @@ export function lessonOf(studentId: string, entries: [Entry, ...Entry[]], today:
     missedMinutes: missedReason ? String(missedMinutes) : '',
     accommodationIds: [...new Set(entries.flatMap((entry) => entry.accommodationIds))],
   };
-  return { ...blankLesson(sessionId, today, [attendee]), sessionDate, minutes: String(total || '') };
+  return {
+    ...blankLesson(sessionId, today, [attendee]),
+    sessionDate,
+    minutes: String(total || ''),
+    edits: entries.map(({ id }) => id),
+  };
 }
 
 export const hasAttendeeData = (attendee: Attendee): boolean =>
@@ -141,11 +152,11 @@ export function afterTap(lesson: Lesson, place: Place, patch: object): Lesson {
 /** A change that Undo leaves alone. Earlier taps on the same fields are forgotten, or Undo would wipe it out. */
 export function afterTyping(lesson: Lesson, place: Place, patch: object): Lesson {
   const next = patched(lesson, place, patch);
-  const taps = lesson.taps.filter(
-    (tap) =>
-      partAt(next, tap.place) &&
-      !(isSamePlace(tap.place, place) && Object.keys(tap.before).some((field) => field in patch)),
-  );
+  const wouldWipe = ({ place: tapped, before }: Lesson['taps'][number]) =>
+    isSamePlace(tapped, place)
+      ? Object.keys(before).some((field) => field in patch)
+      : tapped.studentId === place.studentId && place.tallyKey !== undefined && 'tallies' in before;
+  const taps = lesson.taps.filter((tap) => partAt(next, tap.place) && !wouldWipe(tap));
   return { ...next, taps };
 }
 

@@ -1,6 +1,6 @@
 /** One goal's score while it is being taken. Numbers are text, so that half-typed input is never lost. */
 import { MEASURES, type Measure } from '../measures';
-import { correctMark, INCORRECT, type PromptLevel } from '../prompts';
+import { correctMark, INCORRECT, levelOfMark, type PromptLevel } from '../prompts';
 import type { Entry, Goal } from '../schemas/record';
 import { hasLevelsByTrial, markedScore, NO_SCORE, rateScore, trialsPercent, type Score } from '../scores';
 import { parseNumber } from '../text/numbers';
@@ -113,9 +113,16 @@ export function withMarks(marks: string): Partial<Tally> {
   return { marks, correct: String(correct), attempts: String(attempts) };
 }
 
+/** Typed totals replace the taps. The most help among them stays, or a corrected total would read as unaided. */
+export const withoutMarks = ({ marks, promptLevel }: Tally): Partial<Tally> => ({
+  marks: '',
+  steps: null,
+  promptLevel: levelOfMark([...marks].sort().at(-1) ?? INCORRECT) ?? promptLevel,
+});
+
 /** One more trial. After typed totals, it adds to them. */
 export function withTrial(tally: Tally, mark: string): Partial<Tally> {
-  if (tally.marks !== '' || !hasScore(tally)) return withMarks(tally.marks + mark);
+  if (tally.marks !== '' || tally.correct + tally.attempts === '') return withMarks(tally.marks + mark);
   const [correct, attempts] = [parseNumber(tally.correct) || 0, parseNumber(tally.attempts) || 0];
   const isCountable = [correct, attempts - correct].every(
     (count) => Number.isInteger(count) && count >= 0 && count < 1000,
@@ -135,8 +142,8 @@ export const stepped = (typed: string, by: number): string =>
 /** Another goal for the same tally. A 3 on a rubric must not turn into 3%, nor one task's steps into another's. */
 export function withSubject(tally: Tally, subject: Subject, goals: TallyGoal[]): Partial<Tally> {
   const [from, to] = [tally, subject].map(({ goalId }) => goals.find(({ id }) => id === goalId));
+  const fitsSteps = tally.steps === null || tally.steps.join('\n') === to?.steps.join('\n');
   const isAlike =
-    subject.measure === tally.measure &&
-    (from === to || (tally.steps === null && (!from || from.unit === to?.unit)));
+    subject.measure === tally.measure && (from === to || (fitsSteps && (!from || from.unit === to?.unit)));
   return { ...(isAlike ? {} : NO_TYPED_SCORE), ...subject };
 }

@@ -26,8 +26,16 @@ export const supportsToCarry = (plan: Plan, iep: Iep) => ({
   accommodations: plan.accommodations.filter(({ iepId, retired }) => iepId === iep.id && !retired),
 });
 
-export const servicesOn = (plan: Plan, iepId: string, date: CalendarDate): Service[] =>
-  servicesOf(plan, iepId).filter((service) => isWithin(date, serviceRange(plan, service)));
+/** Past its end date an IEP stays in force until the next, so the services of its last day go on being given. */
+export function servicesOn(plan: Plan, iepId: string, date: CalendarDate): Service[] {
+  const lastDay = earliest(
+    date,
+    plan.ieps.find(({ id, status }) => id === iepId && status === 'active')?.endDate,
+  );
+  return servicesOf(plan, iepId).filter((service) =>
+    [date, lastDay].some((day) => isWithin(day, serviceRange(plan, service))),
+  );
+}
 
 /** The amount in force on a date, or the first one before the service starts. */
 export const termOn = ({ terms }: Service, date: CalendarDate): ServiceTerm | undefined =>

@@ -1,5 +1,13 @@
 /** A link's entries go through the same logs as a user's. They are only ever added, and gone once sent. */
-import { inputOf, LinkEntryInput, type Entry, type LinkView } from '@iep/domain';
+import {
+  lessonEntries,
+  withClocksStopped,
+  type Lesson,
+  inputOf,
+  LinkEntryInput,
+  type Entry,
+  type LinkView,
+} from '@iep/domain';
 import { ApiError } from '../api/error';
 import { haveSameContent } from '../queue/edits';
 import type { EntryLog } from '../queue/log';
@@ -30,4 +38,22 @@ export function refusedEntry({ labels, unsent: [write], refusal }: EntryLog): Re
   const { entry } = write;
   const goalTitle = labels.goalTitle ?? 'A goal that is no longer on this link';
   return [{ entryId: entry.id, goalTitle, unit: labels.unit, entry: inputOf(entry), reason: refusal.reason }];
+}
+
+/** Goal by goal, so that one half-finished score does not cost the others. */
+export function draftedEntries(draft: Lesson | undefined, view: LinkView | null, time: number): LinkEntry[] {
+  if (!draft?.attendees || !view) return [];
+  const lesson = withClocksStopped(draft, time);
+  const setting = { goals: view.goals, serviceId: null, usualMinutes: 0 };
+  const clock = { today: lesson.sessionDate, now: new Date(time) };
+  return lesson.attendees.flatMap((attendee) =>
+    attendee.tallies.flatMap((tally) => {
+      const result = lessonEntries(
+        { ...lesson, attendees: [{ ...attendee, tallies: [tally] }] },
+        () => setting,
+        clock,
+      );
+      return 'entries' in result ? result.entries : [];
+    }),
+  );
 }

@@ -1,4 +1,4 @@
-import { inputOf, LINK_HEADER, RecorderName } from '@iep/domain';
+import { inputOf, LINK_HEADER, RecorderName, type Lesson } from '@iep/domain';
 import { createConnection } from '../api/connection';
 import { ApiError, isOutage } from '../api/error';
 import { routes } from '../api/routes';
@@ -8,7 +8,7 @@ import { drain } from '../queue/drain';
 import { isPending, type EntryLog } from '../queue/log';
 import { checked, createLogbook } from '../queue/logbook';
 import { haveSameItems, reuse } from '../reuse';
-import { refusedEntry, stepFor } from './entries';
+import { draftedEntries, refusedEntry, stepFor } from './entries';
 import { createHeldLink, hasEnded } from './held';
 import type { LinkEntry, LinkState, OpenLink } from './state';
 
@@ -51,6 +51,12 @@ export function createLink(device: Device, id: string, secret: string, show: (st
     show(last.state);
   }
 
+  /** Ending a link wipes its draft, so what was tapped goes to the queue, to be accepted or listed as not sent. */
+  async function saveDraft() {
+    const entries = draftedEntries(actions.draft.get<Lesson>(), held.view(), device.clock.now());
+    if (entries.length > 0) await actions.saveEntries(entries).catch(ignore);
+  }
+
   async function fetchView() {
     try {
       await held.show(await connection.send(routes.link()));
@@ -58,7 +64,7 @@ export function createLink(device: Device, id: string, secret: string, show: (st
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { code, message } = error;
-      if (code === 'link_ended' || isPastExpiry()) await held.end();
+      if (code === 'link_ended' || isPastExpiry()) await saveDraft().then(held.end);
       else if (code === 'lapsed') await held.pause();
       else withoutView = isOutage(error) ? UNREACHABLE : { status: 'failed', message };
     }

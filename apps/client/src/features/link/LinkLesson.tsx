@@ -1,4 +1,12 @@
-import { countOf, formatDate, formatDateOfInstant, withoutTally, type LinkView } from '@iep/domain';
+import {
+  countOf,
+  formatDate,
+  formatDateOfInstant,
+  formatTimeOfDay,
+  localTimeOf,
+  withoutTally,
+  type LinkView,
+} from '@iep/domain';
 import { View } from 'react-native';
 import type { OpenLink } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
@@ -114,8 +122,9 @@ export function LinkLesson({
           <DiscardButton state={state} />
           <Button kind="plain" icon="edit" label={`Not ${link.recorder}?`} onPress={onRename} />
           <Text variant="small" color="muted" style={{ textAlign: 'center' }}>
-            This link works until {formatDateOfInstant(view.expiresAt)}. Saved entries can’t be seen or
-            changed here.
+            This link works until {formatDateOfInstant(view.expiresAt)}, at{' '}
+            {formatTimeOfDay(localTimeOf(new Date(view.expiresAt)))}. Saved entries can’t be seen or changed
+            here.
           </Text>
         </ScreenBody>
       </Screen>

@@ -1,13 +1,21 @@
-import { countOf, inputOf, NO_SCORE, totalMinutes, type Entry } from '@iep/domain';
+import {
+  canChangeEntry,
+  countOf,
+  inputOf,
+  NO_SCORE,
+  totalMinutes,
+  type Entry,
+  type StudentRecord,
+} from '@iep/domain';
 import { useState } from 'react';
-import { newId, useActions } from '@/data';
+import { newId, useAccount, useActions } from '@/data';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Text } from '@/ui/Text';
 import { useAttempt, useToast } from '@/ui/Toast';
 
 interface DeleteEntryButtonProps {
-  studentId: string;
+  record: StudentRecord;
   /** The one that was opened, and all of its session. */
   entry: Entry;
   session: Entry[];
@@ -15,12 +23,16 @@ interface DeleteEntryButtonProps {
 }
 
 /** Removing a score leaves the session's minutes whole, unless the whole session is deleted. */
-export function DeleteEntryButton({ studentId, entry, session, onDone }: DeleteEntryButtonProps) {
+export function DeleteEntryButton({ record, entry, session, onDone }: DeleteEntryButtonProps) {
   const { changeEntries } = useActions();
   const toast = useToast();
+  const userId = useAccount().id;
+  const studentId = record.student.id;
   const attempt = useAttempt();
   const [isAsking, setAsking] = useState(false);
   const minutes = totalMinutes(session);
+  const makeUps = record.entries.filter(({ makesUpId }) => makesUpId === entry.id);
+  const canUndo = makeUps.every((each) => canChangeEntry(record, each, userId));
 
   async function apply(message: string, changes: [Entry, Entry | null][]) {
     setAsking(false);
@@ -32,7 +44,15 @@ export function DeleteEntryButton({ studentId, entry, session, onDone }: DeleteE
     const restored = changes.map(([before, after]) =>
       after ? { ...before, version: after.version + 1 } : { ...before, id: newId(), version: 1 },
     );
-    toast({ message, undo: () => changeEntries(restored.map(write)) });
+    const reattached = makeUps.map((each) => ({
+      ...each,
+      makesUpId: restored[0]?.id ?? null,
+      version: each.version + 1,
+    }));
+    toast({
+      message,
+      undo: canUndo ? () => changeEntries([...restored, ...reattached].map(write)) : undefined,
+    });
     onDone();
   }
   const deleteSession = () =>
@@ -42,7 +62,7 @@ export function DeleteEntryButton({ studentId, entry, session, onDone }: DeleteE
         session.map((each) => [each, null]),
       ),
     );
-  const holdsMore = entry.sdiMinutes > 0 || entry.accommodationIds.length > 0;
+  const holdsMore = entry.sdiMinutes > 0 || entry.accommodationIds.length > 0 || entry.note !== null;
   const removeScore = () =>
     attempt(
       apply('Score removed', [
@@ -50,7 +70,7 @@ export function DeleteEntryButton({ studentId, entry, session, onDone }: DeleteE
       ]),
     );
 
-  const hasChoice = session.length > 1 || (entry.value !== null && holdsMore);
+  const hasChoice = !canUndo || session.length > 1 || (entry.value !== null && holdsMore);
   return (
     <>
       <Button
@@ -63,8 +83,9 @@ export function DeleteEntryButton({ studentId, entry, session, onDone }: DeleteE
       {isAsking && (
         <Dialog title="Delete what?" onClose={() => setAsking(false)}>
           <Text>
-            This session has {countOf(session.length, 'entry', 'entries')} and {countOf(minutes, 'minute')}.
-            If it took place, keep its minutes.
+            {canUndo
+              ? `This session has ${countOf(session.length, 'entry', 'entries')} and ${countOf(minutes, 'minute')}. If it took place, keep its minutes.`
+              : 'Someone else made this session up. Their minutes will count as an ordinary session, and this can’t be undone.'}
           </Text>
           {entry.value !== null && (
             <Button kind="primary" label="Remove only this score" onPress={removeScore} />

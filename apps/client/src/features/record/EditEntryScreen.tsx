@@ -1,4 +1,14 @@
-import { activeIep, canChangeEntry, lessonOf, type Entry, type Iep } from '@iep/domain';
+import {
+  activeIep,
+  afterTyping,
+  canChangeEntry,
+  countOf,
+  lessonOf,
+  totalMinutes,
+  type Entry,
+  type Iep,
+  type Lesson,
+} from '@iep/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useAccount, useActions, useSyncStatus } from '@/data';
@@ -41,23 +51,44 @@ function EditSession({ record, entry, session, iep, refused }: EditProps) {
     const accommodationIds = each.accommodationIds.filter((id) =>
       record.accommodations.some((listed) => listed.id === id && listed.iepId === iep.id),
     );
-    const moved = each.iepId !== iep.id && { iepId: iep.id, serviceId: null, makesUpId: null };
-    return { ...each, accommodationIds, ...moved };
+    return { ...each, accommodationIds, iepId: iep.id };
   }
   const [first, ...rest] = session;
+  const lockedMinutes = totalMinutes(
+    record.entries.filter(
+      ({ sessionId, voidReason }) => sessionId === entry.sessionId && voidReason !== null,
+    ),
+  );
+  function blank(day: string): Lesson {
+    const saved = lessonOf(studentId, [placed(first), ...rest.map(placed)], day);
+    if (
+      record.services.some(({ id, iepId }) => id === first.serviceId && iepId === iep.id) ||
+      !first.serviceId
+    )
+      return saved;
+    return afterTyping(saved, { studentId }, { serviceId: undefined, makesUpId: null });
+  }
+  const contentOf = ({ sessionDate, minutes, attendees }: Lesson) =>
+    JSON.stringify([sessionDate, minutes, attendees.map(({ shown, ...attendee }) => attendee)]);
   const state = useLesson({
     store: useLessonStore(`entry:${first.id}:${studentId}`),
-    blank: (today) => lessonOf(studentId, [placed(first), ...rest.map(placed)], today),
+    blank,
+    isWorthKeeping: (kept) => contentOf(kept) !== contentOf(blank(kept.openedOn)),
   });
   const saving = useLessonSave(state, {
     emptyMessage: 'Enter a score, minutes or a note.',
     settingOf: (attendee, lesson) => settingOf(record, attendee, lesson, userId),
-    save(entries) {
-      const removed = session.filter(({ id }) => !entries.some(({ entryId }) => entryId === id));
-      return changeEntries([
-        ...entries,
-        ...removed.map(({ id }) => ({ studentId, entryId: id, input: null })),
-      ]);
+    async save(entries, { edits, sessionDate, attendees }) {
+      if (
+        lockedMinutes > 0 &&
+        (sessionDate !== first.sessionDate || attendees.some(({ missedReason }) => missedReason))
+      )
+        throw new Error(
+          'The date and attendance can’t change while a score of this session is voided. Ask the case manager to count it again first.',
+        );
+      // Only what this draft began with: another device may have added to the session since.
+      const removed = edits.filter((id) => !entries.some(({ entryId }) => entryId === id));
+      return changeEntries([...entries, ...removed.map((id) => ({ studentId, entryId: id, input: null }))]);
     },
     onSaved() {
       toast({ message: 'Entry saved' });
@@ -81,9 +112,15 @@ function EditSession({ record, entry, session, iep, refused }: EditProps) {
       saving={saving}
       saveLabel="Save entry"
       actions={
-        !refused && <DeleteEntryButton studentId={studentId} entry={entry} session={session} onDone={leave} />
+        !refused && <DeleteEntryButton record={record} entry={entry} session={session} onDone={leave} />
       }
     >
+      {lockedMinutes > 0 && (
+        <Notice
+          tone="caution"
+          message={`This session has ${countOf(lockedMinutes, 'more minute')} on a voided entry. They still count, and can’t be changed or deleted here.`}
+        />
+      )}
       {isRestored && (
         <Notice tone="accent" message="This is the draft you had not saved yet.">
           <Button kind="plain" label="Discard draft" onPress={discard} />

@@ -65,8 +65,7 @@ export function GroupFields({ state, recordOf }: GroupFieldsProps) {
     );
   }
 
-  const columns = wide ? 2 : 1;
-  const tight = Math.ceil(rows.length / columns) * HEIGHTS.row > height - HEIGHTS.around;
+  const tight = !wide && rows.length * HEIGHTS.row > height - HEIGHTS.around;
   const active = rows.find(({ attendee }) => attendee.studentId === activeId);
   const activeGoal = active?.record.goals.find(({ id }) => id === shownTally(active.attendee)?.goalId);
   return (

@@ -7,11 +7,12 @@ import {
   type StudentRecord,
 } from '@iep/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
-import { useCaseload, usePlanner } from '@/data';
+import { useMemo, useState } from 'react';
+import { useCaseload, useDrafts, usePlanner } from '@/data';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { groupName } from '@/parts/group-labels';
 
+import { newLessonKey } from '@/parts/lesson/kept-lessons';
 import { paths } from '@/parts/paths';
 import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
 import { joinDetails } from '@/parts/student-labels';
@@ -23,6 +24,8 @@ import { LessonScreen } from './LessonScreen';
 import { OldLessonDialog } from './OldLessonDialog';
 
 import { useNewLesson } from './useNewLesson';
+
+const UNNAMED = 'Group lesson';
 
 interface GroupProps {
   name: string;
@@ -43,6 +46,11 @@ function GroupLesson({ name, path, usualMinutes, records }: GroupProps & { recor
     caseload: useCaseload().records,
   });
   const { attendees, sessionDate } = state.lesson;
+  if (attendees.length === 0) {
+    const message =
+      'This group has been deleted, or its students are archived or no longer on your caseload.';
+    return <DeadEnd parent={parent} title="Nobody to record for" message={message} />;
+  }
   return (
     <LessonScreen
       title={name}
@@ -73,17 +81,12 @@ function Attending(props: GroupProps) {
         .flatMap((id) => caseload.filter((record) => record.student.id === id && canRecord(record))),
     [caseload, listed],
   );
+  const drafts = useDrafts();
+  // A lesson under way opens whatever has become of its group, so that it can be saved or discarded.
+  const [isUnderWay] = useState(() => drafts.get(newLessonKey(props.path)) !== undefined);
   const [first] = records;
-  if (!first) {
-    return (
-      <DeadEnd
-        parent={paths.today}
-        title="Nobody to record for"
-        message="These students are archived, or no longer on your caseload."
-      />
-    );
-  }
-  if (props.studentIds.length === 1) return <Redirect href={paths.record(first.student.id)} />;
+  if (first && props.studentIds.length === 1 && !isUnderWay)
+    return <Redirect href={paths.record(first.student.id)} />;
   return <GroupLesson key={props.path} {...props} records={records} />;
 }
 
@@ -101,14 +104,13 @@ export const RecordGroupScreen = behindPaywall(function RecordGroup() {
   const planner = usePlanner();
   if (status !== 'ready' || !planner) return <Waiting status={status === 'ready' ? 'unavailable' : status} />;
   const group = planner.groups.find(({ id }) => id === groupId);
-  if (!group)
-    return <DeadEnd parent={paths.today} title="Group not found" message="This group has been deleted." />;
+
   return (
     <Attending
-      name={groupName(group, records)}
-      studentIds={group.studentIds}
+      name={group ? groupName(group, records) : UNNAMED}
+      studentIds={group?.studentIds ?? []}
       path={paths.recordGroup(groupId)}
-      usualMinutes={group.minutes}
+      usualMinutes={group?.minutes}
     />
   );
 });
@@ -118,5 +120,5 @@ export const RecordTogetherScreen = behindPaywall(function RecordTogether() {
   const { status } = useCaseload();
   if (status !== 'ready') return <Waiting status={status} />;
   const studentIds = [...new Set(students.split(','))].slice(0, LARGEST_GROUP);
-  return <Attending name="Group lesson" studentIds={studentIds} path={paths.recordTogether(studentIds)} />;
+  return <Attending name={UNNAMED} studentIds={studentIds} path={paths.recordTogether(studentIds)} />;
 });

@@ -1,7 +1,7 @@
-import type { Href } from 'expo-router';
-import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useIsFocused, type Href } from 'expo-router';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { Platform, ScrollView } from 'react-native';
+import { useDrafts } from '@/data';
 import { SaveProblem } from '@/forms/SaveProblem';
 import type { Task } from '@/forms/useTask';
 import { Cues } from '@/parts/lesson/Cues';
@@ -49,6 +49,8 @@ export function LessonScreen(props: LessonScreenProps) {
   const { wide, twoPanes, short } = useLayout();
   const inFront = useIsFocused();
   const toast = useToast();
+  const drafts = useDrafts();
+  const isUnstored = useSyncExternalStore(drafts.subscribe, drafts.isFailing);
   // The last lesson's toast would lie over the minutes, with its Undo under a thumb.
   useEffect(() => toast(null), [toast]);
 
@@ -66,12 +68,17 @@ export function LessonScreen(props: LessonScreenProps) {
       style={wide && { minWidth: 200 }}
     />
   );
+  const pane = twoPanes && aside && (
+    <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.xxl }}>
+      {aside}
+    </ScrollView>
+  );
   const footer = (
     <>
       {saving.failure && <SaveProblem failure={saving.failure} />}
       {/* Phones move the focus only to text boxes, so the cause could stay out of view. */}
       {problem && Platform.OS !== 'web' && <Notice tone="danger" message={`Not saved. ${problem.message}`} />}
-      {wide || short ? (
+      {(wide && !pane) || short ? (
         <Row gap="lg" align="flex-end" style={{ justifyContent: 'space-between' }}>
           <Column grow style={{ maxWidth: 420 }}>
             {minutes}
@@ -85,11 +92,6 @@ export function LessonScreen(props: LessonScreenProps) {
         </>
       )}
     </>
-  );
-  const pane = twoPanes && aside && (
-    <ScrollView tabIndex={0} contentContainerStyle={{ padding: space.xxl }}>
-      {aside}
-    </ScrollView>
   );
   return (
     <LessonProvider state={state}>
@@ -106,7 +108,15 @@ export function LessonScreen(props: LessonScreenProps) {
           </>
         }
       >
-        <ScreenBody width={width}>{children}</ScreenBody>
+        <ScreenBody width={width}>
+          {isUnstored && (
+            <Notice
+              tone="danger"
+              message="This device can’t store your taps, so closing the app would lose them. Free up some space."
+            />
+          )}
+          {children}
+        </ScreenBody>
       </Screen>
     </LessonProvider>
   );

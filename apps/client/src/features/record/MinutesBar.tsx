@@ -1,9 +1,9 @@
 import { stepped, withTimerStopped, type Lesson } from '@iep/domain';
 import { useEditing, useProblem } from '@/parts/lesson/editing';
-import { Elapsed } from '@/parts/timers';
+import { Elapsed, useNow } from '@/parts/timers';
 import { Button } from '@/ui/Button';
 import { describedBy, FieldError } from '@/ui/form/Field';
-import { TextBox } from '@/ui/form/TextBox';
+import { TextBox, type TextBoxProps } from '@/ui/form/TextBox';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Tap } from '@/ui/Tap';
@@ -12,6 +12,12 @@ import { radius, space, touch, useColors } from '@/ui/theme';
 import { useShortcuts } from '@/ui/useShortcut';
 
 const SNUG = { paddingHorizontal: 10 };
+
+/** Counts a running timer in, as Save will, so that nobody adds its minutes a second time. */
+function MinutesBox({ lesson, ...box }: TextBoxProps & { lesson: Lesson }) {
+  const now = Math.max(useNow(lesson.timerStartedAt !== null), lesson.timerStartedAt ?? 0);
+  return <TextBox {...box} value={withTimerStopped(lesson, now).minutes ?? lesson.minutes} />;
+}
 
 interface MinutesBarProps {
   lesson: Lesson;
@@ -40,15 +46,15 @@ export function MinutesBar({ lesson, usualMinutes, withTimer }: MinutesBarProps)
       <FieldError id={messageId} message={error} />
       <Row>
         <Column grow>
-          <TextBox
+          <MinutesBox
+            lesson={lesson}
             aria-label="SDI minutes"
             {...describedBy(messageId, error)}
             ref={focusRef}
             inputMode="numeric"
             placeholder="0"
             invalid={Boolean(error)}
-            value={lesson.minutes}
-            onChangeText={(minutes) => type({ minutes, minutesQuestion: null })}
+            onChangeText={(minutes) => type({ minutes, minutesQuestion: null, timerStartedAt: null })}
             after={
               <Text variant="small" color="muted">
                 {steps.length > 2 ? 'min' : 'SDI min'}
@@ -69,7 +75,7 @@ export function MinutesBar({ lesson, usualMinutes, withTimer }: MinutesBarProps)
           ) : (
             <Tap
               aria-label="Stop timer"
-              accessibilityHint="Its minutes are added when you stop or save"
+
               onPress={toggleTimer}
               style={[
                 SNUG,

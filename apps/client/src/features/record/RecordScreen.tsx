@@ -1,4 +1,4 @@
-import { activeIep, shownTally } from '@iep/domain';
+import { shownTally } from '@iep/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useAccount } from '@/data';
@@ -33,7 +33,8 @@ function RecordForm({ record }: RecordProps) {
   });
   const { lesson } = state;
   const [attendee] = lesson.attendees;
-  if (!attendee) return null;
+  if (!attendee)
+    return <DeadEnd title="Read-only" message="This IEP is archived, so nothing can be recorded on it." />;
   const { tallies, makesUpId, missedReason } = attendee;
   const tally = shownTally(attendee);
   const { serviceId, usualMinutes } = settingOf(record, attendee, lesson, userId);
@@ -65,13 +66,4 @@ function RecordForm({ record }: RecordProps) {
   );
 }
 
-function StudentLesson({ record }: RecordProps) {
-  const iep = activeIep(record);
-  return iep ? (
-    <RecordForm key={iep.id} record={record} />
-  ) : (
-    <DeadEnd title="Read-only" message="This IEP is archived, so nothing can be recorded on it." />
-  );
-}
-
-export const RecordScreen = behindPaywall(withRecord(StudentLesson));
+export const RecordScreen = behindPaywall(withRecord(RecordForm));

@@ -2,6 +2,7 @@ import {
   minuteShares,
   MISSED_REASON_LABELS,
   parseNumber,
+  usualMissedMinutes,
   withGoalAdded,
   type Attendee,
   type Lesson,
@@ -39,7 +40,8 @@ export function StudentFields({ lesson, attendee, record }: StudentFieldsProps) 
   const { studentId, tallies, missedReason, shown } = attendee;
   const { tap, type } = useEditing<Attendee>({ studentId });
   const [isAdding, setAdding] = useState(false);
-  const { goals, serviceId, usualMinutes } = settingOf(record, attendee, lesson, useAccount().id);
+  const setting = settingOf(record, attendee, lesson, useAccount().id);
+  const { goals, serviceId } = setting;
   const inGroup = lesson.attendees.length > 1;
   const total = orNoNumber(attendee.ownMinutes) ?? orNoNumber(lesson.minutes) ?? 0;
   const shares = minuteShares(
@@ -108,7 +110,7 @@ export function StudentFields({ lesson, attendee, record }: StudentFieldsProps) 
             {...field}
             name="missedMinutes"
             label="Minutes missed"
-            placeholder={String((inGroup && orNoNumber(lesson.minutes)) || usualMinutes)}
+            placeholder={String(usualMissedMinutes(lesson, attendee, setting))}
           />
         )}
         {!missedReason && inGroup && (

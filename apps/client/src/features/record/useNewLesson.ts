@@ -5,7 +5,7 @@ import {
   blankTally,
   countOf,
   formatOutcome,
-  hasAttendeeData,
+  hasLessonData,
   suggestedSubject,
   type Attendee,
   type Lesson,
@@ -97,7 +97,7 @@ export function useNewLesson(options: NewLessonOptions) {
       const isExpected = ({ studentId, iepId }: Attendee) =>
         starts.some((start) => start.studentId === studentId && start.iepId === iepId);
       const staying = kept.attendees.filter(
-        (each) => recordOf(each) && (isExpected(each) || hasAttendeeData(each)),
+        (each) => recordOf(each) && (isExpected(each) || hasLessonData(kept)),
       );
       const joining = starts.filter(({ studentId }) => !staying.some((each) => each.studentId === studentId));
       return { ...kept, attendees: [...staying, ...joining.map(arrival)] };

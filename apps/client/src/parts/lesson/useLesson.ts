@@ -33,6 +33,8 @@ export interface LessonOptions {
   blank: (today: string) => Lesson;
   /** Brings a kept lesson up to date, or drops it. */
   resume?: (kept: Lesson) => Lesson | undefined;
+  /** Whether it outlasts its screen. By default, if anything was recorded in it. */
+  isWorthKeeping?: (lesson: Lesson) => boolean;
 }
 
 type Change = (place: Place, patchOf: (part: never) => object) => void;
@@ -73,7 +75,7 @@ export function useLesson(options: LessonOptions) {
   );
   const editor = useMemo((): LessonEditor => {
     function replace(lesson: Lesson | undefined) {
-      store.set(lesson);
+      store.set(lesson && { ...lesson, startedAt: lesson.startedAt ?? new Date().toISOString() });
       setProblem(null);
     }
     const changing =
@@ -91,7 +93,7 @@ export function useLesson(options: LessonOptions) {
   useEffect(
     () => () => {
       const left = store.get();
-      if (left && !hasLessonData(left)) store.set(undefined);
+      if (left && !(latest.current.isWorthKeeping ?? hasLessonData)(left)) store.set(undefined);
     },
     [store],
   );

@@ -25,7 +25,8 @@ export function useLessonSave({ editor, setProblem }: LessonState, options: Save
   const task = useTask(async () => {
     const now = new Date();
     const lesson = withClocksStopped(editor.current(), +now);
-    editor.replace(lesson);
+    // Only then, since a save that fails for another reason must leave the clocks running.
+    if (lesson.minutesQuestion !== null) editor.replace(lesson);
     const result = lessonEntries(lesson, (attendee) => options.settingOf(attendee, lesson), {
       today: today(),
       now,

@@ -29,6 +29,7 @@ export function NumberControl({ place, tally, measure, goal, size, active }: Con
         inputMode="decimal"
         suffix={suffix}
         bare={size !== 'full'}
+        placeholder={size === 'full' ? undefined : 'Score'}
         style={LARGE}
       />
       {size === 'full' && (

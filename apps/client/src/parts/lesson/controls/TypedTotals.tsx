@@ -1,3 +1,4 @@
+import { withoutMarks } from '@iep/domain';
 import { Column, Row } from '@/ui/layout';
 import { LessonError, LessonField } from '../LessonField';
 import type { ControlProps } from './control';
@@ -8,7 +9,7 @@ export function TypedTotals({
   tally,
   labels,
 }: ControlProps & { labels: [correct: string, attempts: string] }) {
-  const box = { place, part: tally, inputMode: 'numeric', resets: { marks: '', steps: null } } as const;
+  const box = { place, part: tally, inputMode: 'numeric', resets: withoutMarks(tally) } as const;
   return (
     <>
       <Row gap="md" align="flex-start">
