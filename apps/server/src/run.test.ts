@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { compareEntries, localDateOf } from '@iep/domain';
+import { thawModel } from '@iep/report';
 import { expect, onTestFinished, test } from 'vitest';
 import { demoCaseload } from './demo/caseload';
 import { apiClient, AS_TOKEN, signIn, withToken } from './testing/api-client';
@@ -74,6 +75,19 @@ test('the demo serves its whole caseload from a store of its own, which it then 
     expect(body.plan.members.sort(byUser)).toEqual([...members].sort(byUser));
     expect(body.entries).toEqual([...entries].sort(compareEntries));
   }
+
+  const { email } = records.flatMap(({ family }) => family)[0];
+  expect(server.output()).toContain(email);
+  const signedIn = await apiClient(server.url).post('/auth/sign-in/password', { email, password }, AS_TOKEN);
+  const parent = withToken(server.url, signedIn.body.token);
+  const [child] = (await parent.get('/family')).body.children;
+  const file = (await parent.get(`/students/${child.studentId}/reports/${child.reports[0].id}`)).body;
+  expect([signedIn.body.account.family, child.name, atob(file.pdf).slice(0, 5)]).toEqual([
+    'only',
+    'Sam K.',
+    '%PDF-',
+  ]);
+  expect(thawModel(file.model)).not.toBeNull();
 
   const [invite, ...others] = records.flatMap(({ invites }) => invites);
   const invited = withToken(server.url, tokens[people.findIndex(({ email }) => email === invite.email)]);

@@ -5,12 +5,15 @@ import type {
   Entry,
   FeedbackInput,
   Goal,
+  GoalComment,
   Group,
   Iep,
   Invite,
+  IssuedReport,
   Link,
   Member,
   Objective,
+  Plan,
   Planner,
   Service,
   Student,
@@ -57,6 +60,11 @@ export interface Tables {
   'app.links': OfStudent & Link & { secretHash: string };
   'app.groups': Group & { userId: string };
   'app.calendars': Planner['calendar'] & { userId: string };
+  'app.reporting': Planner['reporting'] & { userId: string };
+  'app.comments': OfStudent & GoalComment;
+  'app.family': OfStudent & Plan['family'][number];
+  'app.reports': OfStudent & IssuedReport;
+  'app.reportFiles': OfStudent & { reportId: string; fileName: string; pdf: Uint8Array; model: unknown };
   'app.entries': OfStudent & Entry;
   'app.receipts': OfStudent & { rowId: string; version: number; digest: string };
 }

@@ -9,6 +9,7 @@ import {
   GoalInput,
   goalProgress,
   Id,
+  isWithin,
   MEASURES,
   ServiceInput,
   StudentInput,
@@ -18,6 +19,7 @@ import { describe, expect, it } from 'vitest';
 import { demoCaseload } from './caseload';
 
 import { STORIES } from './stories';
+import { COMMENTS } from './stories/comments';
 
 const TODAYS = [
   ...Array.from({ length: 41 }, (_, step) => addDays('2027-01-06', step * 9)),
@@ -25,7 +27,7 @@ const TODAYS = [
   '2028-07-10',
 ];
 const CASELOADS = TODAYS.map((today) => ({ today, ...demoCaseload(today) }));
-const { people, breaks, records } = demoCaseload('2027-03-10');
+const { people, breaks, periods, records } = demoCaseload('2027-03-10');
 
 const RESULTS = {
   improving: { wasMet: false },
@@ -39,7 +41,28 @@ const RESULTS = {
 
 describe('the demo caseload', () => {
   it('is the same for the same day', () => {
-    expect(demoCaseload('2027-03-10')).toEqual({ people, breaks, records });
+    expect(demoCaseload('2027-03-10')).toEqual({ people, breaks, periods, records });
+  });
+
+  it('has a finished period and the current one, each with data and teammates’ comments', () => {
+    for (const {
+      today,
+      periods: [finished, current],
+      records: students,
+    } of CASELOADS) {
+      expect([finished.to < current.from, isWithin(today, current)], today).toEqual([true, true]);
+      for (const period of [finished, current]) {
+        const taught = students.filter(({ entries }) =>
+          entries.some(({ sessionDate }) => isWithin(sessionDate, period)),
+        );
+        expect(taught.length, today).toBeGreaterThanOrEqual(students.length - 2);
+        const comments = students.flatMap((student) =>
+          student.comments.filter(({ date }) => isWithin(date, period)),
+        );
+        expect(comments.length, today).toBeGreaterThanOrEqual(3);
+      }
+    }
+    expect(records.flatMap(({ comments }) => comments)).toHaveLength(COMMENTS.length);
   });
 
   it('gives everything its own valid id', () => {

@@ -52,6 +52,8 @@ export interface IepStory {
 export interface StudentStory {
   /** Someone who has been invited to the team, and has not yet accepted. */
   invited?: { role: StaffRole; code: string };
+  /** Has joined as family. */
+  parent?: { email: string; displayName: string };
   firstName: string;
   lastInitial: string;
   grade: Grade;

@@ -5,6 +5,7 @@ export const THIRD_GRADE_STORIES: StudentStory[] = [
     firstName: 'Sam',
     lastInitial: 'K',
     invited: { role: 'slp', code: 'TEAM2468' },
+    parent: { email: 'jordan.kim@example.org', displayName: 'Jordan Kim' },
     grade: '3',
     externalId: '200482',
     note: 'Wears glasses for reading. The spare pair is with the nurse.',
