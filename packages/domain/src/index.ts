@@ -63,3 +63,4 @@ export * from './timer';
 export * from './vocabulary';
 export type { Trend } from './analysis/trend';
 export { FOUR_POINT_LABELS, type FourPoints } from './analysis/four-points';
+export * from './wording/read-wording';
