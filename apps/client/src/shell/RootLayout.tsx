@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DataProvider, useSession } from '@/data';
+import { FamilySignInScreen, FamilyWelcomeScreen } from '@/features/family/doorways';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { WelcomeScreen } from '@/features/sign-in/WelcomeScreen';
 import { UpdatePrompt } from '@/features/update/UpdatePrompt';
@@ -24,15 +25,20 @@ const WithoutAccount = () => (
 /** Sign-in takes the place of the screens and leaves the address alone, so that a link survives it. */
 function Gate() {
   const session = useSession();
-  const isLink = usePathname() === paths.link;
+  const pathname = usePathname();
+  // Outlasts a sign-out, so that a parent is not left at the school's sign-in.
+  const [isParent, setIsParent] = useState(false);
+  if (session.status === 'signed-in' && isParent !== (session.account.family === 'only'))
+    setIsParent(!isParent);
+  const isForFamily = isParent || pathname.startsWith(paths.family);
   const [sawSignIn, setSawSignIn] = useState(false);
   if (session.status === 'signed-out' && !sawSignIn) setSawSignIn(true);
-  if (isLink) return <WithoutAccount />;
+  if (pathname === paths.link) return <WithoutAccount />;
   if (session.status === 'starting') return <Loading label="Opening IEP Tracker" />;
   if (session.status === 'failed')
     return <WholeScreenState icon="alert" title="IEP Tracker can’t start" message={session.message} />;
-  if (session.status === 'signed-out') return <SignInScreen />;
-  if (session.account.displayName === null) return <WelcomeScreen />;
+  if (session.status === 'signed-out') return isForFamily ? <FamilySignInScreen /> : <SignInScreen />;
+  if (session.account.displayName === null) return isForFamily ? <FamilyWelcomeScreen /> : <WelcomeScreen />;
   return <Workspace key={session.account.id} justSignedIn={sawSignIn} />;
 }
 

@@ -9,19 +9,21 @@ import { themedStyles } from '@/ui/styles';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, touch } from '@/ui/theme';
-import { destinationOf, DESTINATIONS } from './destinations';
+import { destinationOf, DESTINATIONS, FAMILY_DESTINATION } from './destinations';
 
 export function Sidebar() {
   const styles = useStyles();
   const current = destinationOf(usePathname());
-  const name = useAccount().displayName ?? '';
+  const { displayName, family } = useAccount();
+  const name = displayName ?? '';
+  const destinations = family ? [...DESTINATIONS, FAMILY_DESTINATION] : DESTINATIONS;
   return (
     <Column role="navigation" aria-label="Main" gap="xl" style={styles.sidebar}>
       <Column style={styles.inset}>
         <Brand />
       </Column>
       <Column grow gap="xs">
-        {DESTINATIONS.map(({ label, icon, href }) => (
+        {destinations.map(({ label, icon, href }) => (
           <Tap
             key={href}
             href={href}

@@ -1,10 +1,13 @@
 import { Stack, usePathname, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useFamilySpace } from '@/parts/family-space';
 import { paths } from '@/parts/paths';
 import { useLayout } from '@/ui/theme';
 import { ToastProvider } from '@/ui/Toast';
 import { destinationOf } from './destinations';
+import { FamilyBanner } from './FamilyBanner';
+import { FamilyGuard } from './FamilyGuard';
 import { Sidebar } from './Sidebar';
 import { SubscriptionBanner } from './SubscriptionBanner';
 import { SyncBanners } from './SyncBanners';
@@ -15,20 +18,31 @@ export function Workspace({ justSignedIn }: { justSignedIn: boolean }) {
   const router = useRouter();
   const pathname = usePathname();
   // The address outlives a sign-out, and would greet the next person with the last one's way out.
-  const [startsAfresh] = useState(justSignedIn && destinationOf(pathname) === paths.settings);
+  const [startsAfresh] = useState(
+    justSignedIn && (destinationOf(pathname) === paths.settings || pathname === paths.familyAccount),
+  );
   useEffect(() => {
     if (startsAfresh) router.dismissTo(paths.caseload);
   }, [startsAfresh, router]);
   const { wide } = useLayout();
+  const isStaff = !useFamilySpace().isFamilyOnly && !pathname.startsWith(paths.familyJoin);
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
-      {wide && <Sidebar />}
+      {wide && isStaff && <Sidebar />}
       <View role="main" style={{ flex: 1 }}>
         <ToastProvider>
-          <SyncBanners />
-          <LessonBanner />
-          <SubscriptionBanner />
-          <Stack screenOptions={{ headerShown: false }} />
+          {isStaff && (
+            <>
+              <SyncBanners />
+              <LessonBanner />
+              <FamilyBanner />
+              <SubscriptionBanner />
+            </>
+          )}
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) => <FamilyGuard route={route}>{children}</FamilyGuard>}
+          />
         </ToastProvider>
       </View>
     </View>

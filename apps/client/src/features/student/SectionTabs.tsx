@@ -8,7 +8,13 @@ import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { space, touch, useLayout } from '@/ui/theme';
 
-const SECTIONS = { Goals: paths.student, Activity: paths.activity, Minutes: paths.minutes, Team: paths.team };
+const SECTIONS = {
+  Goals: paths.student,
+  Activity: paths.activity,
+  Minutes: paths.minutes,
+  Reports: paths.issuedReports,
+  Team: paths.team,
+};
 
 export function SectionTabs({ studentId }: { studentId: string }) {
   const styles = useStyles();

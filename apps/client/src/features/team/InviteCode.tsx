@@ -9,7 +9,7 @@ import { radius, space, useColors } from '@/ui/theme';
 import { useState } from 'react';
 
 /** The code, and the ways to pass it on. */
-export function InviteCode({ invite }: { invite: Pick<Invite, 'code' | 'email' | 'expiresAt'> }) {
+export function InviteCode({ invite }: { invite: Pick<Invite, 'code' | 'email' | 'role' | 'expiresAt'> }) {
   const { displayName, email } = useAccount();
   const [copied, setCopied] = useState(false);
   const message = inviteMessage({ ...invite, from: displayName ?? email, siteUrl: SITE_URL });

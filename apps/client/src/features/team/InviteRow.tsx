@@ -23,7 +23,7 @@ export function InviteRow({ studentId, invite }: { studentId: string; invite: In
         icon={expired ? 'clock' : 'mail'}
         title={invite.email}
         detail={joinDetails(
-          ROLE_LABELS[invite.role],
+          invite.role === 'family' ? 'Invited' : ROLE_LABELS[invite.role],
           `${expired ? 'expired' : 'expires'} ${formatDateOfInstant(invite.expiresAt)}`,
         )}
         opens

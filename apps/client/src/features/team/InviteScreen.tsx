@@ -1,13 +1,5 @@
-import {
-  activeIep,
-  canEditStudent,
-  INVITED_ROLES,
-  InviteInput,
-  ROLE_LABELS,
-  type InviteReply,
-} from '@iep/domain';
-import { useRef, useState } from 'react';
-import { newId, useActions, useCaseload } from '@/data';
+import { activeIep, canEditStudent, INVITED_ROLES, InviteInput, ROLE_LABELS } from '@iep/domain';
+import { useCaseload } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { DeadEnd } from '@/parts/DeadEnd';
@@ -19,48 +11,23 @@ import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { ChoiceField } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Card } from '@/ui/layout';
-import { Text } from '@/ui/Text';
-import { DoneScreen } from './DoneScreen';
-import { InviteCode } from './InviteCode';
+import { InviteMade } from './InviteMade';
 import { StudentChecklist } from './StudentChecklist';
+import { useInvite } from './useInvite';
 
-const ROLE_OPTIONS = INVITED_ROLES.map((role) => ({
+const ROLE_OPTIONS = INVITED_ROLES.filter((role) => role !== 'family').map((role) => ({
   value: role,
   label: role === 'other' ? 'Other' : ROLE_LABELS[role],
 }));
 
-function InviteMade({ invite, parent }: { invite: InviteReply & { email: string }; parent: string }) {
-  return (
-    <DoneScreen title={invite.emailed ? 'Invite sent' : 'Invite ready'} parent={parent}>
-      <Card>
-        <Text>
-          {invite.emailed
-            ? 'We emailed the code and a link. You can also pass them on yourself.'
-            : 'No email went out, so please pass the code on yourself.'}{' '}
-          The message names no student.
-        </Text>
-        <InviteCode invite={invite} />
-      </Card>
-    </DoneScreen>
-  );
-}
-
 function InviteForm({ record }: RecordProps) {
-  const { invite } = useActions();
   const { records } = useCaseload();
   const name = useStudentLabel(record.student);
-  const [made, setMade] = useState<(InviteReply & { email: string }) | null>(null);
-  // Sending the same form again after a lost reply must not email a second code.
-  const ids = useRef(new Map<string, string>());
+  const { made, send } = useInvite();
   const state = useSchemaForm({
     schema: InviteInput,
     initial: { email: '', role: '', studentIds: [record.student.id] },
-    async save(input) {
-      const key = JSON.stringify(input);
-      const id = ids.current.get(key) ?? newId();
-      ids.current.set(key, id);
-      setMade({ ...(await invite(id, input)), email: input.email });
-    },
+    save: send,
   });
   const parent = paths.team(record.student.id);
   if (made) return <InviteMade invite={made} parent={parent} />;
@@ -88,7 +55,7 @@ function InviteForm({ record }: RecordProps) {
           label="Role"
           size="tile"
           options={ROLE_OPTIONS}
-          hint="Team members see goals and entries, and record their own. They can’t change goals."
+          hint="Team members see goals and entries, and record their own. They can’t change goals. For a parent, go back and choose Invite family."
         />
       </Card>
       <StudentChecklist

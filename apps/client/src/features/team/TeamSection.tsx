@@ -7,6 +7,7 @@ import { Column, RowGroup } from '@/ui/layout';
 import { ScreenBody } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/theme';
+import { FamilyList } from './family/FamilyList';
 import { InviteRow } from './InviteRow';
 import { LinkList } from './links/LinkList';
 import { MemberRow } from './MemberRow';
@@ -14,6 +15,7 @@ import { MemberRow } from './MemberRow';
 function Team({ record }: RecordProps) {
   const { wide } = useLayout();
   const studentId = record.student.id;
+  const invites = record.invites.filter(({ role }) => role !== 'family');
   return (
     <ScreenBody>
       <HandoverOffers records={[record]} />
@@ -22,13 +24,13 @@ function Team({ record }: RecordProps) {
           <MemberRow key={member.userId} record={record} member={member} />
         ))}
       </RowGroup>
-      {record.invites.length > 0 && (
+      {invites.length > 0 && (
         <Column gap="sm">
           <Text variant="label" color="muted" level={2}>
             Invited
           </Text>
           <RowGroup>
-            {record.invites.map((invite) => (
+            {invites.map((invite) => (
               <InviteRow key={invite.id} studentId={studentId} invite={invite} />
             ))}
           </RowGroup>
@@ -43,6 +45,7 @@ function Team({ record }: RecordProps) {
           style={wide && { alignSelf: 'flex-start' }}
         />
       )}
+      {canEditStudent(record) && <FamilyList record={record} />}
       {canEditStudent(record) && <LinkList record={record} />}
     </ScreenBody>
   );

@@ -1,3 +1,4 @@
+import type { Language } from '@iep/domain';
 import type { Content } from '@iep/report';
 import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -6,10 +7,11 @@ import { canShareFiles, printPdf, saveFile, shareFile, type OutputFile } from '@
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { PdfPages } from '@/ui/pdf/PdfPages';
-import { Screen } from '@/ui/Screen';
+import { Screen, useGutter } from '@/ui/Screen';
 import { space, useColors, useLayout } from '@/ui/theme';
 import { useAttempt } from '@/ui/Toast';
 import { ReadingView } from './ReadingView';
+import { VIEWER_WORDS, type ViewerWords } from './viewer-words';
 
 const ZOOM_STEP = 0.5;
 const MOST_ZOOM = 3;
@@ -21,7 +23,7 @@ interface FileProps {
   options?: ReactNode;
 }
 
-function FileActions({ file, onSaved, options }: FileProps) {
+function FileActions({ file, onSaved, options, words }: FileProps & { words: ViewerWords }) {
   const { wide } = useLayout();
   const attempt = useAttempt();
   async function save() {
@@ -30,19 +32,19 @@ function FileActions({ file, onSaved, options }: FileProps) {
   return (
     <Row>
       {options}
-      <Button icon="print" label="Print" iconOnly={!wide} onPress={() => attempt(printPdf(file))} />
+      <Button icon="print" label={words.print} iconOnly={!wide} onPress={() => attempt(printPdf(file))} />
       {canShareFiles() && (
         <Button
           icon="share"
-          label="Share"
-          iconOnly={!wide && Boolean(options)}
+          label={words.share}
+          iconOnly={!wide && (Boolean(options) || words !== VIEWER_WORDS.en)}
           onPress={() => attempt(shareFile(file))}
         />
       )}
       <Button
         kind="primary"
         icon="save"
-        label="Save PDF"
+        label={words.save}
         onPress={() => attempt(save())}
         style={!wide && { flex: 1 }}
       />
@@ -50,14 +52,20 @@ function FileActions({ file, onSaved, options }: FileProps) {
   );
 }
 
-function ZoomButtons({ zoom, onChange }: { zoom: number; onChange: (zoom: number) => void }) {
+interface ZoomProps {
+  zoom: number;
+  onChange: (zoom: number) => void;
+  words: ViewerWords;
+}
+
+function ZoomButtons({ zoom, onChange, words }: ZoomProps) {
   return (
     <Row gap="none">
       <Button
         kind="plain"
         iconOnly
         icon="zoomOut"
-        label="Zoom out"
+        label={words.zoomOut}
         disabled={zoom <= 1}
         onPress={() => onChange(zoom - ZOOM_STEP)}
       />
@@ -65,7 +73,7 @@ function ZoomButtons({ zoom, onChange }: { zoom: number; onChange: (zoom: number
         kind="plain"
         iconOnly
         icon="zoomIn"
-        label="Zoom in"
+        label={words.zoomIn}
         disabled={zoom >= MOST_ZOOM}
         onPress={() => onChange(zoom + ZOOM_STEP)}
       />
@@ -78,33 +86,43 @@ interface DocumentViewerProps extends FileProps {
   subtitle: string;
   parent: Href;
   /** What the file was made from, which a phone can show as large text. */
-  content: Content;
+  content: Content | null;
+  /** Shown above the pages. */
+  notice?: ReactNode;
+  /** Of the buttons. */
+  language?: Language;
 }
 
 /** A whole screen that shows a PDF, and saves, shares or prints it. */
-export function DocumentViewer({ file, content, onSaved, options, ...screen }: DocumentViewerProps) {
+export function DocumentViewer(props: DocumentViewerProps) {
+  const { file, content, onSaved, options, notice, language = 'en', ...screen } = props;
+  const words = VIEWER_WORDS[language];
+  const gutter = useGutter('full');
   const [zoom, setZoom] = useState(1);
   const [reading, setReading] = useState(false);
   const { wide } = useLayout();
   const { sunken } = useColors();
-  const fileActions = <FileActions file={file} onSaved={onSaved} options={options} />;
+  const fileActions = <FileActions file={file} onSaved={onSaved} options={options} words={words} />;
   const actions = wide ? (
     <>
-      <ZoomButtons zoom={zoom} onChange={setZoom} />
+      <ZoomButtons zoom={zoom} onChange={setZoom} words={words} />
       {fileActions}
     </>
   ) : (
-    <Button
-      kind="soft"
-      icon={reading ? 'report' : 'largeText'}
-      label={reading ? 'Pages' : 'Large text'}
-      onPress={() => setReading(!reading)}
-      style={{ paddingHorizontal: space.md }}
-    />
+    content && (
+      <Button
+        kind="soft"
+        icon={reading ? 'report' : 'largeText'}
+        label={reading ? words.pages : words.largeText}
+        onPress={() => setReading(!reading)}
+        style={{ paddingHorizontal: space.md }}
+      />
+    )
   );
   return (
     <Screen {...screen} width="full" footer={!wide && fileActions} actions={actions}>
-      {reading && !wide ? (
+      {notice ? <View style={[gutter, { paddingBottom: space.sm }]}>{notice}</View> : null}
+      {content && reading && !wide ? (
         <ReadingView content={content} />
       ) : (
         <View style={{ flex: 1, backgroundColor: sunken }}>

@@ -1,0 +1,1 @@
+export { FamilyReportScreen as default } from '@/features/family/FamilyReportScreen';

@@ -1,0 +1,1 @@
+export { FamilyAccountScreen as default } from '@/features/family/FamilyAccountScreen';

@@ -1,0 +1,1 @@
+export { FamilyHomeScreen as default } from '@/features/family/FamilyHomeScreen';

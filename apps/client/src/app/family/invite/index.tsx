@@ -1,0 +1,1 @@
+export { FamilyJoinScreen as default } from '@/features/family/doorways';

@@ -1,0 +1,1 @@
+export { ReportsSection as default } from '@/features/issued/ReportsSection';

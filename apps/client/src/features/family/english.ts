@@ -1,0 +1,68 @@
+import { CODE_LENGTH, formatDate, INVITE_CODE_LENGTH, type Language } from '@iep/domain';
+
+/** Every fixed word that a parent reads. */
+export const ENGLISH = {
+  language: 'en' as Language,
+  date: formatDate,
+  loading: 'Loading',
+  tryAgain: 'Try again',
+  continue: 'Continue',
+  offlineTitle: 'No connection',
+  offline: 'Connect to the internet and try again.',
+  failedTitle: 'Something went wrong',
+  failed: 'That did not work. Try again in a moment.',
+  tooManyTries: 'Too many tries. Wait a while and try again.',
+
+  signInTitle: 'Your child’s progress reports',
+  signInMessage: 'Sign in with the email address that the school invited.',
+  free: 'Reading reports is free, and needs no password.',
+  email: 'Email',
+  badEmail: 'Enter an address like name@example.com.',
+  sendCode: 'Email me a code',
+  sendAgain: 'Send a new code',
+  otherAddress: 'Use a different address',
+  codeSent: (email: string) => `We sent a ${CODE_LENGTH}-digit code to ${email}. It works for 10 minutes.`,
+  codeNotSent: 'This server sends no email. Ask whoever runs it for your code.',
+  code: 'Code',
+  badCode: `Check the ${CODE_LENGTH}-digit code, or ask for a new one.`,
+  signIn: 'Sign in',
+  signInAgain: 'Sign in again',
+  willSendCode: (email: string) => `To be sure that it’s you, we’ll first send a code to ${email}.`,
+  welcome: 'Welcome',
+  nameMessage: 'Your child’s school will see this name.',
+  name: 'Your name',
+  badName: 'Enter your name, in at most 60 characters.',
+
+  joinTitle: 'Accept your invite',
+  joinMessage: 'You will be able to read the progress reports that the school shares about your child.',
+  inviteCode: 'Invite code',
+  inviteHint: (email: string) => `It works only if it was sent to ${email}.`,
+  badInvite: `Check the ${INVITE_CODE_LENGTH}-character code. An invite works once, for the address it was sent to. If it has expired, ask the school for a new one.`,
+  accept: 'Accept invite',
+  seeReports: 'See my reports',
+
+  reports: 'Progress reports',
+  reportsInShort: 'Reports',
+  sharedBy: (date: string, name: string) => `Shared ${date} by ${name}`,
+  writtenIn: { en: 'In English', es: 'In Spanish' },
+  noReports: 'No reports yet',
+  noReportsDetail: 'They will appear here when the school shares them.',
+  noChildren: 'No reports are shared with you',
+  noChildrenDetail: 'If you expected some, ask your child’s school for an invite.',
+  questions: 'Questions about a report? Ask the person who shared it.',
+  enterCode: 'Enter an invite code',
+  report: 'Progress report',
+  saved: 'Report saved',
+  gone: 'This report is no longer available',
+  goneDetail: 'The school may have replaced it with a corrected one.',
+
+  account: 'Account',
+  worksInSchool: 'I work in a school',
+  signOut: 'Sign out',
+  deleteAccount: 'Delete account',
+  deleteWarning:
+    'Your account will be deleted for good, and you will no longer see reports here. Save any that you want to keep. The school keeps its own records.',
+  deleteForGood: 'Delete for good',
+};
+
+export type Words = typeof ENGLISH;

@@ -1,0 +1,85 @@
+import { studentName, type Plan } from '@iep/domain';
+import { useState } from 'react';
+import { useActions } from '@/data';
+import { ConfirmDialog } from '@/forms/ConfirmDialog';
+import { paths } from '@/parts/paths';
+import { Avatar, initialsOf } from '@/parts/student-labels';
+import type { RecordProps } from '@/parts/withRecord';
+import { Button } from '@/ui/Button';
+import { Column, RowGroup } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
+import { space, useLayout } from '@/ui/theme';
+import { useToast } from '@/ui/Toast';
+import { InviteRow } from '../InviteRow';
+
+function ParentRow({ record: { student }, parent }: RecordProps & { parent: Plan['family'][number] }) {
+  const toast = useToast();
+  const { removeFamily } = useActions();
+  const [removing, setRemoving] = useState(false);
+  const name = parent.displayName ?? parent.email;
+  return (
+    <>
+      <ListRow
+        leading={<Avatar initials={initialsOf(name)} />}
+        title={name}
+        detail={parent.displayName && parent.email}
+        trailing={
+          <Button
+            kind="plain"
+            label="Remove"
+            aria-label={`Remove ${name}`}
+            onPress={() => setRemoving(true)}
+          />
+        }
+      />
+      {removing && (
+        <ConfirmDialog
+          danger
+          title={`Remove ${name}?`}
+          message={`They will lose access to the reports of ${studentName(student)} right away, and keep only the copies that they saved.`}
+          confirmLabel="Remove"
+          onConfirm={() =>
+            removeFamily(student.id, parent.userId).then(() => toast({ message: `Removed ${name}` }))
+          }
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function FamilyList({ record }: RecordProps) {
+  const { wide } = useLayout();
+  const studentId = record.student.id;
+  const invites = record.invites.filter(({ role }) => role === 'family');
+  return (
+    <Column gap="md" style={{ marginTop: space.sm }}>
+      <Column gap="none">
+        <Text variant="heading" level={2}>
+          Family
+        </Text>
+        <Text variant="small" color="muted">
+          A parent or guardian reads this student’s issued reports and nothing else, at no charge.
+        </Text>
+      </Column>
+      {record.family.length + invites.length > 0 && (
+        <RowGroup>
+          {record.family.map((parent) => (
+            <ParentRow key={parent.userId} record={record} parent={parent} />
+          ))}
+          {invites.map((invite) => (
+            <InviteRow key={invite.id} studentId={studentId} invite={invite} />
+          ))}
+        </RowGroup>
+      )}
+      <Button
+        kind="soft"
+        icon="family"
+        label="Invite family"
+        href={paths.inviteFamily(studentId)}
+        style={wide && { alignSelf: 'flex-start' }}
+      />
+    </Column>
+  );
+}
