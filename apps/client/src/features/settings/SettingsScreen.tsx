@@ -98,6 +98,7 @@ export function SettingsScreen() {
             detail="For progress reports"
             href={paths.reporting}
           />
+          {account.family && <ListRow icon="family" title="My family’s reports" href={paths.family} />}
           <ListRow icon="invite" title="Join a team" href={paths.join} />
           <ListRow icon="handOver" title="Hand over students" href={paths.handover()} />
           <ListRow opens icon="save" title="Export everything" onPress={() => setDialog('export')} />
