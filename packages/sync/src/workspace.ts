@@ -99,7 +99,7 @@ export function createWorkspace(device: Device, owner: Owner) {
     drafts: drafts.forScreens,
     actions: {
       ...accountActions(owner, { ...connection, send }, sendQueue),
-      ...studentActions(online),
+      ...studentActions(online, async () => owner.isFamilyOnly() && showAccount()),
       ...teamActions(online, owner.userId, showAccount),
       ...reportActions(online, send),
       ...plannerActions(online, owner.userId),

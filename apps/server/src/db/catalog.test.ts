@@ -21,18 +21,27 @@ describeServer('the catalog', (server) => {
     expect(await unprotected()).toEqual([{ name: 'app.planted' }, { name: 'app.planted_view' }]);
   });
 
-  test('every table but a user’s own two names its student, in each of its foreign keys too', async () => {
+  test('every table but a user’s own three names its student, in each of its foreign keys too', async () => {
     expect(
       await server.sql`
         select tablename from pg_tables where schemaname = 'app' and not exists (
           select from pg_attribute where attrelid = ('app.' || tablename)::regclass and attname = 'student_id' and attnotnull)
         order by 1`,
-    ).toEqual([{ tablename: 'calendars' }, { tablename: 'groups' }, { tablename: 'students' }]);
+    ).toEqual([
+      { tablename: 'calendars' },
+      { tablename: 'groups' },
+      { tablename: 'reporting' },
+      { tablename: 'students' },
+    ]);
     expect(
       await server.sql`
         select conname from pg_constraint where contype = 'f' and connamespace = 'app'::regnamespace
           and pg_get_constraintdef(oid) not like 'FOREIGN KEY (student_id%' order by 1`,
-    ).toEqual(['calendars', 'groups', 'members'].map((table) => ({ conname: `${table}_user_id_fkey` })));
+    ).toEqual(
+      ['calendars', 'family', 'groups', 'members', 'reporting'].map((table) => ({
+        conname: `${table}_user_id_fkey`,
+      })),
+    );
   });
 
   test('no function is open to all, and those with the owner’s rights fix their search path', async () => {

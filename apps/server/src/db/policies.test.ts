@@ -51,11 +51,14 @@ describeServer('policies, in plain SQL', (server) => {
     expect(await readableBy(sam.owner)).toEqual(tables);
     expect(await readableBy(therapist)).toEqual([
       'accommodations',
+      'comments',
       'entries',
       'goals',
       'ieps',
       'members',
       'objectives',
+      'report_files',
+      'reports',
       'revisions',
       'services',
       'students',
@@ -100,7 +103,7 @@ describeServer('policies, in plain SQL', (server) => {
     }
   });
 
-  test('not even the owner can delete rows, or alter history, revisions, members or authorship', async () => {
+  test('not even the owner can delete rows, or alter history, revisions, members, issued reports or authorship', async () => {
     const attempts = [
       ...tables.flatMap((table) => [`delete from app.${table}`, `truncate app.${table}`]),
       "update app.history set previous = '{}'",
@@ -122,6 +125,16 @@ describeServer('policies, in plain SQL', (server) => {
       "update app.groups set student_ids = '{}'",
       'insert into app.groups (id) values (gen_random_uuid())',
       "update app.calendars set breaks = '[]'",
+      "update app.reporting set periods = '[]'",
+      "update app.comments set text = 'Changed'",
+      "update app.reviews set notes = 'Changed'",
+      "update app.reports set status = 'issued'",
+      "update app.report_files set pdf = ''",
+      `update app.family set user_id = '${stranger.id}'`,
+      ...['reporting', 'comments', 'reviews', 'reports', 'report_files', 'family'].map(
+        (table) => `insert into app.${table} default values`,
+      ),
+      'delete from private.first_joins',
       `select private.erase_student('${sam.id}')`,
       `select private.record_purchase('${sam.owner.id}', '${sam.id}', 'yearly', 12)`,
       "insert into private.grants (grantee, ends_at) values ('school.example', 'infinity')",

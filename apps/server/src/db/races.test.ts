@@ -5,6 +5,7 @@ import { clusterUrl, describeOnPostgres } from '../testing/engines';
 import { addLink } from '../testing/links';
 import { aGroup, saveCalendar, WINTER } from '../testing/planners';
 import { createDatabase } from '../testing/postgres-databases';
+import { aComment, aReport } from '../testing/reports';
 import { addAccommodation } from '../testing/services';
 import { addStudent } from '../testing/students';
 import { offerHandover } from '../testing/teams';
@@ -70,6 +71,21 @@ describeOnPostgres('a write that arrives while another is uncommitted', () => {
     }
     expect(await during(heir, accepting, () => saveCalendar(heir))).toBe('200');
     expect(await sam.read(heir, cursor)).toMatchObject({ complete: false, plan: { breaks: [WINTER] } });
+  });
+
+  test('a report cannot be issued without an entry that is being added', async () => {
+    const sam = await aStudent();
+    const report = await aReport(sam);
+    const adding = sql`
+      insert into app.entries (id, student_id, iep_id, session_id, session_date, recorded_at)
+      values (gen_random_uuid(), ${sam.id}, ${sam.iepId}, gen_random_uuid(), '2025-03-10', now())`;
+    expect(await during(sam.owner, running(adding), report.save)).toBe('409 conflict');
+  });
+
+  test('a goal that is being deleted takes no comment', async () => {
+    const sam = await aStudent();
+    const deleting = sql`select app.delete_goal(${sam.id}, ${sam.goalId})`;
+    expect(await during(sam.owner, running(deleting), aComment(sam).save)).toBe('404 not_found');
   });
 
   test('the second of two first calendars is a conflict', async () => {

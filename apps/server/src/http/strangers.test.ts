@@ -3,28 +3,17 @@ import { expect, test } from 'vitest';
 import { withToken } from '../testing/api-client';
 import { describeServer } from '../testing/engines';
 import { addLink, withSecret } from '../testing/links';
+import { fill, NOT_FOUND, operationsOf, routesAbout } from '../testing/operations';
 import { addStudent } from '../testing/students';
 import { invite } from '../testing/teams';
 import { fillRecord } from '../testing/whole-record';
 
-const NOT_FOUND = { error: { code: 'not_found', message: 'You no longer have access' } };
-
 describeServer('strangers', (server) => {
   const aStudent = async () => addStudent(await server.signIn());
 
-  async function operations() {
-    const { paths } = (await server.visitor.get('/openapi.json')).body;
-    return Object.keys(paths).flatMap((path) =>
-      Object.keys(paths[path]).map((method) => ({
-        ...paths[path][method],
-        method: method.toUpperCase(),
-        path: path.replace('/api', ''),
-      })),
-    );
-  }
+  const operations = () => operationsOf(server);
   const operationsFor = async (scheme) =>
     (await operations()).filter(({ security }) => security.some((way) => scheme in way));
-  const fill = (path, idFor) => path.replace(/\{(\w+)\}/g, (_, name) => idFor(name));
 
   test('only health, the version and sign-in are open', async () => {
     const open = (await operations()).filter(({ security }) => security.length === 0);
@@ -36,7 +25,7 @@ describeServer('strangers', (server) => {
 
   test('every route for users answers 401 before it checks anything else', async () => {
     const closed = await operationsFor('bearer');
-    expect(closed.length).toBeGreaterThanOrEqual(35);
+    expect(closed.length).toBeGreaterThanOrEqual(44);
     const link = await addLink(server, await aStudent());
     const ended = await server.signIn();
     await ended.post('/auth/sign-out', {});
@@ -82,52 +71,19 @@ describeServer('strangers', (server) => {
 
   test('every route about a student answers a stranger as if there were no such student', async () => {
     const [sam, stranger] = [await aStudent(), await server.signIn()];
-    const entry = await sam.addEntry();
-    const [aide, invited] = [await server.join(sam), await invite([sam], 'new@school.example')];
-    await sam.owner.put('/handovers', { toUserId: aide.id, studentIds: [sam.id] });
-    const { service, accommodation, link } = await fillRecord(server, sam);
+    const { routes } = await routesAbout(server, sam);
     const before = await sam.read();
-    const { id, goalId, iepId } = sam;
-    const ids = {
-      id,
-      goalId,
-      iepId,
-      entryId: entry.id,
-      inviteId: invited.id,
-      userId: aide.id,
-      serviceId: service.id,
-      accommodationId: accommodation.id,
-      linkId: link.id,
-    };
-    const bodies = {
-      'PUT /students/{id}/services/{serviceId}': service.form,
-      'PUT /students/{id}/accommodations/{accommodationId}': accommodation.form,
-      'PUT /students/{id}/links/{linkId}': link.form,
-      'PUT /students/{id}': sam.form,
-      'PUT /students/{id}/goals/{goalId}': sam.goalForm,
-      'PUT /students/{id}/entries/{entryId}': entry.body,
-      'PUT /students/{id}/entries/{entryId}/void': { reason: 'Wrong probe' },
-      'PUT /students/{id}/ieps/{iepId}': { ...sam.form.iep, previousIepId: iepId, carriedGoals: [] },
-      'PUT /students/{id}/ieps/{iepId}/status': { status: 'archived' },
-    };
-    const withIds = (await operations()).filter(({ path }) => path.startsWith('/students/'));
-    expect(withIds.length).toBeGreaterThanOrEqual(20);
-    for (const { method, path, requestBody } of withIds) {
-      const name = `${method} ${path}`;
-      expect(name in bodies, `${name} needs a body in this test`).toBe(Boolean(requestBody));
-      for (const idFor of [(key) => ids[key], () => randomUUID(), () => 'not-an-id']) {
+    for (const { name, method, path, body, realId } of routes) {
+      for (const idFor of [realId, () => randomUUID(), () => 'not-an-id']) {
         for (const version of [1, 2]) {
-          const reply = await stranger.request(
-            method,
-            fill(path, idFor),
-            requestBody && { ...bodies[name], version },
-          );
+          const reply = await stranger.request(method, fill(path, idFor), body && { ...body, version });
           expect(reply.body, name).toEqual(NOT_FOUND);
         }
       }
     }
     expect(await sam.read()).toEqual(before);
     expect((await stranger.get('/caseload')).body.students).toEqual([]);
+    expect((await stranger.get('/family')).body.children).toEqual([]);
   });
 
   test('so does every route that names students in its body, even beside one of the stranger’s own', async () => {
@@ -194,6 +150,23 @@ describeServer('strangers', (server) => {
       await mine.anEntry({ serviceId: otherParts.service.id }).send(me),
       await mine.anEntry({ accommodationIds: [otherParts.accommodation.id] }).send(me),
     );
+    const report = { ...myParts.report.form, cursor: before[0].cursor };
+    const [comment, review] = [myParts.comment.form, { ...myParts.review.form, to: '2025-04-30' }];
+    for (const version of [1, 2]) {
+      outcomes.push(
+        await put(`/comments/${otherParts.comment.id}`, { ...comment, version }),
+        await put(`/reviews/${otherParts.review.id}`, { ...review, version }),
+      );
+    }
+    outcomes.push(
+      await put(`/comments/${randomUUID()}`, otherParts.comment.form),
+      await put(`/reports/${otherParts.report.id}`, { ...report, supersedesId: myParts.report.id }),
+      await put(`/reports/${randomUUID()}`, { ...report, supersedesId: otherParts.report.id }),
+      (await me.get(`${mine.path}/reports/${otherParts.report.id}`)).outcome,
+      (await me.delete(`${mine.path}/reports/${otherParts.report.id}`)).outcome,
+      (await me.delete(`${mine.path}/comments/${otherParts.comment.id}`)).outcome,
+      (await me.delete(`${mine.path}/family/${otherParts.parent.id}`)).outcome,
+    );
     const next = { ...mine.form.iep, previousIepId: mine.iepId, carriedGoals: [] };
     outcomes.push(
       await put(`/entries/${otherEntry.id}/void`, { reason: 'Wrong probe' }),
@@ -204,7 +177,7 @@ describeServer('strangers', (server) => {
       (await me.delete(`${mine.path}/goals/${other.goalId}`)).outcome,
       (await me.delete(`${mine.path}/invites/${otherInvite.id}`)).outcome,
     );
-    expect(outcomes).toEqual(Array(37).fill('404 not_found'));
+    expect(outcomes).toEqual(Array(48).fill('404 not_found'));
     expect([await mine.read(), await other.read()]).toEqual(before);
   });
 
@@ -216,7 +189,7 @@ describeServer('strangers', (server) => {
       for (const body of [undefined, '', '{', 'null', '7']) {
         const reply = await person.request(
           method,
-          fill(path, () => randomUUID()),
+          fill(path, (name) => (name === 'id' ? sam.id : randomUUID())),
           body,
         );
         expect(reply.outcome, `${method} ${path} with ${body}`).toBe('400 invalid');

@@ -26,9 +26,9 @@ describeServer('deleting a student', (server) => {
     await sam.owner.put(`${sam.path}/ieps/${randomUUID()}`, next);
     // A table that is added later must be filled here too.
     const tables =
-      await server.sql`select 'app.' || tablename as name from pg_tables where schemaname = 'app' and tablename <> 'calendars' order by 1`;
+      await server.sql`select 'app.' || tablename as name from pg_tables where schemaname = 'app' and tablename not in ('calendars', 'reporting') order by 1`;
     expect(await server.tablesHolding(sam.id)).toEqual(tables.map(({ name }) => name));
-    expect(await server.tablesHolding(MARK)).toHaveLength(9);
+    expect(await server.tablesHolding(MARK)).toHaveLength(12);
     const other = await max.read();
 
     expect((await aide.delete(sam.path)).outcome).toBe('403 forbidden');

@@ -1,19 +1,27 @@
 import { expect } from 'vitest';
 import { addLink } from './links';
 import { aGroup, saveCalendar } from './planners';
+import { aComment, addParent, aReview, issue, saveReporting } from './reports';
 import { addAccommodation, addService } from './services';
 import type { TestStudent } from './students';
+import type { TestServer } from './test-server';
 
-/** Gives a student a service, an accommodation and a link, and their owner a group and a calendar. */
-export async function fillRecord(server: { url: string }, student: TestStudent, text = 'Reading') {
+/** Gives a student one of everything but entries and teammates, and their owner a whole planner. */
+export async function fillRecord(server: TestServer, student: TestStudent, text = 'Reading') {
   const service = await addService(student, { name: text });
   const accommodation = await addAccommodation(student, { text });
   const link = await addLink(server, student, { label: text });
   const group = aGroup(student.owner, [student]);
-  expect([link.outcome, await group.save(), await saveCalendar(student.owner)]).toEqual([
-    '200',
-    '200',
-    '200',
-  ]);
-  return { service, accommodation, link, group };
+  const [comment, review] = [aComment(student, student.owner, { text }), aReview(student, { notes: text })];
+  expect([
+    link.outcome,
+    await group.save(),
+    await saveCalendar(student.owner),
+    await saveReporting(student.owner),
+    await comment.save(),
+    await review.save(),
+  ]).toEqual(Array(6).fill('200'));
+  const report = await issue(student, { fileName: text });
+  const parent = await addParent(student, await server.signIn());
+  return { service, accommodation, link, group, comment, review, report, parent };
 }

@@ -10,9 +10,13 @@ import type {
 import { routes } from '../api/routes';
 import type { Online } from './online';
 
-export const studentActions = ({ change, remove, giveUp, sendEntries }: Online) => ({
+export const studentActions = (
+  { change, remove, giveUp, sendEntries }: Online,
+  showTrialStart: () => Promise<unknown>,
+) => ({
   async saveStudent(studentId: string, input: StudentInput) {
     await change([studentId], routes.saveStudent(studentId, input));
+    await showTrialStart();
   },
   async deleteStudent(studentId: string) {
     await sendEntries(studentId);

@@ -44,6 +44,7 @@ export function createOwner(device: Device, sessions: SessionStore, first: SignI
     token,
     /** Asks the disk, since another tab may have signed out. The caller holds the store's lock. */
     isSignedIn: async () => (await sessions.read()).current?.stayId === stayId,
+    isFamilyOnly: () => latest().account.family === 'only',
     entitlement: () => entitlementAt(latest(), device.clock.now()),
     /** Resolves with the account as it then stands. */
     async updateAccount(fetchAccount: () => Promise<Account>, kind: 'poll' | 'edit') {
