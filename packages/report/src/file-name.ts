@@ -1,19 +1,21 @@
 import { searchKey } from '@iep/domain';
 import type { Letterhead } from './letterhead';
-import { WORDS } from './words';
+import { wordsIn } from './words';
+import { SERVICE_LOG_WORDS } from './words/en/service-log';
 
 /** Each may take four bytes, and most file systems stop at 255. */
 const MOST_NAME_CHARACTERS = 42;
 
 /** "Sam K progress report 2027-03-01 to 2027-03-31.pdf", with nothing that any system refuses or hides. */
-function fileName(kind: string, { studentName, range, draftAsOf }: Letterhead): string {
+function fileName(kind: string, { studentName, range, draftAsOf, language }: Letterhead): string {
   const words = studentName.replace(/['’]/g, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*/gu) ?? [];
   const name = [...words.join(' ')].slice(0, MOST_NAME_CHARACTERS).join('');
-  return `${name} ${WORDS.fileName(kind, range, draftAsOf !== null)}.pdf`.trim();
+  return `${name} ${wordsIn(language).fileName(kind, range, draftAsOf !== null)}.pdf`.trim();
 }
 
-export const reportFileName = (model: Letterhead): string => fileName(WORDS.fileKind, model);
-export const serviceLogFileName = (model: Letterhead): string => fileName(WORDS.log.fileKind, model);
+export const reportFileName = (model: Letterhead): string =>
+  fileName(wordsIn(model.language).fileKind, model);
+export const serviceLogFileName = (model: Letterhead): string => fileName(SERVICE_LOG_WORDS.fileKind, model);
 
 /** Numbers the names that a file system could take for one, as Windows and macOS ignore case. */
 export function fileNamer(): (wanted: string) => string {

@@ -12,7 +12,7 @@ import {
 export interface ReportContext {
   preparedOn: CalendarDate;
   preparedBy: string | null;
-  /** The time of the data, already formatted. It marks a report made offline as a draft. */
+  /** The time of the data, such as "Apr 3, 2026, 9:15 AM". It marks a report made offline as a draft. */
   draftAsOf?: string;
 }
 

@@ -171,3 +171,13 @@ it.each([
   expect([status, stdout, readdirSync(folder)]).toEqual([1, '', ['sheet.csv']]);
   expect(stderr.slice(-message.length - 1)).toBe(`${message}\n`);
 });
+
+it('writes Spanish reports with --language es, and refuses another language', async () => {
+  const path = sheet('Student,Goal,Date,Score', 'Sam,Reads aloud,2026-03-02,7/10');
+  expect(report([path, '--language', 'es', '--out', 'out']).stdout).toContain('Sam informe de progreso');
+  expect(await pdfsIn('out')).toEqual([expect.stringContaining('2 mar 2026 70% (7 de 10) 0 No se indica')]);
+  expect(report([path, '--language', 'fr'])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('en, es'),
+  });
+});

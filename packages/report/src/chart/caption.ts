@@ -1,4 +1,4 @@
-import { WORDS } from '../words';
+import { wordsIn } from '../words';
 import type { Chart } from './chart-data';
 import { label, lineHeightOf, shortenToFit, type Label, type Lettering, type Stroke } from './drawing';
 import { markers } from './markers';
@@ -7,15 +7,16 @@ const MARKER = 7;
 
 /** The top row: what the scale counts and, at the right, what a triangle means. */
 export function caption(
-  { aim, points }: Chart,
+  { language, aim, points }: Chart,
   width: number,
   lettering: Lettering,
 ): { labels: Label[]; strokes: Stroke[] } {
+  const words = wordsIn(language);
   const y = lineHeightOf(lettering) / 2;
   const parts = [
-    WORDS.chart.axis(aim),
-    aim.direction === 'decrease' && WORDS.lowerIsBetter,
-    points.length === 0 && WORDS.chart.empty,
+    words.chart.axis(aim),
+    aim.direction === 'decrease' && words.lowerIsBetter,
+    points.length === 0 && words.chart.empty,
   ];
   const within = (room: number) =>
     label(
@@ -26,9 +27,9 @@ export function caption(
     );
   if (!points.some(({ prompted }) => prompted)) return { labels: [within(width)], strokes: [] };
 
-  const left = width - lettering.widthOf(WORDS.chart.prompted);
+  const left = width - lettering.widthOf(words.chart.prompted);
   return {
-    labels: [within(left - 3 * MARKER), label(lettering, WORDS.chart.prompted, [left, y], 'start')],
+    labels: [within(left - 3 * MARKER), label(lettering, words.chart.prompted, [left, y], 'start')],
     strokes: markers('triangle', 'accent', MARKER, [{ at: [left - 1.3 * MARKER, y + 1], hollow: false }]),
   };
 }

@@ -1,5 +1,5 @@
-import { formatDate, type Aim } from '@iep/domain';
-import { WORDS } from '../words';
+import type { Aim } from '@iep/domain';
+import type { Words } from '../words';
 import { label, type Label, type Lettering } from './drawing';
 
 type Change = Aim['instructionChanges'][number] & { x: number };
@@ -44,13 +44,14 @@ export function changeLabels(
   y: number,
   width: number,
   lettering: Lettering,
+  words: Words,
 ): { labels: Label[]; notes: string[] } {
   const labels = named(changes, y, width, lettering);
   if (labels) return { labels, notes: [] };
   return {
     labels: numbered(changes, y, width, lettering),
     notes: changes.map((change, index) =>
-      WORDS.chart.numberedChange(index + 1, formatDate(change.date), change.label),
+      words.chart.numberedChange(index + 1, words.format.date(change.date), change.label),
     ),
   };
 }

@@ -3,12 +3,11 @@ import {
   addMonths,
   dayNumber,
   daysBetween,
-  formatMonth,
-  formatMonthDay,
   startOfMonth,
   type CalendarDate,
   type DateRange,
 } from '@iep/domain';
+import type { Words } from '../words';
 import { label, lineHeightOf, type Box, type Label, type Lettering } from './drawing';
 import { linearScale } from './scale';
 
@@ -30,10 +29,10 @@ function tickDates({ from, to }: DateRange, step: number, byMonth: boolean): Cal
 }
 
 /** As many ticks as fit under the plot, with the year on a second line wherever it changes. */
-export function dateAxis(range: DateRange, plot: Box, width: number, lettering: Lettering) {
+export function dateAxis(range: DateRange, plot: Box, width: number, lettering: Lettering, words: Words) {
   const days = daysBetween(range.from, range.to);
   const byMonth = days >= FEWEST_DAYS_FOR_MONTHS;
-  const format = byMonth ? formatMonth : formatMonthDay;
+  const format = byMonth ? words.format.month : words.format.monthDay;
   const labelWidth = lettering.widthOf(byMonth ? '2000' : 'May 30');
   const daysPerLabel = (days * (labelWidth + lettering.fontSize * 0.4)) / (plot.right - plot.left);
   const step = (byMonth ? MONTH_STEPS : DAY_STEPS).find((size) => size * (byMonth ? 28 : 1) >= daysPerLabel);

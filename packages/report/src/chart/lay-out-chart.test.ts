@@ -37,6 +37,7 @@ const charts = measures.chain((measure) => {
   const date = day.map((days) => addDays('2025-09-08', days));
   return fc
     .record({
+      language: fc.constantFrom('en', 'es'),
       aim: fc.record({
         measure: fc.constant(measure),
         unit: fc.constantFrom(null, 'wcpm', 'words correct per minute on a cold read WWW'),
@@ -117,7 +118,10 @@ test('labels never collide, and nothing leaves the frame', () => {
 
 test('scores are drawn to the scale of the lines and the axis', () => {
   const points = [point(aim.startDate, 40), point('2026-03-09', 60), point(aim.dueDate, 80)];
-  const { strokes, labels } = layOutChart({ aim, points }, { width: 600, height: 240, fontSize: 12 });
+  const { strokes, labels } = layOutChart(
+    { language: 'en', aim, points },
+    { width: 600, height: 240, fontSize: 12 },
+  );
   const [first, middle, last] = positionsIn(strokes.find(({ ink }) => ink === 'accent'));
   const sixty = labels.find(({ text }) => text === '60%').box;
 
@@ -133,7 +137,7 @@ test.each([
   [{ target: null }, ['Baseline 40%']],
   [{ measure: 'frequency', baseline: 8, target: 0 }, ['Target 0', 'Baseline 8', 'Aim line']],
 ])('labels the lines that %o has', (fields, expected) => {
-  const chart = { aim: { ...aim, ...fields }, points: [] };
+  const chart = { language: 'en', aim: { ...aim, ...fields }, points: [] };
   const texts = layOutChart(chart, { width: 600, height: 240, fontSize: 12 }).labels.map(({ text }) => text);
   expect(texts.filter((text) => /Target|Baseline|Aim/.test(text)).sort()).toEqual(expected.sort());
 });
@@ -141,7 +145,7 @@ test.each([
 test('the text alternative gives the scores and the aim', () => {
   const points = [point('2026-03-01', 5), point('2026-03-02', 7), point('2026-03-03', 1)];
   const lowering = { ...aim, measure: 'frequency', direction: 'decrease', baseline: null, target: 0 };
-  expect(describeChart({ aim: lowering, points })).toBe(
+  expect(describeChart({ language: 'en', aim: lowering, points })).toBe(
     'Chart of 3 scores, from 5 times on Mar 1, 2026 to 1 time on Mar 3, 2026. ' +
       'Lowest 1 time, highest 7 times. Target 0 times. Lower is better.',
   );

@@ -1,4 +1,4 @@
-import { WORDS } from '../words';
+import { wordsIn, type Words } from '../words';
 import { caption } from './caption';
 import { changeLabels } from './change-labels';
 import { aimLineOf, changesOf, datesOf, type Chart, type Level } from './chart-data';
@@ -40,8 +40,8 @@ function estimatedWidth(text: string): number {
   return 0.6 * text.length - 0.28 * count(/[ .,ijl]/g) + 0.4 * count(/[%mwMW]|[^ -\u024f–]/g);
 }
 
-function trendName({ aim, trend }: Chart): Pick<NamedLine, 'name' | 'stacked'> {
-  const name = `${WORDS.chart.trend} ${WORDS.chart.weeklyChange(aim, trend?.perWeek ?? 0)}`;
+function trendName({ aim, trend }: Chart, { chart: say }: Words): Pick<NamedLine, 'name' | 'stacked'> {
+  const name = `${say.trend} ${say.weeklyChange(aim, trend?.perWeek ?? 0)}`;
   const words = name.split(' ');
   const half = words.length > 3 ? -2 : 1;
   return { name, stacked: [words.slice(0, half).join(' '), words.slice(half).join(' ')] };
@@ -49,6 +49,7 @@ function trendName({ aim, trend }: Chart): Pick<NamedLine, 'name' | 'stacked'> {
 
 export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
   const { aim } = chart;
+  const words = wordsIn(chart.language);
   const { width, fontSize, widthOf = (text) => estimatedWidth(text) * fontSize } = frame;
   const lettering = { fontSize, widthOf };
   const lineHeight = lineHeightOf(lettering);
@@ -59,8 +60,8 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
   const height = frame.height + changeRow;
   const [top, bottom] = [lineHeight * 2.1 + changeRow, height - lineHeight * 2.5];
   const axis = valueAxis(chart, (bottom - top) / (lineHeight * 1.5));
-  const levels = levelsOf(aim, width < NARROW);
-  const left = widest(axis.ticks.map((tick) => formatTick(aim, tick))) + GAP;
+  const levels = levelsOf(aim, width < NARROW, words);
+  const left = widest(axis.ticks.map((tick) => formatTick(aim, tick, words))) + GAP;
   const right = width - widest(levels.flatMap(({ rows }) => rows)) - GAP;
   const plot = { left, top, right, bottom };
   const headroom = lineHeight * 1.2 + changeRow;
@@ -74,13 +75,14 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
   const series = scoreSeries(chart, place);
   const [aimLine, trend] = [aimLineOf(aim)?.map(place) ?? [], trendLine(chart.trend, axis, place)];
   const changeLines = changes.map(({ date }) => upright(x(date), headroom + 1, bottom));
-  const months = dateAxis(dates, plot, width, lettering);
+  const months = dateAxis(dates, plot, width, lettering, words);
   const heading = caption(chart, width, lettering);
   const changeNames = changeLabels(
     changes.map((change) => ({ ...change, x: x(change.date) })),
     headroom - lineHeight / 2,
     width,
     lettering,
+    words,
   );
   // The trend's name stays on its own side of a change, or it would read as the trend of the scores before.
   const trendStart = Math.max(
@@ -89,15 +91,15 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
   );
   const inPlot = plotLabels(
     [
-      { ...trendName(chart), runs: [trend], pen: PENS.trend, room: { ...plot, left: trendStart } },
+      { ...trendName(chart, words), runs: [trend], pen: PENS.trend, room: { ...plot, left: trendStart } },
       {
-        name: WORDS.chart.independent,
+        name: words.chart.independent,
         runs: series.independent,
         pen: PENS.independent,
         marker: 'square',
         room: plot,
       },
-      { name: WORDS.chart.aimLine, runs: [aimLine], pen: PENS.aim, room: plot },
+      { name: words.chart.aimLine, runs: [aimLine], pen: PENS.aim, room: plot },
     ],
     [...series.scores, ...changeLines, ...levels.map(({ value }) => across(value))],
     lettering,
@@ -121,7 +123,7 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
   const labels = [
     ...heading.labels,
     ...changeNames.labels,
-    ...axis.ticks.map((tick) => label(lettering, formatTick(aim, tick), [left - GAP, y(tick)], 'end')),
+    ...axis.ticks.map((tick) => label(lettering, formatTick(aim, tick, words), [left - GAP, y(tick)], 'end')),
     ...months.labels,
     ...levelLabels(
       levels.map((level) => ({ ...level, y: y(level.value) })),

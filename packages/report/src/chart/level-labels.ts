@@ -1,5 +1,5 @@
 import type { Aim } from '@iep/domain';
-import { WORDS } from '../words';
+import type { Words } from '../words';
 import { label, lineHeightOf, PENS, type Box, type Label, type Lettering, type Pen } from './drawing';
 import { formatLevel } from './value-axis';
 
@@ -10,11 +10,11 @@ interface LevelLine {
 }
 
 /** The target and the baseline, where they are set. `stacked` puts each name above its value. */
-export function levelsOf(aim: Aim, stacked: boolean): LevelLine[] {
+export function levelsOf(aim: Aim, stacked: boolean, words: Words): LevelLine[] {
   return (['target', 'baseline'] as const).flatMap((name) => {
     const value = aim[name];
     if (value === null) return [];
-    const rows = [WORDS[name], formatLevel(aim, value)];
+    const rows = [words[name], formatLevel(aim, value, words)];
     return { value, pen: PENS[name], rows: stacked ? rows : [rows.join(' ')] };
   });
 }

@@ -1,20 +1,20 @@
-import { formatNumber, formatValue, MEASURES, type Aim, type MeasureDefinition } from '@iep/domain';
-import { WORDS } from '../words';
+import { formatNumber, MEASURES, type Aim, type MeasureDefinition } from '@iep/domain';
+import type { Words } from '../words';
 import { extentOf, valuesOf, type Chart, type Extent } from './chart-data';
 
 /** A value beside the plot. A unit is left to the axis's caption, since it may be long. */
-export function formatLevel(aim: Aim, value: number): string {
+export function formatLevel(aim: Aim, value: number, words: Words): string {
   const { bounded, inSeconds } = MEASURES[aim.measure ?? 'number'];
-  return bounded || inSeconds ? formatValue(aim, value) : formatNumber(value, 9);
+  return bounded || inSeconds ? words.format.value(aim, value) : formatNumber(value, 9);
 }
 
 /** Shorter than a level: "3" on a rubric, and a time in one unit, such as "1.5 min". */
-export function formatTick(aim: Aim, value: number): string {
+export function formatTick(aim: Aim, value: number, words: Words): string {
   const { kind, inSeconds } = MEASURES[aim.measure ?? 'number'];
   if (kind === 'rating' || (inSeconds && value === 0)) return formatNumber(value);
-  if (!inSeconds) return formatLevel(aim, value);
+  if (!inSeconds) return formatLevel(aim, value, words);
   const unit = ([3600, 60] as const).find((size) => value >= size && value % (size / 2) === 0) ?? 1;
-  return `${formatNumber(value / unit, 9)} ${WORDS.chart.timeUnits[unit]}`;
+  return `${formatNumber(value / unit, 9)} ${words.chart.timeUnits[unit]}`;
 }
 
 const ROUND_STEPS = [1, 2, 2.5, 5, 10];

@@ -1,41 +1,46 @@
-import { formatDate, formatHelp, formatNumber, formatScore, type Scale } from '@iep/domain';
+import { formatNumber, type Scale } from '@iep/domain';
 import type { ReportEntry } from '../model';
-import { WORDS } from '../words';
+import type { Words } from '../words';
 import { joined, type Cell, type Table } from './blocks';
 
-function entryTable(entries: ReportEntry[], caption: string, outcomeOf: (entry: ReportEntry) => Cell): Table {
+function entryTable(
+  entries: ReportEntry[],
+  words: Words,
+  caption: string,
+  outcomeOf: (entry: ReportEntry) => Cell,
+): Table {
   return {
     kind: 'table',
     look: 'ruled',
     columns: [
-      { caption: WORDS.date, share: 23 },
+      { caption: words.date, share: 23 },
       { caption, share: 30 },
-      { caption: WORDS.sdiMinutes, share: 15, alignRight: true },
-      { caption: WORDS.recordedBy, share: 32 },
+      { caption: words.sdiMinutes, share: 15, alignRight: true },
+      { caption: words.recordedBy, share: 32 },
     ],
     rows: entries.map((entry) => ({
       cells: [
-        { text: formatDate(entry.date) },
+        { text: words.format.date(entry.date) },
         entry.missedReason
-          ? { text: WORDS.missedReasons[entry.missedReason], muted: true }
+          ? { text: words.missedReasons[entry.missedReason], muted: true }
           : outcomeOf(entry),
         { text: formatNumber(entry.sdiMinutes) },
         { text: entry.recordedBy },
       ],
       note: joined('\n', [
-        entry.note && WORDS.note(entry.note),
-        entry.voidReason && WORDS.voidReason(entry.voidReason),
+        entry.note && words.note(entry.note),
+        entry.voidReason && words.voidReason(entry.voidReason),
       ]),
     })),
   };
 }
 
-export const scoresTable = (entries: ReportEntry[], scale: Scale): Table =>
-  entryTable(entries, WORDS.score, ({ score, voided }) =>
+export const scoresTable = (entries: ReportEntry[], scale: Scale, words: Words): Table =>
+  entryTable(entries, words, words.score, ({ score, voided }) =>
     score.value === null
-      ? { text: voided ? WORDS.voided : WORDS.noScore, muted: true }
-      : { text: formatScore(scale, score), detail: formatHelp(score) ?? undefined },
+      ? { text: voided ? words.voided : words.noScore, muted: true }
+      : { text: words.format.score(scale, score), detail: words.format.help(score) ?? undefined },
   );
 
-export const sessionsTable = (entries: ReportEntry[]): Table =>
-  entryTable(entries, WORDS.session, () => ({ text: WORDS.held }));
+export const sessionsTable = (entries: ReportEntry[], words: Words): Table =>
+  entryTable(entries, words, words.session, () => ({ text: words.held }));

@@ -1,10 +1,5 @@
 import {
-  formatDate,
-  formatMean,
   formatNumber,
-  formatScore,
-  formatSeconds,
-  formatValue,
   MEASURES,
   PROMPT_LEVELS,
   sum,
@@ -14,7 +9,7 @@ import {
   type PromptLevel,
 } from '@iep/domain';
 import type { ReportProgress } from '../model';
-import { WORDS } from '../words';
+import type { Words } from '../words';
 import { joined, paragraph, plain, type Block, type Cell, type Table } from './blocks';
 
 type Figure = Cell & { caption: string };
@@ -25,25 +20,27 @@ const LONGEST_REPEATED_UNIT = 5;
 /** In characters: past either, six figures no longer fit side by side. */
 const ONE_ROW = { longest: 9, together: 35 };
 
-const level = ({ measure, unit }: Aim, caption: string, value: number | null): Figure =>
+const level = ({ measure, unit }: Aim, caption: string, value: number | null, words: Words): Figure =>
   value === null
-    ? { caption, text: WORDS.notSet, muted: true }
-    : { caption, text: formatValue({ measure, unit }, value) };
+    ? { caption, text: words.notSet, muted: true }
+    : { caption, text: words.format.value({ measure, unit }, value) };
 
-function scoreFigures({ aim, count, scored, mean, latest }: ReportProgress): Figure[] {
-  const noScore = { text: WORDS.noScore, muted: true };
-  const answer = aim.measure && MEASURES[aim.measure].valueNames?.at(-1);
+function scoreFigures({ aim, count, scored, mean, latest }: ReportProgress, words: Words): Figure[] {
+  const noScore = { text: words.noScore, muted: true };
+  const answer = MEASURES[aim.measure ?? 'number'].valueNames && words.format.value(aim, 1);
   return [
-    { caption: WORDS.entries, text: formatNumber(count), detail: WORDS.scored(scored) },
+    { caption: words.entries, text: formatNumber(count), detail: words.scored(scored) },
     {
-      caption: WORDS.mean,
+      caption: words.mean,
       ...(mean === null
         ? noScore
-        : { text: formatMean(aim, mean, scored), detail: answer ? WORDS.wereAnswer(answer) : '' }),
+        : { text: words.format.mean(aim, mean, scored), detail: answer ? words.wereAnswer(answer) : '' }),
     },
     {
-      caption: WORDS.latest,
-      ...(latest ? { text: formatValue(aim, latest.value), detail: formatDate(latest.date) } : noScore),
+      caption: words.latest,
+      ...(latest
+        ? { text: words.format.value(aim, latest.value), detail: words.format.date(latest.date) }
+        : noScore),
     },
   ];
 }
@@ -55,13 +52,16 @@ const panel = (figures: Figure[], note?: string): Table => ({
   rows: [{ note, cells: figures.map(({ caption, ...cell }) => ({ ...cell, bold: !cell.muted })) }],
 });
 
-export function figurePanels(progress: ReportProgress, minutes: number): Table[] {
+export function figurePanels(progress: ReportProgress, minutes: number, words: Words): Table[] {
   const { unit } = progress.aim;
-  const unitNote = unit && unit.length > LONGEST_REPEATED_UNIT ? WORDS.scoresIn(unit) : undefined;
+  const unitNote = unit && unit.length > LONGEST_REPEATED_UNIT ? words.scoresIn(unit) : undefined;
   const aim = { ...progress.aim, unit: unitNote ? null : unit };
-  const levels = [level(aim, WORDS.baseline, aim.baseline), level(aim, WORDS.target, aim.target)];
-  const scores = progress.count > 0 ? scoreFigures({ ...progress, aim }) : [];
-  const sdi = { caption: WORDS.sdiMinutes, text: formatNumber(minutes) };
+  const levels = [
+    level(aim, words.baseline, aim.baseline, words),
+    level(aim, words.target, aim.target, words),
+  ];
+  const scores = progress.count > 0 ? scoreFigures({ ...progress, aim }, words) : [];
+  const sdi = { caption: words.sdiMinutes, text: formatNumber(minutes) };
   const all = [...levels, ...scores, sdi];
   const lengths = all.map(({ text }) => text.length);
   return scores.length === 0 || (Math.max(...lengths) <= ONE_ROW.longest && sum(lengths) <= ONE_ROW.together)
@@ -69,12 +69,15 @@ export function figurePanels(progress: ReportProgress, minutes: number): Table[]
     : [panel([...levels, sdi]), panel(scores, unitNote)];
 }
 
-function masteryOutcome({ points, mastery: { firstMetOn, stillMeeting } }: ReportProgress): string | null {
-  if (!firstMetOn) return points.length > 0 ? WORDS.notMet : null;
-  return (stillMeeting ? WORDS.stillMeeting : WORDS.noLongerMeeting)(formatDate(firstMetOn));
+function masteryOutcome(
+  { points, mastery: { firstMetOn, stillMeeting } }: ReportProgress,
+  words: Words,
+): string | null {
+  if (!firstMetOn) return points.length > 0 ? words.notMet : null;
+  return (stillMeeting ? words.stillMeeting : words.noLongerMeeting)(words.format.longDate(firstMetOn));
 }
 
-function helpSentences({ independence }: ReportProgress, kind: MeasureKind): string {
+function helpSentences({ independence }: ReportProgress, kind: MeasureKind, words: Words): string {
   if (!independence) return '';
   const { trials, entries } = independence;
   const counts = PROMPT_LEVELS.map((level): [PromptLevel, number] => [level, entries[level] ?? 0]).filter(
@@ -82,27 +85,27 @@ function helpSentences({ independence }: ReportProgress, kind: MeasureKind): str
   );
   return joined(' ', [
     trials &&
-      WORDS.measures.independentTrials(
+      words.measures.independentTrials(
         kind,
         trials.independent,
         trials.attempts,
         trialsPercent(trials.independent, trials.attempts),
       ),
-    counts.length > 0 && WORDS.measures.helpByEntry(counts),
+    counts.length > 0 && words.measures.helpByEntry(counts),
   ]);
 }
 
 /** What the figures leave unsaid: pooled counts, help, whose minutes they are, and the mastery rule. */
-export function figureNotes(progress: ReportProgress, minutes: number): Block[] {
+export function figureNotes(progress: ReportProgress, minutes: number, words: Words): Block[] {
   const { aim, pooled, pooledRate, intervals, sdiMinutes } = progress;
   const { kind } = MEASURES[aim.measure ?? 'number'];
   const totals = joined(' ', [
-    pooled && WORDS.measures.pooled(kind, pooled.correct, pooled.attempts),
-    pooledRate && WORDS.measures.pooledRate(formatScore(aim, pooledRate)),
-    intervals && WORDS.measures.intervals(formatSeconds(intervals.seconds), intervals.method),
-    minutes > sdiMinutes && WORDS.minutesOnObjectives(minutes - sdiMinutes),
+    pooled && words.measures.pooled(kind, pooled.correct, pooled.attempts),
+    pooledRate && words.measures.pooledRate(words.format.score(aim, pooledRate)),
+    intervals && words.measures.intervals(words.format.seconds(intervals.seconds), intervals.method),
+    minutes > sdiMinutes && words.minutesOnObjectives(minutes - sdiMinutes),
   ]);
   const mastery =
-    aim.target !== null && joined('\n', [WORDS.masteryRule(aim.mastery), masteryOutcome(progress)]);
-  return paragraph(plain(joined('\n', [totals, helpSentences(progress, kind), mastery])));
+    aim.target !== null && joined('\n', [words.masteryRule(aim.mastery), masteryOutcome(progress, words)]);
+  return paragraph(plain(joined('\n', [totals, helpSentences(progress, kind, words), mastery])));
 }

@@ -1,7 +1,7 @@
-import { formatDate, parseRichText } from '@iep/domain';
-import type { ReportGoal, ReportModel, ReportProgress } from '../model';
-import { WORDS } from '../words';
-import { heading, joined, paragraph, plain, type Block } from './blocks';
+import { parseRichText } from '@iep/domain';
+import type { Judgment, ReportGoal, ReportModel, ReportProgress } from '../model';
+import type { Words } from '../words';
+import { bold, heading, joined, paragraph, plain, type Block } from './blocks';
 import { scoresTable } from './entry-tables';
 import { figureNotes, figurePanels } from './figures';
 import { iepLabel } from './headed-content';
@@ -22,13 +22,16 @@ interface Part {
 }
 
 /** A goal and an objective are reported by the same rules. */
-function partBlocks({ name, level, progress, labels, lead, notices, minutes, chartHeight }: Part): Block[] {
+function partBlocks(
+  { name, level, progress, labels, lead, notices, minutes, chartHeight }: Part,
+  words: Words,
+): Block[] {
   const { language, aim, points, trend, steps, entries } = progress;
   const about = joined(' · ', [
     ...labels,
-    WORDS.due(formatDate(aim.dueDate)),
-    aim.direction === 'decrease' && WORDS.lowerIsBetter,
-    WORDS.retired[progress.status],
+    words.due(words.format.longDate(aim.dueDate)),
+    aim.direction === 'decrease' && words.lowerIsBetter,
+    words.retired[progress.status],
   ]);
   const chart: Block = { kind: 'figure', chart: { language, aim, points, trend }, height: chartHeight };
   return [
@@ -38,42 +41,45 @@ function partBlocks({ name, level, progress, labels, lead, notices, minutes, cha
     ...lead,
     ...paragraph(plain(joined(' ', notices)), { tone: 'notice', leadsIn: true }),
     ...(progress.scored > 0 ? [chart] : []),
-    ...figurePanels(progress, minutes),
-    ...figureNotes(progress, minutes),
-    ...(steps.length > 0 ? [stepTable(steps)] : []),
-    ...(entries.length > 0 ? [scoresTable(entries, aim)] : []),
+    ...figurePanels(progress, minutes, words),
+    ...figureNotes(progress, minutes, words),
+    ...(steps.length > 0 ? [stepTable(steps, words)] : []),
+    ...(entries.length > 0 ? [scoresTable(entries, aim, words)] : []),
   ];
 }
 
-export function goalSection(model: ReportModel, goal: ReportGoal, number: number): Block[] {
+const judgmentBlocks = ({ status, label, narrative, comments }: Judgment, words: Words): Block[] => [
+  { kind: 'status', status, label },
+  ...paragraph(plain(narrative)),
+  ...comments.flatMap(({ name, role, date, text }) =>
+    paragraph([...bold(joined(', ', [name, role])), ...plain(` · ${words.format.date(date)}\n${text}`)]),
+  ),
+];
+
+export function goalSection(model: ReportModel, goal: ReportGoal, number: number, words: Words): Block[] {
   const objectivesHaveData = goal.objectives.some(({ count }) => count > 0);
   const ownPart: Part = {
     name: `${number}. ${goal.title}`,
     level: 2,
     progress: goal,
-    labels: [goal.area && WORDS.areas[goal.area], iepLabel(model.ieps, model.goals, goal)],
-    lead: goal.judgment
-      ? [
-          { kind: 'status', status: goal.judgment.status, label: goal.judgment.label },
-          ...paragraph(plain(goal.judgment.narrative)),
-        ]
-      : [],
+    labels: [goal.area && words.areas[goal.area], iepLabel(model.ieps, model.goals, goal, words)],
+    lead: goal.judgment ? judgmentBlocks(goal.judgment, words) : [],
     notices: [
-      goal.count === 0 && (objectivesHaveData ? WORDS.onlyOnObjectives : WORDS.noDataInRange),
-      goal.needsSetup && WORDS.setupNotice(goal.aim, goal.aim.target),
+      goal.count === 0 && (objectivesHaveData ? words.onlyOnObjectives : words.noDataInRange),
+      goal.needsSetup && words.setupNotice(goal.aim, goal.aim.target),
     ],
     minutes: goal.totalMinutes,
     chartHeight: CHART_HEIGHTS.goal,
   };
   const objectiveParts = goal.objectives.map((objective, index): Part => ({
-    name: WORDS.objective(`${number}.${index + 1}`),
+    name: words.objective(`${number}.${index + 1}`),
     level: 3,
     progress: objective,
     labels: [],
     lead: [],
-    notices: [objective.count === 0 && WORDS.noDataInRange],
+    notices: [objective.count === 0 && words.noDataInRange],
     minutes: objective.sdiMinutes,
     chartHeight: CHART_HEIGHTS.objective,
   }));
-  return [ownPart, ...objectiveParts].flatMap(partBlocks);
+  return [ownPart, ...objectiveParts].flatMap((part) => partBlocks(part, words));
 }

@@ -1,20 +1,19 @@
-import { formatDate, formatDateRange } from '@iep/domain';
 import type { Letterhead } from '../letterhead';
-import { WORDS } from '../words';
+import { wordsIn, type Words } from '../words';
 import { bold, heading, joined, paragraph, plain, type Block, type Content } from './blocks';
 
-function opening(letterhead: Letterhead, title: string, name: string): Block[] {
+function opening(letterhead: Letterhead, title: string, name: string, words: Words): Block[] {
   const { grade, school, districtId, preparedBy, draftAsOf } = letterhead;
-  const preparedOn = formatDate(letterhead.preparedOn);
+  const preparedOn = words.format.date(letterhead.preparedOn);
   const iepDates = letterhead.ieps.map((iep) =>
-    iep.assumed ? WORDS.assumed(formatDateRange(iep)) : formatDateRange(iep),
+    iep.assumed ? words.assumed(words.format.dateRange(iep)) : words.format.dateRange(iep),
   );
   const facts: [string, string][] = [
-    [WORDS.reportDates, formatDateRange(letterhead.range)],
-    [WORDS.iepDates, iepDates.join('\n')],
-    [WORDS.prepared, preparedBy ? WORDS.preparedBy(preparedOn, preparedBy) : preparedOn],
+    [words.reportDates, words.format.dateRange(letterhead.range)],
+    [words.iepDates, iepDates.join('\n')],
+    [words.prepared, preparedBy ? words.preparedBy(preparedOn, preparedBy) : preparedOn],
   ];
-  const about = [grade && WORDS.grade(grade), school, districtId && WORDS.districtId(districtId)];
+  const about = [grade && words.grade(grade), school, districtId && words.districtId(districtId)];
   return [
     ...paragraph(bold(title), { tone: 'accent' }),
     heading(1, name),
@@ -28,7 +27,7 @@ function opening(letterhead: Letterhead, title: string, name: string): Block[] {
         .filter(([, text]) => text !== '')
         .map(([fact, text]) => ({ cells: [{ text: fact, muted: true }, { text }] })),
     },
-    ...paragraph(plain(draftAsOf ? WORDS.draftNotice(draftAsOf) : ''), { tone: 'notice' }),
+    ...paragraph(plain(draftAsOf ? words.draftNotice(draftAsOf) : ''), { tone: 'notice' }),
   ];
 }
 
@@ -37,14 +36,15 @@ export function headedContent(
   letterhead: Letterhead,
   { title, blocks, key }: Pick<Content, 'title' | 'blocks' | 'key'>,
 ): Content {
+  const words = wordsIn(letterhead.language);
   const name = letterhead.fullName ?? letterhead.studentName;
-  const dates = formatDateRange(letterhead.range);
+  const dates = words.format.dateRange(letterhead.range);
   return {
     language: letterhead.language,
     title: `${title}: ${name}, ${dates}`,
     preparedOn: letterhead.preparedOn,
-    footer: joined(' · ', [letterhead.draftAsOf && WORDS.draft, name, dates]),
-    blocks: [...opening(letterhead, title, name), ...blocks],
+    footer: joined(' · ', [letterhead.draftAsOf && words.draft, name, dates]),
+    blocks: [...opening(letterhead, title, name, words), ...blocks],
     key,
   };
 }
@@ -52,8 +52,13 @@ export function headedContent(
 type OfIep = { iepId: string | null };
 
 /** Tells apart the goals or services of two IEPs, which often have the same name. */
-export function iepLabel(ieps: Letterhead['ieps'], all: OfIep[], { iepId }: OfIep): string | undefined {
+export function iepLabel(
+  ieps: Letterhead['ieps'],
+  all: OfIep[],
+  { iepId }: OfIep,
+  words: Words,
+): string | undefined {
   const iep = ieps.find(({ id }) => id === iepId);
   const hasOthers = all.some((other) => other.iepId !== null && other.iepId !== iepId);
-  return iep && hasOthers ? WORDS.ofIep(formatDateRange(iep)) : undefined;
+  return iep && hasOthers ? words.ofIep(words.format.dateRange(iep)) : undefined;
 }

@@ -1,5 +1,5 @@
 import { formatDateOfInstant, parseRichText, type LinkView } from '@iep/domain';
-import { WORDS } from '../words';
+import { LINK_SHEET_WORDS as words } from '../words/en/link-sheet';
 import { bold, heading, paragraph, plain, type Content } from './blocks';
 
 /** As many as fit on the page when every title takes two lines. */
@@ -9,12 +9,11 @@ function goalLines({ goals }: LinkView): string[] {
   const titles = goals.map(({ title }) => title);
   if (titles.length <= MOST_LINES_OF_GOALS) return titles;
   const shown = titles.slice(0, MOST_LINES_OF_GOALS - 1);
-  return [...shown, WORDS.link.moreGoals(titles.length - shown.length)];
+  return [...shown, words.moreGoals(titles.length - shown.length)];
 }
 
 /** One page for whoever records by link. It shows no more than the link itself does. */
 export function linkSheetContent({ view, address }: { view: LinkView; address: string }): Content {
-  const words = WORDS.link;
   const goals = goalLines(view).map((line) => `• ${line}`);
   return {
     language: 'en',

@@ -1,12 +1,21 @@
-import { MEASURES, parseRichText } from '@iep/domain';
+import { MEASURES, namesOf, parseRichText, type MeasureKind } from '@iep/domain';
 import { aimLineOf, changesOf } from '../chart/chart-data';
 import type { ReportModel } from '../model';
-import { WORDS } from '../words';
-import { heading, paragraph, type Block } from './blocks';
+import type { Words } from '../words';
+import { bold, heading, paragraph, plain, type Block } from './blocks';
+import { hasServices } from './service-section';
+
+const statusTerms = ({ goals }: ReportModel, { statusKey }: Words): Block[] =>
+  namesOf(statusKey).flatMap((status) => {
+    const label = goals.find(({ judgment }) => judgment?.status === status)?.judgment?.label;
+    return label ? paragraph([...bold(label), ...plain(` ${statusKey[status]}`)]) : [];
+  });
 
 /** Explains only what this report shows, on one page. */
-export function reportKey({ goals }: ReportModel): Block[] {
-  const { key, measures } = WORDS;
+export function reportKey(model: ReportModel, words: Words): Block[] {
+  const { goals } = model;
+  const { key, measures } = words;
+  const measureKeys: Partial<Record<MeasureKind, string>> = measures.keys;
   const parts = goals.flatMap((goal) => [goal, ...goal.objectives]);
   const charted = parts.filter(({ scored }) => scored > 0);
   const points = charted.flatMap((part) => part.points);
@@ -15,9 +24,10 @@ export function reportKey({ goals }: ReportModel): Block[] {
   const showsPrompted = points.some(({ prompted }) => prompted);
   const terms = [
     key.sdi,
+    hasServices(model) && words.services.key,
     goals.length > 0 && key.levels,
     charted.length > 0 && key.mean,
-    ...[...kinds].map((kind) => measures.keys[kind]),
+    ...[...kinds].map((kind) => measureKeys[kind]),
     charted.some(({ aim }) => aimLineOf(aim)) && key.aimLine,
     charted.some(({ trend }) => trend) && key.trend,
     charted.some((chart) => changesOf(chart).length > 0) && key.change,
@@ -29,7 +39,8 @@ export function reportKey({ goals }: ReportModel): Block[] {
     parts.some(({ entries }) => entries.some(({ voided }) => voided)) && key.voided,
   ];
   return [
-    heading(2, WORDS.keyHeading),
-    ...terms.flatMap((term) => paragraph(parseRichText(term || ''), { leadsIn: true })),
+    heading(2, words.keyHeading),
+    ...statusTerms(model, words),
+    ...terms.flatMap((term) => paragraph(parseRichText(term || ''))),
   ];
 }

@@ -1,35 +1,34 @@
 import type { StepResult } from '@iep/domain';
-import { WORDS } from '../words';
+import type { Words } from '../words';
 import type { Cell, Table } from './blocks';
 
-const words = WORDS.measures;
-
-function latestCell({ latest }: StepResult): Cell {
-  if (!latest) return { text: words.notTried, muted: true };
-  if (!latest.done) return { text: words.notDone };
-  return { text: latest.level ? words.levels[latest.level] : words.done };
+function latestCell({ latest }: StepResult, { measures }: Words): Cell {
+  if (!latest) return { text: measures.notTried, muted: true };
+  if (!latest.done) return { text: measures.notDone };
+  return { text: latest.level ? measures.level(latest.level) : measures.done };
 }
 
-export function stepTable(steps: StepResult[]): Table {
+export function stepTable(steps: StepResult[], words: Words): Table {
+  const { measures } = words;
   const showsHelp = steps.some(({ help }) => help);
   return {
     kind: 'table',
     look: 'ruled',
     rowHeaders: true,
     columns: [
-      { caption: words.step, share: 3 },
-      { caption: words.done, share: 1, alignRight: true },
-      ...(showsHelp ? [{ caption: words.levels.independent, share: 1, alignRight: true }] : []),
-      { caption: WORDS.latest, share: 1 },
+      { caption: measures.step, share: 3 },
+      { caption: measures.done, share: 1, alignRight: true },
+      ...(showsHelp ? [{ caption: measures.level('independent'), share: 1, alignRight: true }] : []),
+      { caption: words.latest, share: 1 },
     ],
     rows: steps.map((result) => {
       const { step, done, attempts, help } = result;
       return {
         cells: [
           { text: step },
-          { text: attempts > 0 ? words.outOf(done, attempts) : '' },
-          ...(showsHelp ? [{ text: help ? words.outOf(help.independent, help.attempts) : '' }] : []),
-          latestCell(result),
+          { text: attempts > 0 ? measures.outOf(done, attempts) : '' },
+          ...(showsHelp ? [{ text: help ? measures.outOf(help.independent, help.attempts) : '' }] : []),
+          latestCell(result, words),
         ],
       };
     }),

@@ -74,6 +74,8 @@ export function paginate(strips: Strip[], closing: Strip[]): Page[] {
     }
     placeGroup(group);
   }
-  groupsOf(unplaced).forEach(placeGroup);
+  const height = sum(unplaced.map(roomFor));
+  if (height <= PAGE.bottom - PAGE.top) placeGroup({ strips: unplaced, height });
+  else groupsOf(unplaced).forEach(placeGroup);
   return pages;
 }

@@ -3,13 +3,18 @@ import { sum } from '@iep/domain';
 import type { Cell, Table } from '../content/blocks';
 import { columnWidths } from './column-widths';
 import { COLORS, COLUMN_WIDTH, PAGE, SMALL_TEXT, TEXT } from './page';
+import { MARK_ROOM } from './status-strip';
 import type { Line, Typesetter } from './typesetter';
 
 export interface PlacedLine {
   line: Line;
   x: number;
   color: string;
+  /** Drawn to the left of the line. */
+  mark?: Cell['mark'];
 }
+
+const indentOf = (cell: Cell | undefined) => (cell?.mark ? MARK_ROOM : 0);
 
 const GAP = 14;
 const NOTE_INDENT = 14;
@@ -31,7 +36,10 @@ export function tableGrid(type: Typesetter, { columns, rows }: Table, inset: num
     return whole.every(({ line }) => line.width <= width + 0.01) ? whole : setAt(width);
   }
   const neededFor = (cell: Cell | undefined, size: number) =>
-    cell ? linesOf(cell, size, Infinity).reduce((widest, { line }) => Math.max(widest, line.width), 0) : 0;
+    cell
+      ? linesOf(cell, size, Infinity).reduce((widest, { line }) => Math.max(widest, line.width), 0) +
+        indentOf(cell)
+      : 0;
 
   const captions = columns.map(({ caption = '' }) => ({ text: caption, muted: true }));
   // Text that follows figures needs more air, or the two read as one.
@@ -55,13 +63,15 @@ export function tableGrid(type: Typesetter, { columns, rows }: Table, inset: num
   }));
 
   const place = (cells: Cell[], size: number): PlacedLine[][] =>
-    places.map(({ left, width, alignRight }, index) =>
-      linesOf(cells[index] ?? { text: '' }, size, width).map(({ line, color }) => ({
+    places.map(({ left, width, alignRight }, index) => {
+      const cell = cells[index] ?? { text: '' };
+      return linesOf(cell, size, width - indentOf(cell)).map(({ line, color }, row) => ({
         line,
         color,
-        x: alignRight ? left + width - line.width : left,
-      })),
-    );
+        x: alignRight ? left + width - line.width : left + indentOf(cell),
+        mark: row === 0 ? cell.mark : undefined,
+      }));
+    });
   const noteIndent = inset || NOTE_INDENT;
   return {
     captions: place(captions, SMALL_TEXT.size),

@@ -12,6 +12,7 @@ import {
   type Tag,
 } from './page';
 import type { Strip } from './paginate';
+import { drawMark, MARK_ROOM } from './status-strip';
 import { tableGrid, type PlacedLine } from './table-grid';
 
 const LOOKS = {
@@ -38,9 +39,11 @@ export function tableStrips(sheet: Sheet, table: Table): Strip[] {
   const tableTag = addTag(sheet, sheet.root, 'Table');
 
   const drawLines = (lines: PlacedLine[], top: number, style = TEXT) =>
-    lines.forEach(({ line, x, color }, index) =>
-      sheet.type.draw(line, x, baselineIn(top + index * style.lineHeight, style), color),
-    );
+    lines.forEach(({ line, x, color, mark }, index) => {
+      const lineTop = top + index * style.lineHeight;
+      if (mark) drawMark(sheet, mark, x - MARK_ROOM, lineTop);
+      sheet.type.draw(line, x, baselineIn(lineTop, style), color);
+    });
 
   function tagRow(cells: PlacedLine[][], scopeOf: (index: number) => 'Row' | 'Column' | null): TaggedCell[] {
     const rowTag = addTag(sheet, tableTag, 'TR');

@@ -1,5 +1,5 @@
 /** Where a student began and is now, in figures that a parent can find among the entries. */
-import { directionSign, MEASURES, median, sum, type Aim, type Progress } from '@iep/domain';
+import { creditedScore, directionSign, MEASURES, median, sum, type Aim, type Progress } from '@iep/domain';
 
 export type CurrentLevel =
   | { basis: 'latest' | 'scores' | 'days'; value: number }
@@ -38,6 +38,12 @@ export function currentLevel(progress: Progress): CurrentLevel | null {
   return recentLevel === null
     ? { basis: 'latest', value: latest.value }
     : { basis: 'scores', value: recentLevel };
+}
+
+/** `recentLevel` without the trials that had more help than the goal allows. Null if that changes nothing. */
+export function creditedLevel({ aim, scores, recentLevel }: Progress): number | null {
+  const credited = scores.slice(-3).flatMap((score) => creditedScore(score, aim)?.value ?? []);
+  return credited.length === 3 && median(credited) !== recentLevel ? median(credited) : null;
 }
 
 /** The baseline or, with none, the first score. Null when that is also the latest. */

@@ -31,7 +31,7 @@ function contradiction(progress: GoalProgress, status: ReportStatus): string | n
   if (outlook === 'on_track' || outlook === 'too_early' || status === 'mastered') return reason;
   if (status === 'sufficient') return reason;
   if (status === 'not_enough_data')
-    return outlook === 'behind' ? `there are enough to judge: ${reason}` : null;
+    return outlook === 'behind' ? `there are enough scores to judge: ${reason}` : null;
   if (status === 'no_progress') return hasGained(progress) ? 'scores have improved since the start' : null;
   if (supported === 'no_progress' && !isHolding(aim)) return 'scores show no steady gain since the start';
   return outlookBasis.reason === 'no_target' ? reason : null;

@@ -9,24 +9,23 @@ import {
 import { heading, joined, paragraph, plain, type Block, type Content, type Table } from '../content/blocks';
 import { headedContent, iepLabel } from '../content/headed-content';
 import { numberRow, numberTable } from '../content/number-table';
-import { WORDS } from '../words';
+import { ENGLISH } from '../words/en';
+import { SERVICE_LOG_WORDS as words } from '../words/en/service-log';
 import type { ServiceLogModel } from './model';
 import { overviewTable, serviceName, serviceSection } from './service-blocks';
-
-const words = WORDS.log;
 
 function givenTables({ services, goals, total, ieps }: ServiceLogModel): Table[] {
   const totalRow = numberRow(words.total, [total], { bold: true });
   const byService = services.map((service) => {
     const inMakeUps = service.total - service.delivered;
     const note = joined(' · ', [
-      iepLabel(ieps, services, service),
+      iepLabel(ieps, services, service, ENGLISH),
       inMakeUps > 0 && words.includesMakeUps(service.delivered, inMakeUps),
     ]);
     return numberRow(serviceName(service), [service.total], { note });
   });
   const byGoal = goals.map((goal) =>
-    numberRow(goal.title ?? WORDS.noGoal, [goal.minutes], { note: iepLabel(ieps, goals, goal) }),
+    numberRow(goal.title ?? ENGLISH.noGoal, [goal.minutes], { note: iepLabel(ieps, goals, goal, ENGLISH) }),
   );
   return [
     numberTable(words.byService, [words.minutes], [...byService, totalRow]),
@@ -48,7 +47,7 @@ const accommodationsTable = ({ accommodations, ieps }: ServiceLogModel): Table =
     [words.sessions],
     accommodations.map((one) =>
       numberRow(one.text, [one.given], {
-        note: joined('\n', [iepLabel(ieps, accommodations, one), ...daysByMonth(one.dates)]),
+        note: joined('\n', [iepLabel(ieps, accommodations, one, ENGLISH), ...daysByMonth(one.dates)]),
       }),
     ),
   );
@@ -57,10 +56,10 @@ const sessionsTable = ({ sessions, services }: ServiceLogModel): Table => ({
   kind: 'table',
   look: 'ruled',
   columns: [
-    { caption: WORDS.date, share: 23 },
+    { caption: ENGLISH.date, share: 23 },
     { caption: words.service, share: 33 },
     { caption: words.minutes, share: 12, alignRight: true },
-    { caption: WORDS.recordedBy, share: 32 },
+    { caption: ENGLISH.recordedBy, share: 32 },
   ],
   rows: sessions.map(({ date, serviceId, minutes, missed, makesUp, recordedBy, notes }) => ({
     cells: [
@@ -70,10 +69,10 @@ const sessionsTable = ({ sessions, services }: ServiceLogModel): Table => ({
       { text: recordedBy.join(', ') },
     ],
     note: joined('\n', [
-      missed && words.missed(WORDS.missedReasons[missed.reason], missed.minutes),
+      missed && words.missed(ENGLISH.missedReasons[missed.reason], missed.minutes),
       ...(missed?.madeUp ?? []).map((part) => words.madeUpOn(part.minutes, formatDate(part.date))),
       ...makesUp.map((part) => words.makesUp(part.minutes, formatDate(part.date))),
-      ...notes.map(WORDS.note),
+      ...notes.map(ENGLISH.note),
     ]),
   })),
 });

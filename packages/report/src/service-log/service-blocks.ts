@@ -2,10 +2,10 @@ import { formatDateRange, sum } from '@iep/domain';
 import { heading, paragraph, plain, type Block, type Table } from '../content/blocks';
 import { iepLabel } from '../content/headed-content';
 import { numberRow, numberTable } from '../content/number-table';
-import { WORDS } from '../words';
+import { ENGLISH } from '../words/en';
+import { SERVICE_LOG_WORDS as words } from '../words/en/service-log';
 import type { LoggedMinutes, LoggedService, ServiceLogModel } from './model';
 
-const words = WORDS.log;
 const FIGURES = ['scheduled', 'delivered', 'missed', 'madeUp', 'notDelivered'] as const;
 const CAPTIONS = FIGURES.map((name) => words.figures[name]);
 
@@ -24,7 +24,7 @@ export const overviewTable = ({ services, ieps }: ServiceLogModel): Table =>
     CAPTIONS,
     services.map((service) =>
       numberRow(serviceName(service), figuresOf(service, service), {
-        note: iepLabel(ieps, services, service),
+        note: iepLabel(ieps, services, service, ENGLISH),
       }),
     ),
   );
@@ -49,7 +49,7 @@ export function serviceSection(service: LoggedService): Block[] {
   const amounts = terms.map((term) => words.term(term, formatDateRange(term)));
   const monthsDiffer = sum(months.map((month) => month.notDelivered)) !== notDelivered;
   const reasons = missed.map(({ reason, sessions, minutes }) =>
-    numberRow(WORDS.missedReasons[reason], [sessions, minutes]),
+    numberRow(ENGLISH.missedReasons[reason], [sessions, minutes]),
   );
   return [
     heading(2, serviceName(service)),

@@ -96,3 +96,8 @@ export const pdfPictures = (bytes: Uint8Array): Promise<PdfPicture[]> =>
     await page.render({ canvas, viewport }).promise;
     return context.getImageData(0, 0, viewport.width, viewport.height);
   });
+
+export async function pdfLanguage(bytes: Uint8Array): Promise<string | undefined> {
+  const [metadata] = await readPages(bytes, (_, pdf) => pdf.getMetadata());
+  return (metadata?.info as { Language?: string }).Language;
+}

@@ -1,4 +1,5 @@
 /** What the sentences of a narrative are made from. Levels and dates arrive formatted. */
+import type { PromptLevel } from '@iep/domain';
 import type { CurrentLevel } from '../review/levels';
 
 export interface LevelFacts {
@@ -6,6 +7,8 @@ export interface LevelFacts {
   start: { value: string; isBaseline: boolean } | null;
   level: CurrentLevel;
   now: string;
+  /** The same figure within the help that the goal allows, where that is lower. */
+  credited: { value: string; limit: PromptLevel } | null;
   /** The date of the last score, when that is too old to be called "now". */
   asOf: string | null;
   lowerIsBetter: boolean;
@@ -18,5 +21,8 @@ export interface AimFacts {
   /** The goal is to keep a level, and not to reach one. */
   holding: boolean;
 }
+
+/** Neither is said of a level that was being kept, or was met and then lost. */
+export type Change = 'better' | 'flat' | null;
 
 export type Doubt = 'few_scores' | 'few_days' | 'uneven' | 'slipping' | 'helped' | 'no_gain_yet';

@@ -60,16 +60,17 @@ function QrBlock({ text, description }: { text: string; description: string }) {
   );
 }
 
-function CellText({ cell: { text, detail, bold }, caption }: { cell: Cell; caption?: string }) {
-  return (
+function CellText({ cell: { text, detail, bold, mark }, caption }: { cell: Cell; caption?: string }) {
+  const words = (
     <Text style={READING_SIZE}>
-      {caption && <Text color="muted" style={READING_SIZE}>{`${caption}: `}</Text>}
+      {caption && !mark && <Text color="muted" style={READING_SIZE}>{`${caption}: `}</Text>}
       <Text variant={bold || !caption ? 'strong' : 'body'} style={READING_SIZE}>
         {text}
       </Text>
       {detail && ` (${detail})`}
     </Text>
   );
+  return mark ? <Marked status={mark}>{words}</Marked> : words;
 }
 
 /** A phone has no room for columns, so each cell takes a line. */
@@ -136,7 +137,7 @@ function BlockView({ block }: { block: Block }): ReactElement {
 }
 
 /** A document's own words and figures at full size, for a screen on which a whole page is too small to read. */
-export function ReadingView({ content: { blocks, key } }: { content: Content }) {
+export function ReadingView({ content: { blocks, key, language } }: { content: Content }) {
   // One item a row, so that a year of entries is drawn only near the view.
   const items = [...blocks, ...key].flatMap((block): Block[] =>
     block.kind === 'table' && block.look === 'ruled'
@@ -146,6 +147,8 @@ export function ReadingView({ content: { blocks, key } }: { content: Content }) 
   return (
     <FlatList
       tabIndex={0}
+      // The first is for VoiceOver, and the second for browsers.
+      {...{ accessibilityLanguage: language, lang: language }}
       data={items}
       initialNumToRender={20}
       contentContainerStyle={[useGutter(), { paddingBottom: space.xl }]}

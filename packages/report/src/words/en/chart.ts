@@ -1,4 +1,13 @@
-import { countOf, formatNumber, formatSeconds, MEASURES, type MeasureKind, type Scale } from '@iep/domain';
+import {
+  countOf,
+  formatNumber,
+  formatSeconds,
+  formatValue,
+  MEASURES,
+  type MeasureKind,
+  type Scale,
+} from '@iep/domain';
+import { weeklyChangeOf } from '../weekly-change';
 
 const AXES: Partial<Record<MeasureKind, string>> = {
   trials: 'Percent correct',
@@ -7,25 +16,20 @@ const AXES: Partial<Record<MeasureKind, string>> = {
   latency: 'Time to begin',
 };
 
-/** A longer unit is left to the axis. */
-const LONGEST_TREND_UNIT = 6;
-
 /** "+1.8 points a week". The minus is a dash, since the report's main typeface has no minus sign. */
-function weeklyChange({ measure, unit }: Scale, perWeek: number, [up, down] = ['+', '–']): string {
-  const { valueNames, inSeconds, bounded, kind } = MEASURES[measure ?? 'number'];
-  // Two digits, so that a slow change never reads as none.
-  const size = Number(
-    Math.abs(perWeek) < 10 ? Math.abs(perWeek).toPrecision(2) : Math.abs(perWeek).toFixed(0),
-  );
-  if (size < 0.00001) return 'flat';
-  if (valueNames) return `toward ${valueNames[Number(perWeek > 0)]}`;
-  const sign = perWeek > 0 ? up : down;
-  if (inSeconds) return `${sign}${formatSeconds(size)} a week`;
-  if (bounded && kind !== 'rating') return `${sign}${countOf(size, 'point')} a week`;
-  return `${sign}${formatNumber(size)}${unit && unit.length <= LONGEST_TREND_UNIT ? ` ${unit}` : ''} a week`;
+function weeklyChange(scale: Scale, perWeek: number, [up, down] = ['+', '–']): string {
+  const { as, size, unit } = weeklyChangeOf(scale, perWeek);
+  if (as === 'flat') return 'flat';
+  if (as === 'answer') return `toward ${formatValue(scale, Number(perWeek > 0))}`;
+  const amount = {
+    seconds: formatSeconds(size),
+    points: countOf(size, 'point'),
+    units: formatNumber(size) + unit,
+  };
+  return `${perWeek > 0 ? up : down}${amount[as]} a week`;
 }
 
-export const CHART_WORDS = {
+export const chart = {
   aimLine: 'Aim line',
   trend: 'Trend',
   weeklyChange,

@@ -22,7 +22,7 @@ const OBSERVED = {
   whole: 'it lasted the whole time',
 } satisfies Record<keyof typeof INTERVAL_METHODS, string>;
 
-const KEYS: Partial<Record<MeasureKind, string>> = {
+const KEYS = {
   duration: '**Duration** is how long it lasted.',
   latency: '**Time to begin** is how long the student took to start.',
   rate: '**Times per minute or hour** is a count divided by the time watched.',
@@ -30,7 +30,7 @@ const KEYS: Partial<Record<MeasureKind, string>> = {
 };
 
 /** What is particular to a measure, and to help. */
-export const MEASURE_WORDS = {
+export const measures = {
   pooled: (kind: MeasureKind, correct: number, attempts: number) => {
     const { many, result } = partsOf(kind);
     return `All ${many} together: ${formatNumber(correct)}${result} of ${formatNumber(attempts)}.`;
@@ -50,7 +50,7 @@ export const MEASURE_WORDS = {
   notDone: 'Not done',
   notTried: 'Not tried',
   outOf: (part: number, whole: number) => `${formatNumber(part)} of ${formatNumber(whole)}`,
-  levels: PROMPT_LABELS,
+  level: (level: PromptLevel) => PROMPT_LABELS[level],
 
   keys: KEYS,
   helpKey: {

@@ -1,5 +1,5 @@
-import { countOf, formatMostHelp, formatNumber, type PromptLevel } from '@iep/domain';
-import type { AimFacts, Doubt, LevelFacts } from '../narrative-facts';
+import { countOf, formatMostHelp, formatNumber, type MasteryRule, type PromptLevel } from '@iep/domain';
+import type { AimFacts, Change, Doubt, LevelFacts } from '../narrative-facts';
 
 const BASES = {
   latest: 'the latest score',
@@ -7,13 +7,16 @@ const BASES = {
   days: 'the middle of the last three daily totals',
 };
 
-function level({ name, start, level, now, asOf, lowerIsBetter }: LevelFacts): string {
+function level({ name, start, level, now, credited, asOf, lowerIsBetter }: LevelFacts): string {
   const began = start && `began ${start.isBaseline ? 'at' : 'with a first score of'} ${start.value}`;
   const current =
     level.basis === 'answers'
       ? `scored ${now} in ${level.count} of the last ${level.of} checks${asOf ? `, up to ${asOf}` : ''}`
       : `${asOf ? `was at ${now} on ${asOf}` : `is now at ${now}`} (${BASES[level.basis]}${lowerIsBetter ? '; lower is better' : ''})`;
-  return `${name} ${began ? `${began} and ` : ''}${current}.`;
+  const limited = credited
+    ? `, or ${credited.value} counting only work ${formatMostHelp(credited.limit)}, as this goal does`
+    : '';
+  return `${name} ${began ? `${began} and ` : ''}${current}${limited}.`;
 }
 
 const reach = ({ target, due, holding }: AimFacts) =>
@@ -25,32 +28,40 @@ const DOUBTS: Record<Doubt, string> = {
   uneven: 'The scores go up and down too much so far',
   slipping: 'The scores have been slipping, so more are needed',
   helped: 'Too many scores came with more help than the goal allows',
-  no_gain_yet: 'The scores show no steady gain yet, and more are needed',
+  no_gain_yet: 'The scores show no steady improvement yet, and more are needed',
 };
+
+const CHANGES = { better: 'That is an improvement, but', flat: 'The scores show no steady improvement, and' };
 
 const onlyCounts = (limit: PromptLevel | null) =>
   limit ? `, and only work ${formatMostHelp(limit)} counts toward the target` : '';
 
 export const narrative = {
   level,
+  points: (rating: string) => `${rating} points`,
+  howOften: (answer: string, { n, of, by }: MasteryRule) =>
+    `${answer} ${by === 'days' ? 'on' : 'in'} ${n} of ${of} ${by === 'days' ? 'days' : 'checks'}`,
   aim: (aim: AimFacts) => `The goal is to ${reach(aim)}.`,
   onTrack: (aim: AimFacts) => `At this pace ${aim.name} is likely to ${reach(aim)}.`,
-  behind: (aim: AimFacts, gained: boolean) =>
-    `${aim.holding ? 'At' : gained ? 'That is a gain, but at' : 'The scores show no steady gain, and at'} this pace ${aim.name} is unlikely to ${reach(aim)}.`,
+  behind: (aim: AimFacts, change: Change) =>
+    `${change ? `${CHANGES[change]} at` : 'At'} this pace ${aim.name} is unlikely to ${reach(aim)}.`,
   close: (aim: AimFacts) => `At this pace ${aim.name} would fall short, but could still ${reach(aim)}.`,
   cannotTell: (aim: AimFacts, doubt: Doubt) =>
     `${DOUBTS[doubt]} to tell whether ${aim.name} will ${reach(aim)}.`,
-  pastDue: ({ name, target, due, holding }: AimFacts, gained: boolean) =>
-    `${holding ? '' : gained ? 'That is a gain, but ' : 'The scores show no steady gain, and '}${name} is not meeting the target of ${target}, due ${due}.`,
+  pastDue: ({ name, target, due }: AimFacts, change: Change) =>
+    `${change ? `${CHANGES[change]} ` : ''}${name} is not meeting the target of ${target}, due ${due}.`,
   nearAfterDue: ({ target, due }: AimFacts) => `The scores are near the target of ${target}, due ${due}.`,
   met: ({ name, target }: AimFacts, date: string) =>
-    `${name} met the target of ${target} on ${date}, and is meeting it now.`,
+    `${name} met the target of ${target} on ${date}, and the goal still counts as met.`,
   metAndClosed: ({ name, target }: AimFacts, date: string) =>
     `${name} met the target of ${target} on ${date}, and the team has closed this goal.`,
   closed: ({ target }: AimFacts, as: 'mastered' | 'discontinued') =>
     as === 'mastered'
       ? `The team has closed this goal as mastered, though these scores do not show the target of ${target} being met steadily.`
       : `The team has discontinued this goal, which had a target of ${target}.`,
+  closedUnjudged: 'The scores that were taken are not enough to judge progress.',
+  metBefore: ({ name, target }: AimFacts, date: string) =>
+    `${name} met the target of ${target} on ${date}, and new scores are needed to show that this has lasted.`,
   noTarget: 'This goal has no target to compare scores with.',
   lapsed: (name: string, date: string) =>
     `${name} met the target on ${date}, but has not kept to it in the latest scores.`,
@@ -67,5 +78,5 @@ export const narrative = {
   startsLater: (date: string) => `Work on this goal starts on ${date}.`,
   noScores: 'No scores were recorded for this goal in these dates, so progress cannot be judged.',
   onlyObjectives:
-    'In these dates only this goal’s objectives were scored, so the goal as a whole cannot be judged yet.',
+    'In these dates only this goal’s objectives (smaller steps) were scored, so the goal as a whole cannot be judged yet.',
 };

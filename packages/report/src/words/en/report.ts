@@ -12,7 +12,7 @@ import {
   type Scale,
 } from '@iep/domain';
 
-export const REPORT_WORDS = {
+export const report = {
   language: 'en-US',
   title: 'IEP progress report',
   printableTitle: 'IEP progress reports',
@@ -35,10 +35,12 @@ export const REPORT_WORDS = {
 
   overview: 'Overview',
   goal: 'Goal',
+  status: 'Status',
   goalsLeftOut: 'Goals not in this report',
   noGoal: 'No goal',
   totalMinutes: 'Total SDI minutes',
   inUnit: (unit: string) => `In ${unit}`,
+  withHelp: 'with help',
   noData: 'No data',
   seeObjectives: 'See objectives',
 

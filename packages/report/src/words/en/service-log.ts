@@ -6,6 +6,7 @@ import {
   type CalendarDate,
   type ServiceTerm,
 } from '@iep/domain';
+import { services } from './sections';
 
 const minutes = (count: number) => countOf(count, 'minute');
 
@@ -13,17 +14,17 @@ export const SERVICE_LOG_WORDS = {
   title: 'IEP service log',
   fileKind: 'service log',
   empty: 'No services or minutes in these dates.',
-  scheduledThrough: (date: string) => `Scheduled minutes are counted through ${date}.`,
+  scheduledThrough: services.scheduledThrough,
 
   overview: 'Minutes by service',
-  service: 'Service',
-  noService: 'No service',
+  service: services.service,
+  noService: services.noService,
   figures: {
-    scheduled: 'Scheduled',
-    delivered: 'Delivered',
+    scheduled: services.scheduled,
+    delivered: services.delivered,
     missed: 'Missed',
-    madeUp: 'Made up',
-    notDelivered: 'Not delivered',
+    madeUp: services.madeUp,
+    notDelivered: services.notDelivered,
   },
   term: (term: ServiceTerm, dates: string) => `${formatTerm(term)}, ${dates}`,
   month: 'Month',

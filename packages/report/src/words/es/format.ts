@@ -1,0 +1,80 @@
+/** Numbers are written as in English, as is usual in the United States. Month names do not depend on a device's Intl data. */
+import {
+  formatNumber,
+  formatSeconds,
+  independentTrials,
+  MEASURES,
+  type CalendarDate,
+  type MeasureKind,
+  type Scale,
+} from '@iep/domain';
+import type { Words } from '../en';
+import { helpName } from './prompts';
+
+const MONTHS =
+  'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre'.split(' ');
+
+const monthName = (date: CalendarDate) => MONTHS[Number(date.slice(5, 7)) - 1] ?? '';
+const month = (date: CalendarDate) => monthName(date).slice(0, 3);
+const day = (date: CalendarDate) => Number(date.slice(8));
+const monthDay = (date: CalendarDate) => `${day(date)} ${month(date)}`;
+const date = (when: CalendarDate) => `${monthDay(when)} ${when.slice(0, 4)}`;
+
+const seconds = (total: number, decimals?: number) =>
+  formatSeconds(total, decimals).replace('hr', 'h').replace('sec', 'seg');
+
+function valueOf({ measure, unit }: Scale, value: number, decimals?: number): string {
+  const { kind, max, perMinutes } = MEASURES[measure ?? 'number'];
+  const number = formatNumber(value, decimals);
+  const percent = () => `${number}%`;
+  const time = () => seconds(value, decimals);
+  const formats: Record<MeasureKind, () => string> = {
+    trials: percent,
+    percent,
+    interval: percent,
+    task_analysis: percent,
+    duration: time,
+    latency: time,
+    frequency: () => `${number} ${number === '1' ? 'vez' : 'veces'}`,
+    number: () => (unit ? `${number} ${unit}` : number),
+    rating: () => `${number} de ${max}`,
+    rate: () => `${number} por ${perMinutes === 1 ? 'minuto' : 'hora'}`,
+    yes_no: () => (value === 1 ? 'Sí' : 'No'),
+  };
+  return formats[kind]();
+}
+
+const ENGLISH_TIME = /^(\w{3}) (\d+), (\d{4})(?:,| at) (\d+:\d+)\s([AP])M$/;
+
+/** The app gives the time of its data as "Apr 3, 2026, 9:15 AM", or says that it has none. This ends a sentence. */
+export function timeOfData(english: string): string {
+  const [, name = '', dayOfMonth, year, time, half] = ENGLISH_TIME.exec(english) ?? [];
+  if (!time) return 'de una sincronización incompleta';
+  const named = MONTHS['JanFebMarAprMayJunJulAugSepOctNovDec'.indexOf(name) / 3];
+  return `del ${dayOfMonth} de ${named} de ${year}, ${time} ${half === 'A' ? 'a' : 'p'}. m`;
+}
+
+export const format: Words['format'] = {
+  date,
+  longDate: (when) => `${day(when)} de ${monthName(when)} de ${when.slice(0, 4)}`,
+  dateRange: ({ from, to }) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
+  month,
+  monthDay,
+  seconds,
+  value: valueOf,
+  mean(scale, mean, scored) {
+    const { valueNames, meanDecimals } = MEASURES[scale.measure ?? 'number'];
+    return valueNames ? `${Math.round(mean * scored)} de ${scored}` : valueOf(scale, mean, meanDecimals);
+  },
+  score(scale, { value, correct, attempts, count, observedMinutes }) {
+    if (value === null) return 'Sin resultado';
+    const shown = valueOf(scale, value);
+    if (attempts !== null) return `${shown} (${correct} de ${attempts})`;
+    return observedMinutes === null ? shown : `${shown} (${count} en ${formatNumber(observedMinutes)} min)`;
+  },
+  help(score) {
+    const independent = independentTrials(score);
+    if (independent !== null) return `${independent} de ${score.attempts} sin ayuda`;
+    return score.promptLevel && helpName(score.promptLevel);
+  },
+};
