@@ -25,6 +25,7 @@ function breakRow(evidence: BreakEvidence, aim: Aim, words: Words): Row {
         (recovery.date
           ? say.recovered(format.longDate(recovery.date), recovery.schoolDays)
           : say.notRecovered(recovery.schoolDays)),
+      before?.dates.length === 1 && say.oneDayBefore,
       datesDuring > 0 && say.during(datesDuring),
     ]),
   };

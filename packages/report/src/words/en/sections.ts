@@ -40,5 +40,6 @@ export const breaks = {
   recovered: (date: string, days: number) =>
     `Back at the earlier level on ${date}, after ${countOf(days, 'school day')}.`,
   notRecovered: (days: number) => `Not back at the earlier level after ${countOf(days, 'school day')}.`,
+  oneDayBefore: 'Only one day shortly before the break has a score.',
   during: (days: number) => `Scores from ${countOf(days, 'day')} in the break count toward neither level.`,
 };

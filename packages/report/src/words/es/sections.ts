@@ -14,7 +14,7 @@ export const statusKey: Words['statusKey'] = {
 export const services: Words['services'] = {
   heading: 'Minutos de servicio',
   service: 'Servicio',
-  noService: 'Sin servicio',
+  noService: 'Sin servicio asignado',
   scheduled: 'Programados',
   delivered: 'Recibidos',
   madeUp: 'Recuperados',
@@ -47,5 +47,6 @@ export const breaks: Words['breaks'] = {
   },
   recovered: (date, days) => `Recuperó el nivel anterior el ${date}, tras ${schoolDays(days)}.`,
   notRecovered: (days) => `No ha recuperado el nivel anterior tras ${schoolDays(days)}.`,
+  oneDayBefore: 'Solo hay resultados de un día poco antes de las vacaciones.',
   during: (days) => `Los resultados de ${countOf(days, 'día')} de las vacaciones no cuentan en ningún nivel.`,
 };
