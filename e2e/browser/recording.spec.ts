@@ -157,3 +157,20 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo', 'Pacific/Kiritima
     expect(text).toContain(`Mar 31, ${YEAR} 80%`);
   });
 }
+
+test('taps made in the last moment before a reload are kept, and never in the clear', async ({
+  newPerson,
+}) => {
+  const teacher = await teacherOfSam({ newPerson });
+  await teacher.press('Record progress');
+  await teacher.press('Correct');
+  // Writes that never finish stand for a reload that comes too soon for them.
+  await teacher.page.evaluate(() => (crypto.subtle.encrypt = () => new Promise(() => {})));
+  await teacher.press('Incorrect');
+  await teacher.type('Note', 'Tired today');
+  await teacher.page.addInitScript(() => (window.carried = Object.values(sessionStorage).join()));
+  await teacher.page.reload();
+  await teacher.see('1 of 2 · 50%');
+  await expect(teacher.input('Note')).toHaveValue('Tired today');
+  expect(await teacher.page.evaluate(() => window.carried)).toMatch(/^\d+ [0-9a-f]+$/);
+});

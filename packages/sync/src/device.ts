@@ -27,6 +27,14 @@ export interface Tabs {
   listen(listener: (change: StoredChange) => void): () => void;
 }
 
+/** Carries one text across a reload, when there is no time left for a write. `secret`, two ids joined, encrypts it. */
+interface Parting {
+  /** Keeps what `read` gives as the page goes. Returns a function that stops this. */
+  watch(name: string, secret: string, read: () => string | undefined): () => void;
+  /** Gives it once. Rejects if it was kept under another secret. */
+  take(name: string, secret: string): Promise<string | undefined>;
+}
+
 interface Clock {
   now(): number;
   /** Returns a function that cancels the call. */
@@ -52,6 +60,7 @@ export interface Device {
   storage: Storage;
   lock: Lock;
   tabs: Tabs;
+  parting?: Parting;
   clock: Clock;
   newId(): string;
   /** `path` starts with /api. */

@@ -24,7 +24,7 @@ const DRAFTS: ShelfKind<Draft> = { prefix: 'draft/', format: 1, schema: Draft };
  * to be stored. The lock may be taken while holding the store's, and never the other way around.
  */
 const draftsOf = (userId: string) => `drafts/${userId}`;
-/** An item that goes with the vault. While it is there, no tab has wiped the drafts. */
+/** An item that goes with the vault. While it is there, no tab has wiped the drafts. It holds the secret for `parting`. */
 const IN_USE = 'in-use';
 
 export const isAboutDrafts = ({ vault }: StoredChange) => vault.startsWith(draftsOf(''));
@@ -46,7 +46,7 @@ export type Drafts = ReturnType<typeof createDrafts>;
 
 /** Unfinished forms and running timers. A draft's content is JSON; its key is stored unencrypted. */
 export function createDrafts(store: UserStore, isPurged: (studentId: string) => boolean) {
-  const { storage, lock, tabs } = store.device;
+  const { storage, lock, tabs, parting, newId } = store.device;
   const vault = draftsOf(store.userId);
   const shelf = createShelf(store.device, vault, DRAFTS);
   const unwritten = new Map<string, Draft | null>();
@@ -55,7 +55,7 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
   const announce = () => changes.set(null);
   const locked = <Result>(work: () => Promise<Result>) => lock(vault, work);
   const isInUse = async () => (await storage.names(vault)).includes(IN_USE);
-  const markInUse = () => storage.write(vault, [[IN_USE, IN_USE]]);
+  const markInUse = () => storage.write(vault, [[IN_USE, newId() + newId()]]);
 
   async function write() {
     const written = [...unwritten];
@@ -94,6 +94,19 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
     if (keys.length > 0) void locked(() => shelf.reread(keys)).then(announce, () => undefined);
   });
 
+  let stopWatching: (() => void) | undefined;
+
+  /** A tap in the last moment before a reload has no time to be written. */
+  async function carryAcrossReloads() {
+    const secret = parting && !stopWatching && (await storage.read(vault, IN_USE));
+    if (!secret) return;
+    stopWatching = parting.watch(vault, secret, () =>
+      unwritten.size > 0 ? JSON.stringify([...unwritten]) : undefined,
+    );
+    const carried: [string, Draft | null][] = JSON.parse((await parting.take(vault, secret)) ?? '[]');
+    for (const [key, draft] of carried) change(key, draft);
+  }
+
   function forget() {
     unwritten.clear();
     shelf.items.clear();
@@ -122,6 +135,7 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
       locked(async () => {
         if (!(await isInUse())) await markInUse().catch(() => undefined);
         await shelf.reread(await shelf.allKeys());
+        await carryAcrossReloads().catch(() => undefined);
       }),
     purge: (studentId: string) =>
       locked(async () => {
@@ -141,6 +155,7 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
     forget,
     close() {
       stopListening();
+      stopWatching?.();
       forget();
     },
   };

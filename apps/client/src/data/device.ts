@@ -3,6 +3,7 @@ import { APP_PLATFORM, APP_VERSION } from '@/platform/app-version';
 import { clearSharedFiles } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import { hasNetwork } from '@/platform/network';
+import { parting } from '@/platform/parting';
 import { fetchFromServer, sessionKind } from '@/platform/server';
 import { openStorage } from '@/platform/storage';
 import { lock, tabs } from '@/platform/tabs';
@@ -12,6 +13,7 @@ export const openDevice = async (): Promise<Device> => ({
   storage: await openStorage(),
   lock,
   tabs,
+  parting,
   clock: {
     now: () => Date.now(),
     after(milliseconds, callback) {
