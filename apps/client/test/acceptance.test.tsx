@@ -2,13 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ACCEPTANCE_CHECKS } from '../../../e2e/journeys';
 import { LESSONS } from '../../../e2e/journeys/lessons';
+import { REVIEWING } from '../../../e2e/journeys/reviewing';
 import { recordTrials, teacherOfSam } from '../../../e2e/journeys/steps';
 import { command } from './testing/backstage';
 import { datePicker } from './testing/native/date-picker';
 import { phonePeople } from './testing/phone-person';
 
 // Tests of whole screens belong in this one file: check 12 briefly blocks every app of its platform.
-it.each(Object.entries({ ...ACCEPTANCE_CHECKS, ...LESSONS }))('%s', (_title, journey) =>
+it.each(Object.entries({ ...ACCEPTANCE_CHECKS, ...LESSONS, ...REVIEWING }))('%s', (_title, journey) =>
   journey({
     newPerson: phonePeople(),
     platform: Platform.OS,

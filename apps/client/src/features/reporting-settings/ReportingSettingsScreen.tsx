@@ -33,8 +33,13 @@ function ReportingSettings({ reporting }: ReportingProps) {
           )}
         </Column>
         <Row wrap>
-          <Button kind="primary" icon="calendar" label="Add a school year" href={paths.newYearOfPeriods} />
-          <Button label="Add one period" href={paths.newPeriod} />
+          <Button
+            kind="primary"
+            label="Add a school year"
+            href={paths.newYearOfPeriods}
+            style={{ flexGrow: 1 }}
+          />
+          <Button label="Add one period" href={paths.newPeriod} style={{ flexGrow: 1 }} />
         </Row>
         <Column gap="sm">
           <Text variant="heading" level={2}>

@@ -4,49 +4,55 @@ import { useCaseload } from '@/data';
 import { paths } from '@/parts/paths';
 import { studentLabel } from '@/parts/student-labels';
 import { Button } from '@/ui/Button';
-import { OptionList } from '@/ui/form/Select';
+import { Dialog } from '@/ui/Dialog';
+import { Divider } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import type { PeriodProps } from './periods';
-import { stateLabel } from './StateBadge';
-import { reviewState } from './work/review-state';
-import { useUnsavedLookup } from './work/unsaved';
+import { StateBadge } from './StateBadge';
+import { useTally } from './tally';
 
-interface JumpButtonProps extends PeriodProps {
+interface JumpProps extends PeriodProps {
   currentId: string;
   onJump: (studentId: string) => void;
 }
 
-export function JumpButton({ range, students, currentId, onJump }: JumpButtonProps) {
+function JumpDialog({ range, students, currentId, onJump, onClose }: JumpProps & { onClose: () => void }) {
   const router = useRouter();
   const { records } = useCaseload();
-  const unsavedOf = useUnsavedLookup();
+  const { states, summary } = useTally(students, range);
+  const closing = (go: () => void) => () => {
+    onClose();
+    go();
+  };
+  return (
+    <Dialog flush title="Go to a student" onClose={onClose}>
+      <ListRow
+        opens
+        icon="save"
+        title="Get files and issue"
+        detail={summary}
+        onPress={closing(() => router.dismissTo(paths.period(range)))}
+      />
+      <Divider />
+      {states.map(({ record: { student }, state }) => (
+        <ListRow
+          key={student.id}
+          title={studentLabel(student, records)}
+          detail={student.id === currentId ? 'Open now' : null}
+          trailing={<StateBadge state={state} />}
+          onPress={closing(() => onJump(student.id))}
+        />
+      ))}
+    </Dialog>
+  );
+}
+
+export function JumpButton(props: JumpProps) {
   const [open, setOpen] = useState(false);
   return (
     <>
       <Button label="Go to a student" icon="caseload" iconOnly onPress={() => setOpen(true)} />
-      {open && (
-        <OptionList
-          label="Go to a student"
-          options={students.map((record) => ({
-            value: record.student.id,
-            label: studentLabel(record.student, records),
-            detail: stateLabel(reviewState(record, range, unsavedOf(record, range))),
-          }))}
-          value={currentId}
-          onChange={onJump}
-          onClose={() => setOpen(false)}
-        >
-          <ListRow
-            opens
-            icon="save"
-            title="Finish: get files and issue"
-            onPress={() => {
-              setOpen(false);
-              router.dismissTo(paths.period(range));
-            }}
-          />
-        </OptionList>
-      )}
+      {open && <JumpDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import {
-  countOf,
   daysBetween,
   formatDateRange,
   schoolYearOf,
@@ -13,9 +12,9 @@ import { useToday } from '@/parts/useToday';
 import { Button } from '@/ui/Button';
 import { Disclosure } from '@/ui/Disclosure';
 import { Card, Column, Row, RowGroup } from '@/ui/layout';
-import { Tap } from '@/ui/Tap';
+import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { space, useColors, useLayout } from '@/ui/theme';
+import { space, useLayout } from '@/ui/theme';
 import { studentsOfPeriod } from './periods';
 import { ProgressBar } from './ProgressBar';
 import { useTally } from './tally';
@@ -29,7 +28,7 @@ interface PeriodRowProps {
 
 function PeriodRow({ period, records, isDue }: PeriodRowProps) {
   const { wide } = useLayout();
-  const { surface } = useColors();
+
   const today = useToday();
   const students = useMemo(() => studentsOfPeriod(records, period), [records, period]);
   const { confirmed, issued, summary, isStarted } = useTally(students, period);
@@ -37,48 +36,40 @@ function PeriodRow({ period, records, isDue }: PeriodRowProps) {
   const action = !isStarted ? 'Start' : !isDone ? 'Continue' : issued < students.length ? 'Finish' : 'Open';
   const hasBegun = period.from <= today;
   const hasWork = students.length > 0 && (hasBegun || isStarted);
-  const progress = (
-    <Column gap="xs" grow={wide} style={!wide && hasWork && { marginTop: space.xs }}>
-      <Text variant="small" color={hasWork ? 'text' : 'muted'}>
-        {hasWork
-          ? summary
-          : hasBegun
-            ? 'No students in this period'
-            : `Not begun · ${countOf(students.length, 'student')}`}
-      </Text>
-      {hasWork && (
-        <ProgressBar label={`Confirmed for ${period.name}`} done={confirmed} total={students.length} />
-      )}
+  const progress = hasWork ? (
+    <Column gap="xs" grow={wide}>
+      <Text variant="small">{summary}</Text>
+      <ProgressBar label={`Confirmed for ${period.name}`} done={confirmed} total={students.length} />
     </Column>
+  ) : (
+    <Text variant="small" color="muted">
+      {hasBegun ? 'No students' : 'Not begun'}
+    </Text>
   );
   return (
-    <Row gap="none" style={{ paddingRight: space.lg }}>
-      <Tap
-        href={paths.period(period)}
-        style={[
-          { flex: 1, padding: space.lg, backgroundColor: surface, outlineOffset: -2 },
-          wide && { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-        ]}
-      >
-        <Column gap="none" grow={wide}>
-          <Text variant="strong">{period.name}</Text>
-          <Text variant="small" color="muted">
-            {formatDateRange(period)}
-          </Text>
+    <Column gap="none">
+      <Row gap="lg" style={{ paddingRight: space.lg, paddingVertical: space.xs }}>
+        <Column grow style={!wide && { marginRight: -space.xl }}>
+          <ListRow
+            title={period.name}
+            detail={formatDateRange(period)}
+            href={paths.period(period)}
+            opens={false}
+          />
         </Column>
-        {progress}
-      </Tap>
-      <Column style={(wide || hasWork) && { minWidth: 104 }}>
+        {(wide || !hasWork) && progress}
         {hasWork && (
           <Button
             kind={isDue ? 'primary' : 'soft'}
             label={action}
             aria-label={`${action} ${period.name}`}
             href={isDone ? paths.period(period) : paths.reviewCaseload(period)}
+            style={{ width: wide ? 112 : undefined }}
           />
         )}
-      </Column>
-    </Row>
+      </Row>
+      {!wide && hasWork && <Column style={{ padding: space.lg, paddingTop: 0 }}>{progress}</Column>}
+    </Column>
   );
 }
 
@@ -89,7 +80,7 @@ const NoPeriods = () => (
       for each goal.
     </Text>
     <Row wrap>
-      <Button kind="primary" icon="calendar" label="Add a school year" href={paths.newYearOfPeriods} />
+      <Button kind="primary" label="Add a school year" href={paths.newYearOfPeriods} />
       <Button label="Add one period" href={paths.newPeriod} />
     </Row>
   </Card>

@@ -1,10 +1,11 @@
-import { formatDateRange } from '@iep/domain';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { IssueButton, reportReplacedBy } from '@/parts/issuing';
 import { paths } from '@/parts/paths';
 import { DocumentViewer } from '@/parts/pdf/DocumentViewer';
 import { usePrepared } from '@/parts/pdf/usePrepared';
 import { useStudentLabel } from '@/parts/student-labels';
+import { useReportContext } from '@/parts/useReportContext';
 import { Button } from '@/ui/Button';
 import { PdfPages } from '@/ui/pdf/PdfPages';
 import { Screen } from '@/ui/Screen';
@@ -12,26 +13,28 @@ import { Loading, Notice, WholeScreenState } from '@/ui/status';
 import { useToast } from '@/ui/Toast';
 import { useGoBack } from '@/ui/useLeaving';
 import { withOwnedRange, type OwnedRangeProps } from './periods';
-import { storedReview } from './work/choices';
+import { fingerprint, storedReview } from './work/choices';
 import { isConfirmed, issuableOf } from './work/review-state';
 import { useReview } from './work/useReview';
 
 /** Until the review is confirmed, its PDF can be looked at and nothing more. */
 function ReviewedPdf({ record, range }: OwnedRangeProps) {
   const toast = useToast();
-  const { state, makeFile } = useReview(record, range);
-  const { outcome, isCurrent } = usePrepared(makeFile);
+  const { state, choices, draft, makeFile } = useReview(record, range);
+  // The last file stays while the next is made, and may be saved only if it says what was confirmed.
+  const says = draft.digest + fingerprint(choices) + useReportContext().draftAsOf;
+  const outcome = usePrepared(useCallback(async () => ({ ...(await makeFile()), says }), [makeFile, says]));
   const stored = storedReview(record, range);
   const studentId = record.student.id;
   const screen = {
     title: useStudentLabel(record.student),
-    subtitle: formatDateRange(range),
+    subtitle: 'Progress report',
     parent: paths.review(studentId, range),
   };
   const goBack = useGoBack(screen.parent);
   const file = outcome && 'made' in outcome ? outcome.made : null;
 
-  if (file && isCurrent && stored && isConfirmed(state)) {
+  if (file?.says === says && stored && isConfirmed(state)) {
     const report = issuableOf(stored);
     const issued = state === 'issued' && reportReplacedBy(record, report);
     return (
@@ -51,7 +54,10 @@ function ReviewedPdf({ record, range }: OwnedRangeProps) {
     );
   }
   const notice = (
-    <Notice message="This is a preview. Confirm the report to save, print or issue it.">
+    <Notice
+      tone={state === 'data_changed' ? 'caution' : 'neutral'}
+      message={`${state === 'data_changed' ? 'The data changed after you confirmed.' : 'This is a preview.'} Confirm the report to save, print or issue it.`}
+    >
       <Button kind="plain" label="Back to review" onPress={goBack} />
     </Notice>
   );

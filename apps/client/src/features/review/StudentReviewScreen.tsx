@@ -1,4 +1,3 @@
-import { formatDateRange } from '@iep/domain';
 import { useRouter } from 'expo-router';
 import { paths } from '@/parts/paths';
 import { withOwnedRange, type OwnedRangeProps } from './periods';
@@ -11,7 +10,7 @@ function StudentReview({ record, range }: OwnedRangeProps) {
     <ReviewFrame
       review={useReview(record, range)}
       range={range}
-      subtitle={formatDateRange(range)}
+      subtitle="Review report"
       parent={paths.issuedReports(record.student.id)}
       labels={{ confirm: 'Confirm and view', proceed: 'View and issue' }}
       onProceed={() => router.push(paths.reviewedPdf(record.student.id, range))}

@@ -1,5 +1,6 @@
 import {
   canEditStudent,
+  earliest,
   isWithin,
   localDateOf,
   PeriodInput,
@@ -19,15 +20,14 @@ import { findStudents } from '@/parts/student-search';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Screen } from '@/ui/Screen';
 
-/** An IEP that was archived early keeps its printed end date. */
-function wasInForce(
-  { id, startDate, endDate, archivedAt }: Iep,
-  { entries }: StudentRecord,
-  range: DateRange,
-) {
-  if (startDate > range.to || endDate < range.from) return false;
-  if (archivedAt === null || localDateOf(new Date(archivedAt)) >= range.from) return true;
-  return entries.some(({ iepId, sessionDate }) => iepId === id && isWithin(sessionDate, range));
+/** An IEP stays in force until it is archived, whether that is before or after its printed end date. */
+function wasInForce(iep: Iep, { entries }: StudentRecord, range: DateRange): boolean {
+  if (iep.startDate > range.to) return false;
+  if (iep.archivedAt === null) return true;
+  return (
+    earliest(iep.endDate, localDateOf(new Date(iep.archivedAt))) >= range.from ||
+    entries.some(({ iepId, sessionDate }) => iepId === iep.id && isWithin(sessionDate, range))
+  );
 }
 
 /** The students whom the user reports on for these dates, by name. */

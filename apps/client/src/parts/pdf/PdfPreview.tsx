@@ -7,7 +7,7 @@ const TYPING_PAUSE_MS = 300;
 
 /** The PDF as a form stands, remade after each pause in typing. It cannot be saved from here. */
 export function PdfPreview({ make }: { make: () => Promise<{ bytes: Uint8Array }> }) {
-  const { outcome } = usePrepared(make, TYPING_PAUSE_MS);
+  const outcome = usePrepared(make, TYPING_PAUSE_MS);
   return (
     <View role="region" aria-label="Preview" style={{ flex: 1 }}>
       {!outcome && <Loading label="Preparing the preview" />}

@@ -1,4 +1,5 @@
 import {
+  formatDate,
   formatDateOfInstant,
   formatDateRange,
   LANGUAGE_LABELS,
@@ -24,7 +25,7 @@ import { CardList } from '@/ui/CardList';
 import { Card, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/status';
+import { EmptyState, Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { space, useLayout } from '@/ui/theme';
 import { withPeriod, type PeriodProps } from '../periods';
@@ -51,7 +52,8 @@ function StudentRow({ record, state, range }: StudentState & { range: DateRange 
         gradeOf(student),
         language !== 'en' && LANGUAGE_LABELS[language],
         issued &&
-          `${state === 'issued' ? 'Issued' : 'Another version issued'} ${formatDateOfInstant(issued.issuedAt)}`,
+          state !== 'issued' &&
+          `Another version was issued on ${formatDateOfInstant(issued.issuedAt)}`,
       )}
       trailing={<StateBadge state={state} />}
     />
@@ -99,6 +101,11 @@ function Period({ name, range, students }: PeriodProps) {
         {summary}
       </Text>
       <ProgressBar label="Confirmed" done={confirmed} total={students.length} />
+      {range.to > context.preparedOn && (
+        <Notice
+          message={`This period runs until ${formatDate(range.to)}. A report needs confirming again if its data changes before then.`}
+        />
+      )}
       {unconfirmed > 0 && (
         <Row wrap gap="md">
           <Text variant="small" color="muted" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>

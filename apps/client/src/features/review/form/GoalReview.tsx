@@ -1,5 +1,5 @@
 import { formatDate, goalTitle, outlookReason, ROLE_LABELS, type GoalComment, type Plan } from '@iep/domain';
-import type { ReportDraft } from '@iep/report';
+import type { GoalDraft } from '@iep/report';
 import { memo } from 'react';
 import { OutlookBadge } from '@/parts/badges';
 import { joinDetails } from '@/parts/student-labels';
@@ -49,13 +49,7 @@ function Comments({ review, comments }: { review: ReviewWork; comments: GoalComm
   );
 }
 
-export function GoalReview({
-  review,
-  drafted,
-}: {
-  review: ReviewWork;
-  drafted: ReportDraft['goals'][number];
-}) {
+export function GoalReview({ review, drafted }: { review: ReviewWork; drafted: GoalDraft }) {
   const { record, choices } = review;
   const { goal, progress, comments } = drafted;
   const choice = goalChoice(choices, goal.id);

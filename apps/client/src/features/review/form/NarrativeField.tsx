@@ -1,5 +1,5 @@
 import { goalTitle } from '@iep/domain';
-import type { ReportDraft } from '@iep/report';
+import type { GoalDraft } from '@iep/report';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/status';
@@ -13,7 +13,7 @@ const LEFT_AS_TYPED = {
 };
 
 interface NarrativeFieldProps {
-  drafted: ReportDraft['goals'][number];
+  drafted: GoalDraft;
   choice: GoalChoice;
   changeSinceTyping: keyof typeof LEFT_AS_TYPED | null;
   onChange: (narrative: string | null) => void;

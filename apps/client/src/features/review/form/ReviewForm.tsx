@@ -1,3 +1,4 @@
+import { formatDateRange } from '@iep/domain';
 import { orNull } from '@/forms/typed-values';
 import { BreakEvidenceChoice, LanguageChoice } from '@/parts/report-choices';
 import { Button } from '@/ui/Button';
@@ -5,6 +6,7 @@ import { Checkbox } from '@/ui/form/Checkbox';
 import { Card, Column, Row } from '@/ui/layout';
 import { ScreenBody } from '@/ui/Screen';
 import { Notice } from '@/ui/status';
+import { Text } from '@/ui/Text';
 import { StateBadge } from '../StateBadge';
 import { notesProblem } from '../work/choices';
 import type { ReviewWork } from '../work/useReview';
@@ -17,7 +19,10 @@ export function ReviewForm({ review }: { review: ReviewWork }) {
   const discard = useDiscardEdits(review);
   return (
     <ScreenBody width="form">
-      <Row>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Text variant="small" color="muted">
+          {formatDateRange(choices)}
+        </Text>
         <StateBadge state={state} />
       </Row>
       <ReviewNotices review={review} />

@@ -1,5 +1,5 @@
 import { goalTitle, namesOf, REPORT_STATUS_LABELS, type Reporting, type ReportStatus } from '@iep/domain';
-import { statusLabel, statusWarning, type ReportDraft } from '@iep/report';
+import { statusLabel, statusWarning, type GoalDraft } from '@iep/report';
 import { useId } from 'react';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/form/Field';
@@ -8,7 +8,7 @@ import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/status';
 
 interface StatusFieldProps {
-  drafted: ReportDraft['goals'][number];
+  drafted: GoalDraft;
   reporting: Reporting;
   /** Null takes the drafted one. */
   chosen: ReportStatus | null;

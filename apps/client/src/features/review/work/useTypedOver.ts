@@ -1,5 +1,5 @@
 import type { Language, StudentRecord } from '@iep/domain';
-import type { ReportDraft, ReviewChoices } from '@iep/report';
+import type { GoalDraft, ReportDraft, ReviewChoices } from '@iep/report';
 import { useDraft, useDrafts } from '@/data';
 import { goalChoice, storedReview } from './choices';
 import { hasDataChanged } from './review-state';
@@ -16,7 +16,7 @@ export function useTypedOver(record: StudentRecord, choices: ReviewChoices, draf
   const { language } = choices;
   const wasOvertaken = hasDataChanged(record, storedReview(record, choices));
 
-  function typedOver({ goal, narrative }: ReportDraft['goals'][number]) {
+  function typedOver({ goal, narrative }: GoalDraft) {
     if (goalChoice(choices, goal.id).narrative === null) return { language, narrative };
     return kept?.[goal.id] ?? { language, narrative: wasOvertaken ? null : narrative };
   }
@@ -29,7 +29,7 @@ export function useTypedOver(record: StudentRecord, choices: ReviewChoices, draf
   }
 
   return {
-    changeSinceTyping(drafted: ReportDraft['goals'][number]): 'language' | 'data' | null {
+    changeSinceTyping(drafted: GoalDraft): 'language' | 'data' | null {
       const basis = typedOver(drafted);
       if (basis.language !== language) return 'language';
       return basis.narrative === drafted.narrative ? null : 'data';
