@@ -1,8 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const SERVER_TESTS = 'apps/server/src/**/*.test.ts';
-const NEED_NO_DATABASE =
-  'apps/server/src/{commands/report,demo/caseload,demo/stories/,suggestions/engine/,suggestions/templates/}*.test.ts';
+const NEED_NO_DATABASE = 'apps/server/src/{commands/report,demo/caseload,demo/stories/}*.test.ts';
 
 export default defineConfig({
   test: {

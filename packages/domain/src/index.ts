@@ -64,3 +64,4 @@ export * from './vocabulary';
 export type { Trend } from './analysis/trend';
 export { FOUR_POINT_LABELS, type FourPoints } from './analysis/four-points';
 export * from './wording/read-wording';
+export * from './wording/missing-parts';

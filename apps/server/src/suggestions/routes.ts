@@ -16,7 +16,7 @@ export interface Suggestions {
 
 const BUILT_IN: Suggestions = {
   // The templates are loaded when first asked for, so that the server starts without them.
-  source: async (request) => (await import('./engine')).suggestObjectives(request),
+  source: async (request) => (await import('@iep/suggestions')).suggestObjectives(request),
   timeoutMs: SUGGESTION_TIMEOUT_MS,
 };
 

@@ -4,7 +4,7 @@ import { pattern } from './numbers';
 /** Beginnings of words. Those before the bar name the area by themselves, and those after it only suggest it. */
 const CUES: Record<Exclude<Area, 'other'>, string> = {
   reading:
-    'reads?\\b,reading (?:fluen|compre|rate),decod,sight word,wcpm,cwpm,phonem,rhym,main idea,letter[ -]sound,cvc|reading,passage,text\\b,stor[yi],blend,letters,infer,comprehen,retell',
+    'reads?\\b,reading (?:fluen|compre|rate),decod,sight word,wcpm,cwpm,phonem,rhym,main idea,letter[ -](?:sound|name),cvc|reading,passage,text\\b,stor[yi],blend,letters,infer,comprehen,retell',
   writing:
     'essay,paragraph,spell,punctuat,capitaliz,word sequences,writing (?:rubric|prompt|sample),compose|writ,sentence,edit',
   math: 'math,word problem,equation,multipl[iy],subtract,addition\\b,fraction,divi[ds],numeral,dcpm,digit,place value,decimal|solv,count,add\\b,number,coins,graph,tell time',
@@ -33,11 +33,14 @@ const AREAS = namesOf(CUES).map((area) => ({
 
 /** The area that the words point to most, with what the student does counting double. Null in a tie. */
 export function areaIn(text: string, behavior: string): Area | null {
-  const task = behavior.replace(/\b(?:during|as measured|instead of|when|after)\b.*/, '');
-  const weigh = (cue: RegExp) => new Set(text.match(cue)).size + 2 * new Set(task.match(cue)).size;
+  // "During math" is where a goal is worked on, whatever its area.
+  const [whole = '', task = ''] = [text, behavior].map((words) =>
+    words.replace(/\b(?:during|as measured|after (?!reading))[^,]*/g, ''),
+  );
+  const weigh = (cue: RegExp) => new Set(whole.match(cue)).size + 2 * new Set(task.match(cue)).size;
   const [first, second] = AREAS.map(({ area, cues }) => ({
     area,
     weight: cues.reduce((sum, cue, place) => sum + weigh(cue) * (place === 0 ? 3 : 1), 0),
   })).sort((a, b) => b.weight - a.weight);
-  return first && second && first.weight >= 3 && first.weight > second.weight ? first.area : null;
+  return first && second && first.weight > 3 && first.weight > second.weight ? first.area : null;
 }

@@ -1,7 +1,9 @@
 import { MEASURES } from '../measures';
 import type { Direction } from '../vocabulary';
 import type { Level } from './levels';
-import { follows } from './mentions';
+import { follows, mentionsIn, type Mention } from './mentions';
+import { asTime } from './times';
+import { behaviorIn, goalWords, levelWords } from './words';
 
 export const LESSENS = /^(?:\w+ly )?(?:reduce|decrease|lower|limit|eliminate|shorten)s?\b/i;
 const GROWS = /^(?:\w+ly )?(?:increase|improve|extend)s?\b/;
@@ -14,7 +16,7 @@ export function directionOfVerb(behavior: string): Direction | null {
 }
 
 /** Only words that bear on the level count: in "80% with no more than 2 prompts", the ceiling is a condition. */
-export function directionSaid({ mention }: Pick<Level, 'mention'>, behavior: string): Direction | null {
+function directionSaid(mention: Mention, behavior: string): Direction | null {
   if (mention.direction) return mention.direction;
   if (/^ (?:accura|correct|words correct|wcpm)/.test(mention.after)) return 'increase';
   // In "reduce hitting by asking for a break in 80% of chances", the level belongs to the asking.
@@ -22,10 +24,21 @@ export function directionSaid({ mention }: Pick<Level, 'mention'>, behavior: str
   return directionOfVerb(behavior);
 }
 
+/** What a goal's words say of a target that is already known. */
+export function directionInWords(goalText: string, target: number): Direction | null {
+  const text = levelWords(goalWords(goalText));
+  const behavior = behaviorIn(text);
+  const said = mentionsIn(text)
+    .filter(({ value, after }) => value === target || asTime(value, after)?.value === target)
+    .map((mention) => directionSaid(mention, behavior));
+  const [only = null, other] = new Set((said.length ? said : [directionOfVerb(behavior)]).filter(Boolean));
+  return other ? null : only;
+}
+
 /** Where nothing is said, more of a skill is better. More of a problem behavior is never assumed. */
 export function directionOfLevel(level: Level, behavior: string): Direction | null {
   if (level.value === 0) return 'decrease';
-  const said = directionSaid(level, behavior);
+  const said = directionSaid(level.mention, behavior);
   if (said) return said;
   if (level.measure === 'latency') return 'decrease';
   const { risesByNature, bounded } = MEASURES[level.measure ?? 'rating_1_4'];

@@ -34,13 +34,13 @@ const PER_PERIOD =
   /^(?: [a-z-]+){0,5}? (?:per \w|(?:an?|each|every) (?:school )?(?:day|week|month|class|lesson|period|session|recess)\b|daily|weekly)/;
 const THINGS =
   /^(?: (?!(?:in|on|at|to|of|for|from|with|without|and|or|per|an?|the|each|that|when|while|during|across|over|about|by|within|using|before|after|as|aloud|\w+ly)\b)[a-z][a-z-]*){1,4}/;
-const FLUENCY: Partial<Record<string, string>> = {
-  wcpm: 'words correct per minute',
-  cwpm: 'words correct per minute',
-  wpm: 'words per minute',
-  dcpm: 'digits correct per minute',
-  lcpm: 'letters correct per minute',
-};
+const FLUENCY = new Map([
+  ['wcpm', 'words correct per minute'],
+  ['cwpm', 'words correct per minute'],
+  ['wpm', 'words per minute'],
+  ['dcpm', 'digits correct per minute'],
+  ['lcpm', 'letters correct per minute'],
+]);
 const RUBRIC_SIZE = pattern(
   `\\b(?:([01]) ?(?:-|–|to) ?(\\d\\d?)|(${NUMBER}))(?:[ -](?:point|pt))?(?<=\\d|t) (?:[\\w-]+ ){0,3}(?:rubric|scale)|(?:rubric|scale) (?:of |from |\\()([01]) ?(?:-|–|to) ?(\\d\\d?)`,
 );
@@ -109,10 +109,12 @@ export function levelOf(mention: Mention, text: string): Level | null {
       (follows(/\b(?:begin|start|initiat|respond|compl[iy]|follow|return)\w*\b/, mention, 120) &&
         direction === 'decrease') ||
       (follows(/\bwithin $/, mention) && /^ (?:of|after)\b/.test(time.after));
-    return level(isDelay ? 'latency' : 'duration', RANK.amount, time.value);
+    // In "name each within 3 seconds in 9 of 10 trials", the time only says when a trial is correct.
+    const isLimit = !isDelay && follows(/\bwithin $/, mention);
+    return level(isDelay ? 'latency' : 'duration', isLimit ? RANK.bounded : RANK.amount, time.value);
   }
 
-  const fluency = FLUENCY[/^ (\w+)/.exec(after)?.[1] ?? ''];
+  const fluency = FLUENCY.get(/^ (\w+)/.exec(after)?.[1] ?? '');
   if (fluency) return level('number', RANK.score, value, fluency);
   const counted = countedIn(after);
   const things = THINGS.exec(after)?.[0].trim() ?? '';
@@ -131,7 +133,9 @@ export function levelOf(mention: Mention, text: string): Level | null {
     return level('frequency', direction === 'decrease' && !isHelp ? RANK.score : RANK.count, count);
   }
   const unit = things || (THINGS.exec(after.replace(/^ or \w+/, ''))?.[0].trim() ?? '');
-  if (!unit) return null;
+  const isSize = /^(?:step|digit|syllable|point|inch|piece|paragraph|sentence|grade) /.test(unit);
+  if (!unit || isSize || (!direction && (value === 1 || follows(/\b(?:with|using|on|from) $/, mention))))
+    return null;
   const isAmount =
     /^(?:feet|ft|yards|meters|inches)\b|\b(?:errors?|miscues?|sequences|digits correct)\b/.test(unit);
   return level(

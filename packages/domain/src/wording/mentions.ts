@@ -60,5 +60,7 @@ export const OCCASIONS = counting(
   'sessions?|days?|weeks?|months?|probes?|observations?|samples?|timings?|periods|classes|lessons|occasions?|assessments?|' +
     'collections?|data|measures|measurements|checks|quizzes|tests|charts|visits|meals|outings|shifts|mornings|quarters',
 );
-export const TRIES = counting('trials?|opportunit\\w+|opps?|attempts?|tries|times|situations|instances');
+export const TRIES = counting(
+  'trials?|opportunit\\w+|opps?|attempts?|tries|times|situations|instances|occurrences',
+);
 export const HELP = counting('(?:prompt|cue|reminder|redirection)s?');

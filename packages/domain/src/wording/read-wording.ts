@@ -32,30 +32,28 @@ const SETS_THE_SCENE =
 const isGain = (one: Mention) =>
   follows(/\b(?:increas|improv|reduc|decreas)\w+\b.* by (?:at least )?$/, one, 200);
 
-function likeliestTarget(mentions: Mention[], text: string): Level | undefined {
+/** The 90 of "increase fluency to 90" or "from 40 to 90". */
+const isDestination = (one: Mention) =>
+  follows(
+    /\b(?:(?:increas|improv|reduc|decreas)\w+|from)\b.*(?<! up| count) to (?:an? |at least |(?:no )?\w+ than |an? \w+ of )?$/,
+    one,
+    200,
+  );
+
+/** "80% (4 of 5 trials)" says one thing twice. */
+const isRestated = (one: Mention) =>
+  (follows(/% (?:\w+ )?\($/, one) && !countsOccasions(one)) || /^ (?:\w+ )?\(\d+%/.test(one.after);
+
+function likeliestTarget(mentions: Mention[], text: string, start?: Mention): Level | undefined {
   const willAt = text.search(WILL);
   const levels = mentions.flatMap((one) => {
     const isShare = one.isPercent || one.outOf !== null;
     const isCondition = one.before.length < willAt || follows(SETS_THE_SCENE, one, 80);
-    const level = countsOccasions(one) || (isCondition && !isShare) ? null : levelOf(one, text);
-    if (!level) return [];
-    const isDestination = follows(
-      /\b(?:(?:increas|improv|reduc|decreas)\w+|from)\b.*(?<! up) to (?:[a-z]+ ){0,4}$/,
-      one,
-      200,
-    );
-    return [
-      {
-        ...level,
-        rank:
-          level.rank +
-          (isDestination &&
-          level.rank !== RANK.help &&
-          follows(/ to (?:an? |at least |no more than |\w+ than |an average of )?$/, one)
-            ? RANK.score
-            : 0),
-      },
-    ];
+    if (countsOccasions(one) || (isCondition && !isShare)) return [];
+    if (!isDestination(one)) return levelOf(one, text) ?? [];
+    // In "from 6 times a day to 2", the second number borrows the first's unit.
+    const level = levelOf(one, text) ?? (start && levelOf({ ...one, after: start.after }, text));
+    return level ? { ...level, rank: level.rank + RANK.score } : [];
   });
   return levels.sort((a, b) => b.rank - a.rank)[0];
 }
@@ -71,15 +69,10 @@ export function readGoalWording(goalText: string): GoalReading {
   const likeliest = likeliestTarget(
     mentions.filter((one) => one !== gain),
     text,
+    start,
   );
   const found = gain && (likeliest?.rank ?? 0) <= RANK.score ? undefined : likeliest;
-  // "80% (4 of 5 trials)" says one thing twice.
-  const others = mentions.filter(
-    (one) =>
-      one !== found?.mention &&
-      !(follows(/% (?:\w+ )?\($/, one) && !countsOccasions(one)) &&
-      !/^ (?:\w+ )?\(\d+%/.test(one.after),
-  );
+  const others = mentions.filter((one) => one.before !== found?.mention.before && !isRestated(one));
   const mastery = masteryIn(others, text, HELP.test(found?.mention.after ?? ''));
   const reading: GoalReading = {
     area: areaIn(text, behavior),
@@ -94,13 +87,14 @@ export function readGoalWording(goalText: string): GoalReading {
 
   // A bare number, as in "reads 20 words", may be the size of the task.
   const level = found?.rank === RANK.plain && !mastery && !start ? undefined : found;
-  if (!level || (level.measure && levelProblem(level.measure, level.value))) {
-    const isDoneOrNot = mastery !== null && !gain && !found && reading.direction === null;
+  if (!level || levelProblem(level.measure ?? 'number', level.value)) {
+    const isDoneOrNot =
+      mastery !== null && !gain && !found && !text.includes('%') && reading.direction === null;
     return isDoneOrNot ? { ...reading, measure: 'yes_no', direction: 'increase', target: 1 } : reading;
   }
   const { measure, value: target } = level;
   const stated = start ? baselineAs(measure ?? 'number', start) : null;
-  const baseline = stated !== null && measure && levelProblem(measure, stated) ? null : stated;
+  const baseline = stated !== null && levelProblem(measure ?? 'number', stated) ? null : stated;
   const byNumbers =
     baseline === null || baseline === target ? null : target < baseline ? 'decrease' : 'increase';
   const unit = level.unit && level.unit.length <= LONGEST_UNIT ? level.unit : null;

@@ -64,6 +64,7 @@ export const BEHAVIOR: SkillArea = {
         `${LESS} > elope|elopement|out of seat|leave _ seat|leave _ area|leave _ room|leave _ classroom|run away`,
       ],
       task: 'During class activities, the student will stay in the assigned area',
+      criterion: 'in 90% of observed intervals for 5 consecutive days',
       leadUps: [
         'During a short favorite activity in a clearly marked space, the student will stay until a timer sounds',
         'During a short work task{mode}, the student will stay in the area or ask to leave it',
@@ -81,6 +82,7 @@ export const BEHAVIOR: SkillArea = {
         `${LESS} > aggression|aggressive|hitting|kicking|biting|pushing|throwing|property destruction`,
       ],
       task: 'During the school day, the student will keep hands, feet and objects safe',
+      criterion: 'with no more than 1 incident per day for 10 consecutive days',
       leadUps: [
         'During a calm role-play, the student will show a safe way to get space, help or attention',
         'During a short structured activity beside an adult, the student will keep hands, feet and objects safe',
@@ -143,6 +145,7 @@ export const BEHAVIOR: SkillArea = {
       ],
       unless: 'eye contact|joint attention',
       task: 'During independent work, the student will stay on task',
+      criterion: 'for 10 minutes in 4 of 5 observations',
       leadUps: [
         'Given a brief, familiar task with a clear end, the student will keep working until it is done',
         'Given a task split into short parts, the student will finish one part before pausing',
@@ -160,6 +163,7 @@ export const BEHAVIOR: SkillArea = {
       ],
       unless: 'recipe|written|job|supervisor|map|gps|concept',
       task: 'Given a direction from an adult, the student will begin to follow it',
+      criterion: 'within 30 seconds in 4 of 5 observations',
       leadUps: [
         'During a favorite activity, given a simple direction, the student will begin to follow it',
         'Given a direction with a choice of two ways to do it, the student will choose one and begin',

@@ -1,7 +1,7 @@
 import { formatNumber, MEASURES, trialsPercent, type Direction, type SuggestionRequest } from '@iep/domain';
+import { LESSENS } from '@iep/domain/wording';
 import type { ScoredBy } from '../templates/skill';
 import { agreeing } from './grammar';
-import { LESSENS } from './levels';
 import { perTime, spokenTime } from './times';
 
 export interface Scoring {

@@ -54,6 +54,7 @@ export const SOCIAL: SkillArea = {
       name: 'Joining peers',
       cues: ['initiate|join|invite|approach > play|peer|game|interaction|classmate', 'ask > to play|to join'],
       task: 'During free time, the student will join or invite a peer',
+      criterion: 'at least 2 times per day on 4 of 5 days',
       leadUps: [
         'During a role-play with an adult{mode}, the student will show one way to join an activity',
         'During a planned activity with a familiar peer{mode}, the student will invite the peer to take part',

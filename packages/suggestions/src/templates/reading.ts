@@ -155,6 +155,7 @@ export const READING: SkillArea = {
       unless:
         'type|typing|keyboarding|answer|question|math|silently|comprehension|summarize|identify|stutter|written',
       task: 'Given {passage}, the student will read aloud smoothly',
+      criterion: 'at 90 words correct per minute on 3 consecutive probes',
       leadUps: [
         'Given phrases taken from {passage}, the student will read each phrase smoothly',
         'Given {passage} marked into phrases, the student will read aloud along with an adult, pausing at the marks',

@@ -1,8 +1,9 @@
 import { MEASURES, type SuggestionRequest } from '@iep/domain';
+import { LESSENS } from '@iep/domain/wording';
 import { consistencyIn, withCriterion } from './criterion';
 import { capitalized, mended } from './grammar';
 import { partOf, type Scoring } from './level-phrase';
-import { courseOf, LESSENS, STEP_COUNT } from './levels';
+import { courseOf, STEP_COUNT } from './levels';
 import { matchSkill } from './match-skill';
 import { readGoal } from './read-goal';
 import { statedLevel } from './stated-level';

@@ -41,6 +41,7 @@ export const WRITING: SkillArea = {
         `${WRITE} > essay|multi paragraph|multiparagraph|research paper|three paragraph|five paragraph|3 paragraph|5 paragraph`,
       ],
       task: 'Given a writing prompt, the student will write an essay with an introduction, a body and a conclusion',
+      criterion: 'scoring at least 3 on a 4-point rubric in 4 of 5 samples',
       leadUps: [
         'Given a prompt and an outline form, the student will write a thesis and list the points that support it',
         'Given a completed outline, the student will write an introduction and one body paragraph that follow it',
@@ -54,6 +55,7 @@ export const WRITING: SkillArea = {
       name: 'Opinion writing',
       cues: [`${WRITE} > opinion|persuasive|argument|argumentative|claim`],
       task: 'Given a question with two sides, the student will write an opinion supported by reasons',
+      criterion: 'scoring at least 3 on a 4-point rubric in 4 of 5 samples',
       leadUps: [
         'Given a question and a sentence frame, the student will write a sentence that states an opinion',
         'Given a question and a planner, the student will write an opinion and one reason for it',
@@ -68,6 +70,7 @@ export const WRITING: SkillArea = {
       cues: [`${WRITE} > narrative|story`],
       unless: 'retell|story problem|oral|orally|sentence',
       task: 'Given a story prompt, the student will write a narrative with a beginning, a middle and an end',
+      criterion: 'scoring at least 3 on a 4-point rubric in 4 of 5 samples',
       leadUps: [
         'Given three pictures in order, the student will write a sentence for each',
         'Given a story planner, the student will write who is in the story, where it happens and what happens first',
@@ -81,6 +84,7 @@ export const WRITING: SkillArea = {
       name: 'Paragraphs',
       cues: [`${WRITE} > paragraph`],
       task: 'Given a topic, the student will write a paragraph with a topic sentence, details and a closing',
+      criterion: 'scoring at least 3 on a 4-point rubric in 4 of 5 samples',
       leadUps: [
         'Given a topic and a list of details, the student will write a topic sentence that fits them',
         'Given a topic sentence, the student will write two detail sentences that stay on the topic',
@@ -129,6 +133,7 @@ export const WRITING: SkillArea = {
         'write|produce|increase|improve > word sequence|total words written|words written|writing fluency|cws',
       ],
       task: 'Given a story starter and time to plan, the student will write connected sentences until time is called',
+      criterion: 'with at least 30 correct word sequences in 4 of 5 samples',
       leadUps: [
         'Given a picture and a word bank, the student will write one sentence about it without stopping',
         'Given a familiar topic and three key words, the student will write a sentence for each word',

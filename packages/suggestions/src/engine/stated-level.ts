@@ -1,14 +1,20 @@
 import { MEASURES, trialsPercent, type Measure, type SuggestionRequest } from '@iep/domain';
-import { NUMBER, pattern, readNumber } from './grammar';
-import { follows, mentionsIn, type Mention, type StatedLevel } from './mentions';
-import { asRate, asTime, baselineSeconds, inPlaceOfCount, likeliest } from './times';
-
-const OCCASIONS =
-  /^ (?:[\w-]+ ){0,2}(?:sessions|days|weeks|probes|observations|samples|timings|periods|occasions|months|data)\b/i;
-const HELP = /^ (?:[\w-]+ ){0,2}(?:prompt|cue|reminder|redirection)s?\b/i;
-const BASELINE = pattern(
-  `\\b(?:from|baseline|currently)\\b[a-z :=]{0,24}?(${NUMBER})(?:(?: (?:out )?of |/)(${NUMBER}))?`,
-);
+import {
+  asTime,
+  baselineAs,
+  follows,
+  HELP,
+  isBaseline,
+  isScore,
+  mentionsIn,
+  NUMBER,
+  OCCASIONS,
+  pattern,
+  readNumber,
+  TRIES,
+  type Mention,
+} from '@iep/domain/wording';
+import { asRate, inPlaceOfCount, likeliest } from './times';
 
 function shareIn(mentions: Mention[], { target, direction }: SuggestionRequest): Mention | undefined {
   const percents = mentions.filter(
@@ -36,15 +42,7 @@ function shareIn(mentions: Mention[], { target, direction }: SuggestionRequest):
 }
 
 function ratingIn(mentions: Mention[], highest: number): Mention | undefined {
-  const found = mentions.find(
-    (one) =>
-      !one.isPercent &&
-      one.value <= highest &&
-      !OCCASIONS.test(one.after) &&
-      !/^ (?:\w+ )?(?:trials|opportunities|times)\b|^-(?:point|to|\d)/i.test(one.after) &&
-      (follows(/\b(?:scor\w+|rating|rated|earn\w*|level)(?: of)?(?: at least)?(?: an?)? $/i, one) ||
-        /^(?: points)?(?: or \w+)? on (?:[\w’'-]+ ){1,4}(?:rubric|scale)/i.test(one.after)),
-  );
+  const found = mentions.find((one) => one.value <= highest && isScore(one));
   return found?.outOf ? { ...found, outOf: null, after: ` of ${found.outOf}${found.after}` } : found;
 }
 
@@ -65,7 +63,7 @@ function amountIn(mentions: Mention[], { target, unit, measure }: SuggestionRequ
     if (one.isPercent || follows(/\b(?:by|grade|level) $/i, one)) return 0;
     if (OCCASIONS.test(one.after) && !hasUnit)
       return one.value === target && /^ \w+ (?:per|a|each) /.test(one.after) ? 2 : 0;
-    if (one.outOf && /^ (?:\w+ )?(?:trials|opportunities|times|attempts)/i.test(one.after)) return 0;
+    if (one.outOf && TRIES.test(one.after)) return 0;
     if (hasUnit) return one.value === target ? 6 : 4;
     if (one.after.startsWith('-')) return 0;
     if (one.value === target) return one.direction ? 5 : HELP.test(one.after) ? 1 : 3;
@@ -82,12 +80,9 @@ function amountIn(mentions: Mention[], { target, unit, measure }: SuggestionRequ
   return { ...found, value: found.value - (isOneLess ? 1 : 0) };
 }
 
-export function statedLevel(text: string, request: SuggestionRequest): StatedLevel | null {
-  const mentions = mentionsIn(text).filter(
-    (one) =>
-      !follows(/\b(?:from|baseline|currently)\b(?:(?! to )[a-z :=]){0,20}$/i, one) ||
-      (!/^[^,]{0,50}? to |^\W*$/.test(one.after) && !follows(/baseline|currently/i, one)),
-  );
+/** Where the goal's words give the level of a known measure, so that a step's level can be written there. */
+export function statedLevel(text: string, request: SuggestionRequest): Mention | null {
+  const mentions = mentionsIn(text).filter((one) => !isBaseline(one));
   const { kind, max, perMinutes = 1 } = MEASURES[request.measure];
   switch (kind) {
     case 'trials':
@@ -118,21 +113,8 @@ export function statedLevel(text: string, request: SuggestionRequest): StatedLev
 }
 
 export function statedBaseline(text: string, measure: Measure): number | null {
-  const found = BASELINE.exec(text);
-  if (!found?.[1]) return null;
-  const after = text.slice(found.index + found[0].length);
-  const isClear = !/^from/i.test(found[0]) || /baseline/i.test(found[0]) || /^[^,]{0,50}? to /.test(after);
-  if (!isClear) return null;
-  const [value, whole] = [readNumber(found[1]), found[2] ? readNumber(found[2]) : 0];
-  const { kind, hasTrials, inSeconds, perMinutes } = MEASURES[measure];
-  if (inSeconds) return baselineSeconds(value, after);
-  // In "from 6 to 2 times in 20 minutes", the first number borrows the second's time.
-  if (perMinutes)
-    return (
-      asRate(value, after.replace(/^(?: [a-z-]+){0,2} to [a-z ]*[\d.]+/i, ''), perMinutes)?.value ?? null
-    );
-  if (!hasTrials && kind !== 'percent') return after.startsWith('%') ? null : value;
-  return whole ? trialsPercent(value, whole) : after.startsWith('%') ? value : null;
+  const found = mentionsIn(text).find(isBaseline);
+  return found ? baselineAs(measure, found) : null;
 }
 
 export const GAIN = pattern(

@@ -1,8 +1,8 @@
 import { formatNumber, MEASURES } from '@iep/domain';
-import { agreeing, joinedAtArticle, mended, NUMBER, pattern } from './grammar';
+import { NUMBER, pattern, type Mention } from '@iep/domain/wording';
+import { agreeing, joinedAtArticle, mended } from './grammar';
 import { levelPhrase, shareOf, type Scoring } from './level-phrase';
 import { isShare } from './levels';
-import type { StatedLevel } from './mentions';
 import { GAIN, statedLevel } from './stated-level';
 import { perTime, spokenTime } from './times';
 
@@ -20,7 +20,7 @@ const FROM_BASELINE =
   /(?<=^(?:\w+ly )?(?:increase|improve|reduce|decrease)\b.*) from [^,]{1,60}?(?= to (?:\w+ ){0,3}$)/;
 
 /** The words before a level, without the year's baseline, and with a ceiling where lower is better. */
-function leadingUpTo({ before, direction }: StatedLevel, level: number, scoring: Scoring): string {
+function leadingUpTo({ before, direction }: Mention, level: number, scoring: Scoring): string {
   // A score equal to the target meets it, which "fewer than 3" would deny.
   const words = before.replace(FROM_BASELINE, '').replace(/\b(?:fewer|less) than $/i, 'no more than ');
   const needsCeiling = scoring.direction === 'decrease' && direction === null && level > 0;
@@ -28,7 +28,7 @@ function leadingUpTo({ before, direction }: StatedLevel, level: number, scoring:
 }
 
 /** The goal's words with another level in place of its own. */
-function restated(stated: StatedLevel, level: number, scoring: Scoring): string {
+function restated(stated: Mention, level: number, scoring: Scoring): string {
   const { after, outOf } = stated;
   const before = leadingUpTo(stated, level, scoring);
   const written = formatNumber(level);

@@ -1,16 +1,3 @@
-const NUMBER_WORDS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
-  fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);
-
-/** Pattern source for a number in digits or, up to twenty, in words. */
-export const NUMBER = `(?:\\d{1,7}(?:,\\d{3}){0,2}(?:\\.\\d{1,6})?|(?:${NUMBER_WORDS.join('|')})\\b)`;
-
-export function readNumber(written: string): number {
-  const index = NUMBER_WORDS.indexOf(written.toLowerCase());
-  return index < 0 ? Number(written.replaceAll(',', '')) : index;
-}
-
-export const pattern = (source: string, flags = 'i') => new RegExp(source, flags);
-
 export const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Leaves acronyms such as "AAC" alone. */

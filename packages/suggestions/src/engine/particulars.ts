@@ -14,7 +14,11 @@ const OPERATIONS = {
   division: /\bdivi(?:de|ding|sion)\b/i,
 };
 
-const listed = (items: string[]) => new Intl.ListFormat('en-US').format([...new Set(items)].slice(0, 6));
+// Hermes has no Intl.ListFormat.
+function listed(items: string[]): string {
+  const few = [...new Set(items)].slice(0, 6);
+  return few.length < 3 ? few.join(' and ') : `${few.slice(0, -1).join(', ')}, and ${few.at(-1)}`;
+}
 
 function soundIn(text: string): string {
   const sounds = listed(

@@ -1,20 +1,6 @@
 import { countOf } from '@iep/domain';
-import { NUMBER, pattern, readNumber } from './grammar';
-import { follows, type Mention } from './mentions';
+import { countedIn, follows, PER_OCCASION, type Mention } from '@iep/domain/wording';
 
-const UNIT = '(sec(?:ond)?|min(?:ute)?|hour|hr)s?\\b';
-const TIME = pattern(`^(?: consecutive| continuous| full)? ${UNIT}(?:,?(?: and)? (${NUMBER}) ${UNIT})?`);
-/** In "from 2 to 10 minutes", the first number borrows the second's unit. */
-const SHARED_UNIT = pattern(`^ to (?:[a-z]+ ){0,3}${NUMBER} ${UNIT}`);
-const PER_TIME = pattern(
-  `^((?: [a-z-]+){0,4}?)(?:/| (?:per|an?|each|every|in|during)(?: an?| each| every)? )(?:(${NUMBER})[ -])?${UNIT}` +
-    '(?: (?:period|lesson|session|observation|block)s?\\b)?',
-);
-
-const PER_OCCASION =
-  /^((?: [a-z-]+){0,4}?) (?:per|an?|each) (?:class(?: period)?|day|lesson|session|period|observation)\b/;
-
-const secondsPer = (unit: string) => (/^s/i.test(unit) ? 1 : /^m/i.test(unit) ? 60 : 3600);
 const rounded = (value: number) => Number(value.toFixed(6));
 
 /** "2 minutes 30 seconds", where the app's "2 min 30 sec" would not read as a sentence. */
@@ -28,30 +14,17 @@ export function spokenTime(total: number): string {
   return parts.filter(Boolean).join(' ');
 }
 
-/** An amount as seconds, by the unit that follows it, and the words that are left. */
-export function asTime(amount: number, after: string): { value: number; after: string } | null {
-  const [found, unit, more, moreUnit = ''] = TIME.exec(after) ?? [];
-  if (!found || !unit) return null;
-  const value = amount * secondsPer(unit) + (more ? readNumber(more) * secondsPer(moreUnit) : 0);
-  return { value: rounded(value), after: after.slice(found.length) };
-}
-
-export function baselineSeconds(amount: number, after: string): number | null {
-  const unit = SHARED_UNIT.exec(after)?.[1];
-  return unit ? rounded(amount * secondsPer(unit)) : (asTime(amount, after)?.value ?? null);
-}
-
 /** "2 times in 20 minutes" as 6 "times per hour". */
 export function asRate(
   amount: number,
   after: string,
   perMinutes: number,
 ): { value: number; after: string } | null {
-  const [found, things, span = '1', unit] = PER_TIME.exec(after) ?? [];
-  if (!found || !unit || readNumber(span) === 0) return null;
+  const counted = countedIn(after);
+  if (!counted) return null;
   return {
-    value: Number(((amount * 60 * perMinutes) / (readNumber(span) * secondsPer(unit))).toFixed(2)),
-    after: `${things || ' times'} ${perTime(perMinutes)}${after.slice(found.length)}`,
+    value: Number(((amount * 60 * perMinutes) / counted.seconds).toFixed(2)),
+    after: `${counted.things || ' times'} ${perTime(perMinutes)}${counted.after}`,
   };
 }
 

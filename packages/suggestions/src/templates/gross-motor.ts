@@ -26,6 +26,7 @@ export const GROSS_MOTOR: SkillArea = {
         'stand|balance|maintain > one foot|one leg|single leg|each foot|each leg|single limb|standing balance',
       ],
       task: 'Given a clear, level space, the student will balance on one foot',
+      criterion: 'for 10 seconds in 4 of 5 sessions',
       leadUps: [
         'Given a stable support to hold, the student will shift weight and lift one foot',
         'Given a low block, the student will stand steadily with one foot resting on it',
@@ -98,6 +99,7 @@ export const GROSS_MOTOR: SkillArea = {
       name: 'Sitting posture',
       cues: ['sit|maintain|demonstrate > upright|posture|postural|trunk control|head control|unsupported'],
       task: 'During a seated activity, the student will sit upright',
+      criterion: 'for 10 minutes in 4 of 5 sessions',
       leadUps: [
         'Given supportive seating and help getting positioned, the student will stay upright for a brief favorite activity',
         'Given supportive seating, the student will reach for an item and return to upright',

@@ -6,8 +6,8 @@ import {
   type MeasureKind,
   type SuggestionRequest,
 } from '@iep/domain';
+import { LESSENS, type Mention } from '@iep/domain/wording';
 import type { GoalWords } from './read-goal';
-import type { StatedLevel } from './mentions';
 import { statedBaseline, statedGain, statedLevel } from './stated-level';
 
 export const STEP_COUNT = 4;
@@ -39,10 +39,9 @@ function defaultTarget(measure: Measure, direction: Direction): number {
 }
 
 export const isShare = (measure: Measure) => MEASURES[measure].hasTrials ?? measure === 'percent';
-export const LESSENS = /^(?:\w+ly )?(?:reduce|decrease|lower|limit|eliminate)\b/i;
 const AVOIDS = /^(?:not|refrain|avoid)\b|\b(?:no|zero) (?:instances|incidents)\b/i;
 
-function directionIn(goal: GoalWords, request: SuggestionRequest, stated: StatedLevel | null): Direction {
+function directionIn(goal: GoalWords, request: SuggestionRequest, stated: Mention | null): Direction {
   const behavior = goal.behavior ?? '';
   if (request.measure === 'yes_no') return request.target === 0 ? 'decrease' : 'increase';
   if (stated && /\bby $/.test(stated.before)) return 'increase';
@@ -89,7 +88,7 @@ function spacingFor(measure: Measure, baseline: number, target: number, outOf: n
 }
 
 /** The request's numbers come first, then those in the text, then defaults. */
-export function courseOf(goal: GoalWords, request: SuggestionRequest, own: StatedLevel | null): Course {
+export function courseOf(goal: GoalWords, request: SuggestionRequest, own: Mention | null): Course {
   const { measure } = request;
   const { min, max, valueNames, wholeScores, perMinutes } = MEASURES[measure];
   const inRange = (level: number) => Math.min(max, Math.max(min, level));

@@ -76,6 +76,7 @@ export const MATH: SkillArea = {
         `${SOLVE}|write|recall|state|say|demonstrate > math fact|addition fact|subtraction fact|multiplication fact|division fact|basic fact|fact fluency|digit _ minute|times table`,
       ],
       task: 'Given a sheet of {operation} facts, the student will write the answers',
+      criterion: 'at 30 digits correct per minute on 3 consecutive probes',
       leadUps: [
         'Given one set of related {operation} facts and a visual model, the student will give each answer',
         'Given flash cards that mix a few new {operation} facts with known ones, the student will give each answer',

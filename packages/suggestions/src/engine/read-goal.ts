@@ -1,5 +1,5 @@
-import { GOAL_TEXT_LIMIT, plainText } from '@iep/domain';
-import { mended, NUMBER, pattern, uncapitalized } from './grammar';
+import { goalWords, pattern, TIME_FRAME, WILL } from '@iep/domain/wording';
+import { mended, uncapitalized } from './grammar';
 import { asCommand } from './verbs';
 
 /** A goal's sentence taken apart: "{condition}, the student will {behavior}". */
@@ -14,23 +14,14 @@ export interface GoalWords {
 const LONGEST_CONDITION = 220;
 const LONGEST_BEHAVIOR = 480;
 
-const MONTH =
-  '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:[a-z]{0,6}(?:ry|ch|il|ust|ber)|e|y)?\\b\\.?';
-const DATE = `(?:${MONTH}(?: \\d{1,2}(?:st|nd|rd|th)?\\b)?(?:,? (?:of )?\\d{4})?|\\d{1,2}[/-]\\d{1,4}(?:[/-]\\d{2,4})?|20\\d\\d)`;
-const PERIOD =
-  "(?:(?:the student['’]s|the|this|his|her|their|next|current|annual|school|academic|IEP|first|second|third|fourth|\\d[\\w/-]*|grading|marking|reporting|review) ){0,5}(?:IEP(?: (?:year|period|cycle|term|date|meeting|review))?|year|review(?: date)?|quarter|semester|trimester|grade|(?<=(?:grading|marking|reporting) )period)\\b";
 /** An objective has its own due date, and its level is a step, so the goal's date and baseline are left out. */
 const NOT_FOR_OBJECTIVES = [
-  `\\b(?:by|before) (?:the end of )?(?:${DATE}|${PERIOD})`,
-  `\\b(?:over|during) the (?:course|duration) of ${PERIOD}`,
-  `(?:^|\\bwith)(?:in|over) (?:${NUMBER}|an?|the next(?: ${NUMBER})?) (?:\\w+ )?(?:weeks|months|years?)\\b`,
-  `\\b(?:with)?in (?:${NUMBER} instructional weeks|(?:one|1) (?:\\w+ )?year)`,
+  TIME_FRAME.source,
   '\\bas (?:measured|documented|recorded|observed|assessed|determined) (?:by|on|in|through|with)\\b(?:(?! will ).)*$',
   '\\((?:current|baseline|from|up from|down from|CCSS)[^)]{0,80}\\)',
   ',? (?:(?:up|down|improving|increasing|decreasing) from|from a baseline of|baseline\\b)(?:(?! to \\w)[^,;]){0,60}(?=[,;]|$)',
 ].map((source) => pattern(source, 'gi'));
 
-const WILL = /\b(?:will|shall|should|is going to|is expected to)\b,?(?: be able to\b| learn to\b)?:?/i;
 const SUBJECT = /(?:\bthe )?\b(?:student|child|learner)\b(?!['’])|\b(?:s?he|they)\b/gi;
 const OPENS_A_CONDITION =
   /^(?:\w+(?:ing|ed)|given|shown|told|when|whenever|after|before|in|on|at|with|without|within|while|upon|across|throughout|for|from|if|once|as|each|every|over|under|instead|rather|to)\b/i;
@@ -83,12 +74,7 @@ function partsOf(sentence: string): [condition: string, behavior: string | null]
 }
 
 export function readGoal(goalText: string): GoalWords {
-  const plain = plainText(goalText)
-    .slice(0, 2 * GOAL_TEXT_LIMIT)
-    .replace(/\s+/g, ' ')
-    .replace(/(\d) ?(?:percent\b|%)/gi, '$1%')
-    .replace(/\bw\/(?!o) ?/gi, 'with ')
-    .trim();
+  const plain = goalWords(goalText);
   const text = /[a-z]/.test(plain.replace(/the student/gi, '')) ? plain : plain.toLowerCase();
   const [condition, behavior] = partsOf(sentenceOf(text));
   return {

@@ -1,4 +1,5 @@
-import { agreeing, joinedAtArticle, mended, NUMBER, pattern, readNumber } from './grammar';
+import { NUMBER, pattern, readNumber } from '@iep/domain/wording';
+import { agreeing, joinedAtArticle, mended } from './grammar';
 
 const HELP =
   '(?:prompt(?:s|ing)?|cue(?:s|ing)?|reminders?|redirections?|models?|assistance|assist|help|supports?)';

@@ -13,6 +13,8 @@ export interface Skill {
   unless?: string;
   /** The skill at its usual level, for a goal that names nothing observable. */
   task: Sentence;
+  /** How the goal bank ends the task, where a share of trials would not measure it. */
+  criterion?: string;
   /** What comes before the skill, easiest first. `unless` lists words of goals that it would not lead to. */
   leadUps: (Sentence | { step: Sentence; unless: string })[];
   /** Help added to the goal's own task: more, then less. */

@@ -126,6 +126,7 @@ export const FINE_MOTOR: SkillArea = {
       name: 'Tying shoes',
       cues: ['tie > shoe|lace|shoelace|bow'],
       task: 'Given a shoe with laces, the student will tie a bow that holds',
+      criterion: 'completing 90% of the steps in 4 of 5 sessions',
       leadUps: [
         'Given a practice shoe with laces in two colors, the student will cross the laces and pull the first knot tight',
         'Given a practice shoe with the first knot tied, the student will make the loops and finish the bow',
@@ -158,6 +159,7 @@ export const FINE_MOTOR: SkillArea = {
         'improve|increase > typing|keyboarding',
       ],
       task: 'Given a keyboard and text to copy, the student will type the text',
+      criterion: 'at 15 words per minute on 3 consecutive probes',
       leadUps: [
         'Given a keyboard and letters named one at a time, the student will find and press each key',
         'Given a list of short words, the student will type each word',
