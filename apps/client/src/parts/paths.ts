@@ -19,7 +19,7 @@ export const paths = {
   /** Breaks have no ids, so one goes by its place in the calendar. */
   editBreak: (place: number) => `/calendar/edit?place=${place}`,
   holidays: '/calendar/holidays',
-    reports: '/reports',
+  reports: '/reports',
   reporting: '/reporting',
   newPeriod: '/reporting/new',
   newYearOfPeriods: '/reporting/year',
@@ -34,6 +34,7 @@ export const paths = {
   settings: '/settings',
   attention: '/attention',
   subscription: '/subscription',
+  import: '/import',
   help: '/help',
   deleteAccount: '/delete-account',
   join: '/invite',
@@ -69,7 +70,7 @@ export const paths = {
     `${student(studentId)}/review?from=${from}&to=${to}`,
   issuedReports: (studentId: string) => `${student(studentId)}/reports`,
   issuedReport: (studentId: string, reportId: string) => `${student(studentId)}/issued/${reportId}`,
-    newComment: (studentId: string, goalId: string, period?: DateRange) =>
+  newComment: (studentId: string, goalId: string, period?: DateRange) =>
     `${student(studentId)}/comments/new?goalId=${goalId}${period ? `&from=${period.from}&to=${period.to}` : ''}`,
   editComment: (studentId: string, commentId: string) => `${student(studentId)}/comments/${commentId}`,
   inviteFamily: (studentId: string) => `${student(studentId)}/invite-family`,
