@@ -17,6 +17,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -26,6 +27,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Delete from 'lucide-react-native/icons/delete';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import HouseHeart from 'lucide-react-native/icons/house-heart';
@@ -36,6 +38,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
+import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -55,6 +58,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Upload from 'lucide-react-native/icons/upload';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -102,9 +106,11 @@ const ICONS = {
   noData: CircleDashed,
   offline: CloudOff,
   password: KeyRound,
+  paste: ClipboardPaste,
   pending: CloudUpload,
   play: Play,
   print: Printer,
+  private: Lock,
   qr: QrCode,
   removeMember: UserMinus,
   report: FileText,
@@ -114,6 +120,7 @@ const ICONS = {
   search: Search,
   settings: Settings,
   share: Share,
+  sheet: FileSpreadsheet,
   signOut: LogOut,
   stop: CircleStop,
   subscription: CreditCard,
@@ -125,6 +132,7 @@ const ICONS = {
   undo: Undo2,
   up: ArrowUp,
   update: RefreshCw,
+  upload: Upload,
   web: Globe,
   zoomIn: ZoomIn,
   zoomOut: ZoomOut,
