@@ -33,6 +33,7 @@ export * from './schemas/fields';
 export * from './schemas/goal-input';
 export * from './schemas/iep-input';
 export * from './schemas/link';
+export * from './schemas/package';
 export * from './schemas/planner';
 export * from './schemas/record';
 export * from './schemas/replies';
