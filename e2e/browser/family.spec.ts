@@ -57,6 +57,11 @@ test('an issued report stays byte for byte the same after entries and goals chan
   await teacher.press('Large text');
   await teacher.see('Score: 70% (7 of 10)');
   await expectAccessible(teacher);
+
+  await teacher.press(/^Manage the report/);
+  await teacher.press('Start a corrected report');
+  await expect(teacher.page).toHaveURL(new RegExp(`/review\\?from=${SPRING.from}&to=${SPRING.to}$`));
+  await teacher.see(/^Spells 30 words/);
 });
 
 test('a parent sees a correction in place of the first report, and no withdrawn one', async ({
@@ -202,6 +207,22 @@ test('a Spanish device joins in Spanish, keeps a change of language, and deletes
   await teacher.page.reload();
   await teacher.see('Invite family');
   await teacher.notSee(parent.email);
+});
+
+test('a parent who signed in with another address can change it, and keeps the invite', async ({
+  newPerson,
+}) => {
+  const [teacher, parent] = [await teacherOfSam({ newPerson }), await newPerson()];
+  const other = await newPerson();
+  await parent.page.goto(familyAddress(await inviteFamily(teacher, parent)));
+  await signUp({ ...parent, email: other.email, emailedCode: other.emailedCode }, 'Maya Kim');
+  await parent.press('Accept invite');
+  await parent.see(new RegExp(`^Check the 8-character code, and that it was sent to ${other.email}`));
+  await parent.press('Use a different address');
+  await parent.see('Your child’s progress reports');
+  await signUp(parent, 'Maya Kim');
+  await parent.press('Accept invite');
+  await parent.see('Sam K.');
 });
 
 test('a teacher who is also a parent keeps their caseload, and reaches the reports from Settings', async ({

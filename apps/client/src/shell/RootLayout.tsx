@@ -22,6 +22,15 @@ const WithoutAccount = () => (
   </View>
 );
 
+function SignIn({ isForFamily }: { isForFamily: boolean }) {
+  const [worksInSchool, setWorksInSchool] = useState(false);
+  return isForFamily && !worksInSchool ? (
+    <FamilySignInScreen onWorksInSchool={() => setWorksInSchool(true)} />
+  ) : (
+    <SignInScreen />
+  );
+}
+
 /** Sign-in takes the place of the screens and leaves the address alone, so that a link survives it. */
 function Gate() {
   const session = useSession();
@@ -30,16 +39,25 @@ function Gate() {
   const [isParent, setIsParent] = useState(false);
   if (session.status === 'signed-in' && isParent !== (session.account.family === 'only'))
     setIsParent(!isParent);
-  const isForFamily = isParent || pathname.startsWith(paths.family);
+  // So does a family invite, for a parent who first signed in with the wrong address.
+  const [openInvite, setOpenInvite] = useState<string | null>(null);
+  const isForFamily = isParent || openInvite !== null || pathname.startsWith(paths.family);
   const [sawSignIn, setSawSignIn] = useState(false);
   if (session.status === 'signed-out' && !sawSignIn) setSawSignIn(true);
   if (pathname === paths.link) return <WithoutAccount />;
   if (session.status === 'starting') return <Loading label="Opening IEP Tracker" />;
   if (session.status === 'failed')
     return <WholeScreenState icon="alert" title="IEP Tracker can’t start" message={session.message} />;
-  if (session.status === 'signed-out') return isForFamily ? <FamilySignInScreen /> : <SignInScreen />;
+  if (session.status === 'signed-out') return <SignIn isForFamily={isForFamily} />;
   if (session.account.displayName === null) return isForFamily ? <FamilyWelcomeScreen /> : <WelcomeScreen />;
-  return <Workspace key={session.account.id} justSignedIn={sawSignIn} />;
+  return (
+    <Workspace
+      key={session.account.id}
+      justSignedIn={sawSignIn}
+      openInvite={openInvite}
+      onInviteChange={setOpenInvite}
+    />
+  );
 }
 
 export function RootLayout() {

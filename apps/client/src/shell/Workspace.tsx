@@ -13,8 +13,15 @@ import { SubscriptionBanner } from './SubscriptionBanner';
 import { SyncBanners } from './SyncBanners';
 import { LessonBanner } from './LessonBanner';
 
+interface WorkspaceProps {
+  justSignedIn: boolean;
+  /** The address of the family invite that is open, or was at the last sign-out. */
+  openInvite: string | null;
+  onInviteChange: (address: string | null) => void;
+}
+
 /** Everything that a signed-in person sees. */
-export function Workspace({ justSignedIn }: { justSignedIn: boolean }) {
+export function Workspace({ justSignedIn, openInvite, onInviteChange }: WorkspaceProps) {
   const router = useRouter();
   const pathname = usePathname();
   // The address outlives a sign-out, and would greet the next person with the last one's way out.
@@ -24,8 +31,14 @@ export function Workspace({ justSignedIn }: { justSignedIn: boolean }) {
   useEffect(() => {
     if (startsAfresh) router.dismissTo(paths.caseload);
   }, [startsAfresh, router]);
+  const [resumedInvite] = useState(openInvite);
+  useEffect(() => {
+    if (resumedInvite) router.replace(resumedInvite);
+  }, [resumedInvite, router]);
+  const isAtInvite = pathname.startsWith(paths.familyJoin);
+  useEffect(() => onInviteChange(isAtInvite ? pathname : null), [isAtInvite, pathname, onInviteChange]);
   const { wide } = useLayout();
-  const isStaff = !useFamilySpace().isFamilyOnly && !pathname.startsWith(paths.familyJoin);
+  const isStaff = !useFamilySpace().isFamilyOnly && !isAtInvite;
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
       {wide && isStaff && <Sidebar />}

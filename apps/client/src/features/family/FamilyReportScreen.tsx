@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { paths } from '@/parts/paths';
 import { DocumentViewer } from '@/parts/pdf/DocumentViewer';
 import { useIssuedFile } from '@/parts/pdf/useIssuedFile';
+import { unbrokenDates } from '@/parts/pdf/viewer-words';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { WholeScreenState } from '@/ui/status';
@@ -22,7 +23,7 @@ function Report() {
   const report = child?.reports.find(({ id }) => id === reportId);
   const screen = {
     title: child?.name ?? words.report,
-    subtitle: report ? datesOf(report, words) : '',
+    subtitle: report ? unbrokenDates(datesOf(report, words)) : '',
     parent: paths.family,
   };
   if (file.opened && report) {

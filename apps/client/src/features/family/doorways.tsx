@@ -1,7 +1,7 @@
 import { AcceptInviteInput, CodeRequest, ProfileInput } from '@iep/domain';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useState, type ComponentProps } from 'react';
-import { auth, useAccount, useActions } from '@/data';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { auth, useAccount, useActions, useCaseload } from '@/data';
 import { useTask } from '@/forms/useTask';
 import { sendCode, type SentCode } from '@/parts/account/CodeForm';
 import { Doorway } from '@/parts/Doorway';
@@ -15,24 +15,35 @@ import { LanguageSwitch } from './LanguageSwitch';
 import { Question } from './Question';
 import { TaskButton } from './TaskButton';
 
-function FamilyDoorway({ children, ...doorway }: ComponentProps<typeof Doorway>) {
+function FamilyDoorway({
+  children,
+  beside,
+  ...doorway
+}: ComponentProps<typeof Doorway> & { beside?: ReactNode }) {
   return (
     <InLanguage>
       <Doorway {...doorway}>
         {children}
-        <Row style={{ justifyContent: 'center' }}>
+        <Row wrap style={{ justifyContent: 'center' }}>
+          {' '}
           <LanguageSwitch />
+          {beside}
         </Row>
       </Doorway>
     </InLanguage>
   );
 }
 
-export function FamilySignInScreen() {
+export function FamilySignInScreen({ onWorksInSchool }: { onWorksInSchool: () => void }) {
   const words = useWords();
   const [sent, setSent] = useState<SentCode | null>(null);
   return (
-    <FamilyDoorway title={words.signInTitle} message={words.signInMessage} footnote={words.free}>
+    <FamilyDoorway
+      title={words.signInTitle}
+      message={words.signInMessage}
+      footnote={words.free}
+      beside={!sent && <Button kind="plain" label={words.worksInSchool} onPress={onWorksInSchool} />}
+    >
       {sent ? (
         <>
           <CodeStep sent={sent} submitLabel={words.signIn} />
@@ -81,6 +92,8 @@ export function FamilyJoinScreen() {
   const { code } = useLocalSearchParams<{ code?: string }>();
   const { email, family } = useAccount();
   const { acceptInvite } = useActions();
+  // Signing out would take a teacher's drafts with it.
+  const hasStudents = useCaseload().records.length > 0;
   const signOut = useTask(auth.signOut);
   const showReports = () => router.dismissTo(paths.family);
   return (
@@ -88,7 +101,7 @@ export function FamilyJoinScreen() {
       <Question
         label={words.inviteCode}
         hint={words.inviteHint(email)}
-        refusal={words.badInvite}
+        refusal={words.badInvite(email)}
         submitLabel={words.accept}
         schema={AcceptInviteInput}
         defaultValue={code}
@@ -98,6 +111,8 @@ export function FamilyJoinScreen() {
       />
       {family ? (
         <Button label={words.seeReports} onPress={showReports} />
+      ) : hasStudents ? (
+        <Button label={words.notNow} href={paths.caseload} move="dismissTo" />
       ) : (
         <TaskButton task={signOut} kind="plain" label={words.otherAddress} />
       )}

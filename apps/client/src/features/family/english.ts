@@ -37,7 +37,9 @@ export const ENGLISH = {
   joinMessage: 'You will be able to read the progress reports that the school shares about your child.',
   inviteCode: 'Invite code',
   inviteHint: (email: string) => `It works only if it was sent to ${email}.`,
-  badInvite: `Check the ${INVITE_CODE_LENGTH}-character code. An invite works once, for the address it was sent to. If it has expired, ask the school for a new one.`,
+  badInvite: (email: string) =>
+    `Check the ${INVITE_CODE_LENGTH}-character code, and that it was sent to ${email}. If it has expired, ask the school for a new one.`,
+  notNow: 'Not now',
   accept: 'Accept invite',
   seeReports: 'See my reports',
 

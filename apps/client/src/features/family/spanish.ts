@@ -38,7 +38,9 @@ export const SPANISH: Words = {
   joinMessage: 'Podrá leer los informes de progreso que la escuela comparta sobre su hijo o hija.',
   inviteCode: 'Código de invitación',
   inviteHint: (email) => `Solo funciona si se envió a ${email}.`,
-  badInvite: `Revise el código de ${INVITE_CODE_LENGTH} caracteres. La invitación sirve una sola vez, y solo para la dirección que la recibió. Si ya venció, pida otra a la escuela.`,
+  badInvite: (email) =>
+    `Revise el código de ${INVITE_CODE_LENGTH} caracteres, y que se haya enviado a ${email}. Si ya venció, pida otro a la escuela.`,
+  notNow: 'Ahora no',
   accept: 'Aceptar invitación',
   seeReports: 'Ver mis informes',
 

@@ -4,6 +4,7 @@ import { DeadEnd } from '@/parts/DeadEnd';
 import { paths } from '@/parts/paths';
 import { DocumentViewer } from '@/parts/pdf/DocumentViewer';
 import { useIssuedFile } from '@/parts/pdf/useIssuedFile';
+import { unbrokenDates } from '@/parts/pdf/viewer-words';
 import { useStudentLabel } from '@/parts/student-labels';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
@@ -38,7 +39,7 @@ function Viewer({ record, report }: ReportProps) {
   const { opened, failure, retry } = useIssuedFile(studentId, report.id);
   const screen = {
     title: useStudentLabel(record.student),
-    subtitle: formatDateRange(report),
+    subtitle: unbrokenDates(formatDateRange(report)),
     parent: paths.issuedReports(studentId),
   };
   const stands = report.status === 'issued';

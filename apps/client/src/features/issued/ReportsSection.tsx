@@ -12,10 +12,10 @@ import { ReportRow } from './ReportRow';
 import { SectionHeading } from './SectionHeading';
 
 function describeReaders(plan: Plan): string {
-  if (!canEditStudent(plan)) return 'Invited family can read the ones that stand.';
+  if (!canEditStudent(plan)) return 'Invited family can read them.';
   return plan.family.length === 0
     ? 'To let a parent read them here, invite them from Team.'
-    : `${countOf(plan.family.length, 'family member')} can read the ones that stand.`;
+    : `${countOf(plan.family.length, 'family member')} can read them, unless superseded or withdrawn.`;
 }
 
 function IssuedReports({ record }: RecordProps) {

@@ -6,6 +6,7 @@ import {
   type Plan,
   type ReportingPeriod,
 } from '@iep/domain';
+import { standingReports } from '@/parts/issuing';
 
 /** How long after a period's end its reports are usually still being written. */
 const WRITING_DAYS = 28;
@@ -14,8 +15,7 @@ const WRITING_DAYS = 28;
 export const begunPeriods = ({ reporting }: Plan, today: CalendarDate): ReportingPeriod[] =>
   reporting.periods.filter(({ from }) => from <= today).reverse();
 
-export const isIssued = ({ reports }: Plan, period: DateRange): boolean =>
-  reports.some(({ status, from, to }) => status === 'issued' && from === period.from && to === period.to);
+export const isIssued = (plan: Plan, period: DateRange): boolean => standingReports(plan, period).length > 0;
 
 /** The period whose report comes next: one that has just ended and is not issued yet, or else the current one. */
 export function periodInHand(plan: Plan, today: CalendarDate): ReportingPeriod | undefined {

@@ -20,3 +20,6 @@ export const VIEWER_WORDS = {
 };
 
 export type ViewerWords = typeof VIEWER_WORDS.en;
+
+/** A range of dates that wraps only at its dash, for the viewer's narrow header. */
+export const unbrokenDates = (range: string) => range.replace(/([^–]) /g, '$1\u00a0');

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useAccount } from '@/data';
 import { useToday } from '@/parts/useToday';
 import type { RecordProps } from '@/parts/withRecord';
-import { Select } from '@/ui/form/Select';
+import { LabeledSelect } from '@/ui/form/Select';
 import { Column, RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/status';
@@ -41,7 +41,7 @@ export function CommentList({ record }: RecordProps) {
       />
       {periods.length > 0 && (
         <Column gap="xs">
-          <Select label="Reporting period" options={options} value={chosen} onChange={setAsked} />
+          <LabeledSelect label="Reporting period" options={options} value={chosen} onChange={setAsked} />
           <Text variant="small" color="muted">
             {period ? formatDateRange(period) : 'These go into any report whose dates include theirs.'}
           </Text>

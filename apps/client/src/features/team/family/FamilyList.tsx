@@ -15,6 +15,7 @@ import { InviteRow } from '../InviteRow';
 
 function ParentRow({ record: { student }, parent }: RecordProps & { parent: Plan['family'][number] }) {
   const toast = useToast();
+  const { wide } = useLayout();
   const { removeFamily } = useActions();
   const [removing, setRemoving] = useState(false);
   const name = parent.displayName ?? parent.email;
@@ -27,6 +28,8 @@ function ParentRow({ record: { student }, parent }: RecordProps & { parent: Plan
         trailing={
           <Button
             kind="plain"
+            icon="removeMember"
+            iconOnly={!wide}
             label="Remove"
             aria-label={`Remove ${name}`}
             onPress={() => setRemoving(true)}

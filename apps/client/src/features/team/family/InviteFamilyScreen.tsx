@@ -1,4 +1,4 @@
-import { canEditStudent, countOf, InviteInput } from '@iep/domain';
+import { canEditStudent, InviteInput } from '@iep/domain';
 import { FormScreen } from '@/forms/FormScreen';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { DeadEnd } from '@/parts/DeadEnd';
@@ -51,7 +51,7 @@ function InviteFamilyForm({ record }: RecordProps) {
       </Card>
       <Card title="What they will see" gap="md">
         <Point seen>
-          {`Every report that you issue for ${name}, with all that is printed in it${standing > 0 ? `, including the ${countOf(standing, 'report')} issued so far` : ''}.`}
+          {`Every report that you issue for ${name}, with all that is printed in it${standing > 0 ? `, including the ${standing === 1 ? 'one' : standing} issued so far` : ''}.`}
         </Point>
         <Point>No drafts, and no withdrawn or superseded reports.</Point>
         <Point>No goals, entries, notes or comments beyond what a report prints, and no other student.</Point>

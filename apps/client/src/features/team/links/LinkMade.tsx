@@ -11,7 +11,7 @@ import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/Toast';
 import { DoneScreen } from '../DoneScreen';
-import { QrCode } from './QrCode';
+import { QrCode } from '@/ui/QrCode';
 
 export interface MadeLink {
   label: string;
