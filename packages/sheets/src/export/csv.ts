@@ -56,8 +56,10 @@ const COLUMNS: Column[] = [
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+export const csvText = (rows: unknown[][]): string => `${BYTE_ORDER_MARK}${Papa.unparse(rows)}\r\n`;
+
 /** One row an entry, in the layout that `readSheet` reads. */
 export function caseloadCsv(records: StudentRecord[]): string {
   const rows = records.flatMap(rowsOf).map((row) => COLUMNS.map((column) => row[column] ?? ''));
-  return `${BYTE_ORDER_MARK}${Papa.unparse([COLUMNS.map(headingOf), ...rows])}\r\n`;
+  return csvText([COLUMNS.map(headingOf), ...rows]);
 }
