@@ -16,7 +16,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { space, useLayout } from '@/ui/theme';
 import { studentsOfPeriod } from './periods';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { useTally } from './tally';
 
 interface PeriodRowProps {

@@ -1,7 +1,7 @@
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { ProgressBar } from '../ProgressBar';
+import { ProgressBar } from '@/ui/ProgressBar';
 
 interface BatchProgressProps {
   /** Such as "Issuing". */

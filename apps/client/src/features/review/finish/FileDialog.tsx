@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { BatchProgress } from './BatchProgress';
 import { makePrintable, makeZip, type FileOrder } from './caseload-files';
-import { useBatch } from './useBatch';
+import { useBatch } from '@/forms/useBatch';
 
 const KINDS = {
   zip: { title: 'ZIP of reports', make: makeZip, holds: 'with one PDF for each student', save: 'Save ZIP' },

@@ -10,7 +10,7 @@ import { messageOf } from '@/ui/Toast';
 import { issuableOf } from '../work/review-state';
 import { BatchProgress } from './BatchProgress';
 import type { ConfirmedReport } from './caseload-files';
-import { useBatch } from './useBatch';
+import { useBatch } from '@/forms/useBatch';
 
 interface IssueAllDialogProps {
   /** Confirmed and not yet issued, as things stand now. */

@@ -29,7 +29,7 @@ import { EmptyState, Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { space, useLayout } from '@/ui/theme';
 import { withPeriod, type PeriodProps } from '../periods';
-import { ProgressBar } from '../ProgressBar';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { StateBadge } from '../StateBadge';
 import { useTally, type StudentState } from '../tally';
 import { storedReview } from '../work/choices';

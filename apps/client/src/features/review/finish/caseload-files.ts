@@ -4,7 +4,7 @@ import { reportFile } from '@/parts/report-file';
 import type { OutputFile } from '@/platform/files';
 import { renderPrintable, zipFiles } from '@/platform/report-pdf';
 import { messageOf } from '@/ui/Toast';
-import type { BatchControls } from './useBatch';
+import type { BatchControls } from '@/forms/useBatch';
 
 export interface ConfirmedReport {
   name: string;

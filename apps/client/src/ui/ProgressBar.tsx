@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space, useColors } from '@/ui/theme';
+import { radius, space, useColors } from './theme';
 
 export function ProgressBar({ label, done, total }: { label: string; done: number; total: number }) {
   const { sunken, accent } = useColors();
