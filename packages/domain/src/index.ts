@@ -32,6 +32,7 @@ export * from './schemas/feedback';
 export * from './schemas/fields';
 export * from './schemas/goal-input';
 export * from './schemas/iep-input';
+export * from './schemas/import-input';
 export * from './schemas/link';
 export * from './schemas/package';
 export * from './schemas/planner';

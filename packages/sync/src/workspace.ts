@@ -1,6 +1,7 @@
 import { ACCOUNT_HEADER, type EntryInput } from '@iep/domain';
 import { accountActions } from './actions/account';
 import { createBilling } from './actions/billing';
+import { importActions } from './actions/imports';
 import { createOnline } from './actions/online';
 import { plannerActions } from './actions/planner';
 import { reportActions } from './actions/reports';
@@ -102,6 +103,7 @@ export function createWorkspace(device: Device, owner: Owner) {
       ...studentActions(online, async () => owner.isFamilyOnly() && showAccount()),
       ...teamActions(online, owner.userId, showAccount),
       ...reportActions(online, send),
+      ...importActions(online, send, cache, showAccount),
       ...plannerActions(online, owner.userId),
       /** All or nothing on disk, then sent in this order. */
       changeEntries,

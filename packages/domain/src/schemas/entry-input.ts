@@ -16,6 +16,7 @@ import {
   RequiredText,
   Version,
   WholeNumber,
+  type FieldProblem,
 } from './fields';
 
 export const MOST_MINUTES = 480;
@@ -48,63 +49,63 @@ const ObservedMinutes = v.pipe(
   v.maxValue(1440, observedMessage),
 );
 
-export const EntryInput = v.pipe(
-  Fields({
-    version: Version,
-    iepId: Id,
-    sessionId: Id,
-    goalId: Optional(Id),
-    objectiveId: Optional(Id),
-    measure: Optional(v.picklist(MEASURE_NAMES, 'This is not a measure.')),
-    sessionDate: DateField,
-    recordedAt: Instant,
-    correct: Optional(WholeNumber(0, MOST_ATTEMPTS)),
-    attempts: Optional(WholeNumber(0, MOST_ATTEMPTS)),
-    value: Optional(NumberField()),
-    marks: Optional(Marks),
-    steps: Optional(Steps),
-    count: Optional(WholeNumber(0, 100_000)),
-    observedMinutes: Optional(ObservedMinutes),
-    promptLevel: PromptLevelField,
-    sdiMinutes: v.optional(Minutes, 0),
-    serviceId: Optional(Id),
-    missedMinutes: v.optional(Minutes, 0),
-    makesUpId: Optional(Id),
-    accommodationIds: v.optional(
-      v.pipe(v.array(Id, 'Send a list.'), v.maxLength(100, 'Send at most 100.')),
-      [],
-    ),
-    missedReason: Optional(v.picklist(namesOf(MISSED_REASON_LABELS), 'Choose a reason.')),
-    note: EntryNote,
-  }),
-  fieldRules((entry) => {
-    const { goalId, measure, missedReason } = entry;
-    const hasScore = Object.values(scoreIn(entry)).some((part) => part !== null);
-    const needsGoal = hasScore || measure !== null || entry.objectiveId !== null;
-    if (goalId === null && needsGoal) return [{ field: 'goalId', message: 'Choose a goal.' }];
-    if (goalId !== null && measure === null)
-      return [{ field: 'measure', message: 'Name the goal’s measure.' }];
-    if (entry.makesUpId !== null && (entry.serviceId === null || missedReason !== null))
-      return [{ field: 'makesUpId', message: 'Only a held session of a service can make one up.' }];
-    const hasAccommodations = entry.accommodationIds.length > 0;
-    if (missedReason !== null) {
-      return [
-        hasScore && { field: 'missedReason', message: 'A missed session has no score.' },
-        entry.sdiMinutes > 0 && { field: 'sdiMinutes', message: 'A missed session has no minutes.' },
-        hasAccommodations && {
-          field: 'accommodationIds',
-          message: 'A missed session has no accommodations.',
-        },
-      ];
-    }
-    if (entry.missedMinutes > 0)
-      return [{ field: 'missedMinutes', message: 'Only a missed session has these.' }];
-    if (!hasScore && entry.sdiMinutes === 0 && entry.note === null && !hasAccommodations) {
-      return goalId === null
-        ? [{ field: 'sdiMinutes', message: 'Enter minutes or a note.' }]
-        : [{ field: 'value', message: 'Enter a score, minutes or a note.' }];
-    }
-    return [measure !== null && scoreProblem(measure, entry)];
-  }),
-);
-export type EntryInput = v.InferOutput<typeof EntryInput>;
+const EntryFields = Fields({
+  version: Version,
+  iepId: Id,
+  sessionId: Id,
+  goalId: Optional(Id),
+  objectiveId: Optional(Id),
+  measure: Optional(v.picklist(MEASURE_NAMES, 'This is not a measure.')),
+  sessionDate: DateField,
+  recordedAt: Instant,
+  correct: Optional(WholeNumber(0, MOST_ATTEMPTS)),
+  attempts: Optional(WholeNumber(0, MOST_ATTEMPTS)),
+  value: Optional(NumberField()),
+  marks: Optional(Marks),
+  steps: Optional(Steps),
+  count: Optional(WholeNumber(0, 100_000)),
+  observedMinutes: Optional(ObservedMinutes),
+  promptLevel: PromptLevelField,
+  sdiMinutes: v.optional(Minutes, 0),
+  serviceId: Optional(Id),
+  missedMinutes: v.optional(Minutes, 0),
+  makesUpId: Optional(Id),
+  accommodationIds: v.optional(
+    v.pipe(v.array(Id, 'Send a list.'), v.maxLength(100, 'Send at most 100.')),
+    [],
+  ),
+  missedReason: Optional(v.picklist(namesOf(MISSED_REASON_LABELS), 'Choose a reason.')),
+  note: EntryNote,
+});
+
+export function entryProblems(entry: EntryInput): (FieldProblem | null | false)[] {
+  const { goalId, measure, missedReason } = entry;
+  const hasScore = Object.values(scoreIn(entry)).some((part) => part !== null);
+  const needsGoal = hasScore || measure !== null || entry.objectiveId !== null;
+  if (goalId === null && needsGoal) return [{ field: 'goalId', message: 'Choose a goal.' }];
+  if (goalId !== null && measure === null) return [{ field: 'measure', message: 'Name the goal’s measure.' }];
+  if (entry.makesUpId !== null && (entry.serviceId === null || missedReason !== null))
+    return [{ field: 'makesUpId', message: 'Only a held session of a service can make one up.' }];
+  const hasAccommodations = entry.accommodationIds.length > 0;
+  if (missedReason !== null) {
+    return [
+      hasScore && { field: 'missedReason', message: 'A missed session has no score.' },
+      entry.sdiMinutes > 0 && { field: 'sdiMinutes', message: 'A missed session has no minutes.' },
+      hasAccommodations && {
+        field: 'accommodationIds',
+        message: 'A missed session has no accommodations.',
+      },
+    ];
+  }
+  if (entry.missedMinutes > 0)
+    return [{ field: 'missedMinutes', message: 'Only a missed session has these.' }];
+  if (!hasScore && entry.sdiMinutes === 0 && entry.note === null && !hasAccommodations) {
+    return goalId === null
+      ? [{ field: 'sdiMinutes', message: 'Enter minutes or a note.' }]
+      : [{ field: 'value', message: 'Enter a score, minutes or a note.' }];
+  }
+  return [measure !== null && scoreProblem(measure, entry)];
+}
+
+export const EntryInput = v.pipe(EntryFields, fieldRules(entryProblems));
+export type EntryInput = v.InferOutput<typeof EntryFields>;

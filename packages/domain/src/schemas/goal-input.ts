@@ -63,7 +63,7 @@ export const InstructionChangeInput = Fields({
 
 const Status = v.optional(v.picklist(namesOf(GOAL_STATUS_LABELS), 'Choose a status.'), 'active');
 
-const ObjectiveInput = Fields({
+export const ObjectiveInput = Fields({
   id: Id,
   text: ObjectiveText,
   baseline: Optional(NumberField()),
@@ -73,7 +73,11 @@ const ObjectiveInput = Fields({
   status: Status,
 });
 
-function levelProblems(measure: Measure, levels: Record<'baseline' | 'target', number | null>, prefix = '') {
+export function levelProblems(
+  measure: Measure,
+  levels: Record<'baseline' | 'target', number | null>,
+  prefix = '',
+) {
   return (['baseline', 'target'] as const).map((name) => {
     const level = levels[name];
     const message = level === null ? null : levelProblem(measure, level);

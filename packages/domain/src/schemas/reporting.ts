@@ -28,6 +28,8 @@ export const CommentSchema = v.object({
   /** Null once the author's account is deleted; the role stays. */
   authorId: maybeText,
   authorRole: v.picklist(namesOf(ROLE_LABELS)),
+  /** Who wrote it, when it came in a records package and so has the importer as its author. */
+  authorLabel: v.nullish(text),
   version: v.number(),
 });
 export type GoalComment = v.InferOutput<typeof CommentSchema>;

@@ -4,9 +4,12 @@ import {
   CaseloadReply,
   ChangesReply,
   CodeReply,
+  CorrectionsReply,
   DeletedReply,
   DoneReply,
   FamilyReply,
+  ImportedReply,
+  ImportsReply,
   InviteReply,
   LinkViewSchema,
   NewLinkReply,
@@ -17,6 +20,7 @@ import {
   StudentsReply,
   SUGGESTION_TIMEOUT_MS,
   SuggestionReply,
+  UndoneReply,
   VersionReply,
   type AcceptInviteInput,
   type AccommodationInput,
@@ -31,6 +35,7 @@ import {
   type GroupInput,
   type HandoverInput,
   type IepStatusInput,
+  type ImportRequest,
   type InviteInput,
   type IssueInput,
   type LinkEntryInput,
@@ -92,6 +97,9 @@ const MAIL_TIMEOUT = 30_000;
 /** A report may be several megabytes. */
 const FILE_TIMEOUT = 120_000;
 
+/** One student's years of entries, sent and stored in one go. */
+const IMPORT_TIMEOUT = 600_000;
+
 export const routes = {
   requestCode: (body: CodeRequest) => call('POST', 'auth/code', CodeReply, { body, timeout: MAIL_TIMEOUT }),
   signInWithCode: (body: CodeSignIn) => call('POST', 'auth/sign-in/code', SignInReply, { body }),
@@ -150,6 +158,12 @@ export const routes = {
   deleteAccommodation: (studentId: string, id: string) =>
     call('DELETE', `${student(studentId)}/accommodations/${id}`, deleted(id)),
 
+  importStudent: (id: string, studentId: string, body: ImportRequest) =>
+    call('PUT', `imports/${id}/${student(studentId)}`, ImportedReply, { body, timeout: IMPORT_TIMEOUT }),
+  imports: () => call('GET', 'imports', ImportsReply),
+  undoImport: (id: string, studentId: string) =>
+    call('DELETE', `imports/${id}/${student(studentId)}`, UndoneReply, { timeout: IMPORT_TIMEOUT }),
+
   planner: () => call('GET', 'planner', PlannerReply),
   saveGroup: (id: string, body: GroupInput) => call('PUT', `groups/${id}`, saved(id, body), { body }),
   deleteGroup: (id: string) => call('DELETE', `groups/${id}`, deleted(id)),
@@ -172,6 +186,8 @@ export const routes = {
     call('GET', `${student(studentId)}/reports/${encodeURIComponent(id)}`, ReportFileReply, {
       timeout: FILE_TIMEOUT,
     }),
+  corrections: (studentId: string) =>
+    call('GET', `${student(studentId)}/corrections`, CorrectionsReply, { timeout: FILE_TIMEOUT }),
   family: () => call('GET', 'family', FamilyReply),
   removeFamily: (studentId: string, id: string) =>
     call('DELETE', `${student(studentId)}/family/${id}`, deleted(id)),

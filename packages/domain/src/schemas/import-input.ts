@@ -1,0 +1,172 @@
+import * as v from 'valibot';
+import { MEASURE_NAMES } from '../measures';
+import { DIRECTION_LABELS, GRADES, namesOf, ROLE_LABELS } from '../vocabulary';
+import { EntryInput, entryProblems } from './entry-input';
+import {
+  DateField,
+  fieldRules,
+  Fields,
+  Id,
+  Instant,
+  NumberField,
+  Optional,
+  OptionalText,
+  RequiredText,
+  WholeNumber,
+} from './fields';
+import { GoalInput, levelProblems, ObjectiveInput } from './goal-input';
+import { CorrectionSchema } from './package';
+import { IssuedReportSchema } from './reporting';
+import { CommentInput, IssueInput, MOST_COMMENTS, MOST_REPORTS } from './reporting-input';
+import { AccommodationInput, ServiceInput } from './service-input';
+import { LastInitial, StudentInput } from './student-input';
+import { VoidInput } from './team';
+
+/** For one student in one import. */
+export const MOST_IMPORTED_ENTRIES = 200_000;
+
+const List = <Item extends v.GenericSchema>(item: Item, most: number, things: string) =>
+  v.optional(
+    v.pipe(v.array(item, 'Send a list.'), v.maxLength(most, `Import at most ${most} ${things} a student.`)),
+    [],
+  );
+
+const { firstName, school, externalId, note } = StudentInput.entries;
+const NewStudent = Fields({
+  firstName,
+  lastInitial: v.union([v.literal(''), LastInitial], 'Enter only the first letter of the last name.'),
+  grade: Optional(v.picklist(GRADES, 'Choose a grade.')),
+  school,
+  externalId,
+  note,
+});
+
+const NewIep = v.pipe(
+  Fields({
+    id: Id,
+    startDate: DateField,
+    endDate: DateField,
+    datesAssumed: v.boolean('Use true or false.'),
+    archivedAt: Optional(Instant),
+  }),
+  fieldRules(({ startDate, endDate }) => [
+    endDate <= startDate && { field: 'endDate', message: 'An IEP must end after it starts.' },
+  ]),
+);
+
+const { version, objectives, ...goalFields } = GoalInput.entries;
+const NewGoal = v.pipe(
+  Fields({
+    ...goalFields,
+    id: Id,
+    measure: Optional(goalFields.measure),
+    target: Optional(NumberField()),
+    direction: v.picklist(namesOf(DIRECTION_LABELS), 'Choose a direction.'),
+    carriedFromId: Optional(Id),
+  }),
+  fieldRules((goal) => (goal.measure ? levelProblems(goal.measure, goal) : [])),
+);
+
+const Author = {
+  authorRole: v.optional(v.picklist(namesOf(ROLE_LABELS), 'Choose a role.'), 'owner'),
+  authorLabel: OptionalText({ max: 200 }),
+};
+
+const NewEntry = v.pipe(
+  Fields({
+    ...EntryInput.entries,
+    ...Author,
+    id: Id,
+    voidReason: Optional(VoidInput.entries.reason),
+    /** Counts the file's entries that read the same, from 1, so that two identical rows stay two. */
+    occurrence: WholeNumber(1, 100_000_000),
+  }),
+  // A goal that has no measure yet can have minutes, notes and absences, as if there were no goal.
+  fieldRules((entry) => entryProblems(entry.measure ? entry : { ...entry, goalId: null, objectiveId: null })),
+);
+
+const { cursor, ...reportFields } = IssueInput.entries;
+const NewReport = v.pipe(
+  Fields({
+    ...reportFields,
+    id: Id,
+    issuedAt: Instant,
+    issuedBy: RequiredText({ max: 200 }, 'Say who issued this report.'),
+    status: IssuedReportSchema.entries.status,
+  }),
+  fieldRules(({ from, to }) => [
+    to < from && { field: 'to', message: 'A report can’t end before it starts.' },
+  ]),
+);
+
+/** What one import adds to one student. Its references name what is stored, or what it adds. */
+export const ImportInput = Fields({
+  /** A fingerprint of what the file says about this student, the same however often it is read. */
+  source: v.pipe(v.string('Send a fingerprint.'), v.regex(/^[\w-]{1,100}$/, 'Send a fingerprint.')),
+  /** Null adds to a student who exists. */
+  student: Optional(NewStudent),
+  /** How many goals that student had when this was planned. With any other number, new goals may be doubles. */
+  goalsSeen: v.optional(WholeNumber(0, 100_000), 0),
+  ieps: List(NewIep, 100, 'IEPs'),
+  /** Stored IEPs whose dates were only assumed. */
+  redatedIeps: List(NewIep, 1, 'changes of dates'),
+  goals: List(NewGoal, 2000, 'goals'),
+  /** Stored goals that had no measure. */
+  measuredGoals: List(
+    Fields({ id: Id, measure: v.picklist(MEASURE_NAMES, 'This is not a measure.'), unit: goalFields.unit }),
+    2000,
+    'measures',
+  ),
+  objectives: List(Fields({ ...ObjectiveInput.entries, goalId: Id }), 10_000, 'objectives'),
+  services: List(v.intersect([Fields({ id: Id }), ServiceInput]), 1000, 'services'),
+  accommodations: List(Fields({ ...AccommodationInput.entries, id: Id }), 2000, 'accommodations'),
+  entries: List(NewEntry, MOST_IMPORTED_ENTRIES, 'entries'),
+  comments: List(Fields({ ...CommentInput.entries, ...Author, id: Id }), MOST_COMMENTS, 'comments'),
+  corrections: List(CorrectionSchema, MOST_IMPORTED_ENTRIES, 'corrections'),
+  /** Newest first. */
+  reports: List(NewReport, MOST_REPORTS, 'reports'),
+});
+export type ImportInput = v.InferOutput<typeof ImportInput>;
+
+export const ImportRequest = Fields({
+  ...ImportInput.entries,
+  /** The file's name. */
+  label: OptionalText({ max: 300 }),
+  /** The students that the importer has seen, and so knows a new student not to be. */
+  seenStudentIds: List(Id, 20_000, 'ids'),
+});
+export type ImportRequest = v.InferOutput<typeof ImportRequest>;
+
+/** `id` is another student's when the same file has just added that one, as from a second tab. */
+export const ImportedReply = v.object({ id: v.string(), addedEntries: v.number() });
+export type ImportedReply = v.InferOutput<typeof ImportedReply>;
+
+const ImportSummarySchema = v.object({
+  id: v.string(),
+  /** Null once any of its students is deleted or handed over, since a file's name may hold a child's. */
+  label: v.nullable(v.string()),
+  importedAt: v.string(),
+  /** What it added. */
+  students: v.number(),
+  goals: v.number(),
+  entries: v.number(),
+  /** The students for whom it can still be undone. */
+  studentIds: v.array(v.string()),
+  isUndone: v.boolean(),
+});
+export type ImportSummary = v.InferOutput<typeof ImportSummarySchema>;
+
+/** Newest first. */
+export const ImportsReply = v.object({ imports: v.array(ImportSummarySchema) });
+
+/** What stayed, because people have changed it or built on it since. */
+export const UndoneReply = v.object({
+  id: v.string(),
+  name: v.string(),
+  keptStudent: v.boolean(),
+  keptGoals: v.number(),
+  keptEntries: v.number(),
+  /** IEPs, objectives, services, accommodations, comments and reports. */
+  keptOthers: v.number(),
+});
+export type UndoneReply = v.InferOutput<typeof UndoneReply>;

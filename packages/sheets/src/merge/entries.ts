@@ -1,0 +1,94 @@
+import { countOf, goalTitle, scoreProblem, type Entry } from '@iep/domain';
+import { authorLabelOf } from './authors';
+import type { GoalPlaces } from './goals';
+import { contentKey, pool } from './likeness';
+import { ARCHIVED_FIX, placeOn, type Homes, type Merge } from './merge';
+import { inMeasure } from './scales';
+import type { PartPlaces } from './services';
+
+/** Finds the stored entry that a found one is: by id, or else one that reads the same, each only once. */
+function twinFinder({ found, stored }: Merge, goals: GoalPlaces) {
+  const foundSubjects = new Map<string | null, string>([[null, '']]);
+  for (const [goalId, places] of goals) {
+    for (const { id, objectiveIds } of places) {
+      foundSubjects.set(id, goalId);
+      for (const [foundId, storedId] of objectiveIds) foundSubjects.set(storedId, foundId);
+    }
+  }
+  const foundIds = new Set(found.entries.map(({ id }) => id));
+  const byId = new Map(stored.entries.map((entry) => [entry.id, entry]));
+  const take = pool(
+    stored.entries.filter(({ id }) => !foundIds.has(id)),
+    (entry) => `${foundSubjects.get(entry.objectiveId ?? entry.goalId)}|${contentKey(entry)}`,
+  );
+  return (id: string, key: string) => byId.get(id) ?? take(key);
+}
+
+/** Returns how many are stored already. */
+export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, parts: PartPlaces): number {
+  const { found, input, problems, newId } = merge;
+  const twinOf = twinFinder(merge, goals);
+  const goalless = new Map(
+    [...homes].map(([id, list]) => [
+      id,
+      list.map((home) => ({ home, id: null, measure: null, objectiveIds: null })),
+    ]),
+  );
+  const [entryIds, sessionIds] = [new Map<string, string>(), new Map<string, string>()];
+  const occurrences = new Map<string, number>();
+  const added: (Entry & { occurrence: number })[] = [];
+  let [alreadyThere, archived] = [0, 0];
+
+  for (const read of found.entries) {
+    const places = (read.goalId ? goals.get(read.goalId) : goalless.get(read.iepId)) ?? [];
+    const place = placeOn<(typeof places)[number]>(read.sessionDate, places);
+    // Its IEP or goal has been named as a problem.
+    if (!place) continue;
+    const entry = inMeasure(read, place.measure);
+    const key = `${entry.objectiveId ?? entry.goalId ?? ''}|${contentKey(entry)}`;
+    const occurrence = (occurrences.get(key) ?? 0) + 1;
+    occurrences.set(key, occurrence);
+    const twin = twinOf(entry.id, key);
+    const misfit = entry !== read && entry.measure && scoreProblem(entry.measure, entry);
+    if (twin) {
+      alreadyThere++;
+      entryIds.set(entry.id, twin.id);
+      sessionIds.set(entry.sessionId, twin.sessionId);
+    } else if (place.home.isClosed) archived++;
+    else if (misfit) {
+      const goal = found.goals.find(({ id }) => id === entry.goalId);
+      problems.add(`Some scores don’t fit “${goal && goalTitle(goal)}” and are left out. ${misfit.message}`);
+    } else {
+      const objectiveId = place.objectiveIds?.get(entry.objectiveId ?? '') ?? null;
+      added.push({ ...entry, iepId: place.home.id, goalId: place.id, objectiveId, occurrence });
+    }
+  }
+  if (archived > 0)
+    problems.add(`Left out ${countOf(archived, 'entry', 'entries')} of an archived IEP. ${ARCHIVED_FIX}`);
+
+  // Ids order the entries of one moment, so the new ones are given out in order.
+  const ids = added.map(() => newId()).sort();
+  added.forEach((entry, index) => {
+    entryIds.set(entry.id, ids[index] ?? newId());
+    if (!sessionIds.has(entry.sessionId)) sessionIds.set(entry.sessionId, newId());
+  });
+  input.entries = added.map((entry) => {
+    const { authorId, linkId, ...fields } = entry;
+    const partId = (id: string | null) => {
+      const part = parts.get(id ?? '');
+      return part?.iepId === entry.iepId ? part.id : null;
+    };
+    return {
+      ...fields,
+      id: entryIds.get(entry.id) ?? newId(),
+      sessionId: sessionIds.get(entry.sessionId) ?? newId(),
+      serviceId: partId(entry.serviceId),
+      // The missed session may have been deleted, and this one is a make-up all the same.
+      makesUpId: entry.makesUpId && partId(entry.serviceId) && (entryIds.get(entry.makesUpId) ?? newId()),
+      accommodationIds: entry.accommodationIds.flatMap((id) => partId(id) ?? []),
+      authorLabel: authorLabelOf(found, entry),
+      version: 1,
+    };
+  });
+  return alreadyThere;
+}

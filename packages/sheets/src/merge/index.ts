@@ -1,0 +1,2 @@
+export { matchStudents, type StudentMatch } from './match-students';
+export { planImport, type ImportPlan } from './plan-import';

@@ -1,0 +1,36 @@
+import { MEASURES, type Entry, type Measure, type Scale } from '@iep/domain';
+import { wordKey } from '../cells/words';
+
+const abbreviates = (short: string, long: string) =>
+  wordKey(long).startsWith(wordKey(short).replace(/s$/, '')) ||
+  wordKey(short) === wordKey(long.replace(/\B\w/g, ''));
+
+/** Whether scores read from a file mean the same on a stored goal. A sheet's measure is often inferred from its cells. */
+export function fitsScale(found: Scale, stored: Scale): boolean {
+  if (found.measure === null || stored.measure === null) return true;
+  if (
+    found.unit &&
+    stored.unit &&
+    !abbreviates(found.unit, stored.unit) &&
+    !abbreviates(stored.unit, found.unit)
+  )
+    return false;
+  if (found.measure === stored.measure) return true;
+  const [from, to] = [MEASURES[found.measure], MEASURES[stored.measure]];
+  if (from.hasTrials) return Boolean(to.hasTrials) || to.kind === 'percent';
+  if (from.inSeconds) return Boolean(to.inSeconds);
+  const isBareNumber = found.measure === 'number' && found.unit === null;
+  return isBareNumber && !to.hasTrials && !to.inSeconds && !to.perMinutes;
+}
+
+/** A percentage goal keeps "7 of 10" as 70%. */
+export function inMeasure(entry: Entry, measure: Measure | null): Entry {
+  if (entry.measure === measure) return entry;
+  const keepsTrials = measure !== null && MEASURES[measure].hasTrials;
+  return {
+    ...entry,
+    measure,
+    steps: null,
+    ...(!keepsTrials && { correct: null, attempts: null, marks: null }),
+  };
+}
