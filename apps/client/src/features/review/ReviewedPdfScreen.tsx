@@ -22,7 +22,7 @@ function ReviewedPdf({ record, range }: OwnedRangeProps) {
   const toast = useToast();
   const { state, choices, draft, makeFile } = useReview(record, range);
   // The last file stays while the next is made, and may be saved only if it says what was confirmed.
-  const says = draft.digest + fingerprint(choices) + useReportContext().draftAsOf;
+  const says = draft.digest + fingerprint(choices) + JSON.stringify(useReportContext().draftAsOf);
   const outcome = usePrepared(useCallback(async () => ({ ...(await makeFile()), says }), [makeFile, says]));
   const stored = storedReview(record, range);
   const studentId = record.student.id;

@@ -1,22 +1,28 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { messageOf } from '@/ui/Toast';
 
 /** Makes a document again whenever `make` changes, after a pause. The last one is returned meanwhile. */
-export function usePrepared<Made>(make: () => Promise<Made>, pause = 0) {
+export function usePrepared<Made>(make: () => Promise<Made>, { first, later } = { first: 0, later: 0 }) {
   const [outcome, setOutcome] = useState<{ made: Made } | { problem: string } | null>(null);
+  const isFirst = useRef(true);
   useEffect(() => {
     let wanted = true;
-    const timeout = setTimeout(async () => {
-      const next = await make().then(
-        (made) => ({ made }),
-        (error: unknown) => ({ problem: messageOf(error) }),
-      );
-      if (wanted) setOutcome(next);
-    }, pause);
+    const timeout = setTimeout(
+      async () => {
+        const next = await make().then(
+          (made) => ({ made }),
+          (error: unknown) => ({ problem: messageOf(error) }),
+        );
+        if (!wanted) return;
+        isFirst.current = false;
+        setOutcome(next);
+      },
+      isFirst.current ? first : later,
+    );
     return () => {
       wanted = false;
       clearTimeout(timeout);
     };
-  }, [make, pause]);
+  }, [make, first, later]);
   return outcome;
 }

@@ -1,4 +1,5 @@
 import { formatDateRange } from '@iep/domain';
+import { useDeferredValue } from 'react';
 import { orNull } from '@/forms/typed-values';
 import { BreakEvidenceChoice, LanguageChoice } from '@/parts/report-choices';
 import { Button } from '@/ui/Button';
@@ -17,6 +18,8 @@ import { ReviewNotices, useDiscardEdits } from './ReviewNotices';
 export function ReviewForm({ review }: { review: ReviewWork }) {
   const { choices, draft, state, change } = review;
   const discard = useDiscardEdits(review);
+  // The first goal fills the screen, so the next student appears before the others are drawn.
+  const goals = useDeferredValue(true, false) ? draft.goals : draft.goals.slice(0, 1);
   return (
     <ScreenBody width="form">
       <Row wrap style={{ justifyContent: 'space-between' }}>
@@ -29,7 +32,7 @@ export function ReviewForm({ review }: { review: ReviewWork }) {
       {draft.goals.length === 0 && (
         <Notice message="This student has no goals for these dates, so the report shows only minutes." />
       )}
-      {draft.goals.map((drafted) => (
+      {goals.map((drafted) => (
         <GoalReview key={drafted.goal.id} review={review} drafted={drafted} />
       ))}
       <Card title="The whole report" gap="md">
