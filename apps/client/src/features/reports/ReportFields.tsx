@@ -56,7 +56,7 @@ export function ReportFields({ record, control, setValue }: ReportFieldsProps) {
           }
           onChange={choosePreset}
         />
-        <SideBySide>
+        <SideBySide minWidth={150}>
           <DateField control={control} name="from" label="From" />
           <DateField control={control} name="to" label="To" />
         </SideBySide>
