@@ -60,9 +60,6 @@ export async function inviteFamily(teacher, parent): Promise<string> {
   return /http\S+/.exec(await parent.lastEmail())[0];
 }
 
-/** The address that says whom an invite is for before anyone has signed in. */
-export const familyAddress = (link: string) => `/family/invite/${link.split('/').at(-1)}`;
-
 /** Leaves a new parent at their child's reports. */
 export async function joinAsParent(parent, link: string) {
   await parent.page.goto(link);

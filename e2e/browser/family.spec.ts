@@ -9,15 +9,7 @@ import {
   teacherOfSam,
   YEAR,
 } from '../journeys/steps';
-import {
-  deskOf,
-  expectAccessible,
-  familyAddress,
-  inviteFamily,
-  joinAsParent,
-  SPRING,
-  SPRING_DATES,
-} from './family-steps';
+import { deskOf, expectAccessible, inviteFamily, joinAsParent, SPRING, SPRING_DATES } from './family-steps';
 import { expect, LAPTOP, test } from './fixtures';
 
 const STAFF_WORDS = /caseload|trial|subscri|team|sync|pending|read-only/i;
@@ -124,7 +116,7 @@ test('a parent is shown and sent only their own child’s reports, with no paywa
     if (reply.url().includes('/api/')) traffic.push(await reply.text().catch(() => ''));
   });
   const expectNoStaffWords = () => expect(parent.page.locator('#root')).not.toContainText(STAFF_WORDS);
-  await parent.page.goto(familyAddress(link));
+  await parent.page.goto(link);
   await parent.see('Your child’s progress reports');
   await expectNoStaffWords();
   await signUp(parent, 'Maya Kim');
@@ -177,7 +169,7 @@ test('a Spanish device joins in Spanish, keeps a change of language, and deletes
   newPerson,
 }) => {
   const [teacher, parent] = [await teacherOfSam({ newPerson }), await newPerson({ locale: 'es-MX' })];
-  await parent.page.goto(familyAddress(await inviteFamily(teacher, parent)));
+  await parent.page.goto(await inviteFamily(teacher, parent));
   await parent.press('Enviarme un código');
   expect((await parent.field('Correo electrónico')).message).toMatch(/^Escriba una dirección/);
   await parent.type('Correo electrónico', parent.email);
@@ -214,7 +206,7 @@ test('a parent who signed in with another address can change it, and keeps the i
 }) => {
   const [teacher, parent] = [await teacherOfSam({ newPerson }), await newPerson()];
   const other = await newPerson();
-  await parent.page.goto(familyAddress(await inviteFamily(teacher, parent)));
+  await parent.page.goto(await inviteFamily(teacher, parent));
   await signUp({ ...parent, email: other.email, emailedCode: other.emailedCode }, 'Maya Kim');
   await parent.press('Accept invite');
   await parent.see(new RegExp(`^Check the 8-character code, and that it was sent to ${other.email}`));

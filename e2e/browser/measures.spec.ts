@@ -21,7 +21,9 @@ test('a stopwatch adds up a duration, times a latency and a rate, and survives a
     await levels(teacher, '20', '4');
   });
   let now = Date.now();
-  const pass = (seconds) => teacher.setClock((now += 1000 * seconds));
+  // Also waits, or Start and Stop would be a double tap.
+  const pass = (seconds) =>
+    teacher.setClock((now += 1000 * seconds)).then(() => teacher.page.waitForTimeout(400));
   await pass(0);
 
   await recordGoal(teacher, 'Stays seated');

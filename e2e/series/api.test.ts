@@ -65,6 +65,8 @@ describe.each(STUDIES)('$name through the API', ({ goal, sessions, ranges }) => 
       notes: null,
       fullName: null,
       includeEntryNotes: false,
+      includeBreakEvidence: false,
+      language: 'en',
     };
     const pdf = await renderReportOnNode(
       buildReport(record, options, { preparedOn: range.to, preparedBy: null }),

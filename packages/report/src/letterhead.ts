@@ -9,11 +9,14 @@ import {
   type ReportOptions,
 } from '@iep/domain';
 
+/** On the device's wall clock, with the time as `HH:MM`. */
+export type DataTime = { date: CalendarDate; time: string } | 'unknown';
+
 export interface ReportContext {
   preparedOn: CalendarDate;
   preparedBy: string | null;
-  /** The time of the data, such as "Apr 3, 2026, 9:15 AM". It marks a report made offline as a draft. */
-  draftAsOf?: string;
+  /** The time of the data. It marks a report made offline as a draft. */
+  draftAsOf?: DataTime;
 }
 
 /** Whom and which dates a progress report or a service log is about. */
@@ -28,7 +31,7 @@ export interface Letterhead {
   ieps: (DateRange & { id: string; assumed: boolean })[];
   preparedOn: CalendarDate;
   preparedBy: string | null;
-  draftAsOf: string | null;
+  draftAsOf: DataTime | null;
 }
 
 /** Lists the IEPs that the range touches, and those in `iepIds`. */

@@ -80,10 +80,10 @@ describe('reportFileName', () => {
   });
 
   test('marks a draft, and leaves the full name out', () => {
-    expect(nameFor('Sam', { draftAsOf: 'noon', fullName: 'Samuel Kim' })).toMatch(/^Sam K .* draft\.pdf$/);
+    expect(nameFor('Sam', { draftAsOf: 'unknown', fullName: 'Samuel Kim' })).toMatch(/^Sam K .* draft\.pdf$/);
   });
 
   test('stays within 255 bytes', () => {
-    expect(Buffer.byteLength(nameFor('𠮷'.repeat(40), { draftAsOf: 'noon' }))).toBeLessThan(255);
+    expect(Buffer.byteLength(nameFor('𠮷'.repeat(40), { draftAsOf: 'unknown' }))).toBeLessThan(255);
   });
 });

@@ -20,7 +20,7 @@ describeServer('emails to family', (server) => {
     const { code } = await invite([await aStudent()], email, 'family');
     const text = await server.inbox.mailFor(email);
     expect(text).toMatch(/your child’s[^]*su hijo o hija/);
-    expect(text).toContain(`/invite/${code} `);
+    expect(text).toContain(`/family/invite/${code} `);
     expect(text).toContain(formatInviteCode(code));
     expect(text).not.toMatch(/Quillon|team/);
   });

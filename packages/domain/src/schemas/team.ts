@@ -55,7 +55,7 @@ export function inviteMessage(invite: {
   from: string;
   siteUrl: string;
 }): string {
-  const address = `${invite.siteUrl.replace(/\/$/, '')}/invite/${invite.code}`;
+  const address = `${invite.siteUrl.replace(/\/$/, '')}${invite.role === 'family' ? '/family' : ''}/invite/${invite.code}`;
   // Nobody has said yet which language a parent reads.
   if (invite.role === 'family') {
     return [

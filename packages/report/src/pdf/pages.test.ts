@@ -8,7 +8,7 @@ import { PAGE } from './page';
 describe('a long report', async () => {
   const goal = aGoal({ title: 'Decoding', objectives: [anObjective()] });
   const record = aRecord({ goals: [goal], entries: marchTrials(goal, 100) });
-  const choices = { draftAsOf: 'Apr 3, 2026, 9:15 AM' };
+  const choices = { draftAsOf: { date: '2026-04-03', time: '09:15' } };
   const pdf = await pdfOf(record, choices);
   const pages = await pdfPageTexts(pdf);
 

@@ -89,7 +89,7 @@ describe('a service log', async () => {
   });
 
   test('prints notes when asked, and marks a draft on every page', async () => {
-    const choices = { includeEntryNotes: true, draftAsOf: 'noon' };
+    const choices = { includeEntryNotes: true, draftAsOf: 'unknown' };
     const pages = await pdfPageTexts(await pdfOf(record, choices));
     expect(pages.join().match(/Note: Tired today/g)).toHaveLength(1);
     for (const page of pages) expect(page).toContain('Draft · Sam K.');

@@ -1,5 +1,6 @@
 import { addDays, type Entry, type Goal, type Language, type StudentRecord } from '@iep/domain';
 import { aGoal, anEntry, aRecord } from '@iep/domain/testing';
+import type { ReportContext } from '../letterhead';
 import { reportContent } from '../content/report-content';
 import { blankReview, buildReviewedReport, draftReport, type ReviewChoices } from '../review/reviewed-report';
 
@@ -24,7 +25,7 @@ export const draftOf = (record: StudentRecord, range = FALL, language: Language 
 export const reviewedContent = (
   record: StudentRecord,
   choices: Partial<ReviewChoices> = {},
-  draftAsOf?: string,
+  draftAsOf?: ReportContext['draftAsOf'],
 ) =>
   reportContent(
     buildReviewedReport(

@@ -94,7 +94,7 @@ function fullRecord() {
 
 async function wordsOf(language) {
   const choices = { language, includeEntryNotes: true, includeBreakEvidence: true, notes: TYPED };
-  const content = reviewedContent(fullRecord(), choices, 'Jan 3, 2026, 9:15 AM');
+  const content = reviewedContent(fullRecord(), choices, { date: '2026-01-03', time: '09:15' });
   const descriptions = content.blocks.flatMap(({ chart }) => (chart ? describeChart(chart) : []));
   const text = [content.title, await pdfText(await renderPdfOnNode(content)), ...descriptions].join(' ');
   return new Set(text.toLowerCase().match(/\p{L}{2,}/gu));
@@ -126,7 +126,9 @@ test('a Spanish report shares with the English one only what was typed, and word
 
 test('the language tag, the file name and the time of a draft are Spanish', async () => {
   const record = weeklyRecord({}, [52.5]);
-  const pdf = await renderPdfOnNode(reviewedContent(record, { language: 'es' }, 'Jan 3, 2026, 9:15\u202fPM'));
+  const pdf = await renderPdfOnNode(
+    reviewedContent(record, { language: 'es' }, { date: '2026-01-03', time: '21:15' }),
+  );
   const text = await pdfText(pdf);
   expect(text).toContain('15 sep 2025 52.5%');
   expect(text).toContain('con datos del 3 de enero de 2026, 9:15 p. m. Faltan');

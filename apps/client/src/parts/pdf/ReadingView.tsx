@@ -1,25 +1,18 @@
 import type { ReportStatus } from '@iep/domain';
-import {
-  qrPath,
-  STATUS_MARK,
-  STATUS_MARK_PATHS,
-  type Block,
-  type Cell,
-  type Content,
-  type Table,
-} from '@iep/report';
+import { STATUS_MARK, STATUS_MARK_PATHS, type Block, type Cell, type Content, type Table } from '@iep/report';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { Chart } from '@/ui/chart/GoalChart';
 import { Column, Divider } from '@/ui/layout';
+import { QrCode } from '@/ui/QrCode';
 import { useGutter } from '@/ui/Screen';
 import { StyledText, Text } from '@/ui/Text';
 import { space, useColors } from '@/ui/theme';
 
 /** The PDF's 14 points. */
 const READING_SIZE = { fontSize: 19, lineHeight: 28 };
-const QR_SIDE = 232;
+
 const HEADINGS = { 1: 'display', 2: 'title', 3: 'subtitle' } as const;
 const TONES = { muted: 'muted', accent: 'accent', notice: 'caution' } as const;
 
@@ -48,18 +41,6 @@ function Marked({ status, children }: { status: ReportStatus; children: ReactNod
 }
 
 /** Black on white in the dark theme too, since some scanners can't read it reversed. */
-function QrBlock({ text, description }: { text: string; description: string }) {
-  const { size, path } = qrPath(text);
-  return (
-    <View accessible role="img" aria-label={description}>
-      <Svg width={QR_SIDE} height={QR_SIDE} viewBox={`0 0 ${size} ${size}`}>
-        <Rect width={size} height={size} fill="white" />
-        <Path d={path} fill="black" />
-      </Svg>
-    </View>
-  );
-}
-
 function CellText({ cell: { text, detail, bold, mark }, caption }: { cell: Cell; caption?: string }) {
   const words = (
     <Text style={READING_SIZE}>
@@ -128,7 +109,7 @@ function BlockView({ block }: { block: Block }): ReactElement {
         </Marked>
       );
     case 'qr':
-      return <QrBlock text={block.text} description={block.description} />;
+      return <QrCode text={block.text} label={block.description} />;
     case 'table':
       return <StackedTable table={block} />;
     case 'figure':

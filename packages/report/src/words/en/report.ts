@@ -10,7 +10,10 @@ import {
   type DateRange,
   type MasteryRule,
   type Scale,
+  formatTimeOfDay,
+  formatDate,
 } from '@iep/domain';
+import type { DataTime } from '../../letterhead';
 
 export const report = {
   language: 'en-US',
@@ -21,8 +24,8 @@ export const report = {
     `${kind} ${from} to ${to}${draft ? ' draft' : ''}`,
   page: (page: number, pages: number) => `Page ${page} of ${pages}`,
   draft: 'Draft',
-  draftNotice: (asOf: string) =>
-    `Draft. Made offline from data as of ${asOf}. Entries recorded on other devices since then are missing.`,
+  draftNotice: (asOf: DataTime) =>
+    `Draft. Made offline from data as of ${asOf === 'unknown' ? 'an unfinished sync' : `${formatDate(asOf.date)}, ${formatTimeOfDay(asOf.time)}`}. Entries recorded on other devices since then are missing.`,
 
   grade: gradeLabel,
   districtId: (id: string) => `District ID ${id}`,

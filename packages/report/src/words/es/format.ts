@@ -7,7 +7,9 @@ import {
   type CalendarDate,
   type MeasureKind,
   type Scale,
+  formatTimeOfDay,
 } from '@iep/domain';
+import type { DataTime } from '../../letterhead';
 import type { Words } from '../en';
 import { helpName } from './prompts';
 
@@ -44,14 +46,10 @@ function valueOf({ measure, unit }: Scale, value: number, decimals?: number): st
   return formats[kind]();
 }
 
-const ENGLISH_TIME = /^(\w{3}) (\d+), (\d{4})(?:,| at) (\d+:\d+)\s([AP])M$/;
-
-/** The app gives the time of its data as "Apr 3, 2026, 9:15 AM", or says that it has none. This ends a sentence. */
-export function timeOfData(english: string): string {
-  const [, name = '', dayOfMonth, year, time, half] = ENGLISH_TIME.exec(english) ?? [];
-  if (!time) return 'de una sincronización incompleta';
-  const named = MONTHS['JanFebMarAprMayJunJulAugSepOctNovDec'.indexOf(name) / 3];
-  return `del ${dayOfMonth} de ${named} de ${year}, ${time} ${half === 'A' ? 'a' : 'p'}. m`;
+/** It ends a sentence, so it leaves off its last period. */
+export function timeOfData(asOf: DataTime): string {
+  if (asOf === 'unknown') return 'de una sincronización incompleta';
+  return `del ${format.longDate(asOf.date)}, ${formatTimeOfDay(asOf.time).replace('AM', 'a. m').replace('PM', 'p. m')}`;
 }
 
 export const format: Words['format'] = {

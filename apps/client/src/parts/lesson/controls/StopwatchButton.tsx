@@ -30,8 +30,8 @@ export function StopwatchButton({ place, tally, active, label, style }: Stopwatc
       return clockDoubt(since, now) ? { watchStartedAt: null } : withWatchStopped(watched, now);
     });
   useShortcuts({ s: toggle }, active);
-  // Not guarded: Start and Stop are one place, and a short latency is two quick taps on it.
-  const look = { tally: true, guarded: tally.watchStartedAt === null, onPress: toggle, style };
+
+  const look = { tally: true, onPress: toggle, style };
   return tally.watchStartedAt === null ? (
     <Button {...look} kind="soft" icon="timer" label={label} aria-label={`${label} stopwatch`} />
   ) : (
