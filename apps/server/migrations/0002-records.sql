@@ -220,6 +220,9 @@ create table app.entries (
   author_label text,
   link_id uuid check (link_id is null or author_id is null),
   void_reason text,
+  -- Both null unless it was imported. The key is of what it said then, so no edit lets it be imported twice.
+  import_batch bigint,
+  import_key uuid,
   version integer not null default 1,
   -- The record's revision when this entry last changed.
   revision bigint not null,
@@ -233,6 +236,7 @@ create table app.entries (
   foreign key (student_id, author_id) references app.members (student_id, user_id) on delete set null (author_id)
 );
 create index on app.entries (student_id, revision);
+create unique index on app.entries (student_id, import_key) where import_key is not null;
 create index on app.entries (link_id, created_at) where link_id is not null;
 
 -- Counts the changes to a record. Each writer holds this row until it commits, so revisions arrive in order.
@@ -242,7 +246,9 @@ create table app.revisions (
   -- The last revision that changed anything other than an entry.
   plan_revision bigint not null default 0,
   -- The last of those that a report could show: not a change to a review, or to who has access.
-  printed_revision bigint not null default 0
+  printed_revision bigint not null default 0,
+  -- The last that removed entries outright, as undoing an import does. An older copy is replaced whole.
+  reset_revision bigint not null default 0
 ) with (fillfactor = 70);
 
 -- Every replaced version of a student, an entry, a comment, an IEP or a part of one.

@@ -75,8 +75,10 @@ begin
   end if;
   return new;
 end $$;
-create trigger revise before insert or update on app.entries
-  for each row execute function private.revise_entry();
+create trigger revise before update on app.entries for each row execute function private.revise_entry();
+-- An import raises the revision once for many entries.
+create trigger revise_new before insert on app.entries
+  for each row when (new.import_batch is null) execute function private.revise_entry();
 
 create function private.name_member() returns trigger
 language plpgsql security definer set search_path = '' as $$

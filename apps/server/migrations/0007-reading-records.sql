@@ -8,7 +8,8 @@ end $$;
 
 -- A cursor is `scope.revision`. Changes can follow on only from a cursor of the same scope.
 create view app.caseload with (security_invoker) as
-select m.student_id, m.role, (select app.epoch()) || '-' || m.role as scope, r.revision, r.plan_revision
+select m.student_id, m.role, (select app.epoch()) || '-' || m.role as scope, r.revision, r.plan_revision,
+  r.reset_revision
 from app.members m join app.revisions r using (student_id)
 where m.user_id = app.user_id() and m.left_at is null;
 
@@ -67,7 +68,8 @@ begin
     'reporting', app.owner_reporting(student),
     'comments', array(
       select to_json(c) from (
-        select id, goal_id as "goalId", date, text, author_id as "authorId", author_role as "authorRole", version
+        select id, goal_id as "goalId", date, text, author_id as "authorId", author_role as "authorRole",
+          author_label as "authorLabel", version
         from app.comments where student_id = student and removed_at is null order by date, position) c),
     'reviews', array(
       select to_json(r) from (
@@ -99,7 +101,7 @@ begin
   if not found then
     perform app.refuse('not_found');
   end if;
-  complete := (since_scope = latest.scope and since <= latest.revision) is not true;
+  complete := (since_scope = latest.scope and since between latest.reset_revision and latest.revision) is not true;
   if complete then
     since := -1;
   elsif since = latest.revision then

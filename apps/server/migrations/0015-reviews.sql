@@ -19,6 +19,7 @@ create table app.comments (
   text text not null,
   author_id uuid,
   author_role text not null,
+  author_label text,
   version integer not null default 1,
   digests text[] not null default '{}',
   -- The row stays, so that a repeated request cannot add it again.

@@ -7,6 +7,7 @@ import { sessionCookie } from './auth/session-cookie';
 import { localBilling } from './billing/billing';
 import { billingRoutes } from './billing/routes';
 import { caseloadRoutes } from './caseload/routes';
+import { correctionsRoute } from './corrections/routes';
 import type { Database } from './db/database';
 import { entryRoutes } from './entries/routes';
 import { familyRoutes } from './family/routes';
@@ -19,6 +20,7 @@ import { route } from './http/route';
 import { sameSiteOnly } from './http/same-site';
 import { serveRoute } from './http/serve-route';
 import { iepRoutes } from './ieps/routes';
+import { importRoutes } from './imports/routes';
 import { linkOwnerRoutes } from './links/owner-routes';
 import { linkRecorderRoutes } from './links/recorder-routes';
 import { plannerRoutes } from './planner/routes';
@@ -69,6 +71,8 @@ export async function createApp({ settings, database, websiteFolder, suggestions
     ...goalRoutes,
     ...serviceRoutes,
     ...entryRoutes,
+    correctionsRoute,
+    ...importRoutes,
     ...plannerRoutes,
     ...reviewRoutes,
     ...issuedReportRoutes(settings),

@@ -72,6 +72,10 @@ const REASONS = {
     'conflict',
     'A report for these dates was just issued somewhere else. Check it before you issue another.',
   ],
+  import_outdated: [
+    'conflict',
+    'This student’s record has changed since the preview. Import the file again.',
+  ],
   group_deleted: ['not_found', 'This group was deleted.'],
   too_many_links: ['invalid', 'A student can have at most 50 working links. Revoke one first.'],
   goal_not_recordable: ['invalid', 'Choose only active goals that have a measure.', 'goalIds'],

@@ -166,7 +166,7 @@ export const UndoneReply = v.object({
   keptStudent: v.boolean(),
   keptGoals: v.number(),
   keptEntries: v.number(),
-  /** IEPs, objectives, services, accommodations, comments and reports. */
+  /** Services, accommodations, comments and reports. */
   keptOthers: v.number(),
 });
 export type UndoneReply = v.InferOutput<typeof UndoneReply>;

@@ -45,10 +45,10 @@ function reviewed(
       narrative: choice?.narrative ?? draft.narrative,
       comments: comments
         .filter(({ id }) => !leftOutCommentIds.includes(id))
-        .map(({ date, text, authorId, authorRole }) => ({
+        .map(({ date, text, authorId, authorLabel, authorRole }) => ({
           date,
           text,
-          name: record.members.find(({ userId }) => userId === authorId)?.displayName ?? null,
+          name: authorLabel ?? record.members.find(({ userId }) => userId === authorId)?.displayName ?? null,
           role: wordsIn(language).roles[authorRole],
         })),
     };
@@ -61,10 +61,16 @@ export const buildReviewedReport = (
   record: StudentRecord,
   review: ReviewChoices,
   context: Context,
-): ReportModel => reviewed(record, goalDrafts(record, review, review.language), review, context);
+): ReportModel =>
+  reviewed(record, goalDrafts(record, review, review.language, context.preparedOn), review, context);
 
-export function draftReport(record: StudentRecord, { from, to }: DateRange, language: Language): ReportDraft {
-  const goals = goalDrafts(record, { from, to }, language);
+export function draftReport(
+  record: StudentRecord,
+  { from, to }: DateRange,
+  language: Language,
+  today = to,
+): ReportDraft {
+  const goals = goalDrafts(record, { from, to }, language, today);
   // The fullest report there could be, as of the range's end, so that the passing of a day changes nothing.
   const fullest = reviewed(
     record,

@@ -29,7 +29,11 @@ function Comment({ record, comment, title }: RecordProps & { comment: GoalCommen
       >
         <Text>{comment.text}</Text>
         <Text variant="small" color="muted">
-          {joinDetails(isMine ? 'You' : author, ROLE_LABELS[comment.authorRole], formatDate(comment.date))}
+          {joinDetails(
+            comment.authorLabel ?? (isMine ? 'You' : author),
+            ROLE_LABELS[comment.authorRole],
+            formatDate(comment.date),
+          )}
         </Text>
       </Column>
       {isMine && (

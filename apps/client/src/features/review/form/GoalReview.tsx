@@ -16,9 +16,9 @@ import { StatusField } from './StatusField';
 /** Typing redraws no chart. */
 const SteadyChart = memo(GoalChart);
 
-const byline = ({ members }: Plan, { authorId, authorRole, date }: GoalComment) =>
+const byline = ({ members }: Plan, { authorId, authorLabel, authorRole, date }: GoalComment) =>
   joinDetails(
-    members.find(({ userId }) => userId === authorId)?.displayName,
+    authorLabel ?? members.find(({ userId }) => userId === authorId)?.displayName,
     ROLE_LABELS[authorRole],
     formatDate(date),
   );
