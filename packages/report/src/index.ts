@@ -22,7 +22,9 @@ export {
 export { statusLabel } from './review/status';
 export { statusWarning } from './review/status-warning';
 export { STATUS_MARK, STATUS_MARK_PATHS } from './status-marks';
+export { planPackage } from './records/package-plan';
 export { qrPath } from './qr-path';
 export { serviceLogContent } from './service-log/content';
 export { buildServiceLog, type ServiceLogModel } from './service-log/model';
 export { SINGLE_FACES } from './font-ranges';
+export { coveredGoals } from './review/draft';

@@ -4,6 +4,7 @@ import {
   entriesWithin,
   goalProgress,
   isWithin,
+  type CalendarDate,
   type DateRange,
   type Goal,
   type GoalComment,
@@ -25,20 +26,29 @@ export interface GoalDraft {
 }
 
 /** The goals of each IEP that was in force in the range, and any other with an entry in it. */
-function coveredGoals({ ieps, goals, entries }: StudentRecord, range: DateRange): Goal[] {
+export function coveredGoals({ ieps, goals, entries }: StudentRecord, range: DateRange): Goal[] {
   const inForce = ieps.filter(({ startDate, endDate, status }, index) => {
     const next = ieps[index + 1];
     // An IEP past its end date stays in force until it is archived.
     const end = status === 'active' ? range.to : earliest(endDate, next && addDays(next.startDate, -1));
-    return startDate <= range.to && end >= range.from;
+    // The one before it was brought back.
+    const neverBegan =
+      status === 'archived' && ieps.slice(0, index).some((earlier) => earlier.status === 'active');
+    return startDate <= range.to && end >= range.from && !neverBegan;
   });
   const recorded = new Set(entriesWithin(entries, range).map(({ goalId }) => goalId));
   return goals.filter(({ id, iepId }) => recorded.has(id) || inForce.some((iep) => iep.id === iepId));
 }
 
-export function goalDrafts(record: StudentRecord, range: DateRange, language: Language): GoalDraft[] {
+/** Reports are often written before their period ends, when a due date within it has not passed yet. */
+export function goalDrafts(
+  record: StudentRecord,
+  range: DateRange,
+  language: Language,
+  today: CalendarDate,
+): GoalDraft[] {
   return coveredGoals(record, range).map((goal) => {
-    const progress = goalProgress(record, goal, range);
+    const progress = goalProgress(record, goal, { from: range.from, to: earliest(range.to, today) });
     const status = draftedStatus(record, progress, range);
     const name = record.student.firstName;
     return {

@@ -91,3 +91,11 @@ test('the digest follows what is printed, and not the language or later entries'
   ];
   expect(new Set(changes.map((fields) => digestOf(fields))).size).toBe(changes.length);
 });
+
+test('a report written before its period ends does not say that a later due date has passed', () => {
+  const early = weeklyRecord({ dueDate: '2026-03-02' }, steps(42, 2));
+  const reasonOn = (today) =>
+    draftReport(early, { ...FALL, to: '2026-03-31' }, 'en', today).goals[0].progress.outlookBasis.reason;
+  expect(reasonOn('2026-02-02')).not.toBe('past_due');
+  expect(reasonOn('2026-03-03')).toBe('past_due');
+});

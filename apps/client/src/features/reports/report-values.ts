@@ -2,7 +2,6 @@ import {
   addDays,
   addMonths,
   currentIep,
-  entriesWithin,
   goalsOf,
   startOfMonth,
   type CalendarDate,
@@ -10,6 +9,7 @@ import {
   type Goal,
   type StudentRecord,
 } from '@iep/domain';
+import { coveredGoals } from '@iep/report';
 import type { Control } from 'react-hook-form';
 import { lastLanguage } from '@/parts/report-choices';
 import { wholeIep } from '@/parts/whole-iep';
@@ -22,18 +22,8 @@ export const presetRanges = (record: StudentRecord, today: CalendarDate): Record
 
 /** The goals of each IEP that was in force or has entries in the range; otherwise the current IEP's. */
 export function goalsInRange(record: StudentRecord, range: DateRange): Goal[] {
-  const recordedOn = new Set(entriesWithin(record.entries, range).map(({ iepId }) => iepId));
-  const ieps = record.ieps.filter(({ id, startDate, endDate, status }, index) => {
-    // An IEP that was replaced early keeps its printed end date.
-    const replacedOn = status === 'archived' ? record.ieps[index + 1]?.startDate : undefined;
-    const wasInForce =
-      startDate <= range.to && endDate >= range.from && !(replacedOn && replacedOn <= range.from);
-    const neverBegan =
-      status === 'archived' && record.ieps.slice(0, index).some((earlier) => earlier.status === 'active');
-    return recordedOn.has(id) || (wasInForce && !neverBegan);
-  });
-  const shown = ieps.length > 0 ? ieps : [currentIep(record)];
-  return shown.flatMap((iep) => (iep ? goalsOf(record, iep.id) : []));
+  const [covered, iep] = [coveredGoals(record, range), currentIep(record)];
+  return covered.length > 0 || !iep ? covered : goalsOf(record, iep.id);
 }
 
 export const reportValues = (record: StudentRecord, today: CalendarDate) => ({

@@ -1,5 +1,6 @@
 import type { DateRange, Language, Review, StudentRecord } from '@iep/domain';
 import { buildReviewedReport, draftReport, type ReportDraft } from '@iep/report';
+import { today } from '@/parts/useToday';
 import { haveSameDates, type Issuable } from '@/parts/issuing';
 import { storedReview } from './choices';
 import { hasEdits, hasRival, type Unsaved } from './unsaved';
@@ -15,8 +16,8 @@ const known = new WeakMap<StudentRecord, Map<string, ReportDraft>>();
 
 export function draftOf(record: StudentRecord, { from, to }: DateRange, language: Language): ReportDraft {
   const drafts = known.get(record) ?? new Map<string, ReportDraft>();
-  const key = `${from}/${to}/${language}`;
-  const draft = drafts.get(key) ?? draftReport(record, { from, to }, language);
+  const key = `${from}/${to}/${language}/${today()}`;
+  const draft = drafts.get(key) ?? draftReport(record, { from, to }, language, today());
   known.set(record, drafts.set(key, draft));
   return draft;
 }
