@@ -22,6 +22,8 @@ const addButton = <Button kind="primary" icon="add" label="Add student" href={pa
 
 const joinButton = <Button kind="plain" label="Join a team with a code" href={paths.join} />;
 
+const importButton = <Button icon="upload" label="Import a spreadsheet" href={paths.import} />;
+
 function NoMatches({ query, archived }: { query: string; archived: boolean }) {
   if (query.trim()) return <NoStudentsMatch />;
   return archived ? (
@@ -42,7 +44,7 @@ function NoMatches({ query, archived }: { query: string; archived: boolean }) {
 export function CaseloadScreen() {
   const { status, records } = useCaseload();
   const pending = useSyncStatus().pendingIds.size;
-  const { twoPanes } = useLayout();
+  const { wide, twoPanes } = useLayout();
   const today = useToday();
   const [query, setQuery] = useState('');
   const [archived, setArchived] = useState(false);
@@ -54,9 +56,10 @@ export function CaseloadScreen() {
           <WholeScreenState
             icon="caseload"
             title="No students yet"
-            message="Add a student, write a goal, and you’re ready to record."
+            message="Add a student and a goal, or bring in the spreadsheets that you already keep."
           >
             {addButton}
+            {importButton}
             {joinButton}
           </WholeScreenState>
         ) : (
@@ -71,7 +74,15 @@ export function CaseloadScreen() {
   );
   const shown = findStudents(listed, query);
   return (
-    <Screen title="Caseload" actions={addButton}>
+    <Screen
+      title="Caseload"
+      actions={
+        <>
+          <Button icon="upload" label="Import" iconOnly={!wide} href={paths.import} />
+          {addButton}
+        </>
+      }
+    >
       <CardList
         items={shown}
         keyOf={(record) => record.student.id}

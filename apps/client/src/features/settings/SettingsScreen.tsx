@@ -101,6 +101,7 @@ export function SettingsScreen() {
           {account.family && <ListRow icon="family" title="My family’s reports" href={paths.family} />}
           <ListRow icon="invite" title="Join a team" href={paths.join} />
           <ListRow icon="handOver" title="Hand over students" href={paths.handover()} />
+          <ListRow icon="upload" title="Import" href={paths.import} />
           <ListRow opens icon="save" title="Export everything" onPress={() => setDialog('export')} />
         </RowGroup>
         <RowGroup>

@@ -1,0 +1,122 @@
+import { canEditStudent, countOf, formatDateRange, iepRange, studentName } from '@iep/domain';
+import { useCaseload } from '@/data';
+import { gradeOf, joinDetails, studentLabel } from '@/parts/student-labels';
+import { findStudents } from '@/parts/student-search';
+import { Button } from '@/ui/Button';
+import { Checkbox } from '@/ui/form/Checkbox';
+import { LabeledSelect } from '@/ui/form/Select';
+import { Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/status';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { addsSomething } from '../totals';
+import { NEW_STUDENT, type Arrival } from './arrivals';
+import { FoundGoal } from './FoundGoal';
+import type { Selection } from './useSelection';
+
+interface ArrivalProps {
+  arrival: Arrival;
+  selection: Selection;
+}
+
+function MatchBadge({ arrival, selection }: ArrivalProps) {
+  const { records } = useCaseload();
+  const match = selection.matchOf(arrival);
+  if (!selection.isSelected(arrival)) return <Badge tone="neutral" icon="noData" label="Skipped" />;
+  if (!match) return <Badge tone="caution" icon="unclear" label="Confirm who this is" />;
+  const existing = records.find(({ student }) => student.id === match);
+  if (!existing)
+    return <Badge tone="accent" icon="add" label={`New, as ${studentName(arrival.record.student)}`} />;
+  const name = studentLabel(existing.student, records);
+  return addsSomething(arrival.planFor(match)) ? (
+    <Badge tone="good" icon="link" label={`Adds to ${name}`} />
+  ) : (
+    <Badge tone="neutral" icon="check" label={`Nothing new for ${name}`} />
+  );
+}
+
+function ArrivalDetails({ arrival, selection }: ArrivalProps) {
+  const { records } = useCaseload();
+  const { record, proposed } = arrival;
+  const others = findStudents(records, '')
+    .filter(canEditStudent)
+    .map(({ student }) => ({
+      value: student.id,
+      label: studentLabel(student, records),
+      detail: joinDetails(gradeOf(student), student.school),
+    }));
+  return (
+    <Column style={{ padding: space.lg, paddingTop: 0 }}>
+      <LabeledSelect
+        label="Import as"
+        options={[{ value: NEW_STUDENT, label: 'A new student' }, ...others]}
+        value={selection.matchOf(arrival) ?? ''}
+        onChange={(match) => selection.setMatch(arrival, match)}
+      />
+      {record.ieps.map((iep) => (
+        <Column key={iep.id} gap="md">
+          <Text variant="small" color="muted">
+            {joinDetails(`IEP ${formatDateRange(iepRange(iep))}`, iep.datesAssumed && 'dates assumed')}
+          </Text>
+          {record.goals
+            .filter(({ iepId }) => iepId === iep.id)
+            .map((goal) => (
+              <FoundGoal
+                key={goal.id}
+                goal={goal}
+                entries={record.entries}
+                proposed={proposed[goal.id] ?? []}
+              />
+            ))}
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+export function ArrivalRow({
+  isOpen,
+  onToggle,
+  ...props
+}: ArrivalProps & { isOpen: boolean; onToggle: () => void }) {
+  const { arrival, selection } = props;
+  const { student, goals, entries } = arrival.record;
+  return (
+    <>
+      <Row
+        style={{
+          paddingLeft: space.lg,
+          paddingRight: space.sm,
+          paddingTop: space.xs,
+          paddingBottom: space.md,
+        }}
+      >
+        <Column grow gap="none">
+          <Checkbox
+            label={arrival.writtenName}
+            detail={joinDetails(
+              gradeOf(student),
+              student.school,
+              goals.length > 0 && countOf(goals.length, 'goal'),
+              entries.length > 0 && countOf(entries.length, 'entry', 'entries'),
+            )}
+            checked={selection.isSelected(arrival)}
+            onChange={(checked) => selection.select([arrival], checked)}
+          />
+          <Row style={{ paddingLeft: space.xxl }}>
+            <MatchBadge {...props} />
+          </Row>
+        </Column>
+        <Button
+          kind="plain"
+          iconOnly
+          icon={isOpen ? 'collapse' : 'expand'}
+          label={`Details of ${arrival.writtenName}`}
+          aria-expanded={isOpen}
+          onPress={onToggle}
+        />
+      </Row>
+      {isOpen && <ArrivalDetails {...props} />}
+    </>
+  );
+}
