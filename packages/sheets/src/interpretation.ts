@@ -27,6 +27,8 @@ export interface Row {
   /** As a spreadsheet numbers it, from 1: a cell with line breaks is still in one row. */
   number: number;
   cells: string[];
+  /** The positions whose text comes from a merged cell that starts in a row above. */
+  merged?: number[];
 }
 
 export const LAYOUT_LABELS = {
@@ -55,6 +57,7 @@ export interface Choices {
 export interface TabChoices {
   /** Any layout but `skip` also brings in a hidden tab. */
   layout?: Layout;
+  /** 0 for a tab that has no headings. */
   headingRow?: number;
   dateOrder?: DateOrder;
   /** Whom the tab is about, if no column says. */
@@ -72,7 +75,7 @@ export interface Interpretation {
   tabs: TabReading[];
   /** What an open question is about stays out of `records`. Answered ones stay listed, and may raise others. */
   questions: Question[];
-  /** By tab, row and column, up to 500. Each keeps its entry, goal or student out of `records`. */
+  /** By tab, row and column, up to 500. Each keeps its entry, goal or student (or just a grade) out of `records`. */
   problems: SheetProblem[];
   /** Including those past the 500. */
   problemCount: number;
@@ -88,7 +91,7 @@ export interface TabReading {
   name: string;
   hidden: boolean;
   layout: Layout;
-  /** Null when no row looks like headings. */
+  /** Null for a tab that is empty, or was said to have no headings. */
   headingRow: number | null;
   /** Null when no date on the tab could be read two ways. `reason` is a sentence to show. */
   dates: { order: DateOrder; reason: string } | null;
@@ -134,7 +137,7 @@ export interface Question extends SheetProblem {
   id: string;
   /** The first cell that raised it. */
   cell: Cell;
-  /** Whose goal it is about, as “Sam K.: Reads aloud”. Null when it is about a tab or a column. */
+  /** Whose goal it is about, as “Sam Kim: Reads aloud”. Null when it is about no one goal. */
   subject: string | null;
   text: string;
   options: { value: string; label: string }[];

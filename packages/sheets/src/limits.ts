@@ -1,25 +1,24 @@
 import { formatNumber } from '@iep/domain';
 import { refuse } from './problems';
 
-const MOST_MEGABYTES = 20;
-export const MOST_BYTES = MOST_MEGABYTES * 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
+export const MOST_BYTES = 20 * MEGABYTE;
+export const MOST_UNPACKED_BYTES = 200 * MEGABYTE;
 const MOST_ROWS = 200_000;
+/** As many as the largest CSV file can hold. */
+const MOST_CELLS = MOST_BYTES;
 
-const [LINE_FEED, CARRIAGE_RETURN] = [10, 13];
+const limitOf = (most: number, excess: string) => (amount: number) => {
+  if (amount > most) refuse(null, `The file ${excess}. Split it into smaller files.`);
+};
 
-function countOfByte(bytes: Uint8Array, byte: number): number {
-  let count = 0;
-  for (let at = bytes.indexOf(byte); at >= 0; at = bytes.indexOf(byte, at + 1)) count++;
-  return count;
-}
-
-/** Looks at the bytes alone, so that a refusal does not wait for them to be decoded. */
-export function checkSize(bytes: Uint8Array): void {
-  if (bytes.length > MOST_BYTES) {
-    refuse(null, `The file is larger than ${MOST_MEGABYTES} MB. Split it into smaller files.`);
-  }
-  const lines = Math.max(countOfByte(bytes, LINE_FEED), countOfByte(bytes, CARRIAGE_RETURN));
-  if (lines - 1 > MOST_ROWS) {
-    refuse(null, `The file has more than ${formatNumber(MOST_ROWS)} rows. Split it into smaller files.`);
-  }
-}
+export const checkBytes = limitOf(MOST_BYTES, `is larger than ${MOST_BYTES / MEGABYTE} MB`);
+export const checkUnpackedBytes = limitOf(
+  MOST_UNPACKED_BYTES,
+  `unpacks to more than ${MOST_UNPACKED_BYTES / MEGABYTE} MB`,
+);
+/** The row of headings is not counted. */
+export const checkRows = limitOf(MOST_ROWS + 1, `has more than ${formatNumber(MOST_ROWS)} rows`);
+export const checkCells = limitOf(MOST_CELLS, 'has too many columns for its rows');
+/** A row of a grid or a form holds many scores, and each costs as much as a row. */
+export const checkScores = limitOf(MOST_ROWS, `has more than ${formatNumber(MOST_ROWS)} scores`);

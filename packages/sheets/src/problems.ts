@@ -1,20 +1,6 @@
 import * as v from 'valibot';
+import type { Cell, SheetProblem } from './interpretation';
 
-export interface Cell {
-  /** As a spreadsheet numbers it, from 1. */
-  row: number;
-  /** The heading, as the sheet spells it. */
-  column: string;
-  text: string;
-}
-
-export interface SheetProblem {
-  /** Null when the file as a whole is at fault. */
-  cell: Cell | null;
-  message: string;
-}
-
-const MOST_PROBLEMS = 10;
 const LONGEST_QUOTE = 60;
 
 /** A cell's text, short and on one line, with nothing that a terminal would obey. */
@@ -23,13 +9,18 @@ export function quote(text: string): string {
   return `“${start}${text.length > LONGEST_QUOTE ? '…' : ''}”`;
 }
 
-export function describeProblem({ cell, message }: SheetProblem): string {
-  if (!cell) return message;
+/** "2", or "2 of “Goals”" when it is mentioned from another tab. */
+export const rowNumber = (cell: Cell, from: Cell): string =>
+  cell.tab === from.tab ? String(cell.row) : `${cell.row} of ${quote(cell.tab)}`;
+
+export function describeProblem({ tab, cell, message }: SheetProblem): string {
+  if (!cell) return tab ? `Tab ${quote(tab)}: ${message}` : message;
   const value = cell.text ? quote(cell.text) : 'empty';
-  return `Row ${cell.row}, ${quote(cell.column).slice(1, -1)} (${value}): ${message}`;
+  const row = tab ? `Tab ${quote(tab)}, row` : 'Row';
+  return `${row} ${cell.row}, ${quote(cell.column).slice(1, -1)} (${value}): ${message}`;
 }
 
-/** A sheet that cannot be read without guessing. The message lists its first problems, one a line. */
+/** A sheet that cannot be read without guessing. The message lists its problems, one a line. */
 export class SheetError extends Error {
   override name = 'SheetError';
 
@@ -38,24 +29,14 @@ export class SheetError extends Error {
   }
 }
 
-export function refuse(cell: Cell | null, message: string): never {
-  throw new SheetError([{ cell, message }]);
-}
+/** About a cell, or a whole tab by its name, or with null the whole file. */
+export const problemAt = (place: Cell | string | null, message: string): SheetProblem =>
+  typeof place === 'string'
+    ? { tab: place, cell: null, message }
+    : { tab: place?.tab ?? '', cell: place, message };
 
-/** Like `map`, but goes on after a refusal, so that several problems can be fixed in one go. */
-export function readEach<Item, Result>(items: Iterable<Item>, read: (item: Item) => Result): Result[] {
-  const results: Result[] = [];
-  const problems: SheetProblem[] = [];
-  for (const item of items) {
-    try {
-      results.push(read(item));
-    } catch (error) {
-      if (!(error instanceof SheetError)) throw error;
-      if (problems.push(...error.problems) >= MOST_PROBLEMS) break;
-    }
-  }
-  if (problems.length > 0) throw new SheetError(problems.slice(0, MOST_PROBLEMS));
-  return results;
+export function refuse(place: Cell | string | null, message: string): never {
+  throw new SheetError([problemAt(place, message)]);
 }
 
 /** Holds what was read from a cell to the rule that the app's forms follow. */

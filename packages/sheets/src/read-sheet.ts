@@ -1,22 +1,23 @@
-import { localDateOf, type StudentRecord } from '@iep/domain';
-import { checkSize } from './limits';
-import { scoreHeadings } from './long/columns';
-import { readLongLayout } from './long/records';
-import type { SheetProblem } from './problems';
-import { readTable } from './table';
-import { decodeText } from './text';
+import { countOf } from '@iep/domain';
+import { interpret } from './interpret';
+import type { Context, Interpretation, ProposedField } from './interpretation';
+import { openSheets } from './open/open-sheets';
+import { problemAt, SheetError } from './problems';
 
-export interface SheetContents {
-  /** In the sheet's order. */
-  records: StudentRecord[];
-  /** What was assumed or left out, for the person to check. */
-  notices: SheetProblem[];
+const MOST_LISTED = 10;
+const IN_FIGURES: ProposedField[] = ['measure', 'baseline', 'target', 'mastery', 'dueDate'];
+
+export function withoutAsking({ problems, questions, records, students, notices }: Interpretation) {
+  const faults = [...problems, ...questions];
+  if (faults.length > 0) throw new SheetError(faults.slice(0, MOST_LISTED));
+
+  const { length } = students
+    .flatMap(({ proposed }) => Object.values(proposed))
+    .filter((fields) => fields.some((field) => IN_FIGURES.includes(field)));
+  const proposals = `The wording of ${countOf(length, 'goal')} gave what no column did, such as a target or mastery rule.`;
+  return { records, notices: length > 0 ? [problemAt(null, proposals), ...notices] : notices };
 }
 
-/** Throws a `SheetError` for a sheet that cannot be read without guessing. */
-export function readSheet(bytes: Uint8Array, { now, newId }: { now: Date; newId(): string }): SheetContents {
-  checkSize(bytes);
-  const notices: SheetProblem[] = [];
-  const reading = { today: localDateOf(now), now: now.toISOString(), newId, notices };
-  return { records: readLongLayout(readTable(decodeText(bytes), scoreHeadings), reading), notices };
-}
+/** For where nobody can be asked: throws a `SheetError` on any problem or question. */
+export const readSheet = async (source: Uint8Array | string, context: Context) =>
+  withoutAsking(interpret(await openSheets(source), {}, context));

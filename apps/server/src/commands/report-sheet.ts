@@ -19,7 +19,7 @@ export async function recordsIn(path: string): Promise<StudentRecord[]> {
     throw fileFailure(`read ${path}`, error);
   });
   try {
-    const { records, notices } = readSheet(bytes, { now: new Date(), newId: randomUUID });
+    const { records, notices } = await readSheet(bytes, { now: new Date(), newId: randomUUID });
     for (const notice of notices.slice(0, MOST_NOTICES)) console.error(`Note: ${describeProblem(notice)}`);
     if (notices.length > MOST_NOTICES)
       console.error(`There are ${notices.length - MOST_NOTICES} more notes.`);

@@ -11,7 +11,8 @@ interface ReportFlags {
 }
 
 const HELP = `
-The sheet has a header row, then one row an entry. Only Student is required:
+Each tab may be a roster, a list of goals, a grid with dates across the top, form
+responses, or one row an entry. For that last, only Student is required:
   Student, Grade, IEP start, IEP end, Goal, Measure, Baseline, Target, Mastery,
   Most help, Date, Score, Prompt level, Minutes, Note
 
@@ -20,7 +21,7 @@ Example:
 
 export const reportCommand = new Command('report')
   .description('turn a spreadsheet into one PDF a student, with no server or account')
-  .argument('<sheet>', 'a CSV or TSV file')
+  .argument('<sheet>', 'an .xlsx, CSV or TSV file')
   .option('--from <date>', 'first session date, as YYYY-MM-DD (default: the start of the data)', parseDate)
   .option('--to <date>', 'last session date (default: the end of the data)', parseDate)
   .option('--out <dir>', 'folder for the PDFs', '.')

@@ -5,17 +5,21 @@ import {
   LARGEST_RUBRIC,
   MasteryInput,
   MEASURES,
+  readGoalWording,
   rubricMeasure,
+  type Area,
   type Direction,
+  type GoalStatus,
   type Grade,
   type MasteryRule,
   type Measure,
 } from '@iep/domain';
-import { checked, refuse, type Cell } from '../problems';
+import type { Cell } from '../interpretation';
+import { checked, refuse } from '../problems';
 import { spelledAs } from './words';
 
 const namedGrade = spelledAs({
-  PK: 'PK, Pre-K, Pre-kindergarten, Preschool, PS, PK3, PK4',
+  PK: 'PK, Pre-K, Pre-kindergarten, Preschool, PS, PK3, PK4, TK, Transitional kindergarten',
   K: 'K, KG, KN, Kinder, Kindergarten, 0, 00',
   1: 'first',
   2: 'second',
@@ -87,21 +91,21 @@ const namedDirection = spelledAs<Direction>({
 export const readDirection = (cell: Cell): Direction =>
   namedDirection(cell.text) ?? refuse(cell, 'Write increase or decrease.');
 
-function labelReader<Name extends string>(labels: Record<Name, string>) {
-  const named = spelledAs(labels);
-  return (cell: Cell): Name =>
-    named(cell.text) ?? refuse(cell, `Write one of: ${Object.values(labels).join(', ')}.`);
-}
+const namedArea = spelledAs(AREA_LABELS);
 
-export const readArea = labelReader(AREA_LABELS);
-export const readStatus = labelReader(GOAL_STATUS_LABELS);
+/** Districts have their own names for areas, so one that is not known is no fault. */
+export const readArea = ({ text }: Cell): Area | null => namedArea(text) ?? readGoalWording(text).area;
+
+const namedStatus = spelledAs(GOAL_STATUS_LABELS);
+
+export const readStatus = (cell: Cell): GoalStatus =>
+  namedStatus(cell.text) ?? refuse(cell, `Write one of: ${Object.values(GOAL_STATUS_LABELS).join(', ')}.`);
 
 const MASTERY =
   /^(\d+) ?(?:(?:\/|(?:out )?of(?: the last)?) ?(\d+)(?: consecutive)?|consecutive|in a row)(?: (days?)| (?:sessions?|probes?|trials?|entries))?$/i;
 
-export function readMastery(cell: Cell): MasteryRule {
-  const [, n, of = n, days] =
-    MASTERY.exec(cell.text.replace(/\s+/g, ' ')) ??
-    refuse(cell, 'Write a rule like “4 of 5” or “3 of 3 days”.');
+export function readMastery(cell: Cell, typed = cell.text): MasteryRule {
+  const [, n, of = n, days] = MASTERY.exec(typed.replace(/\s+/g, ' ').replace(/^'/, '')) ?? [];
+  if (!n) refuse(cell, 'Write a rule like “4 of 5” or “3 of 3 days”.');
   return checked(cell, MasteryInput, { n: Number(n), of: Number(of), by: days ? 'days' : 'entries' });
 }

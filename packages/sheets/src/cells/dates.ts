@@ -1,18 +1,21 @@
 import { addDays, DateField, localDateOf, type CalendarDate } from '@iep/domain';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import { checked, quote, refuse, type Cell } from '../problems';
-
-export type DateOrder = 'month first' | 'day first';
+import type { Cell, DateOrder } from '../interpretation';
+import { checked, refuse } from '../problems';
+import type { YearOf } from './years';
 
 const LONGEST_DATE = 80;
 /** Two-digit years are read as the ones nearest to this. */
 const REFERENCE = new Date(2040, 0, 1);
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
+/** Has every day that any year has. */
+const LEAP_YEAR = 2024;
 
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const TIME = /(?:t|\s)\d{1,2}:\d\d.*$/;
-const MONTH_NAME = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec/;
+const NAMED_MONTH =
+  /^(?:\d+[-. ]+)?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\b/i;
 
 /** "Sunday, March 1st, 2026 9:41 AM" becomes "march 1 2026". */
 const partsOf = (text: string) =>
@@ -20,6 +23,7 @@ const partsOf = (text: string) =>
     .slice(0, LONGEST_DATE)
     .toLowerCase()
     .replace(TIME, '')
+    .replace(/^week of /, '')
     .replace(WEEKDAY, '')
     .replace(/(\d)(?:st|nd|rd|th)\b/, '$1')
     .replace(/\bsept\b/, 'sep')
@@ -46,36 +50,46 @@ function dateOf(text: string, order: DateOrder): CalendarDate | null {
 
 /** Whether a spreadsheet may have made this date out of a score such as 7/10. */
 export const looksLikeDate = (text: string): boolean =>
-  /^\d{1,4}[-/.]\d{1,2}[-/.]\d{2,4}\b/.test(text) ||
-  new RegExp(
-    `^(?:\\d+[-. ]+)?(?:${MONTH_NAME.source})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\b`,
-    'i',
-  ).test(text);
+  /^\d{1,4}[-/.]\d{1,2}[-/.]\d{2,4}\b/.test(text) || NAMED_MONTH.test(text);
 
-function orderShownBy(text: string): DateOrder | null {
-  const [, first, second] = /^(\d{1,2}) (\d{1,2}) \d+$/.exec(partsOf(text)) ?? [];
-  if (Number(first) > 12 === Number(second) > 12) return null;
+/** The month and day of a date that was written without its year, as 3/12 or 12-Mar. */
+function withoutYear(text: string, order: DateOrder): [month: number, day: number] | null {
+  const parts = partsOf(text);
+  const date =
+    /^(?:\d\d? \w+|\w+ \d\d?)$/.test(parts) && parts.length < 13 && dateOf(`${parts} ${LEAP_YEAR}`, order);
+  return date ? [Number(date.slice(5, 7)), Number(date.slice(8))] : null;
+}
+
+/** Whether a heading is a date, with or without its year. */
+export function isDate(text: string): boolean {
+  if (text.length > LONGEST_DATE || !/\d/.test(text) || /^(?!4\d{4}$)\d{1,7}(?:[.,]\d+)?$|%/.test(text))
+    return false;
+  return (['month first', 'day first'] as const).some(
+    (order) => dateOf(text, order) ?? withoutYear(text, order),
+  );
+}
+
+/** The two numbers that a spreadsheet took for this date, the smaller first. It takes 7/40 for July 1940. */
+export function numbersTypedAs(text: string): [number, number] | null {
+  const written = /^[a-z]+-(?:3[2-9]|[4-9]\d)$/i.test(text) ? `1-${text}` : text;
+  const date = dateOf(written, 'month first') ?? dateOf(written, 'day first');
+  const [year = 0, month = 0, day = 0] = date?.split('-').map(Number) ?? [];
+  if (date && year < 1930) return null;
+  if (date && day === 1 && year % 100 > 31) return [month, year % 100];
+  const [first, second] = date ? [month, day] : (withoutYear(text, 'month first') ?? []);
+  return first && second ? [Math.min(first, second), Math.max(first, second)] : null;
+}
+
+/** Null for text that is no date in numbers alone, or that starts with its year. */
+export function orderShownBy(text: string): DateOrder | 'either' | null {
+  const [, first, second] = /^(\d{1,2}) (\d{1,2})(?: \d+)?$/.exec(partsOf(text)) ?? [];
+  if (!second) return null;
+  if (Number(first) > 12 === Number(second) > 12) return 'either';
   return Number(first) > 12 ? 'day first' : 'month first';
 }
 
-/** The order that a column's dates prove, as 31/3/2026 does, or null if none of them does. */
-export function dateOrderOf(column: Cell[]): DateOrder | null {
-  const seen = new Set<string>();
-  let proof: { cell: Cell; order: DateOrder } | undefined;
-  for (const cell of column) {
-    const order = seen.has(cell.text) ? null : orderShownBy(cell.text);
-    seen.add(cell.text);
-    if (!order) continue;
-    proof ??= { cell, order };
-    if (order !== proof.order) {
-      const other = `row ${proof.cell.row} (${quote(proof.cell.text)}) is ${proof.order}`;
-      refuse(cell, `This date is ${order}, but ${other}. Write all dates like 2027-03-31.`);
-    }
-  }
-  return proof?.order ?? null;
-}
-
-export function readDate(cell: Cell, order: DateOrder): CalendarDate {
-  const date = dateOf(cell.text, order) ?? refuse(cell, 'Write a real date with its year, like 2027-03-31.');
-  return checked(cell, DateField, date);
+export function readDate(cell: Cell, order: DateOrder, yearOf: YearOf): CalendarDate {
+  const [month, day] = withoutYear(cell.text, order) ?? [];
+  const date = dateOf(month ? `${yearOf(cell, month)}-${month}-${day}` : cell.text, order);
+  return checked(cell, DateField, date ?? refuse(cell, 'Write a real date with its year, like 2027-03-31.'));
 }

@@ -8,7 +8,8 @@ import {
   type PromptLevel,
   type Score,
 } from '@iep/domain';
-import { checked, refuse, type Cell } from '../problems';
+import type { Cell } from '../interpretation';
+import { checked, refuse } from '../problems';
 import { spelledAs } from './words';
 
 const levelNamed = spelledAs<PromptLevel>({

@@ -11,7 +11,8 @@ import {
   type SchoolBreak,
   type ServiceTerm,
 } from '@iep/domain';
-import { checked, refuse, type Cell } from '../problems';
+import type { Cell } from '../interpretation';
+import { checked, refuse } from '../problems';
 import { guardText } from './guarded-text';
 import { wordKey } from './words';
 

@@ -1,17 +1,22 @@
 import { FirstName, LastInitial, searchKey } from '@iep/domain';
-import { checked, refuse, type Cell } from '../problems';
+import type { Cell } from '../interpretation';
+import { checked, refuse } from '../problems';
 
 export interface Name {
   firstName: string;
   /** Empty when the sheet gives a first name alone. */
   lastInitial: string;
-  /** The whole name however it is typed. It tells children apart, and never goes into a record. */
+  /** This and all below never go into a record. */
+  surname: string;
+  written: string;
+  /** The whole name however it is typed. It tells children apart. */
   key: string;
   /** The keys of the shorter names that could mean this child: "sam k" and "sam" for Sam Kim. */
   shortKeys: string[];
 }
 
 const LONGEST_NAME = 200;
+const FORMULA_OR_ERROR = /^(?:=|#[A-Z])/;
 const SUFFIX = /,? (?:jr|sr|ii|iii|iv)\.?(?=,|$)/i;
 const PARTICLE = /^(?:da|de|del|della|di|dos|du|el|al|la|le|van|von|bin|st\.?)$/i;
 const INITIAL = /^\p{L}\.?$/u;
@@ -38,24 +43,33 @@ function split(name: string): [given: string, surname: string] {
 
 /** "Sam K.", "Sam Kim", "Kim, Sam", or a first name with the surname from a column of its own. */
 export function readName(cell: Cell, separateSurname = ''): Name {
-  if (cell.text.length > LONGEST_NAME) refuse(cell, 'Write only the student’s name.');
+  if (cell.text.length + separateSurname.length > LONGEST_NAME || FORMULA_OR_ERROR.test(cell.text))
+    refuse(cell, 'Write only the student’s name.');
   const typed = cell.text.normalize('NFC').replace(/\s+/g, ' ');
   const suffix = SUFFIX.exec(typed)?.[0] ?? '';
   const name = typed.replace(SUFFIX, '');
   const [given, surname] = separateSurname ? [name, separateSurname.normalize('NFC')] : split(name);
 
-  const firstName = checked(cell, FirstName, given);
+  // A roster's middle initial tells namesakes apart, but is no part of a first name.
+  const firstName = checked(
+    cell,
+    FirstName,
+    surname.length > 2 ? given.replace(/(\p{L}{2}) \p{L}\.?$/u, '$1') : given,
+  );
   const letter = /[\p{L}\p{N}]\p{M}*/u.exec(surname)?.[0];
   const lastInitial = letter ? checked(cell, LastInitial, letter) : '';
   const key = keyOf(given, surname, suffix);
-  const shortKeys = [keyOf(given, lastInitial), keyOf(given)].filter((short) => short !== key);
-  return { firstName, lastInitial, key, shortKeys };
+  const shorter = [keyOf(firstName, surname), keyOf(firstName, lastInitial), keyOf(firstName)];
+  const shortKeys = [...new Set(shorter)].filter((short) => short !== key);
+  return { firstName, lastInitial, surname, written: `${typed} ${separateSurname}`.trim(), key, shortKeys };
 }
 
 /** A name that the app exported, which needs no taking apart. */
 export const readExportedName = (cell: Cell, initial: string): Name => ({
   firstName: checked(cell, FirstName),
   lastInitial: initial && checked(cell, LastInitial, initial),
+  surname: initial,
+  written: `${cell.text} ${initial}`.trim(),
   key: keyOf(cell.text, initial),
   shortKeys: [],
 });

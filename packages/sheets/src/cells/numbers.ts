@@ -1,5 +1,6 @@
 import { EntryInput, Minutes, parseNumber } from '@iep/domain';
-import { checked, refuse, type Cell } from '../problems';
+import type { Cell } from '../interpretation';
+import { checked, refuse } from '../problems';
 
 export const hasDecimalComma = (text: string): boolean => /^\d+,\d\d?\s?%?$/.test(text);
 

@@ -1,4 +1,5 @@
-import { refuse, type Cell } from '../problems';
+import type { Cell } from '../interpretation';
+
 import { readNumber } from './numbers';
 import { spelledAs } from './words';
 
@@ -20,7 +21,7 @@ export function secondsPer(unit: string | null): number | null {
 export const inSeconds = (amount: number, secondsEach: number): number =>
   secondsEach === 1 ? amount : Number((amount * secondsEach).toFixed(6));
 
-const CLOCK = /^(?:(\d{1,2}):(?=[0-5]\d:))?(\d{0,4}):([0-5]\d(?:[.,]\d+)?)( ?[ap]m)?$/i;
+const CLOCK = /^(?:(\d{1,2}):(?=[0-5]\d:))?(\d{0,4}):([0-5]\d(?:[.,]\d+)?)$/;
 const partIn = (unit: string) => `(?:(\\d+(?:[.,]\\d+)?) ?(?:${unit})\\.?,? ?(?:and )?)?`;
 const PARTS = new RegExp(
   `^${partIn('h|hrs?|hours?')}${partIn('m|mins?|minutes?')}${partIn('s|secs?|seconds?')}$`,
@@ -30,12 +31,6 @@ const PARTS = new RegExp(
 /** The seconds in `2:30` or `2 min 30 sec`. Null for other text, such as `45 sec`, which is an amount with a unit. */
 export function readTime(cell: Cell, text: string, mayUseDecimalCommas: boolean): number | null {
   const clock = CLOCK.exec(text);
-  if (clock?.[4] || (Number(clock?.[1]) > 0 && Number(clock?.[3]) === 0)) {
-    refuse(
-      cell,
-      'A spreadsheet makes this of minutes and seconds too. Retype it like “2 min 30 sec” or “2 hr 30 min”.',
-    );
-  }
   const parts = (clock ?? PARTS.exec(text))?.slice(1, 4) ?? [];
   if (!clock && parts.filter(Boolean).length < 2) return null;
   const [hours = 0, minutes = 0, seconds = 0] = parts.map((part) =>

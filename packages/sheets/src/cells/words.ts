@@ -15,9 +15,17 @@ export function spelledAs<Name extends string>(spellings: Record<Name, string>) 
 
 /** What people and programs write to leave a cell empty. */
 export const meansNothing = (text: string): boolean =>
-  /^(?:[-–—.?]*|#?n\/?a|n\.a\.?|nan|null|nd|tbd|no data|no score|not (?:scored|probed|tested|assessed))$/i.test(
+  /^(?:[-–—.?]*|#?n\/?a|#div\/0!|n\.a\.?|nan|null|nd|tbd|no data|no score|not (?:scored|probed|tested|assessed))$/i.test(
     text,
   );
 
 /** What people write in place of repeating the student or goal above. */
 export const isDitto = (text: string): boolean => /^(?:["'“”〃^]+|ditto|same(?: as above)?)$/i.test(text);
+
+/** "min" and "minutes" are one unit, as are "wcpm" and "words correct per minute". */
+export function isSameUnit(a: string, b: string): boolean {
+  const abbreviates = (short: string, long: string) =>
+    wordKey(long).startsWith(wordKey(short).replace(/s$/, '')) ||
+    wordKey(short) === wordKey(long.replace(/\B\w/g, ''));
+  return a === b || abbreviates(a, b) || abbreviates(b, a);
+}

@@ -66,9 +66,9 @@ describe('an IEP', () => {
   it('may follow another, with the same goal at a new target', () => {
     const [{ ieps, goals, entries }] = recordsOf(
       HEADER,
-      'Sam,9/1/26,8/31/27,Reads,90,10/1/26,70',
-      'Sam,9/8/25,9/7/26,Reads,60,10/1/25,40',
-      'Sam,,,Reads,,11/1/26,75',
+      'Sam,9/1/26,8/31/27,Reads,90,10/1/26,7/10',
+      'Sam,9/8/25,9/7/26,Reads,60,10/1/25,4/10',
+      'Sam,,,Reads,,11/1/26,6/8',
     );
     expect(ieps.map(({ status, datesAssumed }) => [status, datesAssumed])).toEqual([
       ['archived', false],

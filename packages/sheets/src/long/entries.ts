@@ -4,25 +4,37 @@ import {
   scoreProblem,
   type CalendarDate,
   type Entry,
+  type GoalReading,
   type Score,
 } from '@iep/domain';
-import { checked, refuse, type SheetProblem } from '../problems';
-import type { Line } from './lines';
+import type { Findings } from '../findings';
+import { checked, refuse } from '../problems';
+import { hasUnread, isEntry, type Line } from './lines';
 import type { Ties } from './services';
+import type { StudentLines } from './students';
 
 /** What every part of one reading of a sheet shares. */
 export interface Reading {
   today: CalendarDate;
   now: string;
   newId: () => string;
-  notices: SheetProblem[];
+  findings: Findings;
+  /** By a goal's text, since a caseload repeats its goals. */
+  wordings: Map<string, GoalReading>;
 }
 
 export interface IepReading extends Reading {
+  student: StudentLines;
   tiesOf(line: Line): Ties;
 }
 
 type Place = Pick<Entry, 'iepId' | 'goalId' | 'objectiveId' | 'measure'>;
+
+/** A millisecond for each row keeps one day's entries in the sheet's order. */
+function noonAndAfter(date: CalendarDate, row: number): string {
+  const padded = (number: number, digits: number) => String(Math.floor(number)).padStart(digits, '0');
+  return `${date}T12:${padded(row / 60_000, 2)}:${padded((row / 1000) % 60, 2)}.${padded(row % 1000, 3)}Z`;
+}
 
 /** A prompt level beside no score describes nothing that is counted. */
 function withHelp(score: Score, { trials, promptLevel }: Line, { measure }: Place): Score {
@@ -35,18 +47,34 @@ function withHelp(score: Score, { trials, promptLevel }: Line, { measure }: Plac
   return problem ? refuse(trials.cell, problem.message) : whole;
 }
 
-export function entryOf(line: Line, place: Place, score: Score, reading: IepReading): Entry {
+function entryOf(line: Line, place: Place, score: Score, reading: IepReading): Entry {
   const { value: sessionDate, cell } =
     line.date ?? refuse(line.cell('date'), 'Write the date of this entry.');
   if (futureDateProblem(sessionDate, reading.today))
     refuse(cell, 'This date has not come yet. Write today or an earlier date.');
+  const { id, sessionId, serviceId, makesUpId, accommodationIds } = reading.tiesOf(line);
+  const scored = withHelp(score, line, place);
+  // Spreading these in would take most of the time that a large sheet needs.
   const entry: Entry = {
-    ...reading.tiesOf(line),
-    ...place,
+    id,
+    sessionId,
+    serviceId,
+    makesUpId,
+    accommodationIds,
+    iepId: place.iepId,
+    goalId: place.goalId,
+    objectiveId: place.objectiveId,
+    measure: place.measure,
+    value: scored.value,
+    correct: scored.correct,
+    attempts: scored.attempts,
+    marks: scored.marks,
+    steps: scored.steps,
+    count: scored.count,
+    observedMinutes: scored.observedMinutes,
+    promptLevel: scored.promptLevel,
     sessionDate,
-    // A millisecond for each row keeps one day's entries in the sheet's order.
-    recordedAt: new Date(Date.parse(`${sessionDate}T12:00:00Z`) + cell.row).toISOString(),
-    ...withHelp(score, line, place),
+    recordedAt: noonAndAfter(sessionDate, (line.score ?? line.missed ?? line.minutes)?.cell.row ?? cell.row),
     sdiMinutes: line.minutes?.value ?? 0,
     missedReason: line.missed?.value ?? null,
     missedMinutes: line.missedMinutes?.value ?? 0,
@@ -64,4 +92,29 @@ export function entryOf(line: Line, place: Place, score: Score, reading: IepRead
   if (line.missed)
     checked(line.cell('minutes'), EntryInput, { ...entry, goalId: null, objectiveId: null, measure: null });
   return entry;
+}
+
+const ENTRY_FIELDS = [
+  'date',
+  'score',
+  'observedMinutes',
+  'promptLevel',
+  'minutes',
+  'missedMinutes',
+  'note',
+  'recordedBy',
+  'voidReason',
+  'trials',
+] satisfies Line['unread'];
+
+export function entriesOf(
+  lines: Line[],
+  reading: IepReading,
+  scoreOf: (line: Line) => { place: Place; score: Score },
+): Entry[] {
+  return reading.findings.sound(lines, (line) => {
+    if (!isEntry(line) || hasUnread(line, ENTRY_FIELDS)) return undefined;
+    const { place, score } = scoreOf(line);
+    return entryOf(line, place, score, reading);
+  });
 }

@@ -61,7 +61,7 @@ it('puts the scores of a sheet with no Goal column under one goal', () => {
 it('gives an objective its own levels and entries', () => {
   const lines = [
     'Student,Goal,Objective,Target,Date,Score',
-    'Sam,Reads,,80%,3/1/26,40%',
+    'Sam,Reads,,80%,3/1/26,4/10',
     'Sam,Reads,Short words,60%,3/2/26,50%',
   ];
   const [{ goals, entries }] = recordsOf(...lines);

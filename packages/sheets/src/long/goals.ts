@@ -1,155 +1,152 @@
-import {
-  DEFAULT_MASTERY,
-  directionOf,
-  impliedDirection,
-  MEASURES,
-  MOST_OBJECTIVES,
-  NO_SCORE,
-  plainText,
-  type Entry,
-  type Goal,
-  type Objective,
-} from '@iep/domain';
+import { DEFAULT_MASTERY, MEASURES, NO_SCORE, type Goal, type GoalReading, type Iep } from '@iep/domain';
 import { ANY_HELP } from '../cells/help';
-import { groupBy } from '../grouping';
-import { readEach, refuse } from '../problems';
-import { entryOf, type IepReading } from './entries';
-import { areExported, keyOf } from './keys';
-import { isEntry, type Line } from './lines';
+import type { Ask } from '../findings';
+import type { ProposedField } from '../interpretation';
+import { quote } from '../problems';
+import { directionFor, levelsDiffer, wordingOf } from './aims';
+import { entriesOf, type IepReading } from './entries';
+import { areExported } from './keys';
+import { hasUnread, type Line } from './lines';
+import { aimOf, byWording, objectivesOf } from './objectives';
 import { withObservedMinutes } from './observed-minutes';
-import { ONE_GOAL_FIX, scaleOf } from './scale';
-import { agreed, type Stated } from './stated';
-import { valueReader, type ValueReader } from './values';
+import { scaleOf } from './scale';
+import { said, type Stated } from './stated';
+import { valueReader } from './values';
+import { wordedLevels } from './wording';
 
-/** A target below this, among scores such as 7/10, is more likely a count than a percentage. */
-const LOW_TARGET = 50;
+/** A goal's scores cannot be judged without these. */
+const SETUP = [
+  'objective',
+  'measure',
+  'unit',
+  'direction',
+  'baseline',
+  'target',
+  'mastery',
+  'mostHelp',
+  'status',
+  'goalStart',
+  'dueDate',
+  'steps',
+  'intervals',
+  'instructionChanges',
+] satisfies Line['unread'];
 
-/** Groups rows by their wording, however it is styled, capitalized or spaced. Rows with none come under ''. */
-function byWording(lines: Line[], column: 'goal' | 'objective'): Map<string, Line[]> {
-  if (areExported(lines)) return groupBy(lines, (line) => (line[column] ? keyOf(line, `${column}Key`) : ''));
-  const texts = new Set(lines.map((line) => line[column]?.value ?? ''));
-  const keys = new Map(
-    [...texts].map((text) => [
-      text,
-      plainText(text).toLowerCase().replace(/\s+/g, ' ').replace(/[‘’]/g, "'").replace(/\.$/, ''),
-    ]),
-  );
-  return groupBy(lines, (line) => keys.get(line[column]?.value ?? '') ?? '');
-}
-
-const said = <Value>(lines: Line[], read: (line: Line) => Stated<Value> | null) =>
-  agreed(lines.map(read), ONE_GOAL_FIX, JSON.stringify)?.value ?? null;
-
-const standingOf = (lines: Line[]) => ({
-  dueDate: said(lines, (line) => line.dueDate),
-  status: said(lines, (line) => line.status) ?? 'active',
-});
-
-function masteryAndHelpOf(lines: Line[]) {
-  const rule = said(lines, (line) => line.mastery) ?? DEFAULT_MASTERY;
-  const mostHelp = said(lines, (line) => line.mostHelp);
+function masteryAndHelpOf(lines: Line[], rule: GoalReading['mastery']) {
+  const mostHelp = said(lines, (line) => line.mostHelp) ?? rule?.mostHelp ?? null;
   return {
-    mastery: { ...rule, mostHelp: mostHelp === ANY_HELP ? null : mostHelp },
+    mastery: { ...(rule ?? DEFAULT_MASTERY), mostHelp: mostHelp === ANY_HELP ? null : mostHelp },
     tracksPrompts: mostHelp !== null || (!areExported(lines) && lines.some((line) => line.promptLevel)),
   };
 }
 
-function levelsOf(lines: Line[], values: ValueReader) {
-  const level = (column: 'baseline' | 'target') =>
-    said(lines, ({ [column]: mark }) => mark && { cell: mark.cell, value: values.level(mark) });
-  return { baseline: level('baseline'), target: level('target') };
-}
-
 function goalOf(
-  text: string,
+  { value: text, cell }: Stated<string>,
   written: Line[],
-  iepId: string,
+  iep: Iep,
   reading: IepReading,
-): { goal: Goal; entries: Entry[] } {
-  const { timeUnit, ...scale } = scaleOf(written);
-  const lines = MEASURES[scale.measure ?? 'number'].perMinutes ? withObservedMinutes(written) : written;
-  const values = valueReader(
-    { measure: scale.measure, timeUnit },
-    lines.flatMap((line) => line.score?.value ?? []),
-    !areExported(lines),
-  );
-  const parts = byWording(lines, 'objective');
-  const own = parts.get('') ?? [];
-  parts.delete('');
-
-  const objectiveIds = new Map<Line, string>();
-  const objectives = [...parts.values()].map((part, index): Objective => {
-    const stated = part[0]?.objective;
-    if (index >= MOST_OBJECTIVES)
-      refuse(stated?.cell ?? null, `A goal can have at most ${MOST_OBJECTIVES} objectives.`);
-    const id = reading.newId();
-    for (const line of part) objectiveIds.set(line, id);
-    return {
-      id,
-      text: stated?.value ?? '',
-      ...levelsOf(part, values),
-      ...standingOf(part),
-      source: 'manual',
-    };
-  });
-
-  const levels = levelsOf(own, values);
-  const aim = levels.target === null ? (objectives.find(({ target }) => target !== null) ?? levels) : levels;
-  const statedDirection = said(lines, (line) => line.direction);
-  const direction = directionOf({ ...aim, text, measure: scale.measure, direction: statedDirection });
-  const target = lines.find((line) => line.target)?.target;
-  if (target && direction === 'increase' && values.level(target) < LOW_TARGET) values.checkNotCount(target);
-  if (target && !statedDirection && impliedDirection({ ...aim, text, measure: scale.measure }) === null) {
-    reading.notices.push({
-      cell: target.cell,
-      message: 'Higher was taken to be better. If it is not, fill in Baseline or Direction.',
-    });
+  ask: Ask,
+) {
+  const isExport = areExported(written);
+  const wording = wordingOf(text, isExport, reading);
+  const { scale, proposed, ...plainNumbers } = scaleOf(written, wording, ask);
+  function orProposed<Value>(field: ProposedField, stated: Value | null, worded: Value | null): Value | null {
+    if (stated === null && worded !== null) proposed.push(field);
+    return stated ?? worded;
   }
+
+  const isRate = MEASURES[scale.measure ?? 'number'].perMinutes;
+  const lines = isRate ? withObservedMinutes(written, reading.findings) : written;
+  const scores = lines.flatMap((line) => line.score?.value ?? []);
+  const values = valueReader({ ...scale, ...plainNumbers }, scores, !isExport, ask);
+  const { own, objectives, objectiveIds } = objectivesOf(lines, values, reading.newId);
+
+  const stated = aimOf(own, values);
+  const worded = wordedLevels(wording, scale);
+  const baseline = orProposed('baseline', stated.baseline, worded.baseline);
+  let target = orProposed('target', stated.target, worded.target);
+  const standIn = target === null ? objectives.find((objective) => objective.target !== null) : undefined;
+  const aim = { baseline, target, ...standIn, ...scale, text };
+  const statedTarget = own.find((line) => line.target)?.target;
+  const direction =
+    orProposed(
+      'direction',
+      said(lines, (line) => line.direction),
+      levelsDiffer(aim) ? null : wording.direction,
+    ) ?? directionFor(aim, lines.find((line) => line.target)?.target?.cell ?? cell, ask);
+  if (statedTarget && direction === 'increase') target = values.risingTarget(statedTarget);
 
   const goal: Goal = {
     id: reading.newId(),
-    iepId,
-    title: said(lines, (line) => line.goalTitle),
+    iepId: iep.id,
+    // A number only says which goal is meant.
+    title: said(lines, ({ goalTitle }) =>
+      isExport || /\p{L}/u.test(goalTitle?.value ?? '') ? goalTitle : undefined,
+    ),
     text,
-    area: said(lines, (line) => line.area),
+    area: orProposed(
+      'area',
+      said(lines, (line) => line.area),
+      wording.area,
+    ),
     ...scale,
     direction,
-    ...levels,
-    ...masteryAndHelpOf(lines),
+    baseline,
+    target,
+    ...masteryAndHelpOf(
+      lines,
+      orProposed(
+        'mastery',
+        said(lines, (line) => line.mastery),
+        wording.mastery,
+      ),
+    ),
     steps: said(lines, (line) => line.steps) ?? [],
     intervals: said(lines, (line) => line.intervals),
     instructionChanges: said(lines, (line) => line.instructionChanges) ?? [],
     instructions: null,
     dataSchedule: 'weekly',
     startDate: said(lines, (line) => line.goalStart),
-    ...standingOf(own),
+    dueDate: orProposed(
+      'dueDate',
+      stated.dueDate,
+      (wording.dueDate ?? '') > iep.startDate ? wording.dueDate : null,
+    ),
+    status: stated.status,
     carriedFromId: null,
     objectives,
     version: 1,
     updatedAt: reading.now,
   };
-  const entries = readEach(lines.filter(isEntry), (line) => {
-    const place = {
-      iepId,
+  const entries = entriesOf(lines, reading, (line) => ({
+    place: {
+      iepId: iep.id,
       goalId: goal.id,
       objectiveId: objectiveIds.get(line) ?? null,
       measure: goal.measure,
-    };
-    return entryOf(line, place, line.score ? values.score(line.score) : NO_SCORE, reading);
-  });
-  return { goal, entries };
+    },
+    score: line.score ? values.score(line.score) : NO_SCORE,
+  }));
+  return { goal, proposed, entries };
 }
 
 /** One IEP's goals in the sheet's order, with its entries, some of which may have no goal. */
-export function goalsAndEntriesOf(lines: Line[], iepId: string, reading: IepReading) {
-  const parts = readEach(byWording(lines, 'goal').values(), (part) => {
-    const text = part[0]?.goal?.value;
-    if (text) return goalOf(text, part, iepId, reading);
-    const place = { iepId, goalId: null, objectiveId: null, measure: null };
-    return {
-      goal: null,
-      entries: readEach(part.filter(isEntry), (line) => entryOf(line, place, NO_SCORE, reading)),
-    };
+export function goalsAndEntriesOf(lines: Line[], iep: Iep, reading: IepReading) {
+  const { findings, student } = reading;
+  const byGoal = byWording(lines, 'goal');
+  const goals = findings.sound(byGoal, ([key, part]) => {
+    const text = part[0]?.goal;
+    if (!text || part.some((line) => hasUnread(line, SETUP))) return undefined;
+    const subject = `${student.name.value.written}: ${quote(text.value).slice(1, -1)}`;
+    return goalOf(text, part, iep, reading, findings.askAbout(`${student.key}, goal ${key}`, subject));
   });
-  return { goals: parts.flatMap(({ goal }) => goal ?? []), entries: parts.flatMap(({ entries }) => entries) };
+  const place = { iepId: iep.id, goalId: null, objectiveId: null, measure: null };
+  const withoutGoal = entriesOf(byGoal.get('') ?? [], reading, () => ({ place, score: NO_SCORE }));
+  return {
+    goals: goals.map(({ goal }) => goal),
+    proposed: goals
+      .filter(({ proposed }) => proposed.length > 0)
+      .map(({ goal, proposed }) => [goal.id, proposed] as const),
+    entries: [...goals.flatMap(({ entries }) => entries), ...withoutGoal],
+  };
 }

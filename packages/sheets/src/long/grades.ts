@@ -1,9 +1,9 @@
-import { addMonths, GRADES, type Grade } from '@iep/domain';
+import { GRADES, type CalendarDate, type Grade } from '@iep/domain';
 import { groupBy } from '../grouping';
 import type { IepLines } from './ieps';
 import { agreed, contradict, TWO_STUDENTS_FIX, type Stated } from './stated';
 
-const MONTHS_BEFORE_AUGUST = 7;
+const schoolYearOf = (date: CalendarDate) => Number(date.slice(0, 4)) - Number(date.slice(5) < '08');
 
 /** The latest grade. It may go up by one with a new IEP or a new school year, and in no other way. */
 export function gradeOf(ieps: IepLines[]): Grade | null {
@@ -11,9 +11,7 @@ export function gradeOf(ieps: IepLines[]): Grade | null {
   for (const { lines, startDate } of ieps) {
     const graded = lines.filter((line) => line.grade);
     const firstDate = graded.find((line) => line.date)?.date?.value ?? startDate;
-    const years = groupBy(graded, ({ date }) =>
-      addMonths(date?.value ?? firstDate, -MONTHS_BEFORE_AUGUST).slice(0, 4),
-    );
+    const years = groupBy(graded, ({ date }) => schoolYearOf(date?.value ?? firstDate));
     for (const year of [...years.keys()].sort()) {
       const grade = agreed(years.get(year)?.map((line) => line.grade) ?? [], TWO_STUDENTS_FIX);
       if (latest && grade && ![0, 1].includes(GRADES.indexOf(grade.value) - GRADES.indexOf(latest.value))) {

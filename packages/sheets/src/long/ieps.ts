@@ -8,7 +8,7 @@ import {
   type Iep,
 } from '@iep/domain';
 import { groupBy } from '../grouping';
-import { refuse } from '../problems';
+import { refuse, rowNumber } from '../problems';
 import { areExported, byKey } from './keys';
 import { isEntry, type Line } from './lines';
 import { agreed, TWO_STUDENTS_FIX } from './stated';
@@ -48,7 +48,7 @@ function checkSequence(earlier: IepLines, later: IepLines): void {
   const overlaps =
     earlier.endDate >= later.endDate || (sessionDatesOf(earlier.lines).at(-1) ?? '') > later.startDate;
   if (!stated || !overlaps) return;
-  const row = earlier.lines[0]?.cell('iepStart').row;
+  const row = rowNumber(earlier.lines[0]?.cell('iepStart') ?? stated.cell, stated.cell);
   refuse(stated.cell, `This IEP runs at the same time as the one in row ${row}. ${TWO_STUDENTS_FIX}`);
 }
 
@@ -62,6 +62,7 @@ export function iepsOf(lines: Line[], today: CalendarDate): IepLines[] {
     iepStart?.value ?? (iepEnd && (startsByEnd.get(iepEnd.value) ?? iepEnd.value));
 
   const named = [...groupBy(lines.filter(keyOf), keyOf)];
+  if (named.length <= 1) return [iepOf(lines, today)];
   const extra = named[MOST_IEPS]?.[1][0];
   if (extra)
     refuse(extra.cell('iepStart'), `A student can have at most ${MOST_IEPS} IEPs. Check these dates.`);
@@ -73,7 +74,7 @@ export function iepsOf(lines: Line[], today: CalendarDate): IepLines[] {
     const holding = date
       ? [...ranges].filter(([, range]) => isWithin(date.value, range)).map(([key]) => key)
       : [];
-    above = keyOf(line) ?? (holding.includes(above ?? null) ? above : (holding[0] ?? above));
+    above = keyOf(line) ?? (holding.includes(above) ? above : (holding[0] ?? above));
     return above;
   });
 

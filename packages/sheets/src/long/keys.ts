@@ -5,7 +5,7 @@ import type { Line } from './lines';
 type Key = 'studentKey' | 'iepKey' | 'goalKey' | 'objectiveKey' | 'serviceKey';
 
 /** An export's keys tell apart what reads alike, such as two students of one name. */
-export const areExported = (lines: Line[]): boolean => lines.some((line) => line.studentKey);
+export const areExported = (lines: Line[]): boolean => lines.some((line) => line.source.isExport);
 
 export const keyOf = (line: Line, key: Key): string =>
   line[key]?.value ??

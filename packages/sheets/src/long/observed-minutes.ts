@@ -1,12 +1,13 @@
 import { rateMark } from '../cells/marks';
-import { readEach, refuse } from '../problems';
+import type { Findings } from '../findings';
+import { refuse } from '../problems';
 import type { Line } from './lines';
 
 /** Where a rate has observed minutes, its plain numbers are counts. */
-export function withObservedMinutes(lines: Line[]): Line[] {
+export function withObservedMinutes(lines: Line[], findings: Findings): Line[] {
   if (!lines.some(({ observedMinutes, score }) => observedMinutes ?? score?.value.kind === 'rate'))
     return lines;
-  return readEach(lines, (line) => {
+  return findings.sound(lines, (line) => {
     const { score, observedMinutes } = line;
     if (score?.value.kind !== 'number' || (score.value.unit && !observedMinutes)) return line;
     const minutes =

@@ -1,20 +1,31 @@
 import { compareEntries, iepRange, isWithin, type Iep, type StudentRecord } from '@iep/domain';
 import { wordKey } from '../cells/words';
-import type { Group } from '../grouping';
-import { readEach, refuse } from '../problems';
-import type { Table } from '../table';
+import type { SheetStudent } from '../interpretation';
 import type { Reading } from './entries';
-import { withGoals } from './goal-names';
+import { withFullWording, withGoals } from './goal-names';
 import { goalsAndEntriesOf } from './goals';
 import { gradeOf } from './grades';
 import { iepsOf, type IepLines } from './ieps';
-import { isEntry, linesOf } from './lines';
+import { hasUnread, isEntry, type Line } from './lines';
+import { withParts } from './parts';
+import { withoutRepeats } from './repeats';
 import { servicePlanOf } from './services';
-import { sheetOf } from './sheet';
 import { agreed, TWO_STUDENTS_FIX } from './stated';
-import { fullestName, studentsOf, type NamedLine } from './students';
+import type { StudentLines } from './students';
+import { shortenNameIn } from './surnames';
 
-function yearOf({ lines, ...dates }: IepLines, isLatest: boolean, reading: Reading) {
+/** Nothing of a student's can be placed without these. */
+const PLAN = [
+  'iepStart',
+  'iepEnd',
+  'service',
+  'schedule',
+  'serviceEnd',
+  'accommodations',
+  'breaks',
+] satisfies Line['unread'];
+
+function yearOf({ lines, ...dates }: IepLines, isLatest: boolean, student: StudentLines, reading: Reading) {
   const iep: Iep = {
     id: reading.newId(),
     ...dates,
@@ -24,15 +35,24 @@ function yearOf({ lines, ...dates }: IepLines, isLatest: boolean, reading: Readi
   const outside = lines.find(
     (line) => line.date && isEntry(line) && !isWithin(line.date.value, iepRange(iep)),
   );
-  if (outside)
-    reading.notices.push({ cell: outside.cell('date'), message: 'This date is outside the IEP’s dates.' });
+  if (outside) reading.findings.notice(outside.cell('date'), 'This date is outside the IEP’s dates.');
   const { tiesOf, ...plan } = servicePlanOf(lines, iep.id, reading.newId);
-  return { iep, ...plan, ...goalsAndEntriesOf(lines, iep.id, { ...reading, tiesOf }) };
+  return { iep, ...plan, ...goalsAndEntriesOf(lines, iep, { ...reading, student, tiesOf }) };
 }
 
-function recordOf(lines: Group<NamedLine>, hasGoalColumn: boolean, reading: Reading): StudentRecord {
-  const { firstName, lastInitial } = fullestName(lines).value;
-  const ieps = iepsOf(withGoals(lines, hasGoalColumn), reading.today);
+export function recordOf(
+  student: StudentLines,
+  reading: Reading,
+): (SheetStudent & { record: StudentRecord }) | undefined {
+  const {
+    key,
+    name: { value: name },
+    externalId,
+  } = student;
+  if (student.lines.some((line) => hasUnread(line, PLAN))) return undefined;
+  const written = withFullWording(withParts(withGoals(student.lines, name, reading.findings)));
+  const lines = withoutRepeats(written, reading.findings.askAbout('workbook'));
+  const ieps = iepsOf(lines, reading.today);
   const schools = ieps.map((iep) =>
     agreed(
       iep.lines.map((line) => line.school),
@@ -41,15 +61,15 @@ function recordOf(lines: Group<NamedLine>, hasGoalColumn: boolean, reading: Read
     ),
   );
   const grade = gradeOf(ieps);
-  const years = readEach(ieps, (iep) => yearOf(iep, iep === ieps.at(-1), reading));
-  return {
+  const years = ieps.map((iep) => yearOf(iep, iep === ieps.at(-1), student, reading));
+  const record: StudentRecord = {
     student: {
       id: reading.newId(),
-      firstName,
-      lastInitial,
+      firstName: name.firstName,
+      lastInitial: name.lastInitial,
       grade,
       school: schools.filter(Boolean).at(-1)?.value ?? null,
-      externalId: lines[0].externalId?.value ?? null,
+      externalId,
       note: null,
       version: 1,
       createdAt: reading.now,
@@ -71,13 +91,11 @@ function recordOf(lines: Group<NamedLine>, hasGoalColumn: boolean, reading: Read
     family: [],
     entries: years.flatMap(({ entries }) => entries).sort(compareEntries),
   };
-}
-
-/** Reads the layout with one row an entry. */
-export function readLongLayout(table: Table, reading: Reading): StudentRecord[] {
-  const sheet = sheetOf(table.rows, reading.notices);
-  const students = studentsOf(linesOf(sheet, table.separator));
-  if (students.length === 0)
-    refuse(null, 'The sheet has headings but no students. Add a row for each entry.');
-  return readEach(students, (lines) => recordOf(lines, sheet.has('goal'), reading));
+  shortenNameIn(record, name);
+  return {
+    key,
+    writtenName: name.written,
+    proposed: Object.fromEntries(years.flatMap(({ proposed }) => proposed)),
+    record,
+  };
 }

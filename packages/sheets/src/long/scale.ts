@@ -1,24 +1,19 @@
-import { MEASURES, type Measure, type Scale } from '@iep/domain';
+import { MEASURES, type GoalReading, type Measure } from '@iep/domain';
 import type { Mark } from '../cells/marks';
 import { secondsPer } from '../cells/times';
-import { wordKey } from '../cells/words';
-import { quote, refuse } from '../problems';
+import { isSameUnit, wordKey } from '../cells/words';
+import type { Ask } from '../findings';
+import type { ProposedField } from '../interpretation';
+import { quote, refuse, rowNumber } from '../problems';
 import type { Line } from './lines';
-import { agreed, contradict, type Stated } from './stated';
+import { attemptsMeant } from './plain-numbers';
+import { agreed, contradict, ONE_GOAL_FIX, said, type Stated } from './stated';
+import { wordedMeasure } from './wording';
 
-export const ONE_GOAL_FIX = 'Correct one, or word the goals differently if they are two.';
+const USUAL_TRIALS = [10, 5, 20];
+const MOST_USUAL_TRIALS = Math.max(...USUAL_TRIALS);
 
-const MOST_USUAL_TRIALS = 20;
-
-const isStated = <Value>(stated: Stated<Value> | null) => stated !== null;
-
-/** "min" and "minutes" are one unit, as are "wcpm" and "words correct per minute". */
-function isSameUnit(a: string, b: string): boolean {
-  const abbreviates = (short: string, long: string) =>
-    wordKey(long).startsWith(wordKey(short).replace(/s$/, '')) ||
-    wordKey(short) === wordKey(long.replace(/\B\w/g, ''));
-  return abbreviates(a, b) || abbreviates(b, a);
-}
+const isStated = <Value>(stated: Stated<Value> | undefined) => stated !== undefined;
 
 function unitOf(stated: Stated<string> | null, marks: Stated<Mark>[]): string | null {
   const written = marks.flatMap(({ value, cell }) =>
@@ -38,34 +33,50 @@ function areTimes(marks: Stated<Mark>[], unit: string | null): boolean {
   return marks.length > 0 && marks.every(isTime);
 }
 
+/** Beside a target of 80%, a 70 is a percentage, but a 7 may be 7 of 10. Null for percentages. */
+function attemptsBehind(plain: Stated<number>[], ask: Ask): number | null {
+  const largest = plain.reduce((most, { value }) => Math.max(most, value), 0);
+  const count = plain.find(({ value }) => value > 0);
+  if (!count || largest > MOST_USUAL_TRIALS || plain.some(({ value }) => !Number.isInteger(value)))
+    return null;
+  const likely = USUAL_TRIALS.filter((attempts) => attempts >= largest);
+  return attemptsMeant(count.cell, count.value, likely, 'scores', ask);
+}
+
 /** Plain numbers could be counts, ratings or percentages, so they name no measure. */
 function inferredMeasure(
   scores: Stated<Mark>[],
   levels: Stated<Mark>[],
   unit: string | null,
-): Measure | null {
-  if (unit && /^(?:%|percent)/i.test(unit)) return 'percent';
-  const rate = [...scores, ...levels].find(({ value }) => value.kind === 'rate');
+  ask: Ask,
+): { measure: Measure | null; outOf?: number | null } {
+  if (unit && /^(?:%|percent)/i.test(unit)) return { measure: 'percent' };
+  const marks = [...scores, ...levels];
+  const rate = marks.find(({ value }) => value.kind === 'rate');
   if (rate) refuse(rate.cell, 'Fill in Measure with “rate per minute” or “rate per hour”.');
-  const plain = scores.find(({ value }) => value.kind === 'number');
-  const telling = [...scores, ...levels].find(({ value }) => value.kind !== 'number');
-  if (!telling) return unit ? 'number' : null;
-  if (plain) {
-    // Beside a target of 80%, a 70 is a percentage, but a 7 may be 7 of 10.
-    const arePercentages = scores.every(
-      ({ value }) => value.kind === 'number' && value.value > MOST_USUAL_TRIALS,
-    );
-    if (telling.value.kind === 'percent' && arePercentages) return 'percent';
-    const other = `Row ${telling.cell.row} has ${quote(telling.cell.text)} for this goal.`;
-    refuse(plain.cell, `${other} Write this the same way, or fill in Measure.`);
+  const telling = marks.find(({ value }) => value.kind !== 'number');
+  if (!telling) return { measure: unit ? 'number' : null };
+  if (scores.some(({ value }) => value.kind === 'trials')) return { measure: 'trials' };
+
+  const { kind } = telling.value;
+  const plain = scores.flatMap(({ value, cell }) =>
+    value.kind === 'number' ? { value: value.value, cell } : [],
+  );
+  if (!plain[0]) return { measure: kind };
+  if (unit || (kind !== 'percent' && kind !== 'trials')) {
+    const other = `Row ${rowNumber(telling.cell, plain[0].cell)} has ${quote(telling.cell.text)} for this goal.`;
+    refuse(plain[0].cell, `${other} Write this the same way, or fill in Measure.`);
   }
-  return scores.some(({ value }) => value.kind === 'trials') ? 'trials' : telling.value.kind;
+  const outOf = attemptsBehind(plain, ask);
+  return { measure: outOf ? 'trials' : 'percent', outOf };
 }
 
-/** `timeUnit` says what a plain number means as a time or a rate. */
-export function scaleOf(lines: Line[]): Scale & { timeUnit: string | null } {
+/** `timeUnit` says what a plain number means as a time or a rate, and `outOf` how many trials it is out of. */
+export function scaleOf(lines: Line[], wording: GoalReading, ask: Ask) {
   const scores = lines.map((line) => line.score).filter(isStated);
-  const levels = lines.flatMap((line) => [line.target, line.baseline]).filter(isStated);
+  const levels = [...lines.map((line) => line.target), ...lines.map((line) => line.baseline)].filter(
+    isStated,
+  );
   const marks = [...scores, ...levels];
   const statedUnit = agreed(
     lines.map((line) => line.unit),
@@ -73,14 +84,20 @@ export function scaleOf(lines: Line[]): Scale & { timeUnit: string | null } {
     wordKey,
   );
   const timeUnit = statedUnit?.value ?? null;
-  const named =
-    agreed(
-      lines.map((line) => line.measure),
-      ONE_GOAL_FIX,
-    )?.value ?? (areTimes(marks, timeUnit) ? 'duration' : null);
+
+  const valuesOf = (stated: Stated<Mark>[]) => stated.map(({ value }) => value);
+  const stated = said(lines, (line) => line.measure);
+  const worded = stated ? null : wordedMeasure(wording, valuesOf(scores), valuesOf(levels), timeUnit);
+  const named = stated ?? worded ?? (areTimes(marks, timeUnit) ? 'duration' : null);
   // One goal's times may be in different units.
-  if (named && MEASURES[named].inSeconds) return { measure: named, unit: null, timeUnit };
-  const unit = unitOf(statedUnit, marks);
-  const measure = named ?? inferredMeasure(scores, levels, unit);
-  return { measure, unit: measure === 'number' ? unit : null, timeUnit };
+  const written = named && MEASURES[named].inSeconds ? null : unitOf(statedUnit, marks);
+  const { measure, outOf = null } = named
+    ? { measure: named }
+    : inferredMeasure(scores, levels, written, ask);
+  const unit =
+    measure === 'number' ? (written ?? (wording.measure === 'number' ? wording.unit : null)) : null;
+
+  const proposed: ProposedField[] = worded ? ['measure'] : [];
+  if (unit && !written) proposed.push('unit');
+  return { scale: { measure, unit }, proposed, timeUnit, outOf };
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { read, recordsOf, refusalOf, scoreSheet } from '../testing/sheets';
+import { recordsOf, refusalOf, scoreSheet } from '../testing/sheets';
 
 const recordWith = (scores, cells) => recordsOf(...scoreSheet(scores, cells))[0];
 
@@ -9,6 +9,8 @@ describe('a score', () => {
     ['trials', '7 out of 10', 70],
     ['trials', "'23 of 40", 58],
     ['trials', '9/10 (90%)', 90],
+    ['trials', '++-+-', 60],
+    ['trials', "'+ + − +", 75],
     ['trials', '70%', 70],
     ['trials', '70', 70],
     ['percent', '72,5 %', 72.5],
@@ -72,7 +74,9 @@ describe('a score', () => {
     ['rate', ['6 in 0 min'], 'from 0.01'],
     ['', ['6 in 20 min'], 'Fill in Measure'],
     ['rubric 0-3', ['4'], 'from 0 to 3'],
-    ['', ['7', '70%'], 'fill in Measure'],
+    ['', ['7', '70%'], 'Write 7/10 or 7%'],
+    ['', ['7', 'Y'], 'fill in Measure'],
+    ['', ['0 absent'], 'either a score or why'],
   ])('of a “%s” goal typed %j is refused', (Measure, scores, cause) => {
     const message = refusalOf(...scoreSheet(scores, { Measure }));
     expect(message).toContain(`Row 2, Score (“${scores[0]}”)`);
@@ -99,6 +103,7 @@ describe('a score', () => {
       Measure: 'duration',
       Unit: 'minutes',
       Target: '10',
+      Direction: 'up',
     });
     expect([goals[0].target, ...entries.map(({ value }) => value)]).toEqual([600, 150, 40]);
     expect(refusalOf(...scoreSheet(['6'], { Measure: 'rate', Unit: 'per hour' }))).toContain('does not fit');
@@ -156,7 +161,7 @@ describe('a missing measure', () => {
   it.each([
     [['7/10', '80%'], {}, 'trials'],
     [['70%'], {}, 'percent'],
-    [['70'], { Target: '80%' }, 'percent'],
+    [['70'], { Baseline: '30%', Target: '80%' }, 'percent'],
     [['Y', 'N'], {}, 'yes_no'],
     [['52 wcpm', '58'], {}, 'number'],
     [['2:30', '45 sec'], {}, 'duration'],
@@ -183,10 +188,8 @@ describe('a target', () => {
     });
   });
 
-  it('says so when a count’s direction had to be assumed', () => {
-    expect(read(scoreSheet(['5'], { Target: '2' }).join('\n')).notices[0]).toContain(
-      'Higher was taken to be better',
-    );
+  it('is refused when nothing tells its direction', () => {
+    expect(refusalOf(...scoreSheet(['5'], { Target: '2' }))).toContain('Fill in Baseline or Direction');
     expect(recordWith(['5'], { Target: '2', Direction: 'Down' }).goals[0].direction).toBe('decrease');
   });
 });

@@ -1,10 +1,10 @@
 import type { Accommodation, Entry, Service } from '@iep/domain';
-import { readEach, refuse } from '../problems';
+import { refuse } from '../problems';
 import { keyOf } from './keys';
 import { isEntry, type Line } from './lines';
 import { contradict, type Stated } from './stated';
 
-/** What ties an entry to its session, its service and the accommodations. Only an export says. */
+/** What ties an entry to its session, its service and the accommodations. An export says all of it, and a form the session. */
 export type Ties = Pick<Entry, 'id' | 'sessionId' | 'serviceId' | 'makesUpId' | 'accommodationIds'>;
 
 /** Things that one row states, and that others name by its key. */
@@ -30,7 +30,7 @@ export function servicePlanOf(lines: Line[], iepId: string, newId: () => string)
   const sessionIds = new Map<string, string>();
   const serviceKeyOf = (line: Line) => ({ value: keyOf(line, 'serviceKey'), cell: line.cell('serviceKey') });
 
-  readEach(lines, (line) => {
+  for (const line of lines) {
     if (line.missed && line.missedKey) missedIds.add(line.missedKey, newId());
     if (line.sessionKey) sessionIds.set(line.sessionKey.value, newId());
     if (line.schedule) {
@@ -44,13 +44,13 @@ export function servicePlanOf(lines: Line[], iepId: string, newId: () => string)
         version: 1,
       });
     }
-    if (!line.accommodations || isEntry(line)) return;
+    if (!line.accommodations || isEntry(line)) continue;
     const retired = (line.status?.value ?? 'active') !== 'active';
     for (const { key, text } of line.accommodations.value) {
       const accommodation = { id: newId(), iepId, text, retired, version: 1 };
       accommodations.add({ value: key, cell: line.accommodations.cell }, accommodation);
     }
-  });
+  }
 
   function tiesOf(line: Line): Ties {
     const { missed, missedKey, accommodations: given } = line;
@@ -59,7 +59,7 @@ export function servicePlanOf(lines: Line[], iepId: string, newId: () => string)
       id: (missed && missedId) ?? newId(),
       sessionId: sessionIds.get(line.sessionKey?.value ?? '') ?? newId(),
       serviceId: line.service || line.serviceKey ? services.named(serviceKeyOf(line)).id : null,
-      makesUpId: missed ? null : missedId,
+      makesUpId: missed ? null : (missedId ?? null),
       accommodationIds:
         given?.value.map(({ key }) => accommodations.named({ value: key, cell: given.cell }).id) ?? [],
     };

@@ -1,53 +1,41 @@
 import type { Name } from '../cells/names';
+import type { Findings } from '../findings';
 import { groupBy, type Group } from '../grouping';
-import { quote, readEach, refuse } from '../problems';
-import { areExported, byKey } from './keys';
-import type { Line } from './lines';
+import { refuse } from '../problems';
+import { areExported, keyOf } from './keys';
+import type { NamedLine } from './named-lines';
+import { withShortNamesJoined } from './short-names';
 import { contradict, type Stated } from './stated';
 
-export type NamedLine = Line & { name: Stated<Name> };
-
-const isSameName = (a: Line | undefined, b: Line | undefined) =>
-  a?.name && a.name.value.key === b?.name?.value.key;
-
-/** Gives rows with no student the one above, unless the rows above show that this sheet repeats its names. */
-function withNames(lines: Line[]): NamedLine[] {
-  const namesById = groupBy(
-    lines.filter((line) => line.name && line.externalId),
-    (line) => line.externalId?.value,
-  );
-  let previous: NamedLine | undefined;
-  return readEach(lines.entries(), ([index, line]) => {
-    const [above, higher] = [lines[index - 1], lines[index - 2]];
-    const namesRepeat =
-      isSameName(above, higher) && (!above?.goal || above.goal.value === higher?.goal?.value);
-    const inherited = namesRepeat ? undefined : previous;
-    const source = line.name ? line : line.externalId ? namesById.get(line.externalId.value)?.[0] : inherited;
-    const name = source?.name ?? refuse(line.cell('student'), 'Write which student this row is about.');
-    previous = { ...line, name, externalId: source?.externalId ?? null };
-    return previous;
-  });
+export interface StudentLines {
+  key: string;
+  name: Stated<Name>;
+  externalId: string | null;
+  lines: NamedLine[];
 }
 
+/** A spreadsheet drops the zeros from 007 on one tab and not on another. */
+const idKey = (id: string) => `id ${id.replace(/^0+(?=\d+$)/, '')}`;
+
 /** An ID is often typed once, so a name that has just one gives it to all of its rows. */
-function withIds(lines: NamedLine[]): NamedLine[] {
-  const idsByName = new Map<string, Map<string, Stated<string>>>();
+function identifier(lines: NamedLine[]) {
+  const idsByName = new Map<string, Set<string>>();
   for (const { name, externalId } of lines) {
-    const ids = idsByName.get(name.value.key) ?? new Map<string, Stated<string>>();
-    if (externalId) idsByName.set(name.value.key, ids.set(externalId.value, externalId));
+    const { key } = name.value;
+    if (externalId)
+      idsByName.set(key, (idsByName.get(key) ?? new Set<string>()).add(idKey(externalId.value)));
   }
-  return readEach(lines, (line) => {
-    const ids = line.externalId ? undefined : idsByName.get(line.name.value.key);
-    if (!ids) return line;
-    const [externalId = null, another] = ids.values();
+  return (line: NamedLine): string => {
+    if (line.externalId) return idKey(line.externalId.value);
+    const [id, another] = idsByName.get(line.name.value.key) ?? [];
     if (another)
       refuse(line.cell('externalId'), 'Several students have this name. Write this one’s District ID.');
-    return { ...line, externalId };
-  });
+    return id ?? `name ${line.name.value.key}`;
+  };
 }
 
 /** The student's longest name, of which all the others must be short forms. */
-export function fullestName(lines: Group<NamedLine>): Stated<Name> {
+function fullestName(lines: Group<NamedLine>): Stated<Name> {
   let fullest = lines[0].name;
   for (const { name } of lines) {
     const { key, shortKeys } = name.value;
@@ -59,32 +47,15 @@ export function fullestName(lines: Group<NamedLine>): Stated<Name> {
   return fullest;
 }
 
-/** "Sam K." beside "Sam Kim" may be one child or two, and either guess would put wrong numbers in a report. */
-function checkShortNames(students: Group<NamedLine>[]): void {
-  const byName = groupBy(students, (lines) => fullestName(lines).value.key);
-  const withoutId = new Map(
-    students.filter(([line]) => !line.externalId).map(([line]) => [line.name.value.key, line]),
-  );
-  readEach(students, (lines) => {
-    const { value, cell } = fullestName(lines);
-    for (const key of value.shortKeys) {
-      const short = lines[0].externalId ? withoutId.get(key) : byName.get(key)?.[0][0];
-      if (!short) continue;
-      refuse(
-        short.name.cell,
-        `This may be the same student as ${quote(cell.text)} in row ${cell.row}. ` +
-          'Write the name the same way in both, or write both in full if these are two students.',
-      );
-    }
+/** Each student's rows from every tab. */
+export function studentsOf(lines: NamedLine[], findings: Findings): StudentLines[] {
+  const isExport = areExported(lines);
+  const identify = isExport ? (line: NamedLine) => `key ${keyOf(line, 'studentKey')}` : identifier(lines);
+  const groups = groupBy(lines, (line) => findings.attempt(() => identify(line)));
+  const students = findings.sound(groups, ([key, group]) => {
+    if (key === undefined) return undefined;
+    const externalId = group.find((line) => line.externalId)?.externalId?.value ?? null;
+    return { key, name: fullestName(group), externalId, lines: group };
   });
-}
-
-/** Each student's rows, in the sheet's order. */
-export function studentsOf(lines: Line[]): Group<NamedLine>[] {
-  if (areExported(lines)) return byKey(withNames(lines), 'studentKey');
-  const identify = ({ externalId, name }: NamedLine) =>
-    externalId ? `id ${externalId.value}` : `name ${name.value.key}`;
-  const students = [...groupBy(withIds(withNames(lines)), identify).values()];
-  checkShortNames(students);
-  return students;
+  return isExport ? students : withShortNamesJoined(students, findings);
 }

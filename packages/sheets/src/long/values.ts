@@ -1,5 +1,6 @@
 import {
   levelProblem,
+  markedScore,
   MEASURES,
   NO_SCORE,
   rateScore,
@@ -10,22 +11,27 @@ import {
 } from '@iep/domain';
 import type { Mark } from '../cells/marks';
 import { inSeconds, secondsPer } from '../cells/times';
-import { refuse, type Cell } from '../problems';
+import type { Cell } from '../interpretation';
+import type { Ask } from '../findings';
+import { refuse } from '../problems';
+import { attemptsMeant, percentMeant, secondsMeant } from './plain-numbers';
 import type { Stated } from './stated';
 
 /** Turns one goal's marks into values of its measure. */
 export interface ValueReader {
   score(mark: Stated<Mark>): Score;
   level(mark: Stated<Mark>): number;
-  /** Refuses a plain number that could as well be a count of correct trials. */
-  checkNotCount(mark: Stated<Mark>): void;
+  /** A low target to rise to, among scores such as 7/10, is as likely a count as a percentage. */
+  risingTarget(mark: Stated<Mark>): number;
 }
+
+const LOW_TARGET = 50;
 
 /** The numbers under which a spreadsheet stores the dates from 2020 to 2040. */
 const DATE_SERIALS = { from: 43_831, to: 51_501 };
 
 /** Null when the mark is not a time. */
-function secondsOf({ value: mark, cell }: Stated<Mark>, timeUnit: string | null): number | null {
+function secondsOf({ value: mark, cell }: Stated<Mark>, timeUnit: string | null, ask: Ask): number | null {
   if (mark.kind === 'duration') {
     if (secondsPer(timeUnit) === 3600 && /^\d+:\d+$/.test(cell.text))
       refuse(cell, 'This could be hours or minutes. Write it like “2 hr 30 min” or “2 min 30 sec”.');
@@ -35,12 +41,7 @@ function secondsOf({ value: mark, cell }: Stated<Mark>, timeUnit: string | null)
   const secondsEach = secondsPer(mark.unit ?? timeUnit);
   if (secondsEach) return inSeconds(mark.value, secondsEach);
   if (mark.unit) return null;
-  return mark.value === 0
-    ? 0
-    : refuse(
-        cell,
-        `This could be minutes or seconds. Write “${mark.value} sec” or “${mark.value} min”, or fill in Unit.`,
-      );
+  return mark.value === 0 ? 0 : inSeconds(mark.value, secondsMeant(cell, mark.value, ask));
 }
 
 function observedRate(measure: Measure, mark: Mark & { kind: 'rate' }, cell: Cell): Score {
@@ -55,9 +56,10 @@ const secondsObserved = (unit: string | null) =>
   secondsPer(/(?:per |an? |\/)(\w+)\.?$/i.exec(unit ?? '')?.[1] ?? null);
 
 export function valueReader(
-  { measure, timeUnit }: { measure: Measure | null; timeUnit: string | null },
+  { measure, timeUnit, outOf }: { measure: Measure | null; timeUnit: string | null; outOf: number | null },
   scores: Mark[],
   mayHoldDates: boolean,
+  ask: Ask,
 ): ValueReader {
   const {
     kind,
@@ -84,17 +86,13 @@ export function valueReader(
 
   function valueOf(stated: Stated<Mark>): number {
     const { value: mark, cell } = stated;
-    const seconds = isTimed ? secondsOf(stated, timeUnit) : null;
+    const seconds = isTimed ? secondsOf(stated, timeUnit, ask) : null;
     if (seconds !== null) return seconds;
     if (mark.kind === 'rate' && measure && perMinutes) return observedRate(measure, mark, cell).value ?? 0;
     if (mark.kind === 'number' && fitsUnit(mark.unit)) {
       const { value } = mark;
-      if (isPercentage && value > 0 && (value < 1 || (value === 1 && !passesOne))) {
-        refuse(
-          cell,
-          `This could be ${value}% or ${Number((value * 100).toFixed(6))}%. Write it with a % sign.`,
-        );
-      }
+      if (isPercentage && value > 0 && (value < 1 || (value === 1 && !passesOne)))
+        return percentMeant(cell, value, ask);
       if (mayHoldDates && measure !== 'number' && value >= DATE_SERIALS.from && value <= DATE_SERIALS.to) {
         refuse(
           cell,
@@ -110,28 +108,35 @@ export function valueReader(
     refuse(cell, `This does not fit the goal’s measure, ${label} (${example}). Correct it, or the Measure.`);
   }
 
-  function checkNotCount({ value: mark, cell }: Stated<Mark>): void {
-    if (!isPercentage || mark.kind !== 'number' || mark.value === 0 || mark.value > mostAttempts) return;
-    refuse(
+  /** A plain number as the count of correct trials that it turns out to be. */
+  function counted(stated: Stated<Mark>, topic: string): Stated<Mark> {
+    const { value: mark, cell } = stated;
+    if (!isPercentage || mark.kind !== 'number' || mark.unit || !Number.isInteger(mark.value)) return stated;
+    const most = outOf ?? mostAttempts;
+    if (mark.value < (outOf ? 0 : 1) || mark.value > most) return stated;
+    const attempts = outOf ?? attemptsMeant(cell, mark.value, [most], topic, ask);
+    const correct = mark.value;
+    return {
       cell,
-      `This could be a count or a percentage. Write ${mark.value}/${mostAttempts} or ${mark.value}%.`,
-    );
+      value: attempts ? { kind: 'trials', correct, attempts } : { kind: 'percent', value: correct },
+    };
   }
 
   return {
-    checkNotCount,
-    score(stated) {
+    risingTarget: (stated) => valueOf(valueOf(stated) < LOW_TARGET ? counted(stated, 'target') : stated),
+    score(written) {
+      const stated = counted(written, 'scores');
       const { value: mark, cell } = stated;
-      if (mark.kind === 'trials' && hasTrials) return trialsScore(mark.correct, mark.attempts);
+      if (mark.kind === 'trials' && hasTrials)
+        return mark.tally ? markedScore(mark.tally) : trialsScore(mark.correct, mark.attempts);
       if (mark.kind === 'rate' && measure && perMinutes) return observedRate(measure, mark, cell);
       const score = { ...NO_SCORE, value: valueOf(stated) };
-      checkNotCount(stated);
       // A sheet may give a percentage or a rate without what it was worked out from.
       const problem = scoreProblem(isPercentage ? 'percent' : (!perMinutes && measure) || 'number', score);
       return problem ? refuse(cell, problem.message) : score;
     },
     level(stated) {
-      const level = valueOf(stated);
+      const level = valueOf(outOf ? counted(stated, 'scores') : stated);
       const problem = levelProblem(measure ?? 'number', level);
       return problem ? refuse(stated.cell, problem) : level;
     },

@@ -1,0 +1,80 @@
+import { isDate } from '../cells/dates';
+import { wordKey } from '../cells/words';
+import { groupBy } from '../grouping';
+import type { Layout, Meaning } from '../interpretation';
+import {
+  columnOf,
+  ENTRY_COLUMNS,
+  EXPORT_COLUMNS,
+  GOAL_COLUMNS,
+  rankOf,
+  STUDENT_COLUMNS,
+} from '../long/columns';
+import type { Contents } from './contents';
+import { isGoalHeading } from './guess';
+
+export const MEANINGS: Record<Layout, Meaning[]> = {
+  roster: [...STUDENT_COLUMNS, 'unused'],
+  goals: [...STUDENT_COLUMNS, ...GOAL_COLUMNS, 'unused'],
+  entries: [...STUDENT_COLUMNS, ...GOAL_COLUMNS, ...ENTRY_COLUMNS, 'unused'],
+  grid: [...STUDENT_COLUMNS, ...GOAL_COLUMNS, 'scoresOnDate', 'attempts', 'recordedBy', 'unused'],
+  form: [
+    ...STUDENT_COLUMNS,
+    'scoresOfGoal',
+    ...ENTRY_COLUMNS.filter((column) => column !== 'score' && column !== 'missedMinutes'),
+    'unused',
+  ],
+  skip: ['unused'],
+};
+
+/** Any number of columns can mean one of these. */
+export const isShared = (meaning: Meaning) =>
+  meaning === 'unused' || meaning === 'scoresOnDate' || meaning === 'scoresOfGoal';
+
+export interface MeantColumn extends Contents {
+  meaning: Meaning;
+  isChosen: boolean;
+}
+
+function meaningOf(column: Contents, layout: Layout): Meaning {
+  // Anywhere but in a roster, this may just number the rows.
+  if (wordKey(column.heading) === 'id' && layout !== 'roster') return 'unused';
+  if (layout === 'grid' && isDate(column.heading)) return 'scoresOnDate';
+  if (layout === 'form' && isGoalHeading(column)) return 'scoresOfGoal';
+  return columnOf(column.heading) ?? 'unused';
+}
+
+/** "Student" outranks a "Name" beside it, and of a roster's several IDs the one that most rows have is best. */
+function keepBest(rivals: MeantColumn[]): void {
+  const fullness = ({ meaning, filled }: MeantColumn) =>
+    meaning === 'externalId' ? filled : Math.sign(filled);
+  const better = (a: MeantColumn, b: MeantColumn) =>
+    Number(b.isChosen) - Number(a.isChosen) ||
+    (a.isChosen ? 0 : fullness(b) - fullness(a) || rankOf(a.heading) - rankOf(b.heading));
+  const [best] = rivals.sort(better);
+  for (const worse of rivals.filter((rival) => best && better(best, rival) < 0)) worse.meaning = 'unused';
+}
+
+/** What each column is read as. Two with an equal claim both keep it, for the person to settle. */
+export function withMeanings(
+  contents: Contents[],
+  layout: Layout,
+  chosen: Record<number, Meaning> = {},
+): MeantColumn[] {
+  const isExport = layout === 'entries' && contents.some(({ heading }) => columnOf(heading) === 'studentKey');
+  const allowed = new Set<Meaning | undefined>([...MEANINGS[layout], ...(isExport ? EXPORT_COLUMNS : [])]);
+  const columns = contents.map((column): MeantColumn => {
+    const choice = allowed.has(chosen[column.position]) ? chosen[column.position] : undefined;
+    const meaning = choice ?? meaningOf(column, layout);
+    return { ...column, meaning: allowed.has(meaning) ? meaning : 'unused', isChosen: choice !== undefined };
+  });
+  const byMeaning = groupBy(columns, ({ meaning }) => meaning);
+  for (const [meaning, rivals] of byMeaning) if (!isShared(meaning)) keepBest(rivals);
+
+  // With no wording, a title or an area is all that tells one goal's scores from another's.
+  const label = [...(byMeaning.get('goalTitle') ?? []), ...(byMeaning.get('area') ?? [])].find(
+    ({ meaning, isChosen }) => meaning !== 'unused' && !isChosen,
+  );
+  if (label && !byMeaning.has('goal')) label.meaning = 'goal';
+  return columns;
+}

@@ -1,0 +1,25 @@
+import type { Cell, Layout, Tab } from '../interpretation';
+import type { Column } from './columns';
+
+/** One of the scores that a row of a grid or a form holds, with the heading that gives its date or its goal. */
+export type Part = Partial<Record<'date' | 'goal' | 'score' | 'minutes', Cell>>;
+
+/** A row of any layout, with its cells found by what they mean. Each cell keeps its true place. */
+export interface LongRow {
+  /** Those that a column or a title gives. */
+  columns: Column[];
+  cell(column: Column): Cell;
+  parts: Part[];
+  /** False for a row that was refused whole. It stays, so that the rows below do not continue the one above. */
+  isSound: boolean;
+}
+
+/** The tab that a line came from. */
+export interface Source {
+  tab: Tab;
+  layout: Layout;
+  /** Whether the workbook has no other tab. */
+  isAlone: boolean;
+  /** Whether the app wrote it, in which case each row says all that it means. */
+  isExport: boolean;
+}

@@ -1,0 +1,26 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { chardet } from 'jschardet';
+import { refuse } from '../problems';
+
+/**
+ * What spreadsheets save in US English, by the detector's name and the decoder's. A sheet has too few accents
+ * to tell more of them apart.
+ */
+const ENCODINGS: Record<string, string> = {
+  'utf-8': 'utf-8',
+  'utf-8-sig': 'utf-8',
+  'utf-16': 'utf-16le',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  'windows-1252': 'windows-1252',
+  macroman: 'macintosh',
+};
+
+export function decodeText(bytes: Uint8Array): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: Object.keys(ENCODINGS),
+    maxBytes: bytes.length || 1,
+  });
+  if (!encoding) refuse(null, 'This is not a spreadsheet. Choose an .xlsx, CSV or TSV file.');
+  return legacyHookDecode(bytes, ENCODINGS[encoding.toLowerCase()]);
+}
