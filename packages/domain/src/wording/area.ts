@@ -4,16 +4,16 @@ import { pattern } from './numbers';
 /** Beginnings of words. Those before the bar name the area by themselves, and those after it only suggest it. */
 const CUES: Record<Exclude<Area, 'other'>, string> = {
   reading:
-    'reads?\\b,reading (?:fluen|compre|rate),decod,sight word,wcpm,cwpm,phonem,rhym,main idea,letter[ -](?:sound|name),cvc|reading,passage,text\\b,stor[yi],blend,letters,infer,comprehen,retell',
+    'reads?\\b,reading (?:fluen|compre|rate),decod,sight word,wcpm,cwpm,phonem,rhym,main idea,comprehension question,inferen,miscue,letter[ -](?:sound|name),cvc|reading,passage,text\\b,stor[yi],blend,letters,comprehen,retell',
   writing:
     'essay,paragraph,spell,punctuat,capitaliz,word sequences,writing (?:rubric|prompt|sample),compose|writ,sentence,edit',
-  math: 'math,word problem,equation,multipl[iy],subtract,addition\\b,fraction,divi[ds],numeral,dcpm,digit,place value,decimal|solv,count,add\\b,number,coins,graph,tell time',
+  math: 'math,word problem,equation,multipl[iy],subtract,addition\\b,fraction,divi[ds],numeral,dcpm,digits,place value,decimal,coins,tell time|solv,count,add\\b,number,graph',
   speech:
     'articulat,/\\w\\w?/,wh-? ?question,utterance,aac\\b,pronoun,past tense,stutter,intelligib,syllables stuttered,phonolog,plural,preposition|speech,produc,question,vocabulary,label,direction,language',
   fine_motor:
-    'fine motor,scissor,grasp,handwrit,legib,button,zip,beads,letter formation,cuts?\\b,trac(?:e|ing)\\b|cop[yi],pencil,typ(?:e|ing)\\b,draw',
+    'fine motor,scissor,grasp,handwrit,legib,button,zip,beads,letter formation,cuts?\\b,trac(?:e|ing)\\b,pegboard|cop[yi],pencil,typ(?:e|ing)\\b,draw',
   gross_motor:
-    'gross motor,stairs,balanc,jump,hops?\\b,walker,wheelchair,gait,ambulat,kick,(?:one|1) foot|walk,ball\\b,throw,catch,stand,feet,run\\b',
+    'gross motor,stairs,balance\\b,jump,hops?\\b,walker,wheelchair,gait,ambulat,kick,(?:one|1) (?:foot|leg)|walk,ball\\b,throw,catch,stand,feet,run\\b',
   behavior:
     'behavior,on[ -]task,off[ -]task,seated,call(?:s|ing)?[ -]?out,blurt,aggress,elop,tantrum,outburst,coping,calm,disrupt,hitting,(?:for|request) a break,compl(?:y|iance)|seat,frustrat,upset,rais\\w+ (?:\\w+ )?hand,begin,redirect',
   social:

@@ -6,7 +6,7 @@ import { asTime, countedIn } from './times';
 const CHANGES =
   /\b(?:increas|improv|reduc|decreas|rais|lower|grow|mov|go|progress|shorten|extend)(?:e|es|s|ing)?\b/i;
 const TODAY =
-  /\b(?:baseline|bl(?=:)|current(?:ly)?|present(?:ly| levels?)|right now|(?:up|down) from)\b(?:(?! will | to (?:an? |at least |no more than )?$|goal|target|\. )[^;)\d]){0,70}$/i;
+  /\b(?:(?<!(?:on|to) the )baseline|bl(?=:)|current(?:ly)?|present(?:ly| levels?)|right now|(?:up|down) from)\b(?:(?! will | to (?:an? |at least |no more than )?$|goal|target|\. )[^;)\d]){0,70}$/i;
 const FROM = /\bfrom (?:(?:an?|about|approximately|average|score|rating|rate|level|of) )*$/i;
 const TO = /^(?:(?! to )[^;]){0,60} to (?:[a-z]+ ){0,4}?(?=\d|zero|one|t[whe]|f[oi]|s[ie]|eig|nin|once)/i;
 

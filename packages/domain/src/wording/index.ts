@@ -2,8 +2,9 @@
 export { baselineAs, isBaseline } from './baseline';
 export { TIME_FRAME } from './dates';
 export { LESSENS } from './direction';
-export { isScore, PER_OCCASION } from './levels';
-export { follows, HELP, mentionsIn, OCCASIONS, TRIES, type Mention } from './mentions';
+export { PER_OCCASION } from './levels';
+export { follows, HELP, mentionsIn, OCCASION_WORDS, OCCASIONS, TRIES, type Mention } from './mentions';
 export { NUMBER, pattern, readNumber } from './numbers';
+export { isScore } from './rubric';
 export { asTime, countedIn } from './times';
 export { goalWords, WILL } from './words';

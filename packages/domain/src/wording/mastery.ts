@@ -1,6 +1,7 @@
 import { PROMPT_LEVELS, type PromptLevel } from '../prompts';
 import type { MasteryRule } from '../schemas/record';
 import { follows, OCCASIONS, TRIES, type Mention } from './mentions';
+import { asTime } from './times';
 
 const LONGEST_RULE = 30;
 const IN_A_ROW = /^(?: \w+)? (?:consec|straight|successive)|^(?: \w+){1,3} in a row/i;
@@ -10,7 +11,8 @@ const LEADS_IN = /\b(?:on|in|for|across|over|during)(?: (?:at least|a minimum of
 export const countsOccasions = (one: Mention): boolean =>
   !one.isPercent &&
   (OCCASIONS.test(one.after) ||
-    (one.outOf === null && /^(?: \w+){0,2} (?:trials|opp|attempts)/i.test(one.after)));
+    (one.outOf === null && /^(?: \w+){0,2} (?:trials|opp|attempts)/i.test(one.after)) ||
+    (IN_A_ROW.test(one.after) && follows(/\b(?:on|in|across|over) $/, one) && !asTime(one.value, one.after)));
 
 const HELP_WORDS: Record<PromptLevel, RegExp> = {
   independent:
@@ -45,10 +47,7 @@ export function masteryIn(others: Mention[], text: string, countsHelp: boolean):
       : countsOccasions(one) && (IN_A_ROW.test(one.after) || (follows(LEADS_IN, one) && n > 1));
     const fits = Number.isInteger(n) && Number.isInteger(of) && n >= 1 && n <= of && of <= LONGEST_RULE;
     if (!isRule || !fits || one.isPercent || /^(?:week|month|quarter)/.test(occasions ?? '')) return [];
-    const by =
-      /^day/.test(occasions ?? '') && !/ data /.test(occasions ?? '')
-        ? ('days' as const)
-        : ('entries' as const);
+    const by = /^day/.test(occasions ?? '') ? ('days' as const) : ('entries' as const);
     return [{ n, of, by, rank: (occasions ? 2 : 0) + (one.outOf ? 1 : 0) }];
   });
   const [rule] = rules.sort((a, b) => b.rank - a.rank);

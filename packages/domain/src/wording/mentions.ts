@@ -55,11 +55,12 @@ export const follows = (words: RegExp, { before }: Mention, reach = 40) => words
 const counting = (things: string) =>
   pattern(`^ (?:(?!(?:of|per|in|on|an?|for|across|over|during|each|with|to) )[a-z-]+ ){0,3}?(${things})\\b`);
 
-/** What a number counts: times that data is taken, tries within one of them, or help. */
-export const OCCASIONS = counting(
+export const OCCASION_WORDS =
   'sessions?|days?|weeks?|months?|probes?|observations?|samples?|timings?|periods|classes|lessons|occasions?|assessments?|' +
-    'collections?|data|measures|measurements|checks|quizzes|tests|charts|visits|meals|outings|shifts|mornings|quarters',
-);
+  'data(?: collection)?(?: \\w+s\\b(?<!\\bas))?|collections?|measures|measurements|checks|quizzes|tests|charts|visits|meals|outings|shifts|mornings|quarters';
+
+/** What a number counts: times that data is taken, tries within one of them, or help. */
+export const OCCASIONS = counting(OCCASION_WORDS);
 export const TRIES = counting(
   'trials?|opportunit\\w+|opps?|attempts?|tries|times|situations|instances|occurrences',
 );

@@ -26,7 +26,7 @@ export interface GoalReading {
 
 const LONGEST_UNIT = 40;
 const SETS_THE_SCENE =
-  /\b(?:given|shown|presented with|field of|set of|group of|list of|grade|level|page|chapter|ages?|every|after|during|through|between|goal|objective|than (?:the|an?)|of an?|in an?|per|(?:min|minutes?|hours?),?(?: and)?)(?: an?| up to| at least)? $|\b(?:instead of|rather than)\b(?:(?! will | in | for | on )[^,])*$/;
+  /\b(?:given|shown|presented with|nearest|field of|set of|group of|list of|grade|level|page|chapter|ages?|every|after|during|through|between|goal|objective|than (?:the|an?)|of an?|in an?|per|(?:min|minutes?|hours?),?(?: and)?)(?: an?| up to| at least)? $|\b(?:instead of|rather than)\b(?:(?! will | in | for | on )[^,])*$/;
 
 /** "By 20 words" is a change. It is no target, and neither is any other number of such a goal. */
 const isGain = (one: Mention) =>

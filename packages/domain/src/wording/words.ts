@@ -30,6 +30,7 @@ const REWRITES: [RegExp, string][] = [
   [/\b(\d{1,4})(%?)\+(?= )/g, 'at least $1$2'],
   [/\b(\d\d?):([0-5]\d)\b(?: min\w*)?/g, '$1 min $2 sec'],
   [/(\d)(?=(?:min|sec|hr|ft|wc?pm|cwpm))/g, '$1 '],
+  [/\bx ?(\d+) (?=consec|sessions|days|trials|probes)/g, 'for $1 '],
   [/(\d) x\b(?! \d)/g, '$1x'],
   [/([a-z])\/(?=(?:day|week|wk|hour|hr|min|class|period|session|lesson))/g, '$1 per '],
   [/\b(consec|min|sec|approx|avg|ft)\./g, '$1'],

@@ -1,5 +1,5 @@
 import { formatNumber, MEASURES } from '@iep/domain';
-import { NUMBER, pattern, type Mention } from '@iep/domain/wording';
+import { NUMBER, OCCASION_WORDS, pattern, type Mention } from '@iep/domain/wording';
 import { agreeing, joinedAtArticle, mended } from './grammar';
 import { levelPhrase, shareOf, type Scoring } from './level-phrase';
 import { isShare } from './levels';
@@ -9,7 +9,7 @@ import { perTime, spokenTime } from './times';
 const COUNT = `${NUMBER}(?:(?: (?:out )?of |/)${NUMBER})?`;
 const CONSISTENCY = pattern(
   `\\b(?:on|in|for|across|over|during) (?:at least )?${COUNT} (?:(?!of |per |in )[a-z-]+ ){0,3}?` +
-    '(?:sessions|days|weeks|probes|observations|samples|timings|periods|occasions|trials|opportunities|attempts|assessments|collections|points)' +
+    `(?:${OCCASION_WORDS}|trials|opportunities|attempts)` +
     '\\b(?: in a row| (?:per|a|each) week)?',
   'gi',
 );
