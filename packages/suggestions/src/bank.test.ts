@@ -10,6 +10,7 @@ test('holds a goal for every skill', () => {
 });
 
 test.each(findBankGoals(''))('$title has all four parts, can be read, and has objectives', (goal) => {
+  expect(goal.text).not.toMatch(/[{}]/);
   expect(missingGoalParts(goal.text)).toEqual([]);
   const { measure, target, direction, mastery } = readGoalWording(goal.text);
   expect([measure, target, direction, mastery]).not.toContain(null);

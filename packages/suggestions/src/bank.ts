@@ -22,7 +22,7 @@ const AREA_ORDER = Object.keys(AREA_LABELS);
 
 const BANK = SKILL_AREAS.flatMap(({ area, skills, scoredBy }) =>
   skills.map((skill) => {
-    const task = withParticulars(skill.task, '') ?? skill.task;
+    const task = withParticulars(skill.task, skill.name) ?? skill.task;
     const criterion = skill.criterion ?? USUAL_CRITERIA[skill.scoredBy ?? scoredBy];
     const text = `By the end of the IEP year, ${uncapitalized(task)}${/^\w+ing /.test(criterion) ? ',' : ''} ${criterion}.`;
     const words = searchKey([skill.name, AREA_LABELS[area], task, ...skill.cues].join(' ')).split(/\W+/);

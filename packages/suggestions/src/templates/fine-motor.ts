@@ -126,7 +126,7 @@ export const FINE_MOTOR: SkillArea = {
       name: 'Tying shoes',
       cues: ['tie > shoe|lace|shoelace|bow'],
       task: 'Given a shoe with laces, the student will tie a bow that holds',
-      criterion: 'completing 90% of the steps in 4 of 5 sessions',
+      criterion: 'with 90% of the steps correct in 4 of 5 sessions',
       leadUps: [
         'Given a practice shoe with laces in two colors, the student will cross the laces and pull the first knot tight',
         'Given a practice shoe with the first knot tied, the student will make the loops and finish the bow',

@@ -9,7 +9,7 @@ export const LIFE_SKILLS: SkillArea = {
       name: 'Washing hands',
       cues: ['wash > hand', 'complete|follow|perform > handwashing|hand washing'],
       task: 'At the sink, the student will wash and dry both hands',
-      criterion: 'completing 90% of the steps in 4 of 5 sessions',
+      criterion: 'with 90% of the steps correct in 4 of 5 sessions',
       leadUps: [
         'At the sink, with an adult guiding the earlier steps, the student will dry both hands',
         'At the sink, with an adult starting the water and soap, the student will rub, rinse and dry both hands',
@@ -27,7 +27,7 @@ export const LIFE_SKILLS: SkillArea = {
       ],
       unless: 'pass|sign',
       task: 'At scheduled times, the student will complete the bathroom routine',
-      criterion: 'completing 90% of the steps in 4 of 5 sessions',
+      criterion: 'with 90% of the steps correct in 4 of 5 sessions',
       leadUps: [
         'Given a picture cue at scheduled times, the student will go to the bathroom with a familiar adult',
         'In the bathroom, with discreet help on the earlier steps, the student will complete the last step of the routine',
@@ -55,7 +55,7 @@ export const LIFE_SKILLS: SkillArea = {
       name: 'Grooming',
       cues: ['brush|comb > teeth|hair', 'complete|follow|perform|improve > hygiene|grooming|toothbrushing'],
       task: 'Given the supplies, the student will complete a grooming routine',
-      criterion: 'completing 90% of the steps in 4 of 5 sessions',
+      criterion: 'with 90% of the steps correct in 4 of 5 sessions',
       leadUps: [
         'Given a picture list, the student will gather the supplies for the routine',
         'Given a model of each step, the student will complete the first half of the routine',
@@ -82,7 +82,7 @@ export const LIFE_SKILLS: SkillArea = {
       cues: ['prepare|make|cook > snack|meal|recipe|sandwich|lunch|food|breakfast', 'follow > recipe'],
       unless: 'choice|request',
       task: 'Given a recipe, the student will prepare a simple snack or meal',
-      criterion: 'completing 90% of the steps in 4 of 5 sessions',
+      criterion: 'with 90% of the steps correct in 4 of 5 sessions',
       leadUps: [
         'Given a picture recipe, the student will gather the ingredients and tools',
         'Given a picture recipe with the first steps done, the student will complete the remaining steps safely',
@@ -171,7 +171,7 @@ export const LIFE_SKILLS: SkillArea = {
       ],
       unless: 'attention',
       task: 'In a store, the student will choose an item and pay for it',
-      criterion: 'completing 90% of the steps in 4 of 5 sessions',
+      criterion: 'with 90% of the steps correct in 4 of 5 sessions',
       leadUps: [
         'Given price tags and a set amount of money{mode}, the student will tell whether there is enough',
         'In a practice store, the student will pay for one item and wait for the receipt',

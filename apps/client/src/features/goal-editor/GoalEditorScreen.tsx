@@ -26,6 +26,7 @@ import { GoalPreview } from './GoalPreview';
 import { MeasureFields } from './MeasureFields';
 import { MoreOptions } from './MoreOptions';
 import { ObjectiveList } from './ObjectiveList';
+import { WordingHelp } from './WordingHelp';
 
 interface EditorProps extends RecordProps {
   goal?: Goal;
@@ -88,6 +89,7 @@ function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
           limit={GOAL_TEXT_LIMIT}
           lines={4}
         />
+        <WordingHelp form={form} student={record.student} recorded={recorded} />
         <TextField
           control={control}
           name="title"

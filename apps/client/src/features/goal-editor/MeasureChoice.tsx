@@ -13,7 +13,7 @@ import { describedBy, Field } from '@/ui/form/Field';
 import { LabeledSelect } from '@/ui/form/Select';
 import { useField } from '@/ui/form/useField';
 import { Column, SideBySide } from '@/ui/layout';
-import type { GoalFormApi, GoalValues } from './goal-values';
+import { keepsLevels, type GoalFormApi, type GoalValues } from './goal-values';
 
 const LABEL = 'Measured by';
 const USUAL_KINDS: MeasureKind[] = ['trials', 'percent', 'frequency', 'number', 'rating', 'yes_no'];
@@ -77,9 +77,7 @@ export function MeasureChoice({ form, locked }: { form: GoalFormApi; locked: boo
   const showsAll = wantsMore || (kind !== '' && !USUAL_KINDS.includes(kind));
 
   function choose(next: Measure) {
-    // Yes and No are stored as 1 and 0, and times as seconds, which mean something else in any other measure.
-    const [before, after] = [MEASURES[measure || 'number'], MEASURES[next]];
-    if (before.valueNames !== after.valueNames || before.inSeconds !== after.inSeconds) {
+    if (!keepsLevels(measure, next)) {
       for (const prefix of [
         '',
         ...form.getValues('objectives').map((_, index) => `objectives.${index}.` as const),

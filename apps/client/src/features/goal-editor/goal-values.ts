@@ -4,6 +4,7 @@ import {
   GoalInput,
   impliedDirection,
   MEASURES,
+  namesOf,
   parseNumber,
   type Goal,
   type Measure,
@@ -67,9 +68,21 @@ export function goalValues(iepId: string, goal?: Goal) {
 
 export type GoalValues = ReturnType<typeof goalValues>;
 export type GoalControl = Control<GoalValues, unknown, unknown>;
-export type GoalFormApi = Pick<UseFormReturn<GoalValues>, 'getValues' | 'setValue' | 'setError'> & {
+export type GoalFormApi = Pick<
+  UseFormReturn<GoalValues>,
+  'getValues' | 'setValue' | 'setError' | 'clearErrors'
+> & {
   control: GoalControl;
 };
+
+export const changedFields = (before: GoalValues, after: GoalValues) =>
+  namesOf(after).filter((name) => JSON.stringify(before[name]) !== JSON.stringify(after[name]));
+
+/** Yes and No are stored as 1 and 0, and times as seconds, which mean something else in any other measure. */
+export function keepsLevels(from: Measure | '', to: Measure | ''): boolean {
+  const [before, after] = [MEASURES[from || 'number'], MEASURES[to || 'number']];
+  return before.valueNames === after.valueNames && before.inSeconds === after.inSeconds;
+}
 
 const levelsOf = (typed: Record<'baseline' | 'target' | 'dueDate', string>) => ({
   baseline: parseLevel(typed.baseline),
