@@ -1,20 +1,10 @@
 import { MEASURES, type Entry, type Measure, type Scale } from '@iep/domain';
-import { wordKey } from '../cells/words';
-
-const abbreviates = (short: string, long: string) =>
-  wordKey(long).startsWith(wordKey(short).replace(/s$/, '')) ||
-  wordKey(short) === wordKey(long.replace(/\B\w/g, ''));
+import { isSameUnit } from '../cells/words';
 
 /** Whether scores read from a file mean the same on a stored goal. A sheet's measure is often inferred from its cells. */
 export function fitsScale(found: Scale, stored: Scale): boolean {
   if (found.measure === null || stored.measure === null) return true;
-  if (
-    found.unit &&
-    stored.unit &&
-    !abbreviates(found.unit, stored.unit) &&
-    !abbreviates(stored.unit, found.unit)
-  )
-    return false;
+  if (found.unit && stored.unit && !isSameUnit(found.unit, stored.unit)) return false;
   if (found.measure === stored.measure) return true;
   const [from, to] = [MEASURES[found.measure], MEASURES[stored.measure]];
   if (from.hasTrials) return Boolean(to.hasTrials) || to.kind === 'percent';
