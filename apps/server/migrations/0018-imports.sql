@@ -199,6 +199,7 @@ declare
   begun private.import_batches := private.open_batch(batch);
   next_revision bigint;
   kind record;
+  latest app.entries;
   total integer := 0;
 begin
   update app.revisions set revision = revision + 1 where student_id = begun.student_id returning revision into next_revision;
@@ -226,7 +227,10 @@ begin
       entry, iep_id, (select count(*) from added) as total
     from added order by iep_id, goal_id, objective_id, measure, service_id, accommodation_ids, session_date desc
   loop
-    perform private.check_entry(kind.entry);
+    -- A score from before its goal had a measure has none.
+    latest := kind.entry;
+    latest.measure := coalesce(latest.measure, (select measure from app.goals where id = latest.goal_id));
+    perform private.check_entry(latest);
     if kind.iep_id <> all (begun.row_ids) then
       perform app.require_unarchived(begun.student_id, kind.iep_id);
     end if;

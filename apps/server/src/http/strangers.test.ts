@@ -83,6 +83,7 @@ describeServer('strangers', (server) => {
     }
     expect(await sam.read()).toEqual(before);
     expect((await stranger.get('/caseload')).body.students).toEqual([]);
+    expect((await stranger.get('/imports')).body.imports).toEqual([]);
     expect((await stranger.get('/family')).body.children).toEqual([]);
   });
 

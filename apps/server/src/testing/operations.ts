@@ -1,4 +1,5 @@
 /** Walks the API by its OpenAPI document, so that a new route cannot be left out of a test. */
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import type { TestStudent } from './students';
 import { invite } from './teams';
@@ -37,13 +38,18 @@ export async function routesAbout(server: TestServer, student: TestStudent) {
     '/ieps/{iepId}': { ...student.form.iep, previousIepId: iepId, carriedGoals: [] },
     '/ieps/{iepId}/status': { status: 'archived' },
   };
+  ids.importId = randomUUID();
+  expect((await owner.put(`/imports/${ids.importId}${student.path}`, { source: 'first' })).outcome).toBe(
+    '200',
+  );
+  bodies['/imports/{importId}'] = { source: 'second' };
   for (const part of ['service', 'accommodation', 'link', 'comment', 'review', 'report'] as const) {
     ids[`${part}Id`] = parts[part].id;
     bodies[`/${part}s/{${part}Id}`] = parts[part].form;
   }
 
   const routes = (await operationsOf(server))
-    .filter(({ path }) => path.startsWith('/students/'))
+    .filter(({ path }) => path.includes('/students/{id}'))
     .map(({ method, path, requestBody }) => {
       const body = requestBody && bodies[path.replace('/students/{id}', '')];
       expect(Boolean(body), `${path} needs a body in this walk`).toBe(Boolean(requestBody));
@@ -51,6 +57,6 @@ export async function routesAbout(server: TestServer, student: TestStudent) {
       const realId = (name: string) => (name === 'userId' ? userId : ids[name]);
       return { name: `${method} ${path}`, method, path, body, realId };
     });
-  expect(routes.length).toBeGreaterThanOrEqual(27);
+  expect(routes.length).toBeGreaterThanOrEqual(29);
   return { routes, ...parts };
 }

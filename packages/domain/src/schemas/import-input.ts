@@ -81,8 +81,10 @@ const NewEntry = v.pipe(
     /** Counts the file's entries that read the same, from 1, so that two identical rows stay two. */
     occurrence: WholeNumber(1, 100_000_000),
   }),
-  // A goal that has no measure yet can have minutes, notes and absences, as if there were no goal.
-  fieldRules((entry) => entryProblems(entry.measure ? entry : { ...entry, goalId: null, objectiveId: null })),
+  // The scores of a goal that has no measure yet are plain numbers.
+  fieldRules((entry) =>
+    entryProblems({ ...entry, measure: entry.measure ?? (entry.goalId ? 'number' : null) }),
+  ),
 );
 
 const { cursor, ...reportFields } = IssueInput.entries;

@@ -35,6 +35,7 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
     ]),
   );
   const [entryIds, sessionIds] = [new Map<string, string>(), new Map<string, string>()];
+  const measured = new Set(found.goals.map(({ id, measure }) => measure && id));
   const occurrences = new Map<string, number>();
   const added: (Entry & { occurrence: number })[] = [];
   let [alreadyThere, archived] = [0, 0];
@@ -44,7 +45,8 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
     const place = placeOn<(typeof places)[number]>(read.sessionDate, places);
     // Its IEP or goal has been named as a problem.
     if (!place) continue;
-    const entry = inMeasure(read, place.measure);
+    // One from before its goal had a measure stays as it was.
+    const entry = read.measure === null && measured.has(read.goalId) ? read : inMeasure(read, place.measure);
     const key = `${entry.objectiveId ?? entry.goalId ?? ''}|${contentKey(entry)}`;
     const occurrence = (occurrences.get(key) ?? 0) + 1;
     occurrences.set(key, occurrence);

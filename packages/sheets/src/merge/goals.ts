@@ -1,8 +1,8 @@
-import { goalDatesProblem, goalTitle, MEASURES, type Goal, type Measure } from '@iep/domain';
+import { goalDatesProblem, goalTitle, MEASURES, type Goal, type Measure, type Scale } from '@iep/domain';
 import { groupBy } from '../grouping';
 import { pool, shareEntries, wordingKey } from './likeness';
 import { ARCHIVED_FIX, usualHome, type Home, type Homes, type Merge } from './merge';
-import { fitsScale } from './scales';
+import { fitsScale, scaleOf } from './scales';
 
 /** The stored or added goal that takes a found goal's entries in one IEP. */
 export interface GoalPlace {
@@ -75,12 +75,16 @@ function placeIn(
   return { home, id: twin.id, measure: twin.measure, objectiveIds };
 }
 
+const labelOf = ({ measure, unit }: Scale) => unit ?? MEASURES[measure ?? 'number'].label;
+
 function joinGoal(merge: Merge, goal: Goal, home: Home, twin: Goal): GoalPlace[] {
   const { measure, unit } = goal;
-  if (measure && twin.measure && !fitsScale(goal, twin)) {
+  const [read, held] = [scaleOf(goal, merge.found.entries), scaleOf(twin, merge.stored.entries)];
+  // A stored goal without a measure takes the file's, so then it is the stored scores that must fit.
+  if (!(measure && !twin.measure ? fitsScale(held, read) : fitsScale(read, held))) {
     merge.problems.add(
-      `“${goalTitle(goal)}” is measured as ${twin.unit ?? MEASURES[twin.measure].label} here but as ` +
-        `${unit ?? MEASURES[measure].label} in the file, so its entries are left out.`,
+      `“${goalTitle(goal)}” is measured as ${labelOf(held)} here but as ${labelOf(read)} in the file, ` +
+        'so its entries are left out.',
     );
     return [];
   }

@@ -65,6 +65,7 @@ test('scores join a goal only where they mean the same', () => {
   expect(into({ measure: null }, '7/10').input.measuredGoals).toMatchObject([{ measure: 'trials' }]);
   for (const refused of [
     into({}, '52 wcpm'),
+    into({ measure: 'duration' }, '52'),
     into(words, '7/10'),
     into(words, '3 prompts'),
     into({ measure: 'rating_0_5' }, '9'),

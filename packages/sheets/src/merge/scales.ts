@@ -1,4 +1,4 @@
-import { MEASURES, type Entry, type Measure, type Scale } from '@iep/domain';
+import { MEASURES, type Entry, type Goal, type Measure, type Scale } from '@iep/domain';
 import { isSameUnit } from '../cells/words';
 
 /** Whether scores read from a file mean the same on a stored goal. A sheet's measure is often inferred from its cells. */
@@ -12,6 +12,12 @@ export function fitsScale(found: Scale, stored: Scale): boolean {
   const isBareNumber = found.measure === 'number' && found.unit === null;
   return isBareNumber && !to.hasTrials && !to.inSeconds && !to.perMinutes;
 }
+
+/** The scores of a goal without a measure are plain numbers, and without scores it fits any scale. */
+export const scaleOf = (goal: Goal, entries: Entry[]): Scale =>
+  goal.measure === null && entries.some(({ goalId, value }) => goalId === goal.id && value !== null)
+    ? { measure: 'number', unit: goal.unit }
+    : goal;
 
 /** A percentage goal keeps "7 of 10" as 70%. */
 export function inMeasure(entry: Entry, measure: Measure | null): Entry {
