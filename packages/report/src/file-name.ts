@@ -7,15 +7,17 @@ import { SERVICE_LOG_WORDS } from './words/en/service-log';
 const MOST_NAME_CHARACTERS = 42;
 
 /** "Sam K progress report 2027-03-01 to 2027-03-31.pdf", with nothing that any system refuses or hides. */
-function fileName(kind: string, { studentName, range, draftAsOf, language }: Letterhead): string {
+export function fileName(studentName: string, ending: string): string {
   const words = studentName.replace(/['’]/g, '').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*/gu) ?? [];
   const name = [...words.join(' ')].slice(0, MOST_NAME_CHARACTERS).join('');
-  return `${name} ${wordsIn(language).fileName(kind, range, draftAsOf !== null)}.pdf`.trim();
+  return `${name} ${ending}`.trim();
 }
 
-export const reportFileName = (model: Letterhead): string =>
-  fileName(wordsIn(model.language).fileKind, model);
-export const serviceLogFileName = (model: Letterhead): string => fileName(SERVICE_LOG_WORDS.fileKind, model);
+const pdfName = (kind: string, { studentName, range, draftAsOf, language }: Letterhead): string =>
+  fileName(studentName, `${wordsIn(language).fileName(kind, range, draftAsOf !== null)}.pdf`);
+
+export const reportFileName = (model: Letterhead): string => pdfName(wordsIn(model.language).fileKind, model);
+export const serviceLogFileName = (model: Letterhead): string => pdfName(SERVICE_LOG_WORDS.fileKind, model);
 
 /** Numbers the names that a file system could take for one, as Windows and macOS ignore case. */
 export function fileNamer(): (wanted: string) => string {

@@ -9,14 +9,14 @@ import { minutesOverview, statusOverview } from './overview-table';
 import { reportKey } from './report-key';
 import { serviceSection } from './service-section';
 
-export function reportContent(model: ReportModel): Content {
+export function reportContent(model: ReportModel, title = wordsIn(model.language).title): Content {
   const { goals, notes, entriesWithoutGoal } = model;
   const words = wordsIn(model.language);
   const isReviewed = goals.some(({ judgment }) => judgment);
   const isEmpty = goals.length === 0 && entriesWithoutGoal.length === 0 && model.minutes.total === 0;
   const overview = isReviewed ? statusOverview : minutesOverview;
   return headedContent(model, {
-    title: words.title,
+    title,
     blocks: [
       heading(2, words.overview),
       ...(isEmpty ? paragraph(plain(words.noDataInRange), { tone: 'notice' }) : [overview(model, words)]),

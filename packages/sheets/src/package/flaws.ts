@@ -1,4 +1,5 @@
-import { isCalendarDate, type ReportFileReply, type StudentRecord } from '@iep/domain';
+import { Instant, isCalendarDate, type ReportFileReply, type StudentRecord } from '@iep/domain';
+import * as v from 'valibot';
 import { quote } from '../problems';
 
 function datesOf({ ieps, goals, services, breaks, comments, reports, entries }: StudentRecord) {
@@ -18,10 +19,17 @@ function datesOf({ ieps, goals, services, breaks, comments, reports, entries }: 
 }
 
 /** What makes a well-shaped record impossible to show. The server checks each value when it is imported. */
-export function flawOf(record: StudentRecord, files: ReportFileReply[]): string | null {
+export function flawOf(record: StudentRecord, files: ReportFileReply[] | undefined): string | null {
   const { ieps, goals, services, accommodations, comments, reports, entries } = record;
   const badDate = datesOf(record).find((date) => date !== null && !isCalendarDate(date));
   if (typeof badDate === 'string') return `${quote(badDate)} is not a date`;
+  const badTime = [
+    record.student.createdAt,
+    ...ieps.map(({ archivedAt }) => archivedAt),
+    ...reports.map(({ issuedAt }) => issuedAt),
+    ...entries.map(({ recordedAt }) => recordedAt),
+  ].find((time) => time !== null && !v.is(Instant, time));
+  if (typeof badTime === 'string') return `${quote(badTime)} is not a time in UTC`;
   if (ieps.length === 0) return 'a student has no IEP';
 
   const references: [what: string, held: { id: string }[], named: (string | null)[]][] = [
@@ -32,7 +40,8 @@ export function flawOf(record: StudentRecord, files: ReportFileReply[]): string 
     ['an accommodation', accommodations, entries.flatMap(({ accommodationIds }) => accommodationIds)],
     ['an entry', entries, []],
     ['an issued report', reports, reports.map(({ supersedesId }) => supersedesId)],
-    ['the PDF of an issued report', files, reports.map(({ id }) => id)],
+    // The export in Settings lists issued reports without their files.
+    ['the PDF of an issued report', files ?? reports, reports.map(({ id }) => id)],
   ];
   for (const [what, held, named] of references) {
     const ids = new Set(held.map(({ id }) => id));

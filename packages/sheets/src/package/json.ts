@@ -64,9 +64,8 @@ export function readRecordsJson(text: string): FoundRecord[] {
     refuse(null, 'This records file is from a newer version of IEP Tracker. Update the app, then try again.');
   }
   return parsed(Body, json).records.map(({ corrections, reportFiles, ...stated }) => {
-    // The export in Settings lists issued reports without their files.
-    const record = shareableRecord(reportFiles ? stated : { ...stated, reports: [] }, { withNote: true });
-    const flaw = flawOf(record, reportFiles ?? []);
+    const record = shareableRecord(stated, { withNote: true });
+    const flaw = flawOf(record, reportFiles);
     if (flaw) refuseDamaged(flaw);
     record.entries.sort(compareEntries);
     return { ...record, ...(corrections && { corrections }), ...(reportFiles && { reportFiles }) };

@@ -1,4 +1,4 @@
-import type { Entry, Plan, StudentRecord } from '@iep/domain';
+import { ROLE_LABELS, type Entry, type Plan, type StudentRecord } from '@iep/domain';
 
 /** The parts of a record that are about the student. The rest is about who can reach it, or is unfinished. */
 export const SHARED_PARTS = [
@@ -26,18 +26,18 @@ const LEFT_BEHIND: Omit<Plan, keyof SharedRecord> = {
 };
 
 /** A form's responses name their author by email address. */
-const unlessAddress = (name: string | null) => (name?.includes('@') ? null : name);
+const unlessAddress = (name: string | null) => (name && /\S@\S/.test(name) ? ROLE_LABELS.other : name);
 
 function labelOf({ authorLabel, linkId }: Entry): string | null {
   const label = unlessAddress(authorLabel);
-  return linkId === null ? label : `${label ?? 'Team member'} (by link)`;
+  return linkId === null ? label : `${label} (by link)`;
 }
 
 /** The record as it may go to a parent or another school: authors keep their names, and lose their accounts. */
 export function shareableRecord(record: SharedRecord, { withNote }: { withNote: boolean }): StudentRecord {
   const { student, ieps, goals, services, accommodations, breaks } = record;
   const authorIds = new Set([...record.entries, ...record.comments].map(({ authorId }) => authorId));
-  const authors = record.members.filter(({ userId }) => authorIds.has(userId));
+  const authors = record.members.filter(({ userId, role }) => role === 'owner' || authorIds.has(userId));
   const keys = new Map(authors.map(({ userId }, place) => [userId, `author-${place + 1}`]));
   const keyOf = (userId: string | null) => keys.get(userId ?? '') ?? null;
   return {

@@ -36,4 +36,10 @@ export const reportActions = ({ change, remove, settledCopy, requireSent }: Onli
     return { fileName, pdf: toByteArray(pdf), model };
   },
   fetchFamily: () => send(routes.family()),
+
+  /** With the record as the server has it now, which they lead up to. */
+  async fetchCorrections(studentId: string) {
+    const { record } = await settledCopy(studentId);
+    return { record, ...(await send(routes.corrections(studentId))) };
+  },
 });

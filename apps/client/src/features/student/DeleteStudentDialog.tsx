@@ -6,13 +6,19 @@ import { useSchemaForm } from '@/forms/useSchemaForm';
 import { ExportButtons } from '@/parts/ExportButtons';
 import { useStudentLabel } from '@/parts/student-labels';
 import type { RecordProps } from '@/parts/withRecord';
+import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { TextField } from '@/ui/form/TextField';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { useGoHome } from '@/ui/useLeaving';
 
-export function DeleteStudentDialog({ record, onClose }: RecordProps & { onClose: () => void }) {
+interface DeleteStudentProps extends RecordProps {
+  onPackage: () => void;
+  onClose: () => void;
+}
+
+export function DeleteStudentDialog({ record, onPackage, onClose }: DeleteStudentProps) {
   const { student, goals, entries } = record;
   const goHome = useGoHome();
   const toast = useToast();
@@ -35,6 +41,7 @@ export function DeleteStudentDialog({ record, onClose }: RecordProps & { onClose
         This removes {countOf(goals.length, 'goal')} and {countOf(entries.length, 'entry', 'entries')} for the
         whole team, for good. To keep them, archive the IEP instead, or export a copy first.
       </Text>
+      <Button label="Make a records package" icon="save" onPress={onPackage} />
       <ExportButtons records={[record]} />
       <TextField
         control={state.control}

@@ -8,6 +8,7 @@ import { usePaywall } from '@/parts/subscription';
 import type { RecordProps } from '@/parts/withRecord';
 import { MoreMenu } from '@/ui/Dialog';
 import { useToast } from '@/ui/Toast';
+import { RecordsPackageDialog } from '../records-package/RecordsPackageDialog';
 import { DeleteStudentDialog } from './DeleteStudentDialog';
 
 const STATUS_CHANGES = {
@@ -34,6 +35,7 @@ export function StudentMenu({ record, name }: RecordProps & { name: string }) {
   const { setIepStatus } = useActions();
   const [change, setChange] = useState<(typeof STATUS_CHANGES)[keyof typeof STATUS_CHANGES] | null>(null);
   const [deleting, setDeleting] = useState(false);
+  const [packaging, setPackaging] = useState(false);
   const studentId = record.student.id;
   const iep = currentIep(record);
   if (!iep) return null;
@@ -51,6 +53,7 @@ export function StudentMenu({ record, name }: RecordProps & { name: string }) {
             onPress: () => router.push(paths.invite(studentId)),
           },
           { title: 'Start next IEP', icon: 'calendar', onPress: () => router.push(paths.nextIep(studentId)) },
+          { title: 'Records package', icon: 'save', onPress: () => setPackaging(true) },
           { title: offered.label, icon: 'archive', onPress: paid(() => setChange(offered)) },
           { title: 'Delete student', icon: 'delete', danger: true, onPress: paid(() => setDeleting(true)) },
         ]}
@@ -66,7 +69,14 @@ export function StudentMenu({ record, name }: RecordProps & { name: string }) {
           onClose={() => setChange(null)}
         />
       )}
-      {deleting && <DeleteStudentDialog record={record} onClose={() => setDeleting(false)} />}
+      {packaging && <RecordsPackageDialog record={record} onClose={() => setPackaging(false)} />}
+      {deleting && !packaging && (
+        <DeleteStudentDialog
+          record={record}
+          onPackage={() => setPackaging(true)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
     </>
   );
 }
