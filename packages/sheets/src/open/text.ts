@@ -1,4 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+// Its main build needs Node, so package.json gives phones its browser build.
 import { chardet } from 'jschardet';
 import { refuse } from '../problems';
 
