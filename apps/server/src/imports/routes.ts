@@ -23,7 +23,7 @@ export const importRoutes = [
     body: ImportRequest,
     largeBody: {
       megabytes: IMPORT_MEGABYTES,
-      admit: ({ asUser }) => asUser(sql<{ result: void }>`select app.require_entitlement()`),
+      admit: ({ asUser }) => asUser(sql<{ result: undefined }>`select app.require_entitlement()`),
     },
     reply: ImportedReply,
     handle: ({ ids, body, asUser }) => asUser((queries) => saveImport(queries, ids.importId, ids.id, body)),

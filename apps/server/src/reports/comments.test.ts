@@ -16,7 +16,7 @@ describeServer('comments', (server) => {
     expect(await later.save({ version: 2, text: 'Tires quickly' })).toBe('200');
     const { cursor, plan } = await sam.read(therapist);
     expect(plan.comments).toEqual([
-      { id: earlier.id, ...earlier.form, authorId: sam.owner.id, authorRole: 'owner' },
+      { id: earlier.id, ...earlier.form, authorId: sam.owner.id, authorRole: 'owner', authorLabel: null },
       {
         id: later.id,
         ...later.form,
@@ -24,6 +24,7 @@ describeServer('comments', (server) => {
         text: 'Tires quickly',
         authorId: therapist.id,
         authorRole: 'ot',
+        authorLabel: null,
       },
     ]);
     expect([await later.save(), await later.save({ version: 2, text: 'Rival' })]).toEqual([

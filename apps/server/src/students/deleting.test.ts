@@ -27,8 +27,11 @@ describeServer('deleting a student', (server) => {
     // A table that is added later must be filled here too.
     const tables =
       await server.sql`select 'app.' || tablename as name from pg_tables where schemaname = 'app' and tablename not in ('calendars', 'reporting') order by 1`;
-    expect(await server.tablesHolding(sam.id)).toEqual(tables.map(({ name }) => name));
-    expect(await server.tablesHolding(MARK)).toHaveLength(12);
+    expect(await server.tablesHolding(sam.id)).toEqual([
+      ...tables.map(({ name }) => name),
+      'private.import_batches',
+    ]);
+    expect(await server.tablesHolding(MARK)).toHaveLength(14);
     const other = await max.read();
 
     expect((await aide.delete(sam.path)).outcome).toBe('403 forbidden');

@@ -1,5 +1,5 @@
 /** Walks the API by its OpenAPI document, so that a new route cannot be left out of a test. */
-import { randomUUID } from 'node:crypto';
+
 import { expect } from 'vitest';
 import type { TestStudent } from './students';
 import { invite } from './teams';
@@ -38,10 +38,7 @@ export async function routesAbout(server: TestServer, student: TestStudent) {
     '/ieps/{iepId}': { ...student.form.iep, previousIepId: iepId, carriedGoals: [] },
     '/ieps/{iepId}/status': { status: 'archived' },
   };
-  ids.importId = randomUUID();
-  expect((await owner.put(`/imports/${ids.importId}${student.path}`, { source: 'first' })).outcome).toBe(
-    '200',
-  );
+  ids.importId = parts.importId;
   bodies['/imports/{importId}'] = { source: 'second' };
   for (const part of ['service', 'accommodation', 'link', 'comment', 'review', 'report'] as const) {
     ids[`${part}Id`] = parts[part].id;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { addLink } from './links';
 import { aGroup, saveCalendar } from './planners';
@@ -13,15 +14,25 @@ export async function fillRecord(server: TestServer, student: TestStudent, text 
   const link = await addLink(server, student, { label: text });
   const group = aGroup(student.owner, [student]);
   const [comment, review] = [aComment(student, student.owner, { text }), aReview(student, { notes: text })];
+  const importId = randomUUID();
+  const correction = {
+    at: '2025-03-11T15:00:00.000Z',
+    by: 'Aide',
+    action: 'edited',
+    subject: text,
+    changes: [],
+  };
+  const request = { source: importId, label: text, corrections: [correction] };
   expect([
+    (await student.owner.put(`/imports/${importId}${student.path}`, request)).outcome,
     link.outcome,
     await group.save(),
     await saveCalendar(student.owner),
     await saveReporting(student.owner),
     await comment.save(),
     await review.save(),
-  ]).toEqual(Array(6).fill('200'));
+  ]).toEqual(Array(7).fill('200'));
   const report = await issue(student, { fileName: text });
   const parent = await addParent(student, await server.signIn());
-  return { service, accommodation, link, group, comment, review, report, parent };
+  return { service, accommodation, link, group, comment, review, report, parent, importId };
 }

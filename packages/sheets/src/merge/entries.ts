@@ -1,4 +1,4 @@
-import { countOf, goalTitle, scoreProblem, type Entry } from '@iep/domain';
+import { countOf, goalTitle, scoreIn, scoreProblem, type Entry } from '@iep/domain';
 import { authorLabelOf } from './authors';
 import type { GoalPlaces } from './goals';
 import { contentKey, pool } from './likeness';
@@ -37,7 +37,11 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
   const [entryIds, sessionIds] = [new Map<string, string>(), new Map<string, string>()];
   const measured = new Set(found.goals.map(({ id, measure }) => measure && id));
   const occurrences = new Map<string, number>();
-  const added: (Entry & { occurrence: number })[] = [];
+  const added: {
+    entry: Entry;
+    place: Pick<Entry, 'iepId' | 'goalId' | 'objectiveId'>;
+    occurrence: number;
+  }[] = [];
   let [alreadyThere, archived] = [0, 0];
 
   for (const read of found.entries) {
@@ -62,7 +66,7 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
       problems.add(`Some scores don’t fit “${goal && goalTitle(goal)}” and are left out. ${misfit.message}`);
     } else {
       const objectiveId = place.objectiveIds?.get(entry.objectiveId ?? '') ?? null;
-      added.push({ ...entry, iepId: place.home.id, goalId: place.id, objectiveId, occurrence });
+      added.push({ entry, place: { iepId: place.home.id, goalId: place.id, objectiveId }, occurrence });
     }
   }
   if (archived > 0)
@@ -70,18 +74,38 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
 
   // Ids order the entries of one moment, so the new ones are given out in order.
   const ids = added.map(() => newId()).sort();
-  added.forEach((entry, index) => {
+  added.forEach(({ entry }, index) => {
     entryIds.set(entry.id, ids[index] ?? newId());
     if (!sessionIds.has(entry.sessionId)) sessionIds.set(entry.sessionId, newId());
   });
-  input.entries = added.map((entry) => {
-    const { authorId, linkId, ...fields } = entry;
+  input.entries = added.map(({ entry, place, occurrence }) => {
     const partId = (id: string | null) => {
       const part = parts.get(id ?? '');
-      return part?.iepId === entry.iepId ? part.id : null;
+      return part?.iepId === place.iepId ? part.id : null;
     };
+    // Spelled out, since copying whole entries took most of a long file's time.
+    const {
+      measure,
+      sessionDate,
+      recordedAt,
+      sdiMinutes,
+      missedReason,
+      missedMinutes,
+      note,
+      authorRole,
+      voidReason,
+    } = entry;
     return {
-      ...fields,
+      measure,
+      sessionDate,
+      recordedAt,
+      sdiMinutes,
+      missedReason,
+      missedMinutes,
+      note,
+      authorRole,
+      voidReason,
+      occurrence,
       id: entryIds.get(entry.id) ?? newId(),
       sessionId: sessionIds.get(entry.sessionId) ?? newId(),
       serviceId: partId(entry.serviceId),
@@ -90,6 +114,8 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
       accommodationIds: entry.accommodationIds.flatMap((id) => partId(id) ?? []),
       authorLabel: authorLabelOf(found, entry),
       version: 1,
+      ...place,
+      ...scoreIn(entry),
     };
   });
   return alreadyThere;

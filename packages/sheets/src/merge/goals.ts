@@ -5,7 +5,7 @@ import { ARCHIVED_FIX, usualHome, type Home, type Homes, type Merge } from './me
 import { fitsScale, scaleOf } from './scales';
 
 /** The stored or added goal that takes a found goal's entries in one IEP. */
-export interface GoalPlace {
+interface GoalPlace {
   home: Home;
   id: string;
   measure: Measure | null;
