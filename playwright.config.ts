@@ -7,6 +7,7 @@ if (!executablePath) throw new Error(NO_BROWSER);
 export default defineConfig({
   testDir: 'e2e/browser',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

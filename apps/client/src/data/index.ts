@@ -1,4 +1,4 @@
-export { ApiError, type EntryChange, type OpenLink, type RefusedEntry } from '@iep/sync';
+export { ApiError, type OpenLink, type RefusedEntry } from '@iep/sync';
 export { APP_VERSION } from '@/platform/app-version';
 export { newId } from '@/platform/ids';
 export { SITE_URL } from '@/platform/server';

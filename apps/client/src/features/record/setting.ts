@@ -11,7 +11,7 @@ import {
 } from '@iep/domain';
 
 /** The active goals, and a retired one for an entry that was already made against it. */
-export function goalsFor(record: StudentRecord, { iepId, tallies }: Attendee): Goal[] {
+function goalsFor(record: StudentRecord, { iepId, tallies }: Attendee): Goal[] {
   const recordable = recordableGoals(record, iepId);
   const isInUse = (goal: Goal) => goal.iepId === iepId && tallies.some(({ goalId }) => goalId === goal.id);
   return record.goals.filter((goal) => recordable.includes(goal) || isInUse(goal));
