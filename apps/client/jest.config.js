@@ -2,7 +2,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 
 // Packages that ship only ES modules, which Jest must compile.
 const ES_MODULES =
-  'lucide-react-native|pdfkit|fontkit|linebreak|restructure|unicode-|png-js|fflate|dfa|brotli|@noble';
+  'lucide-react-native|pdfkit|fontkit|linebreak|restructure|unicode-|png-js|fflate|dfa|brotli|@noble|@exodus';
 
 // `renderRouter` turns on fake timers, which would time out requests before the real server could answer.
 const CLOCK = [

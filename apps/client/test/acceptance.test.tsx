@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+// Compiled here, since on a cold cache that takes longer than a journey waits for a screen.
+import '@/features/import/source/readers';
 import { ACCEPTANCE_CHECKS } from '../../../e2e/journeys';
+import { IMPORTING } from '../../../e2e/journeys/importing';
 import { LESSONS } from '../../../e2e/journeys/lessons';
 import { REVIEWING } from '../../../e2e/journeys/reviewing';
 import { recordTrials, teacherOfSam } from '../../../e2e/journeys/steps';
@@ -9,14 +12,16 @@ import { datePicker } from './testing/native/date-picker';
 import { phonePeople } from './testing/phone-person';
 
 // Tests of whole screens belong in this one file: check 12 briefly blocks every app of its platform.
-it.each(Object.entries({ ...ACCEPTANCE_CHECKS, ...LESSONS, ...REVIEWING }))('%s', (_title, journey) =>
-  journey({
-    newPerson: phonePeople(),
-    platform: Platform.OS,
-    operator: command,
-    api: (path, request) => fromNode.fetch(process.env.EXPO_PUBLIC_SERVER_URL + path, request),
-    expect,
-  }),
+it.each(Object.entries({ ...ACCEPTANCE_CHECKS, ...LESSONS, ...REVIEWING, ...IMPORTING }))(
+  '%s',
+  (_title, journey) =>
+    journey({
+      newPerson: phonePeople(),
+      platform: Platform.OS,
+      operator: command,
+      api: (path, request) => fromNode.fetch(process.env.EXPO_PUBLIC_SERVER_URL + path, request),
+      expect,
+    }),
 );
 
 it('opens a report offline, marked as a draft, and asks no other host for anything', async () => {

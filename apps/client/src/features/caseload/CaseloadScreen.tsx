@@ -78,7 +78,7 @@ export function CaseloadScreen() {
       title="Caseload"
       actions={
         <>
-          <Button icon="upload" label="Import" iconOnly={!wide} href={paths.import} />
+          {wide && <Button icon="upload" label="Import" href={paths.import} />}
           {addButton}
         </>
       }
@@ -88,7 +88,12 @@ export function CaseloadScreen() {
         keyOf={(record) => record.student.id}
         renderItem={(record) => <StudentRow record={record} today={today} amongArchived={archived} />}
         captions={twoPanes ? <TableCaptions columns={CASELOAD_COLUMNS} /> : null}
-        footer={joinButton}
+        footer={
+          <>
+            {!wide && <Button kind="plain" label="Import a spreadsheet" href={paths.import} />}
+            {joinButton}
+          </>
+        }
         empty={<NoMatches query={query} archived={archived} />}
         header={
           <Column gap="none">

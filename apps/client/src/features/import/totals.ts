@@ -8,6 +8,7 @@ export function totalsOf(plans: ImportPlan[]) {
   const sum = (count: (plan: ImportPlan) => number) => plans.reduce((total, plan) => total + count(plan), 0);
   return {
     students: sum(({ adds }) => Number(adds.student)),
+    existingStudents: sum((plan) => Number(!plan.adds.student && addsSomething(plan))),
     goals: sum(({ adds }) => adds.goals),
     entries: sum(({ adds }) => adds.entries),
     alreadyThere: sum(({ alreadyThere }) => alreadyThere),

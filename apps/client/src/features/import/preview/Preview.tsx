@@ -15,7 +15,7 @@ import { TotalFigures } from '../TotalFigures';
 import { addsSomething, totalsOf } from '../totals';
 import { ArrivalList } from './ArrivalList';
 import { obstacleOf } from './obstacle';
-import { Problems } from './Problems';
+import { Notes, Problems } from './Problems';
 import { Questions } from './Questions';
 import { Tabs } from './Tabs';
 import { useReading } from './useReading';
@@ -61,15 +61,18 @@ export function Preview({ onClose, ...opened }: Opened & { onClose: () => void }
   const obstacle = isStale
     ? 'Updating the preview…'
     : (obstacleOf(reading, selection) ?? (isOnline ? null : 'Importing needs a connection.'));
-  const adding = plans.filter(addsSomething).length;
+  const adding = selection.selected.length - plans.filter((plan) => !addsSomething(plan)).length;
   const Footer = wide ? Row : Column;
-  const tabs = reading.tabs.length > 0 && (
-    <Tabs
-      tabs={reading.tabs}
-      readers={readers}
-      startsOpen={twoPanes || reading.records.length === 0}
-      onChange={changeTab}
-    />
+  const howItWasRead = reading.tabs.length > 0 && (
+    <>
+      <Tabs
+        tabs={reading.tabs}
+        readers={readers}
+        startsOpen={twoPanes || reading.records.length === 0}
+        onChange={changeTab}
+      />
+      <Notes reading={reading} readers={readers} />
+    </>
   );
 
   return (
@@ -80,9 +83,9 @@ export function Preview({ onClose, ...opened }: Opened & { onClose: () => void }
       actions={<Button kind="plain" label="Start over" onPress={onClose} />}
       aside={
         twoPanes &&
-        tabs && (
+        howItWasRead && (
           <ScreenBody>
-            <Column style={{ paddingTop: space.xl }}>{tabs}</Column>
+            <Column style={{ paddingTop: space.xl }}>{howItWasRead}</Column>
           </ScreenBody>
         )
       }
@@ -112,7 +115,7 @@ export function Preview({ onClose, ...opened }: Opened & { onClose: () => void }
         </Card>
         <Questions questions={reading.questions} answers={answers} onAnswer={answer} selection={selection} />
         <Problems reading={reading} refusals={refusals} readers={readers} />
-        {!twoPanes && tabs}
+        {!twoPanes && howItWasRead}
       </ArrivalList>
       {isConfirming && (
         <ConfirmDialog

@@ -57,25 +57,21 @@ interface ProblemsProps {
 
 export function Problems({ reading, refusals, readers: { describeProblem } }: ProblemsProps) {
   const count = reading.problemCount + refusals.length;
-  const notes = reading.notices.map((notice) => describeProblem(notice));
+  if (count === 0) return null;
   return (
     <>
-      {count > 0 && (
-        <>
-          <Heading>{`Left out: ${countOf(count, 'problem')}`}</Heading>
-          <Lines
-            kind="problem"
-            count={count}
-            lines={[...refusals, ...reading.problems.map((problem) => describeProblem(problem))]}
-          />
-        </>
-      )}
-      {notes.length > 0 && (
-        <>
-          <Heading>Worth checking</Heading>
-          <Lines kind="note" count={notes.length} lines={notes} />
-        </>
-      )}
+      <Heading>{`Left out: ${countOf(count, 'problem')}`}</Heading>
+      <Lines kind="problem" count={count} lines={[...refusals, ...reading.problems.map(describeProblem)]} />
+    </>
+  );
+}
+
+export function Notes({ reading: { notices }, readers }: Omit<ProblemsProps, 'refusals'>) {
+  if (notices.length === 0) return null;
+  return (
+    <>
+      <Heading>Worth checking</Heading>
+      <Lines kind="note" count={notices.length} lines={notices.map(readers.describeProblem)} />
     </>
   );
 }

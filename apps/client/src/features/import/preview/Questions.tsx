@@ -35,7 +35,7 @@ function AskRow({ text, place, options, value, onChange }: Ask) {
           </Text>
         </Column>
       </Row>
-      <Choices label={text} size="key" options={options} value={value ?? ''} onChange={onChange} />
+      <Choices label={text} options={options} value={value ?? ''} onChange={onChange} />
     </Column>
   );
 }
