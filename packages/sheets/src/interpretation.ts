@@ -68,6 +68,7 @@ export interface TabChoices {
 
 export interface Context {
   now: Date;
+  /** Makes a UUID. */
   newId: () => string;
 }
 

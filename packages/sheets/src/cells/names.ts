@@ -1,4 +1,4 @@
-import { FirstName, LastInitial, searchKey } from '@iep/domain';
+import { FirstName, LastInitial, searchKey, StudentInput } from '@iep/domain';
 import type { Cell } from '../interpretation';
 import { checked, refuse } from '../problems';
 
@@ -62,6 +62,13 @@ export function readName(cell: Cell, separateSurname = ''): Name {
   const shorter = [keyOf(firstName, surname), keyOf(firstName, lastInitial), keyOf(firstName)];
   const shortKeys = [...new Set(shorter)].filter((short) => short !== key);
   return { firstName, lastInitial, surname, written: `${typed} ${separateSurname}`.trim(), key, shortKeys };
+}
+
+/** An ID is text, though a spreadsheet may have treated it as a number. */
+export function readDistrictId(cell: Cell): string | null {
+  if (/^\d(?:[.,]\d+)?E\+\d+$/.test(cell.text))
+    refuse(cell, 'A spreadsheet shortened this ID. Format its column as a number, and save the file again.');
+  return checked(cell, StudentInput.entries.externalId, cell.text.replace(/^(\d+)\.0$/, '$1'));
 }
 
 /** A name that the app exported, which needs no taking apart. */

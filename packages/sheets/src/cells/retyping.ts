@@ -51,6 +51,8 @@ export function retyper(marks: string[], ask: Ask): (cell: Cell) => string | nul
   }
 
   return (cell) => {
+    // A formula for a percentage gives this until its row is filled in.
+    if (cell.text === '#DIV/0!') return null;
     if (meansNothing(cell.text)) return dashesIn(cell);
     const clock = hasSuspectClock && clockIn(cell.text);
     if (!clock) return fractionInDate(cell, ask);

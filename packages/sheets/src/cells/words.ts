@@ -1,7 +1,8 @@
 import { searchKey } from '@iep/domain';
 
 /** Text with its case, accents, spacing and punctuation set aside. */
-export const wordKey = (text: string): string => searchKey(text).replace(/[^\p{L}\p{N}%]/gu, '');
+export const wordKey = (text: string): string =>
+  searchKey(text.normalize('NFKC')).replace(/[^\p{L}\p{N}%]/gu, '');
 
 /** Finds a name by any of its spellings, which are given with commas between them. */
 export function spelledAs<Name extends string>(spellings: Record<Name, string>) {
@@ -15,7 +16,7 @@ export function spelledAs<Name extends string>(spellings: Record<Name, string>) 
 
 /** What people and programs write to leave a cell empty. */
 export const meansNothing = (text: string): boolean =>
-  /^(?:[-–—.?]*|#?n\/?a|#div\/0!|n\.a\.?|nan|null|nd|tbd|no data|no score|not (?:scored|probed|tested|assessed))$/i.test(
+  /^(?:[-–—.?]*|#?n\/?a|n\.a\.?|nan|null|nd|tbd|no data|no score|not (?:scored|probed|tested|assessed))$/i.test(
     text,
   );
 

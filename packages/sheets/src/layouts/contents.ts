@@ -1,6 +1,7 @@
 import { looksLikeDate } from '../cells/dates';
 import { missedReasonOf } from '../cells/marks';
 import { meansNothing } from '../cells/words';
+import type { Row } from '../interpretation';
 import type { Table } from './header';
 
 const MOST_SAMPLES = 30;
@@ -17,6 +18,9 @@ export interface Contents {
 export const looksLikeScore = (text: string): boolean =>
   /^(?:\d|[.:]\d|'?[+-]+$|(?:y|n|yes|no|true|false)$)/i.test(text) && !looksLikeDate(text);
 
+export const isSummary = ({ cells }: Row): boolean =>
+  /^(?:class |group |grand )?(?:total|average|avg|mean)s?:?$/i.test(cells.find(Boolean) ?? '');
+
 export function holdsScores({ samples }: Contents): boolean {
   const said = samples.filter((text) => !meansNothing(text));
   return said.filter((text) => looksLikeScore(text) || missedReasonOf(text)).length * 2 > said.length;
@@ -31,7 +35,7 @@ export function contentsOf({ header, body }: Table): Contents[] {
     return column;
   }
   header.cells.forEach((heading, position) => heading && columnAt(position));
-  for (const { cells } of body) {
+  for (const { cells } of body.filter((row) => !isSummary(row))) {
     cells.forEach((text, position) => {
       if (!text) return;
       const column = columns.get(position) ?? columnAt(position);

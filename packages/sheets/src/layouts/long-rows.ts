@@ -6,7 +6,7 @@ import { columnOf, headingOf, type Column } from '../long/columns';
 import type { LongRow, Part } from '../long/long-row';
 import { blocksOf } from './blocks';
 import { cellAt, type Table } from './header';
-import { isShared, type MeantColumn } from './meanings';
+import { isShared, isSpread, type MeantColumn } from './meanings';
 import { rowChecker } from './row-checks';
 
 /** A cell merged over several rows is still only one of these. */
@@ -25,13 +25,18 @@ export function longRowsOf(
     ),
   );
   const isExport = positions.has('studentKey');
-  const spread = columns.filter(({ meaning }) => meaning === 'scoresOnDate' || meaning === 'scoresOfGoal');
+  const spread = new Map(
+    columns.filter(({ meaning }) => isSpread(meaning)).map(({ position, meaning }) => [position, meaning]),
+  );
   const isData = rowChecker(table, positions.get('student') ?? positions.get('firstName'), findings);
 
   function partsOf(row: Row, header: Row, isFirst: boolean): Part[] {
     const under = { ...table, header };
     const isMinutes = columnOf(row.cells[positions.get('goal') ?? -1] ?? '') === 'minutes';
-    return spread.flatMap(({ position, meaning }): Part | [] => {
+    const places = student && isFirst ? spread.keys() : row.cells.keys();
+    return [...places].flatMap((position): Part | [] => {
+      const meaning = spread.get(position);
+      if (!meaning) return [];
       const isFilled = row.cells[position] && !row.merged?.includes(position);
       // A tab about one student has that student's goals, even those with no scores yet.
       if (!isFilled && !(student && isFirst && meaning === 'scoresOfGoal')) return [];
@@ -47,7 +52,7 @@ export function longRowsOf(
     return rows.flatMap((row, index): LongRow | [] => {
       const isSound = findings.attempt(() => isData(row));
       if (isSound === false) return [];
-      const parts = spread.length > 0 ? partsOf(row, header, index === 0) : [];
+      const parts = spread.size > 0 ? partsOf(row, header, index === 0) : [];
       function cell(column: Column): Cell {
         const position = positions.get(column);
         if (position === undefined) {

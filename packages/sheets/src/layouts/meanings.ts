@@ -27,9 +27,11 @@ export const MEANINGS: Record<Layout, Meaning[]> = {
   skip: ['unused'],
 };
 
+export const isSpread = (meaning: Meaning): boolean =>
+  meaning === 'scoresOnDate' || meaning === 'scoresOfGoal';
+
 /** Any number of columns can mean one of these. */
-export const isShared = (meaning: Meaning) =>
-  meaning === 'unused' || meaning === 'scoresOnDate' || meaning === 'scoresOfGoal';
+export const isShared = (meaning: Meaning): boolean => meaning === 'unused' || isSpread(meaning);
 
 export interface MeantColumn extends Contents {
   meaning: Meaning;

@@ -56,3 +56,11 @@ it('asks who is a student when a list of users does not say', () => {
   expect(answered(workbook).records).toEqual([]);
   expect(listed(answered(workbook, 'graded').records)).toEqual([['Sam K.', '3', '7']]);
 });
+
+it('reads a roster that a spreadsheet has been over', () => {
+  const header = 'State ID,Local ID,Name,Role';
+  expect(listed(recordsOf(header, '900,7.0,Sam Kim,STUDENT.', 'Total,,,student'))).toEqual([
+    ['Sam K.', null, '7'],
+  ]);
+  expect(refusalOf(header, '900,1.23E+11,Sam Kim,student')).toContain('shortened this ID');
+});

@@ -14,7 +14,7 @@ const kindOf = spelledAs({
   userId: 'sourcedId, SIS ID',
 });
 
-const isStudentRole = (text: string) => /^(?:student|pupil|learner)s?$/i.test(text);
+const isStudentRole = (text: string) => /^(?:student|pupil|learner)s?$/.test(wordKey(text));
 const hasLeft = (text: string) =>
   /^(?:tobedeleted|deleted|inactive|withdraw|transferred|graduated|exited)/.test(wordKey(text));
 

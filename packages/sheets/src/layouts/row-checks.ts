@@ -1,10 +1,10 @@
 import type { Findings } from '../findings';
 import type { Row } from '../interpretation';
 import { refuse } from '../problems';
+import { isSummary } from './contents';
 import { cellAt, type Table } from './header';
 
 const NAME_LIKE = /^[\p{L}\p{M}.,'’-]+(?:\s+[\p{L}\p{M}.,'’-]+){0,3}$/u;
-const SUMMARY = /^(?:class |group |grand )?(?:total|average|avg|mean)s?:?$/i;
 
 /** Says whether a row holds data, and refuses one whose cells cannot be trusted to be under their headings. */
 export function rowChecker(table: Table, nameAt: number | undefined, findings: Findings) {
@@ -24,7 +24,7 @@ export function rowChecker(table: Table, nameAt: number | undefined, findings: F
       );
     }
     const first = cells.findIndex(Boolean);
-    if (SUMMARY.test(cells[first] ?? '')) {
+    if (isSummary(row)) {
       findings.notice(cellAt(table, row, first), 'This row sums up others, and was left out.');
       return false;
     }

@@ -11,7 +11,7 @@ import { contentsOf, holdsScores, type Contents } from './contents';
 import { guessLayout } from './guess';
 import { findHeader, headingAt, type Table } from './header';
 import { longRowsOf } from './long-rows';
-import { MEANINGS, withMeanings } from './meanings';
+import { isSpread, MEANINGS, withMeanings } from './meanings';
 import { studentRows } from './roster';
 import { studentOfTab } from './titles';
 
@@ -67,8 +67,7 @@ export function readTabs({ tabs }: Workbook, choices: Choices, { findings, today
       if (!isNamed)
         refuse(tab.name, isAlone ? NO_STUDENT : `${NO_STUDENT} Or hide this tab, to leave it out.`);
       checkColumns(table, layout, columns, findings);
-      for (const { meaning, filled } of columns)
-        if (meaning.startsWith('scoresO')) checkScores((scores += filled));
+      for (const { meaning, filled } of columns) if (isSpread(meaning)) checkScores((scores += filled));
       if (
         student &&
         !chosen.student &&

@@ -5,7 +5,7 @@ import { quote, refuse } from '../problems';
 import type { Column } from './columns';
 import type { LongRow } from './long-row';
 
-export const DATE_COLUMNS: Column[] = ['date', 'iepStart', 'iepEnd', 'goalStart', 'dueDate', 'serviceEnd'];
+const DATE_COLUMNS: Column[] = ['date', 'iepStart', 'iepEnd', 'goalStart', 'dueDate', 'serviceEnd'];
 
 /** The first cell of each different text in a column, or in the headings that stand for it. */
 export function distinctCells(rows: LongRow[], column: Column): Cell[] {

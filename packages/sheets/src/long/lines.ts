@@ -2,7 +2,7 @@ import { readExportedName, readName, type Name } from '../cells/names';
 import { isDitto } from '../cells/words';
 import type { Cell } from '../interpretation';
 import { refuse } from '../problems';
-import type { Column } from './columns';
+import { GOAL_COLUMNS, STUDENT_COLUMNS, type Column } from './columns';
 import type { LongRow, Source } from './long-row';
 import { readersFor, type TabSettings } from './readers';
 import type { Stated } from './stated';
@@ -24,6 +24,8 @@ export interface Line extends Statements {
   parts?: Statements[];
   cell(column: Column): Cell;
 }
+
+const DETAILS = new Set([...STUDENT_COLUMNS, ...GOAL_COLUMNS]);
 
 export const hasUnread = ({ unread }: Statements, fields: (Field | 'name')[]): boolean =>
   unread?.some((field) => fields.includes(field)) ?? false;
@@ -82,11 +84,23 @@ export function linesOf(rows: LongRow[], source: Source, settings: TabSettings):
     state(line, 'name', cell, read, surname ? `${cell.text}\n${surname}` : cell.text);
   }
 
+  let above: Line | undefined;
   return rows.map((row) => {
     const line: Line = { source, cell: row.cell };
     if (!row.isSound) return { ...line, unread: ['name'] };
     stateName(line, row);
-    for (const column of row.columns) stateCell(line, column, row.cell(column));
+    // A goal's rows mostly repeat its details, and sharing them halves the memory that a large sheet needs.
+    const same =
+      above?.name?.value === line.name?.value && above?.goal?.cell.text === row.cell('goal').text
+        ? above
+        : undefined;
+    for (const column of row.columns) {
+      const cell = row.cell(column);
+      const stated = DETAILS.has(column) ? same?.[column as Field] : undefined;
+      if (stated?.cell.text === cell.text) (line as Statements as Record<string, unknown>)[column] = stated;
+      else stateCell(line, column, cell);
+    }
+    above = line;
     stateAttempts(line, line.attempts);
     if (row.parts.length === 0) return line;
     line.parts = row.parts.map((cells) => {

@@ -26,7 +26,10 @@ export function byWording(lines: Line[], column: 'goal' | 'objective'): Map<stri
 /** What a goal and an objective each have of their own. */
 export function aimOf(lines: Line[], values: ValueReader) {
   const level = (column: 'baseline' | 'target') =>
-    said(lines, ({ [column]: mark }) => mark && { cell: mark.cell, value: values.level(mark) });
+    said(
+      [...new Set(lines.map((line) => line[column]))],
+      (mark) => mark && { cell: mark.cell, value: values.level(mark) },
+    );
   return {
     baseline: level('baseline'),
     target: level('target'),

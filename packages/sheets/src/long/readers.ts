@@ -22,6 +22,7 @@ import {
   readTerms,
 } from '../cells/lists';
 import { missedReasonOf, readMark } from '../cells/marks';
+import { readDistrictId } from '../cells/names';
 import { hasDecimalComma, readMinutes, readObservedMinutes } from '../cells/numbers';
 import { fractionInDate, retyper } from '../cells/retyping';
 import { isDitto, meansNothing } from '../cells/words';
@@ -77,7 +78,7 @@ export function readersFor(
   const asWritten = said(({ text }) => text);
 
   return {
-    externalId: said(textOf(StudentInput.entries.externalId)),
+    externalId: said(isExport ? textOf(StudentInput.entries.externalId) : readDistrictId),
     grade: said(readGrade),
     school: said(textOf(StudentInput.entries.school)),
     iepStart: dates('iepStart'),

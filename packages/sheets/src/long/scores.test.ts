@@ -130,7 +130,9 @@ describe('a score', () => {
 
 describe('a row without a score', () => {
   it('is never a zero', () => {
-    const { entries } = recordWith(['absent', 'Refused', 'N/A', '-', ''], { Measure: 'frequency' });
+    const { entries } = recordWith(['absent', 'Refused', 'N/A', '-', '#DIV/0!', ''], {
+      Measure: 'frequency',
+    });
     expect(entries.map(({ value, missedReason }) => [value, missedReason])).toEqual([
       [null, 'student_absent'],
       [null, 'student_refused'],
@@ -152,6 +154,7 @@ describe('a row without a score', () => {
     ['absent', '30', 'A missed session has no minutes'],
     ['', '481', '0 to 480'],
     ['', '1:30', '0 to 480'],
+    ['', '#DIV/0!', '0 to 480'],
   ])('is refused as “%s” with %s minutes', (score, Minutes, cause) => {
     expect(refusalOf(...scoreSheet([score], { Minutes }))).toContain(cause);
   });

@@ -8,8 +8,8 @@ export function shortenNameIn({ goals, entries }: StudentRecord, name: Name): vo
   if (!/\p{L}.*\p{L}/u.test(name.surname)) return;
   const [first, last] = [literal(name.firstName), literal(name.surname)];
   const inFull = new RegExp(
-    `(?<!\\p{L})(?:${first}\\s+(?:\\p{L}\\.?\\s+)?${last}|${last},\\s*${first})(?!\\p{L})\\.?`,
-    'giu',
+    `(?:${first}\\s+(?:\\w\\.?\\s+)?${last}|${last},\\s*${first})(?![\\wÀ-ÿ])\\.?`,
+    'gi',
   );
   const shortened = (text: string) => text.replace(inFull, () => studentName(name));
   for (const goal of goals) {
