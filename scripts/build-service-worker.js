@@ -7,6 +7,8 @@ import { ROOT } from './run.js';
 /** Most caseloads never need a font above this size, so it is fetched only for those that do. */
 const LARGE_FONT_BYTES = 500_000;
 const NOT_PART_OF_THE_APP = ['/sw.js', '/metadata.json'];
+/** The spreadsheet readers are large, and importing needs a connection anyway. */
+const ONLINE_ONLY = /\/(?:text|xlsx)-[0-9a-f]+\.js$/;
 
 const sha256 = (content, encoding) => createHash('sha256').update(content).digest(encoding);
 
@@ -23,7 +25,7 @@ export function buildServiceWorker(folder) {
     .map(({ url }) => url);
   // Each build has a cache of its own, so files need no revision. The hash refuses another build's page.
   const files = all
-    .filter(({ url }) => !largeFonts.includes(url))
+    .filter(({ url }) => !largeFonts.includes(url) && !ONLINE_ONLY.test(url))
     .map(({ url, bytes }) => ({ url, revision: null, integrity: `sha256-${sha256(bytes, 'base64')}` }));
   const id = sha256(JSON.stringify(files), 'hex').slice(0, 16);
 

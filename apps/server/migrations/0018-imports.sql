@@ -214,7 +214,7 @@ begin
         "serviceId", "missedReason", "missedMinutes", "makesUpId", "accommodationIds", note, begun.user_id, "authorRole",
         "authorLabel", "voidReason", next_revision, batch,
         md5(row(coalesce("objectiveId", "goalId"), "sessionDate", value, attempts, "observedMinutes", "sdiMinutes",
-          "missedReason", note, occurrence)::text)::uuid
+          "missedReason", case when value is null and "sdiMinutes" = 0 then note end, occurrence)::text)::uuid
       from json_to_recordset(sent) s (id uuid, "iepId" uuid, "sessionId" uuid, "goalId" uuid, "objectiveId" uuid,
         measure text, "sessionDate" date, "recordedAt" timestamptz, value float8, correct integer, attempts integer,
         marks text, steps text[], count integer, "observedMinutes" float8, "promptLevel" text, "sdiMinutes" integer,

@@ -35,7 +35,9 @@ describe.each(['2027-01-06', '2027-03-08', '2027-05-21', '2027-10-05'])('the dem
     expect(entries.some(({ makesUpId }) => makesUpId !== null)).toBe(true);
     expect(services.some(({ terms }) => terms.length > 1)).toBe(true);
     expect(services.some(({ terms }) => terms[0].per === 'month')).toBe(true);
-    const shared = sessionsOf(entries).filter((session) => session.length > 1);
+    const shared = records
+      .flatMap((record) => sessionsOf(record.entries))
+      .filter((session) => session.length > 1);
     expect(new Set(shared.map(totalMinutes))).toEqual(new Set([15, 20, 30, 45]));
   });
 

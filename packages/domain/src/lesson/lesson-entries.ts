@@ -125,6 +125,8 @@ function entriesOf(
   }
 
   const shares = sharesOf(attendee, typedMinutes(attendee.ownMinutes, { studentId }, 'ownMinutes') ?? total);
+  if (attendee.makesUpId !== null && sum(shares) === 0)
+    refuse({}, 'minutes', 'Enter how long the make-up was.');
   const serviceId = sum(shares) > 0 ? setting.serviceId : null;
   const worthSaving = tallies.filter(
     (tally, index) => hasScore(tally) || shares[index] || tally.note.trim() !== '',

@@ -11,7 +11,9 @@ import {
   lessonOf,
   parseLevel,
   serviceOf,
+  sessionSizes,
   splitTypedTime,
+  suggestedSubject,
   totalMinutes,
   withClocksStopped,
   withGoalShown,
@@ -230,4 +232,26 @@ it('goes on suggesting a service while the annual review is late', () => {
   expect(serviceOf(aRecord({ services: [service] }), attendee('sam'), OWNER_ID, '2026-10-01')).toBe(
     service.id,
   );
+});
+
+it('opens a group on the goal that it last worked on, and not on another group’s', () => {
+  const [reading, math] = [anId(), anId()];
+  const recordOf = (...sessions) =>
+    aRecord({
+      goals,
+      entries: sessions.map((sessionId) =>
+        sessionId === reading
+          ? anEntry(goals[1], '2025-10-01', { sessionId })
+          : anEntry(goals[2], '2025-10-02', { sessionId }),
+      ),
+    });
+  const group = [recordOf(reading, math), recordOf(reading, math), recordOf(reading)];
+  const suggested = (records) =>
+    suggestedSubject(records[0], IEP_ID, OWNER_ID, { sizes: sessionSizes(records) }).goalId;
+  expect([suggested(group), suggested(group.slice(0, 1))]).toEqual([goals[1].id, goals[2].id]);
+});
+
+it('asks for the minutes of a make-up', () => {
+  const lesson = tapTrial(aLesson([{ ...attendee('sam'), makesUpId: anId() }]), at(0), '+');
+  expect(save(lesson).problem).toEqual({ field: 'minutes', message: 'Enter how long the make-up was.' });
 });

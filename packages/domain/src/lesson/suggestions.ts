@@ -16,18 +16,32 @@ const lastRecorded = (entries: Entry[], isWanted: (entry: Entry) => boolean) =>
     undefined,
   );
 
-/** The goal that was asked for, or else what this person recorded last, or else the first goal. */
+/** How many of these students were in each of their sessions. */
+export function sessionSizes(records: StudentRecord[]): Map<string, number> {
+  const sizes = new Map<string, number>();
+  for (const { entries } of records)
+    for (const id of new Set(entries.map(({ sessionId }) => sessionId)))
+      sizes.set(id, (sizes.get(id) ?? 0) + 1);
+  return sizes;
+}
+
+/**
+ * The goal that was asked for, or else what this person recorded last, or else the first goal. In a group, it is
+ * the last from a session with most of the same students, or a reading group would open on yesterday's math.
+ */
 export function suggestedSubject(
   record: StudentRecord,
   iepId: string,
   userId: string,
-  askedGoalId?: string,
+  { askedGoalId, sizes }: { askedGoalId?: string; sizes?: Map<string, number> } = {},
 ): Subject {
   const goals = recordableGoals(record, iepId);
-  const last = lastRecorded(
-    record.entries,
+  const own = record.entries.filter(
     (entry) => entry.authorId === userId && goals.some(({ id }) => id === entry.goalId),
   );
+  const sizeOf = ({ sessionId }: Entry) => sizes?.get(sessionId) ?? 1;
+  const largest = own.reduce((most, entry) => Math.max(most, sizeOf(entry)), 1);
+  const last = lastRecorded(own, (entry) => sizeOf(entry) >= Math.ceil((3 * largest) / 4));
   const asked = goals.find(({ id }) => id === askedGoalId);
   const goal = asked ?? goals.find(({ id }) => id === last?.goalId) ?? goals[0];
   const objective = asked

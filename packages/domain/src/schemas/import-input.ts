@@ -132,7 +132,7 @@ export type ImportInput = v.InferOutput<typeof ImportInput>;
 
 export const ImportRequest = Fields({
   ...ImportInput.entries,
-  /** The file's name. */
+  /** What the list of imports calls it. The app gives the kind of file, in case it names them. */
   label: OptionalText({ max: 300 }),
   /** The students that the importer has seen, and so knows a new student not to be. */
   seenStudentIds: List(Id, 20_000, 'ids'),

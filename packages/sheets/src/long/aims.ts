@@ -2,6 +2,7 @@ import {
   formatValue,
   impliedDirection,
   readGoalWording,
+  type Area,
   type Direction,
   type GoalReading,
   type Scale,
@@ -37,6 +38,18 @@ interface Aim extends Scale {
 
 export const levelsDiffer = ({ baseline, target }: Aim): boolean =>
   baseline !== null && target !== null && baseline !== target;
+
+const SKILL_AREAS: (Area | null)[] = ['reading', 'writing', 'math', 'speech'];
+const UNWANTED =
+  /error|miscue|mistake|d[iy]sfluen|stutter|prompt|cue|omi[st]|revers|incorrect|wrong|miss|refus|avoid|fewer|less|second|time to/i;
+
+/** A sheet's goal is often only a skill's name, such as "Sight words", and more of a skill is better. */
+export const skillDirection = ({ text, measure, unit }: Aim, { area }: GoalReading): Direction | null =>
+  SKILL_AREAS.includes(area) &&
+  [null, 'percent', 'number'].includes(measure) &&
+  !UNWANTED.test(`${text} ${unit}`)
+    ? 'increase'
+    : null;
 
 /** With no target, nothing is judged by the direction. With one, a wrong guess would reverse every verdict. */
 export function directionFor(aim: Aim, cell: Cell, ask: Ask): Direction {

@@ -1,9 +1,17 @@
-import { DEFAULT_MASTERY, MEASURES, NO_SCORE, type Goal, type GoalReading, type Iep } from '@iep/domain';
+import {
+  DEFAULT_MASTERY,
+  impliedDirection,
+  MEASURES,
+  NO_SCORE,
+  type Goal,
+  type GoalReading,
+  type Iep,
+} from '@iep/domain';
 import { ANY_HELP } from '../cells/help';
 import type { Ask } from '../findings';
 import type { ProposedField } from '../interpretation';
 import { quote } from '../problems';
-import { directionFor, levelsDiffer, wordingOf } from './aims';
+import { directionFor, levelsDiffer, skillDirection, wordingOf } from './aims';
 import { entriesOf, type IepReading } from './entries';
 import { areExported } from './keys';
 import { hasUnread, type Line } from './lines';
@@ -72,7 +80,10 @@ function goalOf(
     orProposed(
       'direction',
       said(lines, (line) => line.direction),
-      levelsDiffer(aim) ? null : wording.direction,
+      levelsDiffer(aim)
+        ? null
+        : (wording.direction ??
+            (aim.target === null || impliedDirection(aim) ? null : skillDirection(aim, wording))),
     ) ?? directionFor(aim, lines.find((line) => line.target)?.target?.cell ?? cell, ask);
   if (statedTarget && direction === 'increase') target = values.risingTarget(statedTarget);
 

@@ -192,7 +192,12 @@ describe('a target', () => {
   });
 
   it('is refused when nothing tells its direction', () => {
-    expect(refusalOf(...scoreSheet(['5'], { Target: '2' }))).toContain('Fill in Baseline or Direction');
+    for (const goal of ['Goal 1', 'Calls out', 'Spelling errors'])
+      expect(refusalOf('Student,Goal,Target,Date,Score', `Sam K.,${goal},2,3/2/2026,5`)).toContain(
+        'Fill in Baseline or Direction',
+      );
+    const [skill] = recordsOf('Student,Goal,Target,Date,Score', 'Sam K.,Sight words,80%,3/2/2026,55%');
+    expect(skill.goals[0].direction).toBe('increase');
     expect(recordWith(['5'], { Target: '2', Direction: 'Down' }).goals[0].direction).toBe('decrease');
   });
 });

@@ -16,7 +16,8 @@ export const contentKey = (entry: Entry): string =>
     entry.observedMinutes,
     entry.sdiMinutes,
     entry.missedReason,
-    entry.note,
+    // A note that was reworded in the sheet must not count its score or minutes twice.
+    entry.value === null && entry.sdiMinutes === 0 ? entry.note : null,
   ].join('|');
 
 /** Whether most of the shorter list is in the longer one, down to the time or the row that recorded it. */

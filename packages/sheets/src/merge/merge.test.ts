@@ -84,3 +84,11 @@ test('an earlier IEP comes in archived, and a later one waits until it is starte
     problems: [expect.stringContaining('no IEP from')],
   });
 });
+
+test('a note that was reworded in the sheet adds no second score', () => {
+  const noted = (note) => recordsOf('Student,Goal,Date,Score,Note', `Sam K.,Reads,3/2/2026,7/10,${note}`)[0];
+  expect(plan(noted('Tired after lunch'), noted('Tired'))).toMatchObject({
+    adds: { entries: 0 },
+    alreadyThere: 1,
+  });
+});

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useLink } from '@/data';
 import { Doorway } from '@/parts/Doorway';
 import { Loading, WholeScreenState } from '@/ui/status';
 import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
 import { LinkLesson } from './LinkLesson';
 import { RecorderForm } from './RecorderForm';
 import { UnsentEntries } from './UnsentEntries';
@@ -20,6 +21,12 @@ const STOPPED = {
 function OpenedLink({ secret }: { secret: string }) {
   const link = useLink(secret);
   const [isRenaming, setRenaming] = useState(false);
+  const toast = useToast();
+  const refusals = 'refused' in link ? link.refused.length : 0;
+  // "Saved" must not stand beside "Not sent".
+  useEffect(() => {
+    if (refusals > 0) toast(null);
+  }, [refusals, toast]);
   if (link.status === 'opening') return <Loading label="Opening the link" />;
   if (link.status === 'failed')
     return <WholeScreenState icon="alert" title="This link can’t open" message={link.message} />;

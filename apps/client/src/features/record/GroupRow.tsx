@@ -2,7 +2,6 @@ import {
   hasAttendeeData,
   hasTallyData,
   MEASURES,
-  MISSED_REASON_LABELS,
   shownTally,
   withGoalShown,
   type Attendee,
@@ -99,18 +98,22 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
         <Tap aria-label={`${name}, goal: ${subject}`} onPress={() => setChoosing(true)} style={WHO}>
           <Text variant="strong" numberOfLines={1}>
             {name}
-            {service && !isOneLine && !hasAttendeeData(attendee) && (
+            {service && !hasAttendeeData(attendee) && (
               <Text variant="small" color="muted">{` · ${service.name}`}</Text>
             )}
           </Text>
           {missedReason ? (
             <Row>
-              <Badge icon="absent" tone="neutral" label={MISSED_REASON_LABELS[missedReason]} />
+              <Badge
+                icon="absent"
+                tone="neutral"
+                label={missedReason === 'student_absent' ? 'Absent' : 'Missed'}
+              />
             </Row>
           ) : (
             <Row gap="none">
               <Text variant="small" color="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
-                {otherGoals > 0 && `(+${otherGoals}) `}
+                {otherGoals > 0 && `${otherGoals + 1} goals · `}
                 {subject}
               </Text>
               <Icon name="expand" color="muted" size={16} />
@@ -143,18 +146,19 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
           onChange={(value) => type((now) => withGoalShown(now, subjectFrom(value, goals), newId()))}
           onClose={() => setChoosing(false)}
         >
-          {goal?.instructions && (
-            <ListRow icon="info" title="How to collect data" detail={goal.instructions} />
-          )}
           <ListRow
             opens
             icon="more"
             title="Notes, service and accommodations"
+            detail={service?.name}
             onPress={() => {
               setChoosing(false);
               onOpen(studentId);
             }}
           />
+          {goal?.instructions && (
+            <ListRow icon="info" title="How to collect data" detail={goal.instructions} />
+          )}
         </OptionList>
       )}
     </ActiveCard>

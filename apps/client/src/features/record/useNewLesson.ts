@@ -6,6 +6,7 @@ import {
   countOf,
   formatOutcome,
   hasLessonData,
+  sessionSizes,
   suggestedSubject,
   type Attendee,
   type Lesson,
@@ -62,6 +63,7 @@ export function useNewLesson(options: NewLessonOptions) {
   const store = useLessonStore(newLessonKey(path));
   const recordOf = ({ studentId }: Attendee) => caseload.find(({ student }) => student.id === studentId);
 
+  const sizes = useMemo(() => sessionSizes(records), [records]);
   const starts = useMemo(
     () =>
       records.flatMap((record) => {
@@ -72,20 +74,16 @@ export function useNewLesson(options: NewLessonOptions) {
               studentId: record.student.id,
               iepId: iep.id,
               missed,
-              subject: suggestedSubject(record, iep.id, userId, askedGoalId),
+              subject: suggestedSubject(record, iep.id, userId, { askedGoalId, sizes }),
             }
           : [];
       }),
-    [records, userId, askedGoalId, makesUpId],
+    [records, userId, askedGoalId, makesUpId, sizes],
   );
   const arrival = ({ studentId, iepId, subject, missed }: (typeof starts)[number]): Attendee => ({
     ...blankAttendee(studentId, iepId, [blankTally(0, newId(), subject)]),
     ...(missed && { serviceId: missed.serviceId, makesUpId: missed.id }),
   });
-  const savedSessions = useMemo(
-    () => new Set(records.flatMap(({ entries }) => entries.map(({ sessionId }) => sessionId))),
-    [records],
-  );
   const savingSession = useRef<string>(undefined);
 
   const state = useLesson({
@@ -93,7 +91,7 @@ export function useNewLesson(options: NewLessonOptions) {
     blank: (today) => blankLesson(newId(), today, starts.map(arrival)),
     resume(kept) {
       // The app may have been killed between saving the entries and removing their draft.
-      if (savedSessions.has(kept.sessionId) && kept.sessionId !== savingSession.current) return undefined;
+      if (sizes.has(kept.sessionId) && kept.sessionId !== savingSession.current) return undefined;
       const isExpected = ({ studentId, iepId }: Attendee) =>
         starts.some((start) => start.studentId === studentId && start.iepId === iepId);
       const staying = kept.attendees.filter(

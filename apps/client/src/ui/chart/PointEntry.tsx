@@ -1,4 +1,7 @@
 import { formatDate, formatHelp, formatScore, type Entry, type Scale } from '@iep/domain';
+import { useEffect, useRef, type ComponentRef } from 'react';
+import type { View } from 'react-native';
+import { bringIntoView } from '@/platform/keyboard';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -16,9 +19,15 @@ interface PointEntryProps {
 /** The entry behind a point. Its buttons reach the points that lie too close together for a finger. */
 export function PointEntry({ entry, scale, recordedBy, isFirst, isLast, onStep }: PointEntryProps) {
   const { ground } = useColors();
+  const panel = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => bringIntoView(panel.current), [entry.id]);
   const details = [formatHelp(entry), entry.sdiMinutes > 0 && `${entry.sdiMinutes} min`, recordedBy];
   return (
-    <Column gap="none" style={{ backgroundColor: ground, borderRadius: radius.control, padding: space.md }}>
+    <Column
+      ref={panel}
+      gap="none"
+      style={{ backgroundColor: ground, borderRadius: radius.control, padding: space.md }}
+    >
       <Row gap="none" align="flex-start">
         <Column gap="none" grow>
           <Text variant="small" color="muted">

@@ -27,7 +27,7 @@ interface OptionListProps extends SelectLook {
   value?: string;
   onChange: (value: string) => void;
   onClose: () => void;
-  /** Rows after the options. */
+  /** Rows before the options. */
   children?: ReactNode;
 }
 
@@ -35,6 +35,8 @@ interface OptionListProps extends SelectLook {
 export function OptionList({ label, options, value, onChange, onClose, children }: OptionListProps) {
   return (
     <Dialog flush title={label} onClose={onClose}>
+      {children}
+      {children && <Divider />}
       <View role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <ListRow
@@ -52,8 +54,6 @@ export function OptionList({ label, options, value, onChange, onClose, children 
           />
         ))}
       </View>
-      {children && <Divider />}
-      {children}
     </Dialog>
   );
 }

@@ -9,6 +9,7 @@ import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { BatchProgress } from './BatchProgress';
+import { Contradictions } from './Contradictions';
 import { makePrintable, makeZip, type FileOrder } from './caseload-files';
 import { useBatch } from '@/forms/useBatch';
 
@@ -50,6 +51,7 @@ function ReadyFile({ kind, order, unconfirmed, onClose, file }: FileDialogProps 
           message={`${countOf(unconfirmed, 'student is', 'students are')} not confirmed, and left out.`}
         />
       )}
+      <Contradictions reports={order.reports} />
       {order.context.draftAsOf && (
         <Notice
           icon="offline"

@@ -10,6 +10,7 @@ import { messageOf } from '@/ui/Toast';
 import { issuableOf } from '../work/review-state';
 import { BatchProgress } from './BatchProgress';
 import type { ConfirmedReport } from './caseload-files';
+import { Contradictions } from './Contradictions';
 import { useBatch } from '@/forms/useBatch';
 
 interface IssueAllDialogProps {
@@ -50,6 +51,7 @@ export function IssueAllDialog({ waiting, onClose }: IssueAllDialogProps) {
             Each is kept exactly as you confirmed it. The student’s team, and any family you have invited,
             will see it. You can withdraw a report later.
           </Text>
+          <Contradictions reports={waiting} />
           {replacing > 0 && (
             <Notice
               message={`${countOf(replacing, 'report replaces', 'reports replace')} an earlier one for the same dates.`}

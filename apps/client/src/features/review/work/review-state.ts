@@ -1,5 +1,5 @@
 import type { DateRange, Language, Review, StudentRecord } from '@iep/domain';
-import { buildReviewedReport, draftReport, type ReportDraft } from '@iep/report';
+import { buildReviewedReport, draftReport, statusWarning, type ReportDraft } from '@iep/report';
 import { today } from '@/parts/useToday';
 import { haveSameDates, type Issuable } from '@/parts/issuing';
 import { storedReview } from './choices';
@@ -56,3 +56,10 @@ export const issuableOf = (review: Review): Issuable => ({
     return buildReviewedReport(record, review, context);
   },
 });
+
+/** Whether a status that the owner chose contradicts its goal's data. */
+export const hasContradiction = (record: StudentRecord, review: Review): boolean =>
+  draftOf(record, review, review.language).goals.some(({ goal, progress }) => {
+    const choice = review.goals.find(({ goalId }) => goalId === goal.id);
+    return choice?.status && !choice.leftOut && statusWarning(progress, choice.status) !== null;
+  });
