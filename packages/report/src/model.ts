@@ -1,9 +1,11 @@
 import {
   breakEvidence,
+  creditedScore,
   entriesWithin,
   goalProgress,
   goalTitle,
   isScored,
+  matchMakeUps,
   minutesSummary,
   NO_SCORE,
   needsSetup,
@@ -32,6 +34,7 @@ import {
 } from '@iep/domain';
 import { chartOf, type Chart } from './chart/chart-data';
 import { letterheadOf, type Letterhead, type ReportContext } from './letterhead';
+import { makeUpDates, type DatedMinutes, type MakeUpDates } from './make-ups';
 import { wordsIn, type Words } from './words';
 
 export interface ReportEntry {
@@ -39,7 +42,11 @@ export interface ReportEntry {
   /** A voided score is left out, so that nobody reads it as a result. */
   score: Score;
   voided: boolean;
+  service: string | null;
   missedReason: MissedReason | null;
+  missedMinutes: number;
+  madeUp: DatedMinutes[];
+  makesUp: DatedMinutes[];
   sdiMinutes: number;
   recordedBy: string;
   /** These two are null unless entry notes were chosen. */
@@ -51,7 +58,8 @@ export interface ReportEntry {
 export interface ReportProgress extends Chart, Omit<Summary, 'latest'> {
   text: string;
   status: GoalStatus;
-  latest: { date: CalendarDate; value: number } | null;
+  /** `credited` leaves out trials with more help than the goal allows. It is null where that changes nothing. */
+  latest: { date: CalendarDate; value: number; credited: number | null } | null;
   /** For a rate: every count over every observed minute. */
   pooledRate: Score | null;
   intervals: Goal['intervals'];
@@ -106,12 +114,17 @@ function reportEntry(
   record: StudentRecord,
   entry: Entry,
   { includeEntryNotes, language }: Options,
+  makeUps: MakeUpDates,
 ): ReportEntry {
   return {
     date: entry.sessionDate,
     score: isScored(entry) ? scoreIn(entry) : NO_SCORE,
     voided: entry.voidReason !== null,
+    service: record.services.find(({ id }) => id === entry.serviceId)?.name ?? null,
     missedReason: entry.missedReason,
+    missedMinutes: entry.missedMinutes,
+    madeUp: makeUps.madeUp(entry),
+    makesUp: makeUps.makesUp([entry]),
     sdiMinutes: entry.sdiMinutes,
     recordedBy: recorderOf(record, entry, wordsIn(language)),
     note: includeEntryNotes ? entry.note : null,
@@ -127,21 +140,31 @@ function pooledRate({ aim, entries }: Progress): Score | null {
   return rateScore(aim.measure, total('count'), total('observedMinutes'));
 }
 
-function reportGoal(record: StudentRecord, { progress, judgment }: JudgedGoal, options: Options): ReportGoal {
+function reportGoal(
+  record: StudentRecord,
+  { progress, judgment }: JudgedGoal,
+  options: Options,
+  makeUps: MakeUpDates,
+): ReportGoal {
   const { goal } = progress;
   const reportProgress = (progress: Progress, { text, status }: Pick<Goal, 'text' | 'status'>) => {
     const { latest, ...summary } = progress.summary;
+    const credited = (latest && creditedScore(latest, progress.aim)?.value) ?? null;
     return {
       ...chartOf(progress, options.language),
       ...summary,
       text,
       status,
-      latest: latest && { date: latest.sessionDate, value: latest.value },
+      latest: latest && {
+        date: latest.sessionDate,
+        value: latest.value,
+        credited: credited === latest.value ? null : credited,
+      },
       pooledRate: pooledRate(progress),
       intervals: goal.intervals,
       steps: stepResults(progress.entries, goal.steps),
       mastery: progress.mastery,
-      entries: progress.entries.map((entry) => reportEntry(record, entry, options)),
+      entries: progress.entries.map((entry) => reportEntry(record, entry, options, makeUps)),
     };
   };
 
@@ -167,6 +190,7 @@ export function assembleReport(
 ): ReportModel {
   const goalIds = goals.map(({ progress }) => progress.goal.id);
   const entries = entriesWithin(record.entries, options);
+  const makeUps = makeUpDates(matchMakeUps(record.entries));
   const withoutGoal = entries.filter(({ goalId }) => goalId === null);
   const leftOut = entries.filter(({ goalId }) => goalId !== null && !goalIds.includes(goalId));
   return {
@@ -177,8 +201,8 @@ export function assembleReport(
       goals.map(({ progress }) => progress.goal.iepId),
     ),
     notes: options.notes,
-    goals: goals.map((goal) => reportGoal(record, goal, options)),
-    entriesWithoutGoal: withoutGoal.map((entry) => reportEntry(record, entry, options)),
+    goals: goals.map((goal) => reportGoal(record, goal, options, makeUps)),
+    entriesWithoutGoal: withoutGoal.map((entry) => reportEntry(record, entry, options, makeUps)),
     minutes: {
       onGoalsLeftOut: totalMinutes(leftOut),
       withoutGoal: totalMinutes(withoutGoal),

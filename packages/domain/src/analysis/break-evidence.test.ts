@@ -19,6 +19,7 @@ it('gives the levels, and the school days to the first of two scores back at the
       before: { value: 60, dates: ['2025-12-01', '2025-12-08', '2025-12-15'] },
       after: { value: 42, dates: ['2026-01-05', '2026-01-12'] },
       outcome: 'regressed',
+      caveat: null,
       recovery: { date: '2026-02-02', schoolDays: 21 },
       datesDuring: 0,
     },
@@ -38,6 +39,23 @@ it.each([
 it('takes a rise for regression where lower is better, and a share for yes or no', () => {
   expect(overWinter([2, 3, 2], [6, 5], { fields: { direction: 'decrease' } })[0].outcome).toBe('regressed');
   expect(overWinter([1, 1, 1], [0, 1], { fields: { measure: 'yes_no' } })[0].after.value).toBe(0.5);
+});
+
+it('does not blame the break for a low score after a return at the earlier level', () => {
+  expect(overWinter([90, 90, 90], [90, 50])).toMatchObject([
+    { outcome: 'held', after: { value: 90 }, caveat: 'fell_later', recovery: null },
+  ]);
+  expect(overWinter([90, 90, 90], [50, 90])[0].outcome).toBe('regressed');
+});
+
+it.each([
+  ['nothing_to_lose', { measure: 'percent' }, [0, 0, 0], [0, 0]],
+  ['nothing_to_lose', { measure: 'percent', direction: 'decrease' }, [100, 100, 100], [100]],
+  ['one_answer_after', { measure: 'yes_no' }, [1, 1, 1], [1]],
+  ['one_answer_after', { measure: 'yes_no' }, [1, 1, 1], [0]],
+  ['fell_later', { measure: 'yes_no' }, [1, 1, 1], [1, 0]],
+])('judges nothing with %s on %j', (caveat, fields, before, after) => {
+  expect(overWinter(before, after, { fields })).toMatchObject([{ outcome: 'not_enough_data', caveat }]);
 });
 
 it('knows nothing of what came after the range', () => {

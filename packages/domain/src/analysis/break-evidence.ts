@@ -30,6 +30,8 @@ export interface BreakEvidence {
   before: BreakLevel | null;
   after: BreakLevel | null;
   outcome: keyof typeof BREAK_OUTCOME_LABELS;
+  /** What the two levels and the outcome leave unsaid. */
+  caveat: 'one_day_before' | 'one_answer_after' | 'nothing_to_lose' | 'fell_later' | null;
   /** Null unless the level fell. With no date it has not recovered, and the days run to the last score. */
   recovery: { date: CalendarDate | null; schoolDays: number } | null;
   /** Dates with a score within the break, as in summer school. They count toward neither level. */
@@ -91,12 +93,29 @@ function evidenceOver(away: SchoolBreak, readings: Reading[], aim: Aim, breaks: 
   const soonAfter = since.slice(0, 3).filter(({ date }) => daysBack(date) <= LOOK_AHEAD);
   const [before, after] = [levelOf(earlier, aim), levelOf(soonAfter, aim)];
   const datesDuring = readings.filter(({ date }) => isWithin(date, away)).length;
-  const facts = { break: away, before, after, datesDuring, recovery: null };
+  const facts = { break: away, before, after, datesDuring, recovery: null, caveat: null };
+  const unjudged = (caveat: BreakEvidence['caveat']): BreakEvidence => ({
+    ...facts,
+    outcome: 'not_enough_data',
+    caveat,
+  });
   // One score says nothing of how much scores vary.
-  if (!before || !after || earlier.length < 2) return { ...facts, outcome: 'not_enough_data' };
+  if (earlier.length === 1) return unjudged('one_day_before');
+  const [firstBack] = soonAfter;
+  if (!before || !after || !firstBack) return unjudged(null);
+
+  const { min, max, valueNames } = MEASURES[aim.measure ?? 'number'];
+  const worst = directionSign(aim.direction) > 0 ? min : max;
+  if (before.value === worst) return unjudged('nothing_to_lose');
+  if (valueNames && soonAfter.length === 1) return unjudged('one_answer_after');
 
   const isWorse = (level: number, than: number) => directionSign(aim.direction) * (than - level) > TOLERANCE;
   if (!isWorse(after.value, before.value)) return { ...facts, outcome: 'held' };
+  // What a break took is gone on the first day back. One right answer is too little to call the level kept.
+  if (!isWorse(firstBack.value, before.value))
+    return valueNames
+      ? unjudged('fell_later')
+      : { ...facts, after: levelOf([firstBack], aim), outcome: 'held', caveat: 'fell_later' };
 
   const isBack = (reading?: Reading) => reading !== undefined && !isWorse(reading.value, before.value);
   // Two in a row, so that one good day is no recovery.

@@ -20,14 +20,14 @@ function formatEstimate(aim: Aim, level: number): string {
 
 /** One sentence that says why the outlook is what it is. */
 export function outlookReason({ aim, scores, outlookBasis }: Progress): string {
-  const { reason, projected, needed } = outlookBasis;
+  const { reason, projected, needed, lowScore } = outlookBasis;
   const due = formatDate(aim.dueDate);
   const isShare = needed !== null && MEASURES[aim.measure ?? 'number'].valueNames;
   const level = isShare ? formatShare(aim, needed) : aim.target === null ? '' : formatValue(aim, aim.target);
   const target = `the target of ${level}`;
   const estimate = projected === null ? '' : formatEstimate(aim, projected);
   // Rounding must not print the target as the level that misses it.
-  const heading = estimate.replace('about ', '') === level ? 'a near miss' : estimate;
+  const heading = estimate.replace('about ', '') === level ? 'a near miss' : estimate || 'a shortfall';
 
   const sentences: Record<OutlookReason, string> = {
     no_scores: 'No scores have been recorded yet.',
@@ -39,6 +39,7 @@ export function outlookReason({ aim, scores, outlookBasis }: Progress): string {
     too_much_help:
       'Too many scores came with more help than the goal allows to tell what the student can do.',
     few_dates: 'The scores come from fewer than three dates, which is too few to show a pace.',
+    one_low_score: `Scores are at ${target} or better, apart from one ${aim.mastery.by === 'days' ? 'day' : 'score'}${lowScore ? ` on ${formatDate(lowScore.date)}` : ''}.`,
     falls_short: `The scores so far point to ${heading} by ${due}, so ${target} is unlikely at this pace.`,
     too_close: `The scores so far point to ${heading} by ${due}, but ${target} is still within reach.`,
     too_noisy: `The scores so far could lead to ${target} by ${due}, but they are too few or too uneven to be sure.`,

@@ -65,6 +65,28 @@ it('is not swung by one wild score, but believes three', () => {
   });
 });
 
+it('stays on track at the target after one low score, but not after two, or on the way down', () => {
+  const climb = weeks(15, (week) => 40 + 3 * week);
+  for (const level of [80, 90]) {
+    const progress = weeklyProgress({}, [...climb, ...weeks(20, () => level), 50]);
+    expect([progress.outlook, outlookReason(progress)]).toEqual([
+      'on_track',
+      'Scores are at the target of 80 or better, apart from one score on May 18, 2026.',
+    ]);
+  }
+  expect(outlook({}, [...climb, ...weeks(20, () => 80), 50, 50])).not.toBe('on_track');
+  expect(outlook({ baseline: 100 }, [100, 96, 92, 88, 84, 81, 76])).toBe('behind');
+});
+
+it('prints no level that neither the recent scores nor the trend lead to', () => {
+  const fall = [
+    40, 30, 50, 40, 50, 60, 60, 60, 70, 70, 90, 80, 90, 90, 90, 80, 70, 70, 70, 60, 70, 60, 50, 60, 60,
+  ];
+  expect(outlookReason(weeklyProgress({ baseline: 30 }, [...fall, ...weeks(8, () => 50)]))).toBe(
+    'The scores so far point to a shortfall by Sep 7, 2026, so the target of 80 is unlikely at this pace.',
+  );
+});
+
 it('takes neither a long plateau nor a stale baseline for growth', () => {
   expect(
     outlook(

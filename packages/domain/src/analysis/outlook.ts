@@ -5,7 +5,10 @@ import type { Aim } from '../goals';
 import { forecastOf, type Forecast } from './forecast';
 import { fourPointsOf, type FourPoints } from './four-points';
 import { creditedScore } from './help';
+import { loneLowScore } from './low-score';
 import type { Mastery } from './mastery';
+import type { Reading } from './readings';
+import { supportedProjection } from './supported-projection';
 import type { Trend } from './trend';
 
 export const OUTLOOK_LABELS = {
@@ -27,6 +30,7 @@ const OUTLOOK_BY_REASON = {
   met_earlier: 'unclear',
   too_much_help: 'unclear',
   few_dates: 'unclear',
+  one_low_score: 'on_track',
   falls_short: 'behind',
   too_close: 'unclear',
   too_noisy: 'unclear',
@@ -40,10 +44,12 @@ export interface OutlookBasis {
   reason: OutlookReason;
   /** On the date of the last score. */
   levelNow: number | null;
-  /** On the due date, within the measure's range. Null once that date has passed. */
+  /** On the due date, within the measure's range. Null once that date has passed, or where the chart does not bear it out. */
   projected: number | null;
   /** The target or, for yes or no, the share of Yes that the mastery rule asks for. */
   needed: number | null;
+  /** The score or day that `one_low_score` speaks of. */
+  lowScore: Reading | null;
   fourPoints: FourPoints;
 }
 
@@ -62,7 +68,11 @@ export const FEWEST_SCORES = 6;
 /** Among the last six scores. More than this, and the rest say too little about work without the help. */
 const MOST_OVER_HELPED = 1;
 
-function reasonOf({ scores, aim, mastery, trend, asOf }: Evidence, forecast: Forecast | null): OutlookReason {
+function reasonOf(
+  { scores, aim, mastery, trend, asOf }: Evidence,
+  forecast: Forecast | null,
+  lowScore: Reading | null,
+): OutlookReason {
   if (scores.length === 0) return 'no_scores';
   if (mastery.stillMeeting) return 'mastery_holds';
   if (scores.length < FEWEST_SCORES) return 'few_scores';
@@ -71,10 +81,12 @@ function reasonOf({ scores, aim, mastery, trend, asOf }: Evidence, forecast: For
   const sign = directionSign(aim.direction);
   const isThereNow = forecast !== null && sign * (forecast.needed - forecast.levelNow) <= 1e-9;
   if (asOf > aim.dueDate) return mastery.firstMetOn && isThereNow ? 'met_earlier' : 'past_due';
-  if (forecast?.verdict === 'falls_short') return 'falls_short';
 
   const overHelped = (some: ScoredEntry[]) => some.filter((score) => !creditedScore(score, aim)).length;
-  if (overHelped(scores.slice(-FEWEST_SCORES)) > MOST_OVER_HELPED) return 'too_much_help';
+  const recentlyOverHelped = overHelped(scores.slice(-FEWEST_SCORES));
+  if (lowScore && recentlyOverHelped === 0) return 'one_low_score';
+  if (forecast?.verdict === 'falls_short') return 'falls_short';
+  if (recentlyOverHelped > MOST_OVER_HELPED) return 'too_much_help';
   if (!forecast) return scores.length - overHelped(scores) < FEWEST_SCORES ? 'too_much_help' : 'few_dates';
   if (forecast.verdict !== 'reaches_target') return forecast.verdict;
   // "On track" is never printed beside a chart whose trend leads away from the target.
@@ -86,14 +98,16 @@ export function outlookOf(evidence: Evidence): { outlook: Outlook; outlookBasis:
   const { scores, aim, breaks, asOf } = evidence;
   const credited = scores.flatMap((score) => creditedScore(score, aim) ?? []);
   const forecast = credited.length < FEWEST_SCORES ? null : forecastOf(credited, aim, breaks);
-  const reason = reasonOf(evidence, forecast);
+  const lowScore = forecast && loneLowScore(credited, aim, breaks);
+  const reason = reasonOf(evidence, forecast, lowScore);
   return {
     outlook: OUTLOOK_BY_REASON[reason],
     outlookBasis: {
       reason,
       levelNow: forecast?.levelNow ?? null,
-      projected: forecast && asOf <= aim.dueDate ? forecast.projected : null,
+      projected: forecast && asOf <= aim.dueDate ? supportedProjection(forecast, credited, aim) : null,
       needed: forecast?.needed ?? null,
+      lowScore: reason === 'one_low_score' ? lowScore : null,
       fourPoints: fourPointsOf(scores, aim),
     },
   };

@@ -10,14 +10,16 @@ export interface Trend {
   to: { date: CalendarDate; value: number };
 }
 
+type Dated = Pick<ScoredEntry, 'sessionDate' | 'value'>;
+
 /** The scores from the day of the last change of instruction on. */
-export function sinceLastChange(scores: ScoredEntry[], { instructionChanges }: Aim): ScoredEntry[] {
+export function sinceLastChange<Score extends Dated>(scores: Score[], { instructionChanges }: Aim): Score[] {
   const since = instructionChanges.at(-1)?.date ?? '';
   return scores.filter(({ sessionDate }) => sessionDate >= since);
 }
 
 /** Least squares over real dates, since the last change of instruction. Null with fewer than three dates. */
-export function trendOf(scores: ScoredEntry[], aim: Aim): Trend | null {
+export function trendOf(scores: Dated[], aim: Aim): Trend | null {
   const phase = sinceLastChange(scores, aim);
   const points = phase.map(({ sessionDate, value }) => ({ day: dayNumber(sessionDate), value }));
   const [first, last] = [phase[0], phase.at(-1)];

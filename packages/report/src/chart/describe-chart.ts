@@ -1,5 +1,6 @@
 import { wordsIn } from '../words';
 import { aimLineOf, changesOf, extentOf, type Chart, type Level } from './chart-data';
+import { showsHelp } from './series';
 
 /** The chart in words, for someone who cannot see it. */
 export function describeChart(chart: Chart): string {
@@ -29,6 +30,8 @@ export function describeChart(chart: Chart): string {
     ...changesOf(chart).map(({ date, label }) => say.change(words.format.longDate(date), label)),
   );
   if (trend) sentences.push(say.trendSince(aim, trend.perWeek, words.format.longDate(trend.from.date)));
+
+  if (trend && showsHelp(chart)) sentences.push(say.trendIncludesHelp);
 
   if (aimLine) sentences.push(say.aim(dated(aimLine[0]), dated(aimLine[1])));
   if (!aimLine && aim.baseline !== null) sentences.push(`${words.baseline} ${level(aim.baseline)}.`);

@@ -57,7 +57,7 @@ export const PENS = {
   baseline: { ink: 'muted', width: 1.25, dash: [0.1, 3.5] },
   aim: { ink: 'muted', width: 1.25, dash: [5, 5] },
   scores: { ink: 'accent', width: 1.5 },
-  independent: { ink: 'muted', width: 0.9 },
+  independent: { ink: 'text', width: 0.9, dash: [1.5, 2.5] },
   trend: { ink: 'text', width: 2 },
   change: { ink: 'text', width: 0.9, dash: [2, 3] },
   leader: { ink: 'muted', width: 0.6 },

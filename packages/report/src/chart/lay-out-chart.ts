@@ -18,7 +18,7 @@ import { legend } from './legend';
 import { levelLabels, levelsOf } from './level-labels';
 import { plotLabels, type NamedLine } from './plot-labels';
 import { linearScale } from './scale';
-import { scoreSeries, trendLine } from './series';
+import { scoreSeries, showsHelp, trendLine } from './series';
 import { formatTick, valueAxis } from './value-axis';
 
 export interface ChartFrame {
@@ -40,8 +40,11 @@ function estimatedWidth(text: string): number {
   return 0.6 * text.length - 0.28 * count(/[ .,ijl]/g) + 0.4 * count(/[%mwMW]|[^ -\u024f–]/g);
 }
 
-function trendName({ aim, trend }: Chart, { chart: say }: Words): Pick<NamedLine, 'name' | 'stacked'> {
-  const name = `${say.trend} ${say.weeklyChange(aim, trend?.perWeek ?? 0)}`;
+function trendName(chart: Chart, { chart: say }: Words): Pick<NamedLine, 'name' | 'stacked'> {
+  const change = say.weeklyChange(chart.aim, chart.trend?.perWeek ?? 0);
+  if (showsHelp(chart))
+    return { name: `${say.trendWithHelp} ${change}`, stacked: [say.trendWithHelp, change] };
+  const name = `${say.trend} ${change}`;
   const words = name.split(' ');
   const half = words.length > 3 ? -2 : 1;
   return { name, stacked: [words.slice(0, half).join(' '), words.slice(half).join(' ')] };

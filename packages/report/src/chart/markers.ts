@@ -42,7 +42,8 @@ export function markers(
   return [true, false].map((hollow) => ({
     ink,
     width: 1,
-    fill: hollow ? 'surface' : ink,
+    // Pale squares stand apart from solid dots in grayscale, even when both are small.
+    fill: hollow ? 'surface' : shape === 'square' ? 'line' : ink,
     path: centers(hollow).map(outline).join(''),
   }));
 }

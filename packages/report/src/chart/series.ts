@@ -24,6 +24,10 @@ function markerSize(positions: Position[]): number {
   return positions.length < 8 ? LARGEST_MARKER : Math.min(Math.max(usualGap, 4.5), LARGEST_MARKER);
 }
 
+/** Whether the chart has a second series, and so has to say which one the trend follows. */
+export const showsHelp = ({ points }: Chart): boolean =>
+  points.some(({ independent, value }) => independent !== null && independent !== value);
+
 /** The scores and their independent part: the lines that each makes, and what draws them. */
 export function scoreSeries(
   chart: Chart,
@@ -43,7 +47,7 @@ export function scoreSeries(
     independent,
     strokes: [
       lines(PENS.independent, ...independent),
-      ...markers('square', PENS.independent.ink, size * 0.9, marked(unaided)),
+      ...markers('square', PENS.independent.ink, size * 1.2, marked(unaided)),
       lines({ ...PENS.scores, width: (PENS.scores.width * size) / LARGEST_MARKER }, ...scores),
       ...markers('dot', 'accent', size, marked(points.filter(({ prompted }) => !prompted))),
       ...markers('triangle', 'accent', size, marked(points.filter(({ prompted }) => prompted))),

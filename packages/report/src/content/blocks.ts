@@ -53,6 +53,8 @@ export interface Table {
   rows: Row[];
   /** Whether each row's first cell names it. */
   rowHeaders?: boolean;
+  /** A panel that is one box with the next. */
+  continues?: boolean;
 }
 
 export interface Figure {

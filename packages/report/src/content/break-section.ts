@@ -11,7 +11,7 @@ function levelCell(level: BreakLevel | null, aim: Aim, { format, noScore, wereAn
 }
 
 function breakRow(evidence: BreakEvidence, aim: Aim, words: Words): Row {
-  const { before, after, outcome, recovery, datesDuring } = evidence;
+  const { before, after, outcome, recovery, caveat, datesDuring } = evidence;
   const { breaks: say, format } = words;
   return {
     cells: [
@@ -25,7 +25,7 @@ function breakRow(evidence: BreakEvidence, aim: Aim, words: Words): Row {
         (recovery.date
           ? say.recovered(format.longDate(recovery.date), recovery.schoolDays)
           : say.notRecovered(recovery.schoolDays)),
-      before?.dates.length === 1 && say.oneDayBefore,
+      caveat && say.caveats[caveat],
       datesDuring > 0 && say.during(datesDuring),
     ]),
   };

@@ -22,12 +22,17 @@ function entryTable(
       cells: [
         { text: words.format.date(entry.date) },
         entry.missedReason
-          ? { text: words.missedReasons[entry.missedReason], muted: true }
+          ? { text: words.missedReasons[entry.missedReason], muted: true, detail: entry.service ?? undefined }
           : outcomeOf(entry),
         { text: formatNumber(entry.sdiMinutes) },
         { text: entry.recordedBy },
       ],
       note: joined('\n', [
+        joined(' ', [
+          entry.missedMinutes > 0 && words.minutesMissed(entry.missedMinutes),
+          ...entry.madeUp.map(({ minutes, date }) => words.madeUpOn(minutes, words.format.date(date))),
+          ...entry.makesUp.map(({ minutes, date }) => words.makesUp(minutes, words.format.date(date))),
+        ]),
         entry.note && words.note(entry.note),
         entry.voidReason && words.voidReason(entry.voidReason),
       ]),
@@ -43,4 +48,7 @@ export const scoresTable = (entries: ReportEntry[], scale: Scale, words: Words):
   );
 
 export const sessionsTable = (entries: ReportEntry[], words: Words): Table =>
-  entryTable(entries, words, words.session, () => ({ text: words.held }));
+  entryTable(entries, words, words.session, ({ service }) => ({
+    text: words.held,
+    detail: service ?? undefined,
+  }));

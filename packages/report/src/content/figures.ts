@@ -39,7 +39,10 @@ function scoreFigures({ aim, count, scored, mean, latest }: ReportProgress, word
     {
       caption: words.latest,
       ...(latest
-        ? { text: words.format.value(aim, latest.value), detail: words.format.date(latest.date) }
+        ? {
+            text: words.format.value(aim, latest.credited ?? latest.value),
+            detail: words.format.date(latest.date),
+          }
         : noScore),
     },
   ];
@@ -56,6 +59,11 @@ export function figurePanels(progress: ReportProgress, minutes: number, words: W
   const { unit } = progress.aim;
   const unitNote = unit && unit.length > LONGEST_REPEATED_UNIT ? words.scoresIn(unit) : undefined;
   const aim = { ...progress.aim, unit: unitNote ? null : unit };
+  const { latest } = progress;
+  const note = joined(' ', [
+    unitNote,
+    latest && latest.credited !== null && words.latestWithHelp(words.format.value(aim, latest.value)),
+  ]);
   const levels = [
     level(aim, words.baseline, aim.baseline, words),
     level(aim, words.target, aim.target, words),
@@ -65,8 +73,8 @@ export function figurePanels(progress: ReportProgress, minutes: number, words: W
   const all = [...levels, ...scores, sdi];
   const lengths = all.map(({ text }) => text.length);
   return scores.length === 0 || (Math.max(...lengths) <= ONE_ROW.longest && sum(lengths) <= ONE_ROW.together)
-    ? [panel(all, unitNote)]
-    : [panel([...levels, sdi]), panel(scores, unitNote)];
+    ? [panel(all, note)]
+    : [{ ...panel([...levels, sdi]), continues: true }, panel(scores, note)];
 }
 
 function masteryOutcome(

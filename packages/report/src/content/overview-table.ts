@@ -19,7 +19,13 @@ function levelCells(goal: ReportGoal, words: Words): [Cell, Cell, Cell] {
       : { text: words.format.value({ ...aim, unit: null }, value) };
   return [
     level(aim.baseline),
-    latest ? { ...level(latest.value), bold: true } : { text: whyNoLatest(goal, words), muted: true },
+    latest
+      ? {
+          ...level(latest.credited ?? latest.value),
+          bold: true,
+          detail: latest.credited === null ? undefined : words.withMoreHelp(level(latest.value).text),
+        }
+      : { text: whyNoLatest(goal, words), muted: true },
     level(aim.target),
   ];
 }
@@ -68,7 +74,9 @@ function statusRow(model: ReportModel, goal: ReportGoal, index: number, words: W
     cells: [titleCell(goal, index), { text: judgment?.label ?? '', bold: true, mark: judgment?.status }],
     note: joined(' · ', [
       goal.aim.baseline !== null && `${words.baseline} ${baseline.text}`,
-      latest ? joined(' ', [words.latest, now.text, hadHelp && words.withHelp]) : now.text,
+      latest
+        ? joined(' ', [words.latest, now.text, now.detail ? `(${now.detail})` : hadHelp && words.withHelp])
+        : now.text,
       goal.aim.target !== null && `${words.target} ${target.text}`,
       remarks(model, goal, words),
     ]),

@@ -7,6 +7,8 @@ export interface Strip {
   /** Dropped at the top of a page. */
   spaceBefore?: number;
   keepWithNext?: boolean;
+  /** Unlike `keepWithNext`, this never gives way. */
+  boundToNext?: boolean;
   /** Goes above the strip when it opens a page. */
   repeatedHeader?: Strip;
   /** Set on a heading: it opens each later page of the heading's section. */
@@ -27,14 +29,24 @@ interface Group {
   height: number;
 }
 
+function unbreakableRuns(strips: Strip[]): Strip[][] {
+  const runs: Strip[][] = [];
+  strips.forEach((strip, index) => {
+    if (!strips[index - 1]?.boundToNext) runs.push([]);
+    runs.at(-1)?.push(strip);
+  });
+  return runs;
+}
+
 function groupsOf(strips: Strip[]): Group[] {
   const groups: Group[] = [];
-  for (const strip of strips) {
+  for (const run of unbreakableRuns(strips)) {
+    const height = sum(run.map(roomFor));
     const group = groups.at(-1);
-    if (group?.strips.at(-1)?.keepWithNext && group.height + roomFor(strip) <= TALLEST_GROUP) {
-      group.strips.push(strip);
-      group.height += roomFor(strip);
-    } else groups.push({ strips: [strip], height: roomFor(strip) });
+    if (group?.strips.at(-1)?.keepWithNext && group.height + height <= TALLEST_GROUP) {
+      group.strips.push(...run);
+      group.height += height;
+    } else groups.push({ strips: run, height });
   }
   return groups;
 }

@@ -120,9 +120,11 @@ export function tableStrips(sheet: Sheet, table: Table): Strip[] {
     const isKept = index < rows.length - 1 && (index === 0 || index === rows.length - 2);
     return isKept ? strips.map((strip) => ({ ...strip, keepWithNext: true })) : strips;
   });
-  return [...header, ...body].map((strip, index) =>
-    index === 0 ? { ...strip, spaceBefore: spacing.spaceBefore } : strip,
-  );
+  return [...header, ...body].map((strip, index, all) => ({
+    ...strip,
+    spaceBefore: index === 0 ? spacing.spaceBefore : 0,
+    boundToNext: look === 'panel' && (index < all.length - 1 || table.continues),
+  }));
 }
 
 /** pdfkit has no option for this attribute. */

@@ -1,5 +1,14 @@
 /** Where a student began and is now, in figures that a parent can find among the entries. */
-import { creditedScore, directionSign, MEASURES, median, sum, type Aim, type Progress } from '@iep/domain';
+import {
+  creditedScore,
+  directionSign,
+  MEASURES,
+  median,
+  type Aim,
+  type CalendarDate,
+  type Progress,
+} from '@iep/domain';
+import { endsClearlyAbove, noiseOf, risesClearly } from './gain';
 
 export type CurrentLevel =
   | { basis: 'latest' | 'scores' | 'days'; value: number }
@@ -9,6 +18,8 @@ export type CurrentLevel =
 const RECENT_ANSWERS = 5;
 /** Of the distance to the target. A smaller rise is the ordinary wobble of flat scores. */
 const LEAST_GAIN = 0.05;
+/** The noise of a yes-or-no score, since a run of No is no sign of steadiness. */
+const COIN_TOSS = 0.5;
 
 const isYesOrNo = ({ measure }: Aim) => MEASURES[measure ?? 'number'].valueNames !== undefined;
 
@@ -40,10 +51,24 @@ export function currentLevel(progress: Progress): CurrentLevel | null {
     : { basis: 'scores', value: recentLevel };
 }
 
-/** `recentLevel` without the trials that had more help than the goal allows. Null if that changes nothing. */
+/** The date of the first of the three scores, or daily totals, behind a median. */
+export function medianSince({ scores }: Progress, { basis }: CurrentLevel): CalendarDate | undefined {
+  const dates = scores.map(({ sessionDate }) => sessionDate);
+  return (basis === 'days' ? [...new Set(dates)] : dates).at(-3);
+}
+
+/** Whether the current level rests on a score that counts for nothing, having had too much help as a whole. */
+export const isOverHelped = ({ aim, scores }: Progress, level: CurrentLevel): boolean =>
+  scores
+    .slice(level.basis === 'answers' ? -level.of : level.basis === 'latest' ? -1 : -3)
+    .some((score) => !creditedScore(score, aim));
+
+/** The current level without the trials that had more help than the goal allows. Null if that changes nothing. */
 export function creditedLevel({ aim, scores, recentLevel }: Progress): number | null {
-  const credited = scores.slice(-3).flatMap((score) => creditedScore(score, aim)?.value ?? []);
-  return credited.length === 3 && median(credited) !== recentLevel ? median(credited) : null;
+  const recent = scores.slice(recentLevel === null ? -1 : -3);
+  const credited = recent.flatMap((score) => creditedScore(score, aim)?.value ?? []);
+  if (credited.length === 0 || credited.length < recent.length) return null;
+  return median(credited) === median(recent.map(({ value }) => value)) ? null : median(credited);
 }
 
 /** The baseline or, with none, the first score. Null when that is also the latest. */
@@ -54,18 +79,28 @@ export const startingLevel = (progress: Progress): number | null =>
 export const isHolding = ({ baseline, target, direction }: Aim): boolean =>
   baseline !== null && target !== null && directionSign(direction) * (baseline - target) >= 0;
 
-/** Both the last scores and the outlook's steadier estimate have to be better than the start. */
+/** What counts toward the target. */
+const creditedValues = (progress: Progress): number[] =>
+  valuesOf({
+    ...progress,
+    scores: progress.scores.flatMap((score) => creditedScore(score, progress.aim) ?? []),
+  });
+
+/** The last scores and the outlook's steadier estimate have to be better than the start, and by more than chance. */
 export function hasGained(progress: Progress): boolean {
   const { aim, outlookBasis } = progress;
-  const values = valuesOf(progress);
   const sign = directionSign(aim.direction);
+  const values = creditedValues(progress).map((value) => sign * value);
   if (values.length < 3) return false;
-  if (isYesOrNo(aim)) {
-    const half = Math.floor(values.length / 2);
-    return sign * (sum(values.slice(-half)) - sum(values.slice(0, half))) > 0;
-  }
-  const start = aim.baseline ?? median(values.slice(0, 3));
+  if (isYesOrNo(aim)) return risesClearly(values, COIN_TOSS);
+  const start = aim.baseline === null ? median(values.slice(0, 3)) : sign * aim.baseline;
   const recent = median(values.slice(-3));
-  const least = LEAST_GAIN * Math.abs((aim.target ?? start) - start) + 1e-9;
-  return sign * (recent - start) > 0 && sign * ((outlookBasis.levelNow ?? recent) - start) > least;
+  const level = outlookBasis.levelNow === null ? recent : sign * outlookBasis.levelNow;
+  const least = LEAST_GAIN * Math.abs(aim.target === null ? 0 : sign * aim.target - start) + 1e-9;
+  const noise = noiseOf(values);
+  return (
+    recent > start &&
+    level - start > least &&
+    (risesClearly(values, noise) || endsClearlyAbove(start, values, noise))
+  );
 }

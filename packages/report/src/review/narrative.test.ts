@@ -18,7 +18,7 @@ test.each([
   [
     { measure: 'latency', direction: 'decrease', baseline: null, target: 20 },
     [95, 70],
-    'Sam began with a first score of 1 min 35 sec and was at 1 min 10 sec on Sep 22, 2025 (the latest score; lower is better).',
+    'Sam began with a first score of 1 min 35 sec and was at 1 min 10 sec (the latest score, taken on Sep 22, 2025; lower is better).',
   ],
   [
     { measure: 'yes_no', direction: 'decrease', baseline: 1, target: 0 },
@@ -28,7 +28,22 @@ test.each([
   [
     { measure: 'trials', mastery: independentOnly },
     steps(0, 0).map(() => markedScore('0022-')),
-    'is now at 80% (the middle of the last three scores), or 40% counting only work with no help',
+    'is now at 40% counting only work with no help, as this goal does (the middle of the last three scores), or 80% with more help.',
+  ],
+  [
+    { measure: 'trials', mastery: independentOnly },
+    [markedScore('0022-')],
+    'was at 40% counting only work with no help',
+  ],
+  [
+    { mastery: independentOnly },
+    [{ value: 90, promptLevel: 'model' }],
+    'which includes more help than this goal allows.',
+  ],
+  [
+    {},
+    [78, 70, 81],
+    'was at 78% (the middle of the last three scores, taken from Sep 15, 2025 to Sep 29, 2025).',
   ],
   [{ measure: 'trials' }, steps(0, 0).map(() => markedScore('022--')), 'Sam did 20% with none.'],
   [{}, [50, { value: 60, promptLevel: 'verbal' }], 'Sam had help for 1 of 2 scores'],
@@ -99,7 +114,10 @@ const figuresIn = (text, language) =>
   });
 
 /** The same figures from the scores alone, with none of the product's code. */
-function expectedFigures({ goal: { measure, direction, baseline, target, dueDate }, values }, language) {
+function expectedFigures(
+  { goal: { measure, direction, baseline, target, dueDate }, values },
+  hasOneLowScore,
+) {
   const shown = (value) => (measure === 'yes_no' ? [] : measure === 'rating_0_20' ? [value, 20] : [value]);
   const aim = target === null ? [] : measure === 'yes_no' ? [3, 3] : shown(target);
   const plan = target === null ? [] : [...aim, dueDate];
@@ -113,15 +131,21 @@ function expectedFigures({ goal: { measure, direction, baseline, target, dueDate
   const now =
     measure === 'yes_no' && values.length > 1
       ? [five.filter((value) => value === +(direction === 'increase')).length, five.length, ...asOf]
-      : language === 'en'
-        ? [...level, ...asOf]
-        : [...asOf, ...level];
+      : [...level, ...(asOf.length > 0 && values.length >= 3 ? [weekDate(values.length - 3)] : []), ...asOf];
 
   const reaches = (value) =>
     target !== null && (direction === 'increase' ? value >= target : value <= target);
   const met = values.map((_, week) => week >= 2 && values.slice(week - 2, week + 1).every(reaches));
+  const lowOn = values.flatMap((value, week) =>
+    week >= values.length - 3 && !reaches(value) ? weekDate(week) : [],
+  );
   const metOn = met.includes(true) ? [weekDate(met.indexOf(true))] : [];
-  return [...(start === null ? [] : shown(start)), ...now, ...(met.at(-1) ? aim : plan), ...metOn];
+  return [
+    ...(start === null ? [] : shown(start)),
+    ...now,
+    ...(met.at(-1) ? aim : plan),
+    ...(hasOneLowScore ? lowOn : metOn),
+  ];
 }
 
 test.each(['en', 'es'])(
@@ -130,7 +154,9 @@ test.each(['en', 'es'])(
     fc.assert(
       fc.property(cases, (each) => {
         const { narrative, progress, status } = draftOf(weeklyRecord(each.goal, each.values), FALL, language);
-        expect(figuresIn(narrative, language)).toEqual(expectedFigures(each, language));
+        expect(figuresIn(narrative, language)).toEqual(
+          expectedFigures(each, progress.outlookBasis.reason === 'one_low_score'),
+        );
         expect(narrative.match(/\.( |$)/g).length).toBeOneOf([2, 3, 4]);
         expect(narrative).not.toMatch(/\b(he|she|they|his|her|their|él|ella)\b/i);
         expect(statusWarning(progress, status)).toBeNull();

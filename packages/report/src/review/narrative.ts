@@ -11,7 +11,15 @@ import {
   type Scale,
 } from '@iep/domain';
 import type { Words } from '../words';
-import { creditedLevel, currentLevel, hasGained, isHolding, startingLevel } from './levels';
+import {
+  creditedLevel,
+  currentLevel,
+  hasGained,
+  isHolding,
+  isOverHelped,
+  medianSince,
+  startingLevel,
+} from './levels';
 
 export interface Telling {
   /** The student's first name. */
@@ -40,14 +48,17 @@ function levelSentence({ name, progress, range, words }: Telling): string | null
   if (!level || !last) return null;
   const isStale = last.sessionDate < range.from || daysBetween(last.sessionDate, range.to) > FRESH_DAYS;
   const [credited, limit] = [creditedLevel(progress), aim.mastery.mostHelp];
+  const since = medianSince(progress, level) ?? last.sessionDate;
+  // A unit may be long, and the start has just given it.
+  const scale = start === null ? aim : { ...aim, unit: null };
   return narrative.level({
     name,
     start: start === null ? null : { value: spoken(words, aim, start), isBaseline: aim.baseline !== null },
     level,
-    // A unit may be long, and the start has just given it.
-    now: spoken(words, start === null ? aim : { ...aim, unit: null }, level.value),
-    credited: credited !== null && limit ? { value: spoken(words, aim, credited), limit } : null,
-    asOf: isStale ? format.longDate(last.sessionDate) : null,
+    now: spoken(words, scale, credited ?? level.value),
+    helped: credited !== null && limit ? { value: spoken(words, scale, level.value), limit } : null,
+    overHelped: isOverHelped(progress, level),
+    taken: isStale ? { from: format.longDate(since), to: format.longDate(last.sessionDate) } : null,
     lowerIsBetter: aim.direction === 'decrease' && aim.measure !== 'yes_no',
   });
 }
@@ -76,6 +87,7 @@ function outlookSentence(telling: Telling): string {
     no_target: say.noTarget,
     mastery_holds: say.aim(facts),
     reaches_target: say.onTrack(facts),
+    one_low_score: say.atTarget(facts),
     falls_short: say.behind(facts, change),
     past_due: say.pastDue(facts, change),
     met_earlier: say.nearAfterDue(facts),
@@ -92,7 +104,9 @@ function outlookSentence(telling: Telling): string {
 const closedSentence = ({ progress, status, words }: Telling): string | null =>
   progress.goal.status !== 'active' && status === 'not_enough_data' ? words.narrative.closedUnjudged : null;
 
-function lapseSentence({ name, progress: { mastery }, words }: Telling): string | null {
+function lapseSentence({ name, progress: { aim, mastery, outlookBasis }, words }: Telling): string | null {
+  const { lowScore } = outlookBasis;
+  if (lowScore) return words.narrative.lowScore(words.format.longDate(lowScore.date), aim.mastery.by);
   const { firstMetOn, stillMeeting } = mastery;
   return firstMetOn && !stillMeeting ? words.narrative.lapsed(name, words.format.longDate(firstMetOn)) : null;
 }

@@ -16,6 +16,7 @@ import { hasGained, isHolding } from './levels';
 const STATUS_BY_REASON: Record<OutlookReason, [ReportStatus, ReportStatus?]> = {
   mastery_holds: ['mastered'],
   reaches_target: ['sufficient'],
+  one_low_score: ['sufficient'],
   falls_short: ['insufficient', 'no_progress'],
   past_due: ['insufficient', 'no_progress'],
   too_close: ['insufficient', 'not_enough_data'],

@@ -70,8 +70,8 @@ const sessionsTable = ({ sessions, services }: ServiceLogModel): Table => ({
     ],
     note: joined('\n', [
       missed && words.missed(ENGLISH.missedReasons[missed.reason], missed.minutes),
-      ...(missed?.madeUp ?? []).map((part) => words.madeUpOn(part.minutes, formatDate(part.date))),
-      ...makesUp.map((part) => words.makesUp(part.minutes, formatDate(part.date))),
+      ...(missed?.madeUp ?? []).map((part) => ENGLISH.madeUpOn(part.minutes, formatDate(part.date))),
+      ...makesUp.map((part) => ENGLISH.makesUp(part.minutes, formatDate(part.date))),
       ...notes.map(ENGLISH.note),
     ]),
   })),

@@ -2,7 +2,6 @@ import {
   authorName,
   entriesWithin,
   sessionsOf,
-  sum,
   totalMinutes,
   type CalendarDate,
   type DateRange,
@@ -11,11 +10,7 @@ import {
   type MissedReason,
   type StudentRecord,
 } from '@iep/domain';
-
-interface DatedMinutes {
-  date: CalendarDate;
-  minutes: number;
-}
+import { makeUpDates, type DatedMinutes } from '../make-ups';
 
 export interface LoggedSession {
   date: CalendarDate;
@@ -31,13 +26,6 @@ export interface LoggedSession {
 
 const distinct = (texts: string[]) => [...new Set(texts)];
 
-function byDate(parts: DatedMinutes[]): DatedMinutes[] {
-  return distinct(parts.map(({ date }) => date)).map((date) => ({
-    date,
-    minutes: sum(parts.filter((part) => part.date === date).map(({ minutes }) => minutes)),
-  }));
-}
-
 /** Entries can be edited one by one, and a row must not put one's minutes under another's date or service. */
 const rowKey = ({ id, sessionId, sessionDate, serviceId, missedReason }: Entry) =>
   missedReason ? id : `${sessionId} ${sessionDate} ${serviceId}`;
@@ -46,23 +34,18 @@ const rowKey = ({ id, sessionId, sessionDate, serviceId, missedReason }: Entry) 
 export function loggedSessions(
   record: StudentRecord,
   range: DateRange,
-  { missed, credits }: MakeUps,
+  makeUps: MakeUps,
   includeNotes: boolean,
 ): LoggedSession[] {
-  const missedById = new Map(missed.map((session) => [session.entry.id, session]));
-  const credit = ({ id }: Entry) => credits.get(id) ?? 0;
-  const madeUpBy = (entry: Entry): DatedMinutes[] => {
-    const date = missedById.get(entry.makesUpId ?? '')?.entry.sessionDate;
-    return date && credit(entry) > 0 ? [{ date, minutes: credit(entry) }] : [];
-  };
+  const { madeUp, makesUp } = makeUpDates(makeUps);
   const entries = entriesWithin(record.entries, range).filter(
     ({ sdiMinutes, missedReason, accommodationIds, serviceId }) =>
       sdiMinutes > 0 || missedReason || accommodationIds.length > 0 || serviceId,
   );
 
   return sessionsOf(entries.map((entry) => ({ ...entry, sessionId: rowKey(entry) }))).map((session) => {
-    const [{ id, sessionDate, serviceId, missedReason, missedMinutes }] = session;
-    const makeUps = missedById.get(id)?.makeUps ?? [];
+    const [first] = session;
+    const { sessionDate, serviceId, missedReason, missedMinutes } = first;
     return {
       date: sessionDate,
       serviceId,
@@ -70,9 +53,9 @@ export function loggedSessions(
       missed: missedReason && {
         reason: missedReason,
         minutes: missedMinutes,
-        madeUp: byDate(makeUps.map((entry) => ({ date: entry.sessionDate, minutes: credit(entry) }))),
+        madeUp: madeUp(first),
       },
-      makesUp: byDate(session.flatMap(madeUpBy)),
+      makesUp: makesUp(session),
       recordedBy: distinct(session.map((entry) => authorName(record, entry))),
       notes: includeNotes ? distinct(session.flatMap(({ note }) => note ?? [])) : [],
     };

@@ -7,10 +7,12 @@ export interface LevelFacts {
   start: { value: string; isBaseline: boolean } | null;
   level: CurrentLevel;
   now: string;
-  /** The same figure within the help that the goal allows, where that is lower. */
-  credited: { value: string; limit: PromptLevel } | null;
-  /** The date of the last score, when that is too old to be called "now". */
-  asOf: string | null;
+  /** `now` is within the help that the goal allows. This is the same figure with all help, where that differs. */
+  helped: { value: string; limit: PromptLevel } | null;
+  /** Whether `now` includes a score that had too much help as a whole. */
+  overHelped: boolean;
+  /** When the last score is too old to be called "now": its date, and that of the first score behind a median. */
+  taken: { from: string; to: string } | null;
   lowerIsBetter: boolean;
 }
 

@@ -32,6 +32,8 @@ function weeklyChange(scale: Scale, perWeek: number, [up, down] = ['+', '–']):
 export const chart = {
   aimLine: 'Aim line',
   trend: 'Trend',
+  trendWithHelp: 'Trend with help',
+  trendIncludesHelp: 'The trend follows the scores with help.',
   weeklyChange,
   independent: 'Independent',
   prompted: 'Prompted',

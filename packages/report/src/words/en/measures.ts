@@ -56,7 +56,7 @@ export const measures = {
   helpKey: {
     levels: `**Prompts** are help. From least to most: ${PROMPT_LEVELS.slice(1).map(levelName).join(', ')}. A score includes what was done with help.`,
     independent:
-      '**Independent** means done with no prompt. Squares on a chart show that part of each score.',
+      '**Independent** means done with no prompt. Squares on a chart show that part of each score. Dots include help, and the trend follows the dots.',
     prompted: '**Triangles** are scores that were prompted as a whole.',
     limit: '**A goal that limits help** is met only by what was done within that limit.',
   },

@@ -7,16 +7,28 @@ const BASES = {
   days: 'the middle of the last three daily totals',
 };
 
-function level({ name, start, level, now, credited, asOf, lowerIsBetter }: LevelFacts): string {
-  const began = start && `began ${start.isBaseline ? 'at' : 'with a first score of'} ${start.value}`;
-  const current =
-    level.basis === 'answers'
-      ? `scored ${now} in ${level.count} of the last ${level.of} checks${asOf ? `, up to ${asOf}` : ''}`
-      : `${asOf ? `was at ${now} on ${asOf}` : `is now at ${now}`} (${BASES[level.basis]}${lowerIsBetter ? '; lower is better' : ''})`;
-  const limited = credited
-    ? `, or ${credited.value} counting only work ${formatMostHelp(credited.limit)}, as this goal does`
-    : '';
-  return `${name} ${began ? `${began} and ` : ''}${current}${limited}.`;
+function current({ level, now, helped, taken, lowerIsBetter }: LevelFacts): string {
+  if (level.basis === 'answers')
+    return `scored ${now} in ${level.count} of the last ${level.of} checks${taken ? `, up to ${taken.to}` : ''}`;
+  // A median belongs to no one date.
+  const dates = !taken
+    ? ''
+    : level.basis === 'latest' || taken.from === taken.to
+      ? `, taken on ${taken.to}`
+      : `, taken from ${taken.from} to ${taken.to}`;
+  const limited = helped ? ` counting only work ${formatMostHelp(helped.limit)}, as this goal does` : '';
+  return `${taken ? 'was' : 'is now'} at ${now}${limited} (${BASES[level.basis]}${dates}${lowerIsBetter ? '; lower is better' : ''})`;
+}
+
+function level(facts: LevelFacts): string {
+  const { name, start, helped, overHelped } = facts;
+  const began = start ? `began ${start.isBaseline ? 'at' : 'with a first score of'} ${start.value} and ` : '';
+  const help = helped
+    ? `, or ${helped.value} with more help`
+    : overHelped
+      ? ', which includes more help than this goal allows'
+      : '';
+  return `${name} ${began}${current(facts)}${help}.`;
 }
 
 const reach = ({ target, due, holding }: AimFacts) =>
@@ -43,6 +55,10 @@ export const narrative = {
     `${answer} ${by === 'days' ? 'on' : 'in'} ${n} of ${of} ${by === 'days' ? 'days' : 'checks'}`,
   aim: (aim: AimFacts) => `The goal is to ${reach(aim)}.`,
   onTrack: (aim: AimFacts) => `At this pace ${aim.name} is likely to ${reach(aim)}.`,
+  atTarget: ({ name, target, due }: AimFacts) =>
+    `${name} is working at the target of ${target} or better, and is on track for ${due}.`,
+  lowScore: (date: string, by: MasteryRule['by']) =>
+    `One ${by === 'days' ? 'day' : 'score'}, on ${date}, fell short, so the goal does not count as met for now.`,
   behind: (aim: AimFacts, change: Change) =>
     `${change ? `${CHANGES[change]} at` : 'At'} this pace ${aim.name} is unlikely to ${reach(aim)}.`,
   close: (aim: AimFacts) => `At this pace ${aim.name} would fall short, but could still ${reach(aim)}.`,

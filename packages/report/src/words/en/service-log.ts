@@ -50,8 +50,6 @@ export const SERVICE_LOG_WORDS = {
   missed: (reason: string, length: number) =>
     `${reason}: ${length > 0 ? `${minutes(length)} missed` : 'length not recorded'}.`,
   wasMissed: 'Missed',
-  makesUp: (count: number, date: string) => `Makes up ${minutes(count)} missed on ${date}.`,
-  madeUpOn: (count: number, date: string) => `${minutes(count)} made up on ${date}.`,
 
   keyHeading: 'How to check this log',
   key: {

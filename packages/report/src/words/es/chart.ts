@@ -37,6 +37,8 @@ function weeklyChange(scale: Scale, perWeek: number, [up, down] = ['+', '–']):
 export const chart: Words['chart'] = {
   aimLine: 'Línea guía',
   trend: 'Tendencia',
+  trendWithHelp: 'Tendencia con ayuda',
+  trendIncludesHelp: 'La tendencia sigue los resultados con ayuda.',
   weeklyChange,
   independent: 'Sin ayuda',
   prompted: 'Con ayuda',

@@ -38,7 +38,7 @@ export const measures: Words['measures'] = {
   helpKey: {
     levels: `Los tipos de **ayuda**, de menor a mayor, son: ${Object.values(PROMPT_KINDS).join(', ')}. Un resultado incluye lo que se hizo con ayuda.`,
     independent:
-      'Los **cuadrados** de una gráfica muestran la parte de cada resultado que se hizo sin ayuda.',
+      'Los **cuadrados** de una gráfica muestran la parte de cada resultado que se hizo sin ayuda. Los puntos incluyen la ayuda, y la tendencia sigue los puntos.',
     prompted: 'Los **triángulos** son resultados obtenidos con ayuda.',
     limit: '**Una meta que limita la ayuda** solo se logra con lo que se hizo dentro de ese límite.',
   },

@@ -9,16 +9,29 @@ const BASES = {
   days: 'el valor del medio de los últimos tres totales diarios',
 };
 
-function level({ name, start, level, now, credited, asOf, lowerIsBetter }: LevelFacts): string {
-  const began = start && `comenzó ${start.isBaseline ? 'en' : 'con un primer resultado de'} ${start.value}`;
-  const current =
-    level.basis === 'answers'
-      ? `obtuvo ${now} en ${level.count} de las últimas ${level.of} ocasiones${asOf ? `, hasta el ${asOf}` : ''}`
-      : `${asOf ? `el ${asOf} estaba` : 'ahora está'} en ${now} (${BASES[level.basis]}${lowerIsBetter ? '; menos es mejor' : ''})`;
-  const limited = credited
-    ? `, o en ${credited.value} contando solo lo hecho ${mostHelp(credited.limit)}, como pide la meta`
+function current({ level, now, helped, taken, lowerIsBetter }: LevelFacts): string {
+  if (level.basis === 'answers')
+    return `obtuvo ${now} en ${level.count} de las últimas ${level.of} ocasiones${taken ? `, hasta el ${taken.to}` : ''}`;
+  const dates = !taken
+    ? ''
+    : level.basis === 'latest' || taken.from === taken.to
+      ? `, del ${taken.to}`
+      : `, del ${taken.from} al ${taken.to}`;
+  const limited = helped ? ` contando solo lo hecho ${mostHelp(helped.limit)}, como pide la meta` : '';
+  return `${taken ? 'estaba' : 'ahora está'} en ${now}${limited} (${BASES[level.basis]}${dates}${lowerIsBetter ? '; menos es mejor' : ''})`;
+}
+
+function level(facts: LevelFacts): string {
+  const { name, start, helped, overHelped } = facts;
+  const began = start
+    ? `comenzó ${start.isBaseline ? 'en' : 'con un primer resultado de'} ${start.value} y `
     : '';
-  return `${name} ${began ? `${began} y ` : ''}${current}${limited}.`;
+  const help = helped
+    ? `, o en ${helped.value} con más ayuda`
+    : overHelped
+      ? ', lo que incluye más ayuda de la que permite la meta'
+      : '';
+  return `${name} ${began}${current(facts)}${help}.`;
 }
 
 const levelOf = (target: string) => `el nivel esperado de ${target}`;
@@ -52,6 +65,10 @@ export const narrative: Words['narrative'] = {
   howOften: (answer, { n, of, by }) => `${answer} en ${n} de ${of} ${by === 'days' ? 'días' : 'ocasiones'}`,
   aim: (aim) => `La meta es ${reach(aim, 'infinitive')}.`,
   onTrack: (aim) => `A este ritmo, es probable que ${aim.name} ${reach(aim, 'subjunctive')}.`,
+  atTarget: ({ name, target, due }) =>
+    `${name} alcanza o supera ${levelOf(target)}, y va por buen camino para el ${due}.`,
+  lowScore: (date, by) =>
+    `Un ${by === 'days' ? 'día' : 'resultado'}, el ${date}, no llegó a ese nivel, así que por ahora la meta no cuenta como lograda.`,
   behind: (aim, change) =>
     `${change ? `${CHANGES[change]} a` : 'A'} este ritmo es poco probable que ${aim.name} ${reach(aim, 'subjunctive')}.`,
   close: (aim) => `Este ritmo no es suficiente, pero ${aim.name} todavía puede ${reach(aim, 'infinitive')}.`,

@@ -1,4 +1,4 @@
-import { formatNumber, type Grade, type MasteryRule } from '@iep/domain';
+import { countOf, formatNumber, type Grade, type MasteryRule } from '@iep/domain';
 import type { report as english } from '../en/report';
 import { timeOfData } from './format';
 import { mostHelp } from './prompts';
@@ -36,8 +36,9 @@ export const report: typeof english = {
   goalsLeftOut: 'Metas no incluidas',
   noGoal: 'Sin meta',
   totalMinutes: 'Total de minutos',
-  inUnit: (unit) => `En ${unit}`,
+  inUnit: (unit) => `Se mide en ${unit}`,
   withHelp: 'con ayuda',
+  withMoreHelp: (value) => `${value} con más ayuda`,
   noData: 'Sin datos',
   seeObjectives: 'Vea los objetivos',
 
@@ -92,6 +93,7 @@ export const report: typeof english = {
   latest: 'Último',
   sdiMinutes: 'Minutos',
   scoresIn: (unit) => `Los resultados están en ${unit}.`,
+  latestWithHelp: (value) => `Contando toda la ayuda, como en el promedio, el último resultado es ${value}.`,
   notSet: 'Sin fijar',
   noScore: 'Sin resultado',
   scored: (count) => `${formatNumber(count)} ${count === 1 ? 'medido' : 'medidos'}`,
@@ -117,6 +119,9 @@ export const report: typeof english = {
   },
   voided: 'Resultado anulado',
   held: 'Realizada',
+  minutesMissed: (minutes) => `${countOf(minutes, 'minuto perdido', 'minutos perdidos')}.`,
+  makesUp: (minutes, date) => `Recupera ${countOf(minutes, 'minuto')} del ${date}.`,
+  madeUpOn: (minutes, date) => `${countOf(minutes, 'minuto recuperado', 'minutos recuperados')} el ${date}.`,
   note: (note) => `Nota: ${note}`,
   voidReason: (reason) => `Motivo de la anulación: ${reason}`,
   continued: (heading) => `${heading} (continuación)`,

@@ -47,6 +47,12 @@ export const breaks: Words['breaks'] = {
   },
   recovered: (date, days) => `Recuperó el nivel anterior el ${date}, tras ${schoolDays(days)}.`,
   notRecovered: (days) => `No ha recuperado el nivel anterior tras ${schoolDays(days)}.`,
-  oneDayBefore: 'Solo hay resultados de un día poco antes de las vacaciones.',
+  caveats: {
+    one_day_before: 'Solo hay resultados de un día poco antes de las vacaciones.',
+    one_answer_after: 'Solo hay respuestas de un día poco después de las vacaciones.',
+    nothing_to_lose:
+      'Antes de las vacaciones los resultados estaban en el peor extremo de la escala, así que no podía verse una pérdida.',
+    fell_later: 'El primer día de regreso mantuvo el nivel anterior. Los resultados empeoraron solo después.',
+  },
   during: (days) => `Los resultados de ${countOf(days, 'día')} de las vacaciones no cuentan en ningún nivel.`,
 };
