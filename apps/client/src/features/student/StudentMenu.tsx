@@ -8,7 +8,7 @@ import { usePaywall } from '@/parts/subscription';
 import type { RecordProps } from '@/parts/withRecord';
 import { MoreMenu } from '@/ui/Dialog';
 import { useToast } from '@/ui/Toast';
-import { RecordsPackageDialog } from '../records-package/RecordsPackageDialog';
+import { RecordsPackageDialog } from './records-package/RecordsPackageDialog';
 import { DeleteStudentDialog } from './DeleteStudentDialog';
 
 const STATUS_CHANGES = {
