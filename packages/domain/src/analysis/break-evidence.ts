@@ -19,6 +19,13 @@ export const BREAK_OUTCOME_LABELS = {
   not_enough_data: 'Not enough data',
 };
 
+export const BREAK_CAVEATS = {
+  one_day_before: 'Only one day shortly before the break has a score.',
+  one_answer_after: 'Only one day shortly after the break has an answer.',
+  nothing_to_lose: 'Scores before the break were at the worst end of the scale, so no loss could show.',
+  fell_later: 'The first day back was at the earlier level. Scores slipped only after that.',
+};
+
 /** The median of one to three dates' scores. For yes or no, the share of Yes. */
 export interface BreakLevel {
   value: number;
@@ -31,7 +38,7 @@ export interface BreakEvidence {
   after: BreakLevel | null;
   outcome: keyof typeof BREAK_OUTCOME_LABELS;
   /** What the two levels and the outcome leave unsaid. */
-  caveat: 'one_day_before' | 'one_answer_after' | 'nothing_to_lose' | 'fell_later' | null;
+  caveat: keyof typeof BREAK_CAVEATS | null;
   /** Null unless the level fell. With no date it has not recovered, and the days run to the last score. */
   recovery: { date: CalendarDate | null; schoolDays: number } | null;
   /** Dates with a score within the break, as in summer school. They count toward neither level. */

@@ -64,6 +64,12 @@ export const ReviewInput = v.pipe(
           leftOut: Flag,
           status: Optional(Status),
           narrative: OptionalText({ max: NARRATIVE_LIMIT, multiline: true }),
+          typedOver: v.optional(
+            Fields({
+              language: LanguageField,
+              narrative: RequiredText({ max: 2 * NARRATIVE_LIMIT, multiline: true }, 'Send the draft.'),
+            }),
+          ),
         }),
         'Send a list.',
       ),

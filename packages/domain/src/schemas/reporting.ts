@@ -48,6 +48,8 @@ export const ReviewSchema = v.object({
       /** Null takes the drafted one, and so follows the data. */
       status: v.nullable(status),
       narrative: maybeText,
+      /** The draft that a typed narrative replaced, to tell when its figures may be out of date. */
+      typedOver: v.optional(v.object({ language, narrative: text })),
     }),
   ),
   leftOutCommentIds: v.array(text),

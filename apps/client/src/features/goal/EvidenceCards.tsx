@@ -1,4 +1,5 @@
 import {
+  BREAK_CAVEATS,
   BREAK_OUTCOME_LABELS,
   breakEvidence,
   countOf,
@@ -123,6 +124,11 @@ export function BreaksCard({ record, goal }: GoalProps) {
               ...recoveryOf(each),
             }}
           />
+          {each.caveat && (
+            <Text variant="small" color="muted">
+              {BREAK_CAVEATS[each.caveat]}
+            </Text>
+          )}
         </Column>
       ))}
     </Section>

@@ -1,4 +1,4 @@
-import { BREAK_OUTCOME_LABELS, countOf, formatNumber, type ReportStatus } from '@iep/domain';
+import { BREAK_CAVEATS, BREAK_OUTCOME_LABELS, countOf, formatNumber, type ReportStatus } from '@iep/domain';
 
 /** Each follows its status's name. */
 export const statusKey: Record<ReportStatus, string> = {
@@ -40,11 +40,6 @@ export const breaks = {
   recovered: (date: string, days: number) =>
     `Back at the earlier level on ${date}, after ${countOf(days, 'school day')}.`,
   notRecovered: (days: number) => `Not back at the earlier level after ${countOf(days, 'school day')}.`,
-  caveats: {
-    one_day_before: 'Only one day shortly before the break has a score.',
-    one_answer_after: 'Only one day shortly after the break has an answer.',
-    nothing_to_lose: 'Scores before the break were at the worst end of the scale, so no loss could show.',
-    fell_later: 'The first day back was at the earlier level. Scores slipped only after that.',
-  },
+  caveats: BREAK_CAVEATS,
   during: (days: number) => `Scores from ${countOf(days, 'day')} in the break count toward neither level.`,
 };

@@ -7,7 +7,7 @@ import { GoalChart } from '@/ui/chart/GoalChart';
 import { Checkbox } from '@/ui/form/Checkbox';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { goalChoice, withGoalChoice, type GoalChoice } from '../work/choices';
+import { changeSinceTyping, goalChoice, withGoalChoice, type GoalChoice } from '../work/choices';
 import { isConfirmed } from '../work/review-state';
 import type { ReviewWork } from '../work/useReview';
 import { NarrativeField } from './NarrativeField';
@@ -52,6 +52,7 @@ function Comments({ review, comments }: { review: ReviewWork; comments: GoalComm
 export function GoalReview({ review, drafted }: { review: ReviewWork; drafted: GoalDraft }) {
   const { record, choices } = review;
   const { goal, progress, comments } = drafted;
+  const { language } = review.choices;
   const choice = goalChoice(choices, goal.id);
   const choose = (change: Partial<GoalChoice>) =>
     review.change(withGoalChoice(choices, { ...choice, ...change }));
@@ -86,8 +87,16 @@ export function GoalReview({ review, drafted }: { review: ReviewWork; drafted: G
           <NarrativeField
             drafted={drafted}
             choice={choice}
-            changeSinceTyping={isConfirmed(review.state) ? null : review.changeSinceTyping(drafted)}
-            onChange={(narrative) => choose({ narrative })}
+            changeSinceTyping={
+              isConfirmed(review.state) ? null : changeSinceTyping(choice, drafted, language)
+            }
+            onChange={(narrative) =>
+              choose({
+                narrative,
+                typedOver:
+                  choice.narrative === null ? { language, narrative: drafted.narrative } : choice.typedOver,
+              })
+            }
           />
           {comments.length > 0 && <Comments review={review} comments={comments} />}
         </>

@@ -1,5 +1,5 @@
-import { ReviewInput, type DateRange, type Plan, type Review } from '@iep/domain';
-import { blankReview, type ReviewChoices } from '@iep/report';
+import { ReviewInput, type DateRange, type Language, type Plan, type Review } from '@iep/domain';
+import { blankReview, type GoalDraft, type ReportDraft, type ReviewChoices } from '@iep/report';
 import * as v from 'valibot';
 import { haveSameDates } from '@/parts/issuing';
 import { lastLanguage } from '@/parts/report-choices';
@@ -26,6 +26,29 @@ const departsFromDraft = ({ leftOut, status, narrative }: GoalChoice) =>
 export const withGoalChoice = (choices: ReviewChoices, choice: GoalChoice): ReviewChoices => ({
   ...choices,
   goals: [...choices.goals.filter(({ goalId }) => goalId !== choice.goalId), choice].filter(departsFromDraft),
+});
+
+/** Whether a typed narrative was written over another draft than today's. */
+export function changeSinceTyping(
+  { typedOver }: GoalChoice,
+  { narrative }: GoalDraft,
+  language: Language,
+): 'language' | 'data' | null {
+  if (!typedOver) return null;
+  if (typedOver.language !== language) return 'language';
+  return typedOver.narrative === narrative ? null : 'data';
+}
+
+/** Confirming vouches for each typed narrative against today's draft. */
+export const vouchedFor = (choices: ReviewChoices, { goals }: ReportDraft): ReviewChoices => ({
+  ...choices,
+  goals: choices.goals.map((choice) => {
+    const narrative = goals.find(({ goal }) => goal.id === choice.goalId)?.narrative;
+    return {
+      ...choice,
+      typedOver: choice.narrative && narrative ? { language: choices.language, narrative } : undefined,
+    };
+  }),
 });
 
 /** The same for choices that say the same, whatever their order. */

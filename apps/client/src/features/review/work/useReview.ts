@@ -9,7 +9,6 @@ import { fingerprint, goalChoice, narrativeProblem, notesProblem, storedChoices 
 import { draftOf, reviewState } from './review-state';
 import { hasEdits, unsavedKey, type Unsaved } from './unsaved';
 import { useSaveReview } from './useSaveReview';
-import { useTypedOver } from './useTypedOver';
 
 export type ReviewWork = ReturnType<typeof useReview>;
 
@@ -24,11 +23,10 @@ export function useReview(record: StudentRecord, range: DateRange) {
   const stored = useMemo(() => storedChoices(record, range), [record, range]);
   const choices = unsaved?.choices ?? stored;
   const draft = draftOf(record, range, choices.language);
-  const typedOver = useTypedOver(record, choices, draft);
+
   const write = (edits: Unsaved) => drafts.set(key, edits, record.student.id);
 
   function change(next: ReviewChoices) {
-    typedOver.onChange(next);
     if (fingerprint(next) === fingerprint(stored)) return drafts.remove(key);
     write({ choices: next, known: hasEdits(record, unsaved) ? unsaved.known : [fingerprint(stored)] });
   }
@@ -48,7 +46,7 @@ export function useReview(record: StudentRecord, range: DateRange) {
     choices,
     draft,
     state: reviewState(record, range, unsaved),
-    changeSinceTyping: typedOver.changeSinceTyping,
+
     makeFile: useCallback(
       async () => reportFile(buildReviewedReport(record, choices, context)),
       [record, choices, context],
@@ -63,7 +61,6 @@ export function useReview(record: StudentRecord, range: DateRange) {
       const problem = firstProblem();
       if (problem) throw new Error(problem);
       await save(record, range, draft.digest);
-      typedOver.onConfirmed();
     },
   };
 }

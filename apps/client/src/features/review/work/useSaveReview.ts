@@ -4,7 +4,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { ApiError, newId, useActions, useCaseload, useDrafts } from '@/data';
 import { studentLabel } from '@/parts/student-labels';
 import { messageOf, useToast } from '@/ui/Toast';
-import { fingerprint, reviewInput, storedChoices, storedReview } from './choices';
+import { fingerprint, reviewInput, storedChoices, storedReview, vouchedFor } from './choices';
+import { draftOf } from './review-state';
 import { hasEdits, hasRival, unsavedKey, type Unsaved } from './unsaved';
 
 const CHANGED_ELSEWHERE = 'This review was changed somewhere else.';
@@ -19,7 +20,11 @@ export function useSaveReview() {
     if (hasRival(record, unsaved)) throw new Error(`${CHANGED_ELSEWHERE} Choose which version to keep.`);
 
     const choices = unsaved?.choices ?? storedChoices(record, range);
-    const input = reviewInput(record, choices, confirmedDigest);
+    const input = reviewInput(
+      record,
+      confirmedDigest === null ? choices : vouchedFor(choices, draftOf(record, range, choices.language)),
+      confirmedDigest,
+    );
     if (unsaved)
       drafts.set(key, { choices, known: [...new Set([...unsaved.known, fingerprint(input)])] }, studentId);
     await saveReview(studentId, storedReview(record, range)?.id ?? newId(), input).catch((error: unknown) => {
