@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { inputOf, trialsScore } from '@iep/domain';
+import { planImport } from '@iep/sheets/merge';
 import { expect, test } from 'vitest';
 import { describeServer } from '../testing/engines';
 import { anImport, imported, recordOf, sheetOf } from '../testing/imports';
@@ -34,6 +35,17 @@ describeServer('importing', (server) => {
     ).toBe(2);
     expect(scoresIn(await read())).toEqual([7, 1, 9, 9, 2]);
     expect((await read()).goals).toHaveLength(1);
+  });
+
+  test('a corrected row stays out until it is included, and then comes in once', async () => {
+    const me = await server.signIn();
+    const { studentId, read } = await imported(me, await sheetOf('Reads,3/3/2025,1/10'));
+    const updated = await sheetOf('Reads,3/3/2025,7/10', 'Reads,3/4/2025,8/10');
+    expect(await imported(me, updated, studentId)).toMatchObject({ added: 1, sameDay: 1 });
+    const { input } = planImport(updated, await read(), randomUUID, { addsSameDay: true });
+    expect((await (await anImport(me, updated, studentId)).send(input)).body.addedEntries).toBe(1);
+    expect(await imported(me, updated, studentId)).toMatchObject({ added: 0, sameDay: 0, problems: [] });
+    expect(scoresIn(await read()).sort()).toEqual([1, 7, 8]);
   });
 
   test('two tabs and a repeated request add it once, and a namesake who was seen is another child', async () => {

@@ -1,8 +1,10 @@
-import { countOf, goalTitle, scoreIn, scoreProblem, type Entry } from '@iep/domain';
+import { countOf, goalTitle, scoreIn, scoreProblem, type Entry, type Goal } from '@iep/domain';
 import { authorLabelOf } from './authors';
 import type { GoalPlaces } from './goals';
 import { contentKey, pool } from './likeness';
 import { ARCHIVED_FIX, placeOn, type Homes, type Merge } from './merge';
+import { plainNumberChecker } from './plain-numbers';
+import { onSameDay, sameDayProblem } from './same-day';
 import { inMeasure } from './scales';
 import type { PartPlaces } from './services';
 
@@ -24,9 +26,11 @@ function twinFinder({ found, stored }: Merge, goals: GoalPlaces) {
   return (id: string, key: string) => byId.get(id) ?? take(key);
 }
 
-/** Returns how many are stored already. */
-export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, parts: PartPlaces): number {
-  const { found, input, problems, newId } = merge;
+export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, parts: PartPlaces) {
+  const { found, stored, input, problems, newId } = merge;
+  const goalsById = new Map<string | null, Goal>(found.goals.map((goal) => [goal.id, goal]));
+  const plainNumberProblem = plainNumberChecker(found);
+  const unmatched = new Set(stored.entries);
   const twinOf = twinFinder(merge, goals);
   const goalless = new Map(
     [...homes].map(([id, list]) => [
@@ -37,7 +41,7 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
   const [entryIds, sessionIds] = [new Map<string, string>(), new Map<string, string>()];
   const measured = new Set(found.goals.map(({ id, measure }) => measure && id));
   const occurrences = new Map<string, number>();
-  const added: {
+  const fresh: {
     entry: Entry;
     place: Pick<Entry, 'iepId' | 'goalId' | 'objectiveId'>;
     occurrence: number;
@@ -55,22 +59,31 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
     const occurrence = (occurrences.get(key) ?? 0) + 1;
     occurrences.set(key, occurrence);
     const twin = twinOf(entry.id, key);
-    const misfit = entry !== read && entry.measure && scoreProblem(entry.measure, entry);
+    const goal = goalsById.get(entry.goalId);
+    const misfit =
+      entry !== read &&
+      entry.measure &&
+      ((goal && entry.value !== null && plainNumberProblem(goal, entry.measure)) ||
+        scoreProblem(entry.measure, entry)?.message);
     if (twin) {
       alreadyThere++;
+      unmatched.delete(twin);
       entryIds.set(entry.id, twin.id);
       sessionIds.set(entry.sessionId, twin.sessionId);
     } else if (place.home.isClosed) archived++;
     else if (misfit) {
-      const goal = found.goals.find(({ id }) => id === entry.goalId);
-      problems.add(`Some scores don’t fit “${goal && goalTitle(goal)}” and are left out. ${misfit.message}`);
+      problems.add(`Some scores don’t fit “${goal && goalTitle(goal)}” and are left out. ${misfit}`);
     } else {
       const objectiveId = place.objectiveIds?.get(entry.objectiveId ?? '') ?? null;
-      added.push({ entry, place: { iepId: place.home.id, goalId: place.id, objectiveId }, occurrence });
+      fresh.push({ entry, place: { iepId: place.home.id, goalId: place.id, objectiveId }, occurrence });
     }
   }
   if (archived > 0)
     problems.add(`Left out ${countOf(archived, 'entry', 'entries')} of an archived IEP. ${ARCHIVED_FIX}`);
+
+  const sameDay = onSameDay(fresh, [...unmatched]);
+  const added = merge.addsSameDay ? fresh : fresh.filter((row) => !sameDay.has(row));
+  if (added.length < fresh.length) problems.add(sameDayProblem([...sameDay].map(({ entry }) => entry)));
 
   // Ids order the entries of one moment, so the new ones are given out in order.
   const ids = added.map(() => newId()).sort();
@@ -118,5 +131,5 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
       ...scoreIn(entry),
     };
   });
-  return alreadyThere;
+  return { alreadyThere, sameDay: sameDay.size };
 }

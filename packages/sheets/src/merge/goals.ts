@@ -1,7 +1,8 @@
 import { goalDatesProblem, goalTitle, MEASURES, type Goal, type Measure, type Scale } from '@iep/domain';
-import { groupBy } from '../grouping';
-import { pool, shareEntries, wordingKey } from './likeness';
+import { findTwins } from './goal-twins';
+import { pool, wordingKey } from './likeness';
 import { ARCHIVED_FIX, usualHome, type Home, type Homes, type Merge } from './merge';
+import { areUnclear, howToWrite, isPlain, levelsOf, scoresOf } from './plain-numbers';
 import { fitsScale, scaleOf } from './scales';
 
 /** The stored or added goal that takes a found goal's entries in one IEP. */
@@ -16,60 +17,33 @@ interface GoalPlace {
 /** By the found goal's id. A goal that was carried over has a place in each IEP. */
 export type GoalPlaces = Map<string, GoalPlace[]>;
 
-/** The stored goals that each found goal is, at most one in each IEP. Surer tests go first. */
-function findTwins({ found, stored }: Merge, homes: Homes) {
-  const [foundEntries, storedEntries] = [found, stored].map(({ entries }) =>
-    groupBy(entries, ({ goalId }) => goalId),
-  );
-  const keysOf = (goal: Goal) => ({ text: wordingKey(goal.text), title: wordingKey(goalTitle(goal)) });
-  type Keyed = ReturnType<typeof keysOf> & { goal: Goal };
-  const keyed = (goals: Goal[]) => goals.map((goal): Keyed => ({ goal, ...keysOf(goal) }));
-  const tests: ((one: Keyed, twin: Keyed) => boolean)[] = [
-    (one, twin) => one.goal.id === twin.goal.id,
-    (one, twin) =>
-      one.text === twin.text && one.title === twin.title && one.goal.measure === twin.goal.measure,
-    (one, twin) => one.text === twin.text,
-    (one, twin) => one.text === twin.title,
-    (one, twin) => one.title === twin.text,
-    (one, twin) =>
-      one.title === twin.title &&
-      one.goal.title !== null &&
-      twin.goal.title !== null &&
-      fitsScale(one.goal, twin.goal),
-    // Reworded since an earlier import.
-    ({ goal }, twin) =>
-      twin.goal.version > 1 &&
-      shareEntries(foundEntries?.get(goal.id) ?? [], storedEntries?.get(twin.goal.id) ?? []),
-  ];
-  const [sought, free] = [keyed(found.goals), new Set(keyed(stored.goals))];
-  const twins = new Map(found.goals.map((goal) => [goal, new Map<Home, Goal>()]));
-  for (const test of tests) {
-    for (const one of sought) {
-      for (const home of homes.get(one.goal.iepId) ?? []) {
-        if (twins.get(one.goal)?.has(home)) continue;
-        const twin = [...free].find((other) => other.goal.iepId === home.id && test(one, other));
-        if (!twin) continue;
-        free.delete(twin);
-        twins.get(one.goal)?.set(home, twin.goal);
-      }
-    }
-  }
-  return twins;
-}
-
 function placeIn(
-  { input, newId }: Merge,
+  { input, problems, newId }: Merge,
   goal: Goal,
   home: Home,
   twin: Pick<Goal, 'id' | 'measure' | 'objectives'>,
 ): GoalPlace {
   const take = pool(twin.objectives, ({ text }) => wordingKey(text));
   const objectiveIds = new Map<string, string>();
+  const hasUnclearLevels = isPlain(goal) && areUnclear(levelsOf(goal.objectives), twin.measure);
   for (const objective of goal.objectives) {
     const known = twin.objectives.find(({ id }) => id === objective.id) ?? take(wordingKey(objective.text));
     if (!known && home.isClosed) continue;
     const id = known?.id ?? newId();
-    if (!known) input.objectives.push({ ...objective, id, goalId: twin.id });
+    const dropsLevels = !known && hasUnclearLevels && levelsOf([objective]).length > 0;
+    if (dropsLevels) {
+      problems.add(
+        `The baselines and targets of new objectives of “${goalTitle(goal)}” are plain numbers, ` +
+          'which could be read two ways, so they are left out. Set them after the import.',
+      );
+    }
+    if (!known)
+      input.objectives.push({
+        ...objective,
+        ...(dropsLevels && { baseline: null, target: null }),
+        id,
+        goalId: twin.id,
+      });
     objectiveIds.set(objective.id, id);
   }
   return { home, id: twin.id, measure: twin.measure, objectiveIds };
@@ -84,11 +58,19 @@ function joinGoal(merge: Merge, goal: Goal, home: Home, twin: Goal): GoalPlace[]
   if (!(measure && !twin.measure ? fitsScale(held, read) : fitsScale(read, held))) {
     merge.problems.add(
       `“${goalTitle(goal)}” is measured as ${labelOf(held)} here but as ${labelOf(read)} in the file, ` +
-        'so its entries are left out.',
+        `so its entries are left out.${twin.measure && isPlain(read) ? ` ${howToWrite(twin.measure)}` : ''}`,
     );
     return [];
   }
   if (!measure || twin.measure || home.isClosed) return [placeIn(merge, goal, home, twin)];
+  const heldNumbers = [scoresOf(twin, merge.stored.entries), levelsOf([twin, ...twin.objectives])];
+  if (heldNumbers.some((numbers) => areUnclear(numbers, measure))) {
+    merge.problems.add(
+      `“${goalTitle(goal)}” has plain numbers here, which could be read two ways as ${labelOf(read)}, ` +
+        'so its entries are left out. Edit the goal to set its measure, baseline and target, then import again.',
+    );
+    return [];
+  }
   merge.input.measuredGoals.push({ id: twin.id, measure, unit });
   return [placeIn(merge, goal, home, { ...twin, measure })];
 }
@@ -108,7 +90,15 @@ function addGoal(merge: Merge, goal: Goal, home: Home | undefined, places: GoalP
 
 export function mergeGoals(merge: Merge, homes: Homes): GoalPlaces {
   const places: GoalPlaces = new Map();
-  for (const [goal, twins] of findTwins(merge, homes)) {
+  const { twins: twinsByGoal, unclear } = findTwins(merge, homes);
+  for (const [goal, twins] of twinsByGoal) {
+    if (unclear.has(goal)) {
+      merge.problems.add(
+        `Several of this student’s goals are called “${goalTitle(goal)}”, so its entries are left out. ` +
+          'Write the goal’s full wording in the file, or give each goal its own title.',
+      );
+      continue;
+    }
     const possible = homes.get(goal.iepId) ?? [];
     const joined = possible.flatMap((home) => {
       const twin = twins.get(home);

@@ -27,6 +27,46 @@ export function shareEntries(some: Entry[], others: Entry[]): boolean {
   return 2 * some.filter((entry) => keys.has(keyOf(entry))).length > Math.min(some.length, others.length);
 }
 
+/** The scores that two goals have on the same days, and their share of the shorter list. */
+export function sharedScores(some: Entry[], others: Entry[]) {
+  const scoresIn = (entries: Entry[]) =>
+    new Map(
+      entries.flatMap(({ sessionDate, value, attempts }) =>
+        value === null ? [] : [[`${sessionDate}|${value}|${attempts}`, value] as const],
+      ),
+    );
+  const [scores, known] = [scoresIn(some), scoresIn(others)];
+  const values = [...scores].filter(([key]) => known.has(key)).map(([, value]) => value);
+  return { values, share: values.length / (Math.min(scores.size, known.size) || 1) };
+}
+
+/** Whether scores that two records share are too many or too varied for chance. A group shares its minutes. */
+export function areTelling(values: (number | null)[]): boolean {
+  const scores = values.filter((value) => value !== null);
+  const kinds = new Set(scores).size;
+  return kinds >= 3 || (kinds === 2 && scores.length >= 10);
+}
+
+/** Short words and numbers tell goals apart, as /r/ and /s/ do. */
+function isMisspelling(one: string, other: string): boolean {
+  if (![one, other].every((word) => /^\p{L}{4,}$/u.test(word))) return false;
+  const shorter = Math.min(one.length, other.length);
+  let [start, end] = [0, 0];
+  while (start < shorter && one[start] === other[start]) start++;
+  while (start + end < shorter && one.at(-1 - end) === other.at(-1 - end)) end++;
+  return Math.max(one.length, other.length) - start - end <= 2;
+}
+
+/** Whether two `wordingKey`s differ only in spelling, or in words added at either end. */
+export function isRetyped(one: string, other: string): boolean {
+  if (` ${one} `.includes(` ${other} `) || ` ${other} `.includes(` ${one} `)) return true;
+  const [words, others] = [one.split(' '), other.split(' ')];
+  return (
+    words.length === others.length &&
+    words.every((word, index) => word === others[index] || isMisspelling(word, others[index] ?? ''))
+  );
+}
+
 /** Hands out each stored thing once, to the first that asks with its key. */
 export function pool<Thing>(things: Thing[], keyOf: (thing: Thing) => string) {
   const waiting = new Map<string, Thing[]>();

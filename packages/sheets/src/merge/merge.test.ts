@@ -14,8 +14,8 @@ test.each([
   ['one namesake', {}, [{ firstName: 'SÁM' }], 0, false],
   ['a namesake in another grade', {}, [{ grade: '5' }], null, false],
   ['two namesakes', {}, [{}, {}], null, false],
-  ['an ID among namesakes', { externalId: 'a7' }, [{}, { externalId: 'A7', grade: '5' }], 1, true],
-  ['an ID under another name', { externalId: '7' }, [{ externalId: '7', firstName: 'Ana' }], 0, false],
+  ['an ID among namesakes', { externalId: 'a7' }, [{}, { externalId: 'A7', grade: '4' }], 1, true],
+  ['an ID under another name', { externalId: '7' }, [{ externalId: '7', firstName: 'Ana' }], null, false],
   ['a different ID', { externalId: '7' }, [{ externalId: '8' }], null, true],
 ])('matching with %s', (_, found, students, index, isCertain) => {
   const caseload = students.map((student) => sam(student));
@@ -24,10 +24,11 @@ test.each([
 });
 
 test('the same data proves a match, and neither a shared match nor another team’s student is proposed', () => {
-  const [earlier, theirs] = [sheet('Reads,3/2/2026,7/10'), sam({ externalId: '7' }, { role: 'slp' })];
-  expect(
-    matchStudents([sheet('Reads,3/2/2026,7/10', 'Reads,3/3/2026,8/10')], [sam(), earlier]),
-  ).toMatchObject([{ match: earlier.student.id, isCertain: true }]);
+  const rows = ['Reads,3/2/2026,7/10', 'Reads,3/3/2026,8/10', 'Reads,3/4/2026,9/10'];
+  const [earlier, theirs] = [sheet(...rows), sam({ externalId: '7' }, { role: 'slp' })];
+  expect(matchStudents([sheet(...rows, 'Reads,3/5/2026,8/10')], [sam(), earlier])).toMatchObject([
+    { match: earlier.student.id, isCertain: true },
+  ]);
   expect(matchStudents([sam(), sam()], [sam()]).map(({ match }) => match)).toEqual([null, null]);
   expect(matchStudents([sam({ externalId: '7' })], [theirs])).toEqual([
     { match: null, isCertain: false, candidates: [], elsewhere: [theirs.student.id] },

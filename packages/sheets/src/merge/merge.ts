@@ -9,6 +9,8 @@ export interface Merge {
   stored: Omit<StudentRecord, 'student'>;
   input: ImportInput;
   problems: Set<string>;
+  /** Whether the user said that entries on a day with a different stored one are extra, and not corrections. */
+  addsSameDay: boolean;
   newId(): string;
 }
 

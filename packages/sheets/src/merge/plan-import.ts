@@ -14,6 +14,8 @@ export interface ImportPlan {
   adds: { student: boolean; ieps: number; goals: number; entries: number };
   /** Entries that the student has already. */
   alreadyThere: number;
+  /** Entries whose goal has a different one that day. They may be corrections, so only `addsSameDay` adds them. */
+  sameDay: number;
   /** Why some of it can't go to that student. The rest can. */
   problems: string[];
 }
@@ -29,7 +31,12 @@ const nothing = () => ({
 });
 
 /** What of a file's student is not in the stored record yet, with fresh ids. It overwrites nothing. */
-export function planImport(found: Found, existing: StudentRecord | null, newId: () => string): ImportPlan {
+export function planImport(
+  found: Found,
+  existing: StudentRecord | null,
+  newId: () => string,
+  { addsSameDay = false } = {},
+): ImportPlan {
   const { id, version, createdAt, ...student } = found.student;
   const input: ImportInput = {
     ...nothing(),
@@ -47,12 +54,13 @@ export function planImport(found: Found, existing: StudentRecord | null, newId: 
     stored: existing ?? { ...found, ...nothing() },
     input,
     problems: new Set(),
+    addsSameDay,
     newId,
   };
 
   const homes = mergeIeps(merge);
   const goals = mergeGoals(merge, homes);
-  const alreadyThere = mergeEntries(merge, homes, goals, mergeServicePlan(merge, homes));
+  const { alreadyThere, sameDay } = mergeEntries(merge, homes, goals, mergeServicePlan(merge, homes));
   mergeComments(merge, goals);
   mergeReports(merge);
   const later = input.entries.splice(MOST_IMPORTED_ENTRIES).length;
@@ -72,6 +80,7 @@ export function planImport(found: Found, existing: StudentRecord | null, newId: 
       entries: input.entries.length,
     },
     alreadyThere,
+    sameDay,
     problems: [...merge.problems],
   };
 }

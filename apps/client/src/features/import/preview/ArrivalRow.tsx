@@ -28,10 +28,27 @@ function MatchBadge({ arrival, selection }: ArrivalProps) {
   if (!existing)
     return <Badge tone="accent" icon="add" label={`New, as ${studentName(arrival.record.student)}`} />;
   const name = studentLabel(existing.student, records);
-  return addsSomething(arrival.planFor(match)) ? (
+  const plan = selection.planOf(arrival);
+  return plan && addsSomething(plan) ? (
     <Badge tone="good" icon="link" label={`Adds to ${name}`} />
   ) : (
     <Badge tone="neutral" icon="check" label={`Nothing new for ${name}`} />
+  );
+}
+
+function SameDayChoice({ arrival, selection }: ArrivalProps) {
+  const count = selection.isSelected(arrival) && selection.planOf(arrival)?.sameDay;
+  if (!count) return null;
+  return (
+    <Column style={{ paddingLeft: space.xxl }}>
+      <Checkbox
+        small
+        label={`Also add ${countOf(count, 'entry', 'entries')} for ${arrival.writtenName}`}
+        detail="A different one is already here for the same goal and day. Both will count."
+        checked={selection.addsSameDay(arrival)}
+        onChange={(checked) => selection.setAddsSameDay(arrival, checked)}
+      />
+    </Column>
   );
 }
 
@@ -106,6 +123,7 @@ export function ArrivalRow({
           <Row style={{ paddingLeft: space.xxl }}>
             <MatchBadge {...props} />
           </Row>
+          <SameDayChoice {...props} />
         </Column>
         <Button
           kind="plain"

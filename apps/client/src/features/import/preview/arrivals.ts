@@ -20,7 +20,7 @@ export interface Arrival extends SheetStudent {
   proposedMatch: string | null;
   startsSelected: boolean;
   searchText: string;
-  planFor: (match: string) => ImportPlan;
+  planFor: (match: string, addsSameDay: boolean) => ImportPlan;
 }
 
 export function arrivalsOf(reading: Interpretation, caseload: StudentRecord[], readers: Readers): Arrival[] {
@@ -34,7 +34,7 @@ export function arrivalsOf(reading: Interpretation, caseload: StudentRecord[], r
     if (!written || !found) return [];
     const { school, externalId } = record.student;
     // Planned on demand and once, so that ticking one of many students does not plan all the rest again.
-    let planned: { match: string; plan: ImportPlan } | undefined;
+    let planned: { match: string; addsSameDay: boolean; plan: ImportPlan } | undefined;
     return {
       ...written,
       record,
@@ -43,9 +43,11 @@ export function arrivalsOf(reading: Interpretation, caseload: StudentRecord[], r
       proposedMatch: found.isCertain ? (found.match ?? NEW_STUDENT) : null,
       startsSelected: !(isLongRoster && isBare(record)),
       searchText: searchKey([written.writtenName, school, externalId].join(' ')),
-      planFor(match: string) {
-        if (planned?.match !== match)
-          planned = { match, plan: readers.planImport(record, existing.get(match) ?? null, newId) };
+      planFor(match: string, addsSameDay: boolean) {
+        if (planned?.match !== match || planned.addsSameDay !== addsSameDay) {
+          const plan = readers.planImport(record, existing.get(match) ?? null, newId, { addsSameDay });
+          planned = { match, addsSameDay, plan };
+        }
         return planned.plan;
       },
     };

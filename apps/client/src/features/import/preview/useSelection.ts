@@ -17,10 +17,18 @@ export function useSelection(reading: Interpretation, records: StudentRecord[], 
   const arrivals = useMemo(() => arrivalsOf(reading, records, readers), [reading, records, readers]);
   const [ticks, setTicks] = useState(new Map<string, boolean>());
   const [matches, setMatches] = useState(new Map<string, string>());
+  // Holds the match that was ticked for, so that the tick does not follow to another student.
+  const [sameDayTicks, setSameDayTicks] = useState(new Map<string, string | null>());
 
   return useMemo(() => {
     const isSelected = ({ key, startsSelected }: Arrival) => ticks.get(key) ?? startsSelected;
     const matchOf = ({ key, proposedMatch }: Arrival) => matches.get(key) ?? proposedMatch;
+    const addsSameDay = (arrival: Arrival) =>
+      Boolean(matchOf(arrival)) && sameDayTicks.get(arrival.key) === matchOf(arrival);
+    const planOf = (arrival: Arrival) => {
+      const match = matchOf(arrival);
+      return match ? arrival.planFor(match, addsSameDay(arrival)) : null;
+    };
     const select = (some: Arrival[], selected: boolean) =>
       setTicks((last) => new Map([...last, ...some.map(({ key }) => [key, selected] as const)]));
     const selected = arrivals.filter(isSelected);
@@ -28,17 +36,24 @@ export function useSelection(reading: Interpretation, records: StudentRecord[], 
       arrivals,
       selected,
       plans: selected.flatMap((arrival): PlannedArrival[] => {
-        const match = matchOf(arrival);
-        return match ? [{ ...arrival.planFor(match), arrival }] : [];
+        const plan = planOf(arrival);
+        return plan ? [{ ...plan, arrival }] : [];
       }),
       isSelected,
       select,
       matchOf,
-      forgetMatches: () => setMatches(new Map()),
+      planOf,
+      addsSameDay,
+      setAddsSameDay: (arrival: Arrival, adds: boolean) =>
+        setSameDayTicks((last) => new Map(last).set(arrival.key, adds ? matchOf(arrival) : null)),
+      forgetMatches() {
+        setMatches(new Map());
+        setSameDayTicks(new Map());
+      },
       setMatch(arrival: Arrival, match: string) {
         setMatches((last) => new Map(last).set(arrival.key, match));
         select([arrival], true);
       },
     };
-  }, [arrivals, ticks, matches]);
+  }, [arrivals, ticks, matches, sameDayTicks]);
 }
