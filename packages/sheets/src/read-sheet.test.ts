@@ -93,7 +93,7 @@ describe('the same sheet saved another way', () => {
 describe('a file that cannot be used', () => {
   it.each([
     ['Student,Goal,Week 1\nSam,Reads,4', 'Row 1, column 3 (“Week 1”): This column seems to hold scores'],
-    ['Student,Goal,Date,WCPM\nSam,Reads,3/1/26,52', 'seems to hold scores'],
+    ['Student,Goal,Date,Fluency\nSam,Reads,3/1/26,52', 'seems to hold scores'],
     ['', 'no students'],
     ['id,role,given\n1,student,Sam\n2,student,Ava', 'No column is headed “Student”'],
     ['Student,Goal', 'no students'],

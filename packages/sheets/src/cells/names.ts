@@ -1,13 +1,16 @@
 import { FirstName, LastInitial, searchKey, StudentInput } from '@iep/domain';
 import type { Cell } from '../interpretation';
 import { checked, refuse } from '../problems';
+import { withoutRemarks } from './name-remarks';
 
 export interface Name {
   firstName: string;
   /** Empty when the sheet gives a first name alone. */
   lastInitial: string;
-  /** This and all below never go into a record. */
-  surname: string;
+  /** The surname, with any word that may be part of it. This and all below never go into a record. */
+  withheld: string;
+  /** Whether a word that may be a middle name or a surname was left out. */
+  isCutShort: boolean;
   written: string;
   /** The whole name however it is typed. It tells children apart. */
   key: string;
@@ -41,27 +44,64 @@ function split(name: string): [given: string, surname: string] {
   return [words.slice(0, surnameAt).join(' '), words.slice(surnameAt).join(' ')];
 }
 
+/** A Student column may have the whole name, though the surname has a column too. */
+function splitBeside(name: string, surname: string): [given: string, surname: string] {
+  const own = keyOf(surname).split(' ');
+  const isSurname = (word: string) =>
+    keyOf(word)
+      .split(' ')
+      .every((part) => own.includes(part));
+  const given = name.split(/,? |,/).filter((word) => !isSurname(word));
+  return [given.join(' ') || name, surname];
+}
+
 /** "Sam K.", "Sam Kim", "Kim, Sam", or a first name with the surname from a column of its own. */
 export function readName(cell: Cell, separateSurname = ''): Name {
   if (cell.text.length + separateSurname.length > LONGEST_NAME || FORMULA_OR_ERROR.test(cell.text))
     refuse(cell, 'Write only the student’s name.');
   const typed = cell.text.normalize('NFC').replace(/\s+/g, ' ');
   const suffix = SUFFIX.exec(typed)?.[0] ?? '';
-  const name = typed.replace(SUFFIX, '');
-  const [given, surname] = separateSurname ? [name, separateSurname.normalize('NFC')] : split(name);
+  const { name, remark } = withoutRemarks(typed.replace(SUFFIX, ''));
+  const [given, surname] = separateSurname
+    ? splitBeside(name, withoutRemarks(separateSurname.normalize('NFC')).name)
+    : split(name);
+  const [first = '', ...middle] = given.split(' ');
+  // Nothing tells the Garcia of “Maria Garcia Lopez” from the Ann of “Mary Ann Smith”.
+  const isCutShort =
+    !separateSurname &&
+    !name.includes(',') &&
+    !INITIAL.test(surname) &&
+    middle.some((word) => !INITIAL.test(word));
 
   // A roster's middle initial tells namesakes apart, but is no part of a first name.
   const firstName = checked(
     cell,
     FirstName,
-    surname.length > 2 ? given.replace(/(\p{L}{2}) \p{L}\.?$/u, '$1') : given,
+    isCutShort ? first : surname.length > 2 ? given.replace(/(\p{L}{2}) \p{L}\.?$/u, '$1') : given,
   );
   const letter = /[\p{L}\p{N}]\p{M}*/u.exec(surname)?.[0];
   const lastInitial = letter ? checked(cell, LastInitial, letter) : '';
-  const key = keyOf(given, surname, suffix);
-  const shorter = [keyOf(firstName, surname), keyOf(firstName, lastInitial), keyOf(firstName)];
+  const key = keyOf(given, surname, suffix, remark);
+  const withheld = isCutShort ? [...middle, surname].join(' ') : surname;
+  const shorter = [
+    keyOf(given, surname, suffix),
+    ...[firstName, first, ...(isCutShort ? [given] : [])].flatMap((start) => [
+      keyOf(start, surname),
+      keyOf(start, lastInitial),
+      keyOf(start),
+    ]),
+    ...(isCutShort ? [keyOf(first, withheld.charAt(0))] : []),
+  ];
   const shortKeys = [...new Set(shorter)].filter((short) => short !== key);
-  return { firstName, lastInitial, surname, written: `${typed} ${separateSurname}`.trim(), key, shortKeys };
+  return {
+    firstName,
+    lastInitial,
+    withheld,
+    isCutShort,
+    written: `${typed} ${separateSurname}`.trim(),
+    key,
+    shortKeys,
+  };
 }
 
 /** An ID is text, though a spreadsheet may have treated it as a number. */
@@ -75,7 +115,8 @@ export function readDistrictId(cell: Cell): string | null {
 export const readExportedName = (cell: Cell, initial: string): Name => ({
   firstName: checked(cell, FirstName),
   lastInitial: initial && checked(cell, LastInitial, initial),
-  surname: initial,
+  withheld: '',
+  isCutShort: false,
   written: `${cell.text} ${initial}`.trim(),
   key: keyOf(cell.text, initial),
   shortKeys: [],

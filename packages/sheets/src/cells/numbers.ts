@@ -17,9 +17,31 @@ export function readNumber(cell: Cell, digits: string, mayUseDecimalCommas: bool
   return Number.isFinite(number) ? number : refuse(cell, 'Write a number like 52 or 52.5.');
 }
 
-const minutesIn = ({ text }: Cell) => parseNumber(text.replace(/(?:m|mins?|minutes?)\.?$/i, ''));
+const HOURS =
+  /^(\d{0,2}[.,]?\d{1,2}) ?(?:h|hrs?|hours?)\.?(?:,? ?(?:and )?(\d\d?) ?(?:m|mins?|minutes?)?\.?)?$/i;
 
-export const readMinutes = (cell: Cell): number => checked(cell, Minutes, minutesIn(cell));
+function minutesIn({ text }: Cell) {
+  const [, hours, minutes = 0] = HOURS.exec(text) ?? [];
+  if (hours) return Number((60 * Number(hours.replace(',', '.')) + Number(minutes)).toFixed(6));
+  return parseNumber(text.replace(/(?:m|mins?|minutes?)\.?$/i, ''));
+}
+
+/** No session lasts 30 hours or 30 seconds, but 5:00 could be minutes or hours. */
+function minutesOnClock(cell: Cell): number | undefined {
+  const [, hours, minutes] = /^0?([0-2]?):([0-5]\d)(?::00)?$/.exec(cell.text) ?? [];
+  if (minutes) return 60 * Number(hours) + Number(minutes);
+  const whole = /^([1-9]\d):00(?::00)?$/.exec(cell.text)?.[1];
+  if (whole) return Number(whole);
+  return /^\d+:\d/.test(cell.text)
+    ? refuse(cell, 'Write how long this was, like “45 min” or “3 hr”.')
+    : undefined;
+}
+
+export const readMinutes = (cell: Cell): number =>
+  checked(cell, Minutes, minutesOnClock(cell) ?? minutesIn(cell));
+
+export const readCount = (cell: Cell): number =>
+  /^\d{1,6}$/.test(cell.text) ? Number(cell.text) : refuse(cell, 'Write a whole number.');
 
 export const readObservedMinutes = (cell: Cell): number | null =>
   checked(cell, EntryInput.entries.observedMinutes, minutesIn(cell));

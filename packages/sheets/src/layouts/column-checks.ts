@@ -7,13 +7,14 @@ import { quote, refuse } from '../problems';
 import { holdsScores, looksLikeScore } from './contents';
 import { readsLikeGoal } from './guess';
 import { cellAt, headingAt, type Table } from './header';
-import { isShared, type MeantColumn } from './meanings';
+import { claimOf, isShared, type MeantColumn } from './meanings';
 
 const MOST_NAMED = 8;
 const OCCASION = /^(?:week|wk|day|session|trial|probe|quarter|q|score) ?#?\d|^\d{1,2}[/.-]\d/i;
 
 function checkRivals(table: Table, columns: MeantColumn[]): void {
-  for (const [meaning, [first, second]] of groupBy(columns, (column) => column.meaning)) {
+  for (const [first, second] of groupBy(columns, claimOf).values()) {
+    const { meaning } = first;
     if (!second || isShared(meaning)) continue;
     refuse(
       cellAt(table, table.header, second.position),
@@ -49,6 +50,13 @@ export function checkColumns(table: Table, layout: Layout, columns: MeantColumn[
     findings.attempt(() => checkUnread(table, column, lacksScores || isStray));
   }
   if (unused.length > 0) findings.notice(table.tab.name, `The ${listOf(table, unused)} not used.`);
+
+  const scores = guessed.filter(({ meaning }) => meaning === 'score');
+  if (scores.length > 1)
+    findings.notice(
+      table.tab.name,
+      `The ${listOf(table, scores)} read as scores. Each goal takes the one that fits it.`,
+    );
 
   const terse = guessed.filter(
     ({ meaning, heading }) => meaning === 'scoresOfGoal' && !readsLikeGoal(heading),

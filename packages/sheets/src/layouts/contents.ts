@@ -1,7 +1,9 @@
+import { absenceIn } from '../cells/attendance';
 import { looksLikeDate } from '../cells/dates';
 import { missedReasonOf } from '../cells/marks';
 import { meansNothing } from '../cells/words';
 import type { Row } from '../interpretation';
+import { columnOf } from '../long/columns';
 import type { Table } from './header';
 
 const MOST_SAMPLES = 30;
@@ -13,6 +15,8 @@ export interface Contents {
   /** The first cells that are not empty. */
   samples: string[];
   filled: number;
+  /** Whether it is a Status that says of any session that it was missed. */
+  tellsOfAbsence: boolean;
 }
 
 export const looksLikeScore = (text: string): boolean =>
@@ -30,7 +34,10 @@ export function holdsScores({ samples }: Contents): boolean {
 export function contentsOf({ header, body }: Table): Contents[] {
   const columns = new Map<number, Contents>();
   function columnAt(position: number): Contents {
-    const column = { position, heading: header.cells[position] ?? '', samples: [], filled: 0 };
+    const heading = header.cells[position] ?? '';
+    const tellsOfAbsence =
+      columnOf(heading) === 'status' && body.some(({ cells }) => absenceIn(cells[position] ?? ''));
+    const column = { position, heading, samples: [], filled: 0, tellsOfAbsence };
     columns.set(position, column);
     return column;
   }

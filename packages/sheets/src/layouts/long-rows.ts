@@ -24,6 +24,7 @@ export function longRowsOf(
       isShared(meaning) ? [] : [[meaning as Column, position] as const],
     ),
   );
+  const scoresAt = columns.filter(({ meaning }) => meaning === 'score').map(({ position }) => position);
   const isExport = positions.has('studentKey');
   const spread = new Map(
     columns.filter(({ meaning }) => isSpread(meaning)).map(({ position, meaning }) => [position, meaning]),
@@ -70,7 +71,11 @@ export function longRowsOf(
         else if (isExport) found.text = unguardText(found.text);
         return found;
       }
-      return { columns: present, cell, parts, isSound: isSound === true };
+      const scores =
+        scoresAt.length > 1
+          ? scoresAt.filter((at) => !row.merged?.includes(at)).map((at) => cellAt(table, row, at))
+          : undefined;
+      return { columns: present, cell, scores, parts, isSound: isSound === true };
     });
   });
 }

@@ -8,8 +8,10 @@ import {
   EXPORT_COLUMNS,
   GOAL_COLUMNS,
   rankOf,
+  scoreKindOf,
   STUDENT_COLUMNS,
 } from '../long/columns';
+import { isSessionLength } from './asides';
 import type { Contents } from './contents';
 import { isGoalHeading } from './guess';
 
@@ -21,7 +23,7 @@ export const MEANINGS: Record<Layout, Meaning[]> = {
   form: [
     ...STUDENT_COLUMNS,
     'scoresOfGoal',
-    ...ENTRY_COLUMNS.filter((column) => column !== 'score' && column !== 'missedMinutes'),
+    ...ENTRY_COLUMNS.filter((column) => !['score', 'incorrect', 'missedMinutes'].includes(column)),
     'unused',
   ],
   skip: ['unused'],
@@ -38,7 +40,19 @@ export interface MeantColumn extends Contents {
   isChosen: boolean;
 }
 
-function meaningOf(column: Contents, layout: Layout): Meaning {
+/** Columns vie for a meaning, except that each goal chooses among scores of different kinds. */
+export const claimOf = ({ meaning, heading, isChosen }: MeantColumn): string =>
+  meaning === 'score' && !isChosen ? `score: ${scoreKindOf(heading)}` : meaning;
+
+/** Anywhere but beside a count of what was correct, these add up or count other things. */
+const TOTAL = /^(?:total|totalnumber|numbertotal|totalresponses|totalwords|questions|items|problems)$/;
+
+function meaningOf(column: Contents, layout: Layout, all: Contents[]): Meaning {
+  const has = (name: Meaning) => all.some(({ heading }) => columnOf(heading) === name);
+  if (column.tellsOfAbsence && !has('studentKey')) return 'attendance';
+  if (layout === 'form' && isSessionLength(column.heading) && !has('minutes')) return 'minutes';
+  if (layout === 'entries' && TOTAL.test(wordKey(column.heading)) && !has('attempts'))
+    return all.some(({ heading }) => scoreKindOf(heading) === 'count') ? 'attempts' : 'unused';
   // Anywhere but in a roster, this may just number the rows.
   if (wordKey(column.heading) === 'id' && layout !== 'roster') return 'unused';
   if (layout === 'grid' && isDate(column.heading)) return 'scoresOnDate';
@@ -67,11 +81,15 @@ export function withMeanings(
   const allowed = new Set<Meaning | undefined>([...MEANINGS[layout], ...(isExport ? EXPORT_COLUMNS : [])]);
   const columns = contents.map((column): MeantColumn => {
     const choice = allowed.has(chosen[column.position]) ? chosen[column.position] : undefined;
-    const meaning = choice ?? meaningOf(column, layout);
+    const meaning = choice ?? meaningOf(column, layout, contents);
     return { ...column, meaning: allowed.has(meaning) ? meaning : 'unused', isChosen: choice !== undefined };
   });
   const byMeaning = groupBy(columns, ({ meaning }) => meaning);
-  for (const [meaning, rivals] of byMeaning) if (!isShared(meaning)) keepBest(rivals);
+  for (const [meaning, rivals] of byMeaning) {
+    if (isShared(meaning)) continue;
+    const contests = rivals.some(({ isChosen }) => isChosen) ? [rivals] : groupBy(rivals, claimOf).values();
+    for (const contest of contests) keepBest(contest);
+  }
 
   // With no wording, a title or an area is all that tells one goal's scores from another's.
   const label = [...(byMeaning.get('goalTitle') ?? []), ...(byMeaning.get('area') ?? [])].find(

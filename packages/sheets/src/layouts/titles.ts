@@ -1,16 +1,19 @@
 /** What a tab says once, in its name or above its headings, in place of a column. */
 import type { Cell, Row } from '../interpretation';
 import { columnOf, GOAL_COLUMNS, STUDENT_COLUMNS, type Column } from '../long/columns';
+import { splitAtLabels } from './labels';
 
 export type Given = Partial<Record<Column, Cell>>;
 
 const LABELED = new Set<Column | undefined>([...STUDENT_COLUMNS, ...GOAL_COLUMNS]);
 const LONGEST_TITLE = 200;
 
-/** “Student: Sam Kim” in one cell, or across two. */
+/** “Student: Sam Kim” in one cell, among other labels in it, or across two. */
 export function labeledIn(tab: string, { number, cells }: Row): Given {
   const given: Given = {};
-  const filled = [...cells.entries()].filter(([, text]) => text);
+  const filled = [...cells.entries()].flatMap(([position, text]) =>
+    text ? splitAtLabels(text).map((fact) => [position, fact] as const) : [],
+  );
   for (let at = 0; at < filled.length; at++) {
     const [position = 0, text = ''] = filled[at] ?? [];
     const [, label = '', rest] = /^([^:]{1,40})(?::\s*(.*))?$/s.exec(text) ?? [];
@@ -31,7 +34,7 @@ const NOT_A_NAME = new Set(
   list group minutes service services weekly daily monthly quarter semester term week year fall winter spring
   summer january february march july september october november december reading writing math ela speech
   language behavior social skills fluency comprehension spelling phonics sight words articulation motor fine
-  gross ot pt slp life attendance special education resource`.split(/\s+/),
+  gross ot pt slp life attendance special education resource dob born age`.split(/\s+/),
 );
 const NOT_A_CHILD =
   /\b(?:mrs?|ms|miss|mx|dr|teacher|school|elementary|middle|high|academy|district|room|grade)\b/i;

@@ -31,15 +31,30 @@ const GOAL_HEADINGS = {
   dueDate: 'Due date, Target date',
 };
 
+/** What a score's heading says that a plain number under it is. */
+const SCORE_HEADINGS = {
+  score: 'Score, Scores, Result, Value, Data',
+  count:
+    'Correct, Number correct, No correct, Num correct, Total correct, Trials correct, Correct trials, Correct responses, Number of correct responses, Number right',
+  words: 'WCPM, CWPM, Words correct per minute, Correct words per minute, WPM, Words per minute',
+  percent:
+    '% correct, Percent correct, Correct %, Accuracy, Accuracy %, % accuracy, Percent accuracy, Score %, Percent, Percentage, %',
+};
+export type ScoreKind = keyof typeof SCORE_HEADINGS;
+
 const ENTRY_HEADINGS = {
   date: 'Date, Session date, Date of session, Date of service, Service date, Entry date, Timestamp, Completion time',
-  score:
-    'Score, Scores, Result, Value, Correct, Number correct, Data, % correct, Percent correct, Accuracy, Percent, %',
-  attempts: 'Attempts, Out of, Trials, Total trials, Possible',
+  score: Object.values(SCORE_HEADINGS).join(),
+  attempts:
+    'Attempts, Out of, Trials, Total trials, Possible, Number of trials, Number trials, No of trials, Number of attempts, Number attempts, Total attempts, Attempted, Number attempted, Opportunities, Number of opportunities, Number opportunities, Total opportunities, Total possible, Number possible, Points possible, Total questions, Number of questions, Total items, Number of items',
+  incorrect:
+    'Incorrect, Number incorrect, No incorrect, Total incorrect, Incorrect responses, Wrong, Number wrong',
+  attendance:
+    'Attendance, Attendance status, Session status, Present, Present/absent, Student present, Was the student present, Was student present, Is the student present, Attended, Did the student attend, Absent, Student absent, Was the student absent',
   observedMinutes: 'Observed minutes, Minutes observed, Observation minutes',
   promptLevel: 'Prompt level, Prompting level, Level of prompting, Level of help, Help given',
   minutes:
-    'Minutes, SDI minutes, Service minutes, Session minutes, Minutes of service, Minutes provided, Number of minutes, How many minutes, Mins, Min',
+    'Minutes, SDI minutes, Service minutes, Session minutes, Minutes of service, Minutes provided, Number of minutes, How many minutes, Mins, Min, Session length, Session length (minutes), Length of session, Length of session (minutes), Session duration, Session duration (minutes)',
   missedMinutes: 'Missed minutes, Minutes missed',
   note: 'Note, Notes, Comment, Comments',
   recordedBy: 'Recorded by, Your name, Collected by, Staff name, Provider, Staff, Observer',
@@ -85,10 +100,17 @@ const SPELLINGS = Object.values(HEADINGS).flatMap((list) => list.split(',').map(
 
 /** Form builders and people add hints, as in "Date (MM/DD/YYYY)". One that changes the unit is no hint. */
 const withoutHint = (heading: string) =>
-  heading.replace(/\((?:[mdy/.-]+|optional|required|mins?|last,? first)\)$/i, '').replace('#', 'number');
+  heading.replace(/\((?:[mdy/.-]+|optional|required|y\/n|mins?|last,? first)\)$/i, '').replace('#', 'number');
 
 export const columnOf = (heading: string): Column | undefined =>
   heading.length > LONGEST_HEADING ? undefined : columnSpelled(withoutHint(heading));
+
+const scoreKindSpelled = spelledAs(SCORE_HEADINGS);
+
+export const scoreKindOf = (heading: string): ScoreKind =>
+  heading === 'Score' || heading.length > LONGEST_HEADING
+    ? 'score'
+    : (scoreKindSpelled(withoutHint(heading)) ?? 'score');
 
 /** Lower for the surer of two headings for one column. */
 export const rankOf = (heading: string): number => SPELLINGS.indexOf(wordKey(withoutHint(heading)));

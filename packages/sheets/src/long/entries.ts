@@ -54,6 +54,8 @@ function entryOf(line: Line, place: Place, score: Score, reading: IepReading): E
     refuse(cell, 'This date has not come yet. Write today or an earlier date.');
   const { id, sessionId, serviceId, makesUpId, accommodationIds } = reading.tiesOf(line);
   const scored = withHelp(score, line, place);
+  // Minutes that were filled in ahead of a session that was then missed are those that it would have had.
+  const wasPlanned = line.missed && !line.missedMinutes?.value && !line.source.isExport;
   // Spreading these in would take most of the time that a large sheet needs.
   const entry: Entry = {
     id,
@@ -75,9 +77,9 @@ function entryOf(line: Line, place: Place, score: Score, reading: IepReading): E
     promptLevel: scored.promptLevel,
     sessionDate,
     recordedAt: noonAndAfter(sessionDate, (line.score ?? line.missed ?? line.minutes)?.cell.row ?? cell.row),
-    sdiMinutes: line.minutes?.value ?? 0,
+    sdiMinutes: wasPlanned ? 0 : (line.minutes?.value ?? 0),
     missedReason: line.missed?.value ?? null,
-    missedMinutes: line.missedMinutes?.value ?? 0,
+    missedMinutes: (wasPlanned ? line.minutes : line.missedMinutes)?.value ?? 0,
     note: line.note?.value ?? null,
     authorId: null,
     authorRole: 'owner',
@@ -97,6 +99,8 @@ function entryOf(line: Line, place: Place, score: Score, reading: IepReading): E
 const ENTRY_FIELDS = [
   'date',
   'score',
+  'incorrect',
+  'attendance',
   'observedMinutes',
   'promptLevel',
   'minutes',

@@ -18,6 +18,7 @@ import { hasUnread, type Line } from './lines';
 import { aimOf, byWording, objectivesOf } from './objectives';
 import { withObservedMinutes } from './observed-minutes';
 import { scaleOf } from './scale';
+import { withOwnScores } from './score-columns';
 import { said, type Stated } from './stated';
 import { valueReader } from './values';
 import { wordedLevels } from './wording';
@@ -48,15 +49,10 @@ function masteryAndHelpOf(lines: Line[], rule: GoalReading['mastery']) {
   };
 }
 
-function goalOf(
-  { value: text, cell }: Stated<string>,
-  written: Line[],
-  iep: Iep,
-  reading: IepReading,
-  ask: Ask,
-) {
-  const isExport = areExported(written);
+function goalOf({ value: text, cell }: Stated<string>, all: Line[], iep: Iep, reading: IepReading, ask: Ask) {
+  const isExport = areExported(all);
   const wording = wordingOf(text, isExport, reading);
+  const written = withOwnScores(all, wording, ask);
   const { scale, proposed, ...plainNumbers } = scaleOf(written, wording, ask);
   function orProposed<Value>(field: ProposedField, stated: Value | null, worded: Value | null): Value | null {
     if (stated === null && worded !== null) proposed.push(field);

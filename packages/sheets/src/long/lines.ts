@@ -1,10 +1,13 @@
+import { studentName } from '@iep/domain';
+import type { Mark } from '../cells/marks';
 import { readExportedName, readName, type Name } from '../cells/names';
 import { isDitto } from '../cells/words';
 import type { Cell } from '../interpretation';
-import { refuse } from '../problems';
+import { quote, refuse } from '../problems';
 import { GOAL_COLUMNS, STUDENT_COLUMNS, type Column } from './columns';
 import type { LongRow, Source } from './long-row';
 import { readersFor, type TabSettings } from './readers';
+import { scoreStater } from './row-scores';
 import type { Stated } from './stated';
 
 type Readers = ReturnType<typeof readersFor>;
@@ -20,6 +23,8 @@ export type Statements = { [Key in Field]?: Stated<NonNullable<ReturnType<Reader
 export interface Line extends Statements {
   source: Source;
   name?: Stated<Name>;
+  /** Each that could be the score, on a tab with several such columns. The goal settles which is. */
+  scores?: Stated<Mark>[];
   /** The scores of a row of a grid or a form. */
   parts?: Statements[];
   cell(column: Column): Cell;
@@ -64,12 +69,7 @@ export function linesOf(rows: LongRow[], source: Source, settings: TabSettings):
     if (column === 'score') state(into, 'missed', cell, readers.missed);
   }
 
-  function stateAttempts(into: Statements, attempts: Statements['attempts']): void {
-    if (!attempts || into.score?.value.kind !== 'number') return;
-    const { cell } = into.score;
-    into.score = undefined;
-    state(into, 'score', { ...cell, text: `${cell.text} of ${attempts.value}` }, readers.score);
-  }
+  const { stateScore, stateRowScore } = scoreStater((into, cell) => stateCell(into, 'score', cell), findings);
 
   function stateName(line: Line, { columns, cell: cellOf }: LongRow): void {
     const isSplit =
@@ -79,7 +79,13 @@ export function linesOf(rows: LongRow[], source: Source, settings: TabSettings):
     function read(): Name | null {
       if (cell.text === '' || (!source.isExport && isDitto(cell.text)))
         return surname && !isDitto(surname) ? refuse(cell, 'Enter a first name.') : null;
-      return (source.isExport ? readExportedName : readName)(cell, surname);
+      const name = (source.isExport ? readExportedName : readName)(cell, surname);
+      if (name.isCutShort)
+        findings.notice(
+          cell,
+          `This was shortened to ${quote(studentName(name))} To keep more of a first name, write the surname first, before a comma.`,
+        );
+      return name;
     }
     state(line, 'name', cell, read, surname ? `${cell.text}\n${surname}` : cell.text);
   }
@@ -95,18 +101,19 @@ export function linesOf(rows: LongRow[], source: Source, settings: TabSettings):
         ? above
         : undefined;
     for (const column of row.columns) {
+      if (column === 'score') continue;
       const cell = row.cell(column);
       const stated = DETAILS.has(column) ? same?.[column as Field] : undefined;
       if (stated?.cell.text === cell.text) (line as Statements as Record<string, unknown>)[column] = stated;
       else stateCell(line, column, cell);
     }
     above = line;
-    stateAttempts(line, line.attempts);
+    stateRowScore(line, row);
     if (row.parts.length === 0) return line;
-    line.parts = row.parts.map((cells) => {
+    line.parts = row.parts.map(({ score, ...cells }) => {
       const part: Statements = {};
       for (const [column, cell] of Object.entries(cells)) stateCell(part, column as Column, cell);
-      stateAttempts(part, line.attempts);
+      if (score) stateScore(part, score, line);
       return part;
     });
     return line;

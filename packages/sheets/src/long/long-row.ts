@@ -9,6 +9,8 @@ export interface LongRow {
   /** Those that a column or a title gives. */
   columns: Column[];
   cell(column: Column): Cell;
+  /** Each cell that could be the score, on a tab with several such columns. */
+  scores?: Cell[];
   parts: Part[];
   /** False for a row that was refused whole. It stays, so that the rows below do not continue the one above. */
   isSound: boolean;

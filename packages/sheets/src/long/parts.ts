@@ -1,4 +1,5 @@
 import { splitMinutes } from '@iep/domain';
+import { groupBy } from '../grouping';
 import { hasUnread, type Line, type Statements } from './lines';
 
 function merged({ parts, ...line }: Line, part: Statements): Line {
@@ -10,12 +11,12 @@ function merged({ parts, ...line }: Line, part: Statements): Line {
 
 /** A response is one session: its minutes are divided among its goals, and it is missed only once. */
 function sessionLines(line: Line, parts: Statements[]): Line[] {
-  const { minutes, note, ...shared } = line;
+  const { minutes, note, missed: absence, ...shared } = line;
   const cell = line.cell('date');
   const session = { ...shared, sessionKey: { cell, value: `${cell.tab}\n${cell.row}` } };
   const taught = parts.filter((part) => part.score ?? hasUnread(part, ['score']));
   const missed = parts.find((part) => part.missed);
-  const carriers = taught.length > 0 ? taught : [missed ?? {}];
+  const carriers = taught.length > 0 ? taught : [missed ?? { missed: absence }];
   const shares = splitMinutes(minutes?.value ?? 0, carriers.length);
   const carried = new Set(carriers);
   return [
@@ -32,12 +33,26 @@ function sessionLines(line: Line, parts: Statements[]): Line[] {
   ].filter((each) => !hasUnread(each, ['goal']));
 }
 
+/** A grid's minutes, on a day with an absence and no score, are those of the missed session. */
+function withMinutesMissed(lines: Line[]): Line[] {
+  const inGrids = lines.filter(({ source, date }) => source.layout === 'grid' && date);
+  const moved = new Set<Line>();
+  for (const day of groupBy(inGrids, ({ source, date }) => `${source.tab.name}\n${date?.value}`).values()) {
+    const [missed, timed] = [day.find((line) => line.missed), day.find((line) => line.minutes)];
+    if (!missed || !timed || day.some((line) => line.score ?? hasUnread(line, ['score']))) continue;
+    missed.minutes = timed.minutes;
+    moved.add(timed);
+  }
+  return lines.filter((line) => !moved.has(line));
+}
+
 /** Gives each score in a row of a grid or a form a line of its own. */
 export function withParts(lines: Line[]): Line[] {
-  return lines.flatMap((line) => {
+  const spread = lines.flatMap((line) => {
     const { parts, source, cell, recordedBy } = line;
     if (!parts) return line;
     if (source.layout === 'form') return sessionLines(line, parts);
     return parts.map((part) => merged(part.minutes ? { source, cell, recordedBy } : line, part));
   });
+  return withMinutesMissed(spread);
 }

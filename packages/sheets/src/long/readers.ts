@@ -10,9 +10,11 @@ import {
   type CalendarDate,
 } from '@iep/domain';
 import type * as v from 'valibot';
+import { readAttendance } from '../cells/attendance';
 import { readArea, readDirection, readGrade, readMastery, readMeasure, readStatus } from '../cells/choices';
 import { readDate } from '../cells/dates';
 import { readMostHelp, readPromptLevel, readTrials } from '../cells/help';
+import { spelledOut } from '../cells/letter-marks';
 import {
   readAccommodations,
   readBreaks,
@@ -23,7 +25,7 @@ import {
 } from '../cells/lists';
 import { missedReasonOf, readMark } from '../cells/marks';
 import { readDistrictId } from '../cells/names';
-import { hasDecimalComma, readMinutes, readObservedMinutes } from '../cells/numbers';
+import { hasDecimalComma, readCount, readMinutes, readObservedMinutes } from '../cells/numbers';
 import { fractionInDate, retyper } from '../cells/retyping';
 import { isDitto, meansNothing } from '../cells/words';
 import { yearAsker } from '../cells/years';
@@ -96,8 +98,13 @@ export function readersFor(
     }),
     mostHelp: said(readMostHelp),
     date: dates('date'),
-    score: (cell: Cell) => (missedReasonOf(cell.text) ? null : scoreIn(cell)),
-    missed: (cell: Cell) => missedReasonOf(cell.text) ?? null,
+    score(written: Cell) {
+      const cell = spelledOut(written, ask);
+      return missedReasonOf(cell.text) ? null : scoreIn(cell);
+    },
+    missed: (cell: Cell) => missedReasonOf(spelledOut(cell, ask).text) ?? null,
+    attendance: said((cell) => readAttendance(cell, ask)),
+    incorrect: said(readCount),
     attempts: asWritten,
     observedMinutes: said(readObservedMinutes),
     promptLevel: said(readPromptLevel),

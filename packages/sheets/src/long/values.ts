@@ -14,6 +14,7 @@ import { inSeconds, secondsPer } from '../cells/times';
 import type { Cell } from '../interpretation';
 import type { Ask } from '../findings';
 import { refuse } from '../problems';
+import { scoreKindOf } from './columns';
 import { attemptsMeant, percentMeant, secondsMeant } from './plain-numbers';
 import type { Stated } from './stated';
 
@@ -26,6 +27,7 @@ export interface ValueReader {
 }
 
 const LOW_TARGET = 50;
+const USUAL_ATTEMPTS = [10, 5, 20, 25, 50, 100];
 
 /** The numbers under which a spreadsheet stores the dates from 2020 to 2040. */
 const DATE_SERIALS = { from: 43_831, to: 51_501 };
@@ -84,6 +86,8 @@ export function valueReader(
   );
   const passesOne = scores.some((mark) => mark.kind === 'number' && mark.value > 1);
 
+  const largest = scores.reduce((most, mark) => Math.max(most, mark.kind === 'number' ? mark.value : 0), 0);
+
   function valueOf(stated: Stated<Mark>): number {
     const { value: mark, cell } = stated;
     const seconds = isTimed ? secondsOf(stated, timeUnit, ask) : null;
@@ -122,10 +126,29 @@ export function valueReader(
     };
   }
 
+  /** A number under “Correct” is a count, however large, unless the person says otherwise. */
+  function countedCorrect(stated: Stated<Mark>): Stated<Mark> {
+    const { value: mark, cell } = stated;
+    if (!isPercentage || mark.kind !== 'number' || mark.unit || mark.value < 1) return stated;
+    if (scoreKindOf(cell.column) !== 'count') return stated;
+    const likely = [...new Set([mostAttempts, ...USUAL_ATTEMPTS])]
+      .filter((each) => each >= largest)
+      .slice(0, 3);
+    if (likely.length === 0 || !Number.isInteger(mark.value))
+      refuse(cell, 'Write how many this is out of, like “7 of 10”, or write it with a % sign.');
+    const attempts = attemptsMeant(cell, mark.value, likely, 'scores', ask);
+    return {
+      cell,
+      value: attempts
+        ? { kind: 'trials', correct: mark.value, attempts }
+        : { kind: 'percent', value: mark.value },
+    };
+  }
+
   return {
     risingTarget: (stated) => valueOf(valueOf(stated) < LOW_TARGET ? counted(stated, 'target') : stated),
     score(written) {
-      const stated = counted(written, 'scores');
+      const stated = counted(outOf ? written : countedCorrect(written), 'scores');
       const { value: mark, cell } = stated;
       if (mark.kind === 'trials' && hasTrials)
         return mark.tally ? markedScore(mark.tally) : trialsScore(mark.correct, mark.attempts);
