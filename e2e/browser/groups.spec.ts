@@ -62,6 +62,7 @@ test('a group lesson that a reload interrupts while offline loses no tap, and is
   await teacher.press('Timing Ava K. and 2 others · 20:00');
   await teacher.press('Save for everyone');
   await teacher.see('Saved 3 entries for Reading group');
+  await teacher.page.waitForURL('/');
   await teacher.page.reload();
   await teacher.see(/3 entries/);
 

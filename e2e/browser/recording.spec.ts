@@ -76,6 +76,7 @@ test('a timer shows on other screens, survives a reload, and is added on saving'
   await teacher.press('Record progress');
   await teacher.press('Start timer');
   await teacher.press('Back');
+  await teacher.see(/^Timing/);
   await teacher.setClock(start + 20 * 60_000);
   await teacher.page.reload();
   await teacher.press('Timing Sam K. · 20:00');

@@ -74,6 +74,7 @@ test('the group form names what is missing, keeps a draft, takes two times and d
   await teacher.press('Friday');
   await teacher.press('Save group');
   await teacher.see('Added Ava R.');
+  await teacher.page.waitForURL('/today');
 
   await teacher.page.reload();
   await teacher.press(/^Edit Ava R\./);

@@ -12,7 +12,7 @@ import {
   STUDENT_COLUMNS,
 } from '../long/columns';
 import { isSessionLength } from './asides';
-import type { Contents } from './contents';
+import { looksLikeScore, type Contents } from './contents';
 import { isGoalHeading } from './guess';
 
 export const MEANINGS: Record<Layout, Meaning[]> = {
@@ -47,12 +47,29 @@ export const claimOf = ({ meaning, heading, isChosen }: MeantColumn): string =>
 /** Anywhere but beside a count of what was correct, these add up or count other things. */
 const TOTAL = /^(?:total|totalnumber|numbertotal|totalresponses|totalwords|questions|items|problems)$/;
 
+/** "Score, Total" of 18 and 20, as against a running total or a sum of other columns, which keep changing. */
+function isOutOf(scores: Contents, totals: Contents): boolean {
+  const [marks, outOf] = [scores.samples.filter(looksLikeScore).map(Number), totals.samples.map(Number)];
+  const isSteady = new Set(outOf).size <= Math.ceil(outOf.length / 2);
+  const fits = marks.every((mark) => Number.isInteger(mark) && mark <= Math.max(...outOf));
+  return (
+    wordKey(scores.heading) === 'score' &&
+    wordKey(totals.heading) === 'total' &&
+    marks.length > 0 &&
+    isSteady &&
+    fits &&
+    marks.some((mark) => !outOf.includes(mark))
+  );
+}
+
 function meaningOf(column: Contents, layout: Layout, all: Contents[]): Meaning {
   const has = (name: Meaning) => all.some(({ heading }) => columnOf(heading) === name);
   if (column.tellsOfAbsence && !has('studentKey')) return 'attendance';
   if (layout === 'form' && isSessionLength(column.heading) && !has('minutes')) return 'minutes';
   if (layout === 'entries' && TOTAL.test(wordKey(column.heading)) && !has('attempts'))
-    return all.some(({ heading }) => scoreKindOf(heading) === 'count') ? 'attempts' : 'unused';
+    return all.some((other) => scoreKindOf(other.heading) === 'count' || isOutOf(other, column))
+      ? 'attempts'
+      : 'unused';
   // Anywhere but in a roster, this may just number the rows.
   if (wordKey(column.heading) === 'id' && layout !== 'roster') return 'unused';
   if (layout === 'grid' && isDate(column.heading)) return 'scoresOnDate';

@@ -10,6 +10,8 @@ describe('a count of correct trials', () => {
   it.each([
     ['# Correct,# of Trials', '7,10', 70],
     ['Correct,Total', '18,20', 90],
+    ['Score,Total', '18,20', 90],
+    ['Score,Total', '85,85', 85],
     ['Correct,Opportunities', '3,4', 75],
     ['Correct,Incorrect', '9,11', 45],
     ['%,Correct,Total', '5,1,20', 5],

@@ -5,7 +5,7 @@ import { secondsPer } from '../cells/times';
 import { isSameUnit } from '../cells/words';
 
 /** A plain number up to this may be a count of correct trials. */
-const MOST_LIKELY_TRIALS = 30;
+export const MOST_LIKELY_TRIALS = 30;
 
 /** Measures of one family have levels that mean the same. */
 function familyOf(measure: Measure | null): string {

@@ -1,8 +1,6 @@
 /** A number with no sign or unit says nothing of its scale, so it joins a measure only where it is clear. */
 import { MEASURES, type Entry, type Goal, type Measure, type Scale } from '@iep/domain';
-
-/** A plain number up to this may be a count of correct trials. */
-const MOST_LIKELY_TRIALS = 30;
+import { MOST_LIKELY_TRIALS } from '../long/wording';
 
 export const isPlain = ({ measure, unit }: Scale): boolean =>
   measure === null || (measure === 'number' && unit === null);
