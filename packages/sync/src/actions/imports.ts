@@ -11,7 +11,7 @@ interface Watcher {
 
 const LONGEST_LABEL = 120;
 
-/** A file's name may be of any length and hold any character, and neither should fail an import. */
+/** A label that is too long, or holds a control character, should not fail an import. */
 const labelOf = (name: string) => [...name.replace(/[\p{Cc}\p{Cs}]/gu, ' ')].slice(0, LONGEST_LABEL).join('');
 
 function whatStayed({ name, keptStudent, keptGoals, keptEntries, keptOthers }: UndoneReply): string[] {
