@@ -51,6 +51,8 @@ export const earliest = (first: CalendarDate, ...others: (CalendarDate | undefin
 
 export const isWithin = (date: CalendarDate, { from, to }: DateRange): boolean => date >= from && date <= to;
 
+export const overlaps = (a: DateRange, b: DateRange): boolean => a.from <= b.to && b.from <= a.to;
+
 function dateFormat(options: Intl.DateTimeFormatOptions): (date: CalendarDate) => string {
   let format: Intl.DateTimeFormat | undefined;
   return (date) => {

@@ -50,6 +50,3 @@ export function useDraft<Content>(key: string) {
   const drafts = useDrafts();
   return useSyncExternalStore(drafts.subscribe, () => drafts.get<Content>(key));
 }
-
-/** Calls back, without rendering, whenever a draft may have changed. */
-export const useDraftWatch = () => useDrafts().subscribe;

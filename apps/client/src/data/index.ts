@@ -11,7 +11,6 @@ export {
   useCaseload,
   useDraft,
   useDrafts,
-  useDraftWatch,
   useEntitlement,
   usePlanner,
   useRecord,

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useDrafts, useDraftWatch } from '@/data';
+import { useDrafts } from '@/data';
 import { useSchemaForm, type SchemaFormOptions } from './useSchemaForm';
 
 interface DraftedFormOptions<Values extends FieldValues, Output> extends Omit<
@@ -34,7 +34,7 @@ export function useDraftedForm<Values extends FieldValues, Output>(
 ) {
   const { blank, draftKey, studentId, save, onSaved, ...formOptions } = options;
   const drafts = useDrafts();
-  const watchDrafts = useDraftWatch();
+
   const isDraft = ({ base, values }: Draft<Values>) => !isSame(values, base);
   const readDraft = () => drafts.get<Draft<Values>>(draftKey);
 
@@ -93,7 +93,7 @@ export function useDraftedForm<Values extends FieldValues, Output>(
     () => form.subscribe({ formState: { values: true }, callback: ({ values }) => onTyping(values) }),
     [form],
   );
-  useEffect(() => watchDrafts(() => onDraftsChanging()), [watchDrafts]);
+  useEffect(() => drafts.subscribe(() => onDraftsChanging()), [drafts]);
 
   function discardDraft() {
     write(undefined);

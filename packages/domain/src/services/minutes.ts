@@ -1,7 +1,8 @@
 import { sum } from '../analysis/summary';
-import { earliest, isWithin, type CalendarDate, type DateRange } from '../dates';
+import { earliest, isWithin, overlaps, type CalendarDate, type DateRange } from '../dates';
 import { entriesWithin, totalMinutes } from '../entries';
 import type { Accommodation, Goal, Service, StudentRecord } from '../schemas/record';
+import { iepRange } from '../students';
 import type { MissedReason } from '../vocabulary';
 import { matchMakeUps, type MakeUps } from './make-ups';
 import { scheduledMinutes, serviceRange } from './services';
@@ -69,20 +70,16 @@ export function serviceMinutes(
   };
 }
 
-const overlap = (a: DateRange, b: DateRange) => a.from <= b.to && b.from <= a.to;
-
 /** The figures behind the Minutes view, the service log and a report's minutes. */
 export function minutesSummary(record: StudentRecord, range: DateRange, today: CalendarDate): MinutesSummary {
   const entries = entriesWithin(record.entries, range);
   const makeUps = matchMakeUps(record.entries);
   const usedServices = new Set(entries.map(({ serviceId }) => serviceId));
   const services = record.services.filter(
-    (service) => usedServices.has(service.id) || overlap(serviceRange(record, service), range),
+    (service) => usedServices.has(service.id) || overlaps(serviceRange(record, service), range),
   );
   const unassigned = serviceMinutes(record, null, range, today, makeUps);
-  const iepIds = record.ieps
-    .filter(({ startDate, endDate }) => overlap({ from: startDate, to: endDate }, range))
-    .map(({ id }) => id);
+  const iepIds = record.ieps.filter((iep) => overlaps(iepRange(iep), range)).map(({ id }) => id);
   const timesGiven = ({ id }: Accommodation) =>
     new Set(entries.filter((entry) => entry.accommodationIds.includes(id)).map((entry) => entry.sessionId))
       .size;

@@ -3,6 +3,7 @@ import {
   addMonths,
   dayNumber,
   isWithin,
+  overlaps,
   startOfMonth,
   weekdayOf,
   type CalendarDate,
@@ -29,7 +30,7 @@ export function countSchoolDays({ from, to }: DateRange, breaks: DateRange[]): n
   const last = dayNumber(to);
   let next = dayNumber(from);
   let count = 0;
-  const overlapping = breaks.filter((range) => range.to >= from && range.from <= to);
+  const overlapping = breaks.filter((range) => overlaps(range, { from, to }));
   for (const range of overlapping.sort((a, b) => dayNumber(a.from) - dayNumber(b.from))) {
     count += weekdaysWithin(next, dayNumber(range.from) - 1);
     next = Math.max(next, dayNumber(range.to) + 1);

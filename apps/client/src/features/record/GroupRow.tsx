@@ -45,7 +45,7 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
   const { tap, type } = useEditing<Attendee>({ studentId });
   const [isChoosing, setChoosing] = useState(false);
   const name = useStudentLabel(record.student);
-  const { goals, serviceId } = settingOf(record, attendee, { sessionDate }, useAccount().id);
+  const { goals, service } = settingOf(record, attendee, { sessionDate }, useAccount().id);
   const tally = shownTally(attendee);
   const goal = goals.find(({ id }) => id === tally?.goalId);
   const toggleAbsent = () => tap((now) => ({ missedReason: now.missedReason ? null : 'student_absent' }));
@@ -56,7 +56,7 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
   const isOneLine = tight && (kind === 'frequency' || (kind === 'trials' && !goal?.tracksPrompts));
   const subject = subjectOf(tally, goal);
   const otherGoals = tallies.filter((other) => other !== tally && hasTallyData(other)).length;
-  const service = record.services.find(({ id }) => id === serviceId);
+
   const control = !missedReason && goal && tally.measure && (
     <ScoreControl
       place={{ studentId, tallyKey: tally.key }}

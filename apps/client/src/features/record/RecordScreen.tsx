@@ -37,9 +37,7 @@ function RecordForm({ record }: RecordProps) {
     return <DeadEnd title="Read-only" message="This IEP is archived, so nothing can be recorded on it." />;
   const { tallies, makesUpId, missedReason } = attendee;
   const tally = shownTally(attendee);
-  const { serviceId, usualMinutes } = settingOf(record, attendee, lesson, userId);
-
-  const service = record.services.find(({ id }) => id === serviceId);
+  const { service, usualMinutes } = settingOf(record, attendee, lesson, userId);
 
   return (
     <LessonScreen

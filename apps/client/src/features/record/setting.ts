@@ -6,6 +6,7 @@ import {
   type Attendee,
   type Goal,
   type Lesson,
+  type Service,
   type Setting,
   type StudentRecord,
 } from '@iep/domain';
@@ -22,14 +23,15 @@ export function settingOf(
   attendee: Attendee,
   { sessionDate }: Pick<Lesson, 'sessionDate'>,
   userId: string,
-) {
+): Omit<Setting, 'goals'> & { goals: Goal[]; service: Service | undefined } {
   const serviceId = serviceOf(record, attendee, userId, sessionDate);
   const service = record.services.find(({ id }) => id === serviceId);
   const minutes = (service && termOn(service, sessionDate)?.minutes) ?? 0;
   return {
     goals: goalsFor(record, attendee),
+    service,
     // A draft can outlive a service that was deleted.
     serviceId: service?.id ?? null,
     usualMinutes: minutes <= MOST_MINUTES ? minutes : 0,
-  } satisfies Setting;
+  };
 }

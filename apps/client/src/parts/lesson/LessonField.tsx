@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { describedBy, Field, FieldError, type FieldLabels } from '@/ui/form/Field';
 import { TextBox, type TextBoxProps } from '@/ui/form/TextBox';
 import { TimeBoxes } from '@/ui/form/TimeBoxes';
-import { Text } from '@/ui/Text';
+
 import { useEditing, useProblem } from './editing';
 
 type LessonFieldProps<Name extends string> = FieldLabels &
@@ -12,7 +12,7 @@ type LessonFieldProps<Name extends string> = FieldLabels &
     /** The lesson, attendee or tally at `place`, and its field. */
     part: Record<NoInfer<Name>, string>;
     name: Name;
-    suffix?: string | null;
+
     isTime?: boolean;
     /** Leaves the label to screen readers, in a group's row. */
     bare?: boolean;
@@ -21,7 +21,7 @@ type LessonFieldProps<Name extends string> = FieldLabels &
   };
 
 export function LessonField<Name extends string>(props: LessonFieldProps<Name>) {
-  const { place, part, name, label, hint, optional, suffix, isTime, bare, resets, ...box } = props;
+  const { place, part, name, label, hint, optional, isTime, bare, resets, ...box } = props;
   const { type } = useEditing<object>(place);
   const { error, messageId, focusRef } = useProblem(place, name);
   const Box = isTime ? TimeBoxes : TextBox;
@@ -33,13 +33,7 @@ export function LessonField<Name extends string>(props: LessonFieldProps<Name>) 
       value={part[name]}
       onChangeText={(typed) => type({ ...resets, [name]: typed })}
       invalid={Boolean(error)}
-      after={
-        suffix ? (
-          <Text color="muted" numberOfLines={1} style={{ maxWidth: '60%' }}>
-            {suffix}
-          </Text>
-        ) : null
-      }
+
       {...box}
     />
   );

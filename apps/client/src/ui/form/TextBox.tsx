@@ -1,5 +1,6 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { Text } from '../Text';
 import { space, typeScale, useColors } from '../theme';
 import { useControlStyles } from './Field';
 
@@ -12,6 +13,8 @@ export interface TextBoxProps extends TextInputProps {
   lines?: number;
   before?: ReactNode;
   after?: ReactNode;
+  /** A unit shown inside the box, after the text. */
+  suffix?: string | null;
 }
 
 export function TextBox({
@@ -19,6 +22,7 @@ export function TextBox({
   lines = 1,
   before,
   after,
+  suffix,
   style,
   onFocus,
   onBlur,
@@ -48,6 +52,11 @@ export function TextBox({
         style={[styles.input, lines > 1 && [styles.multiline, { minHeight }], style]}
       />
       {after}
+      {suffix ? (
+        <Text color="muted" numberOfLines={1} style={{ maxWidth: '60%' }}>
+          {suffix}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { Text } from '../Text';
+
 import { describedBy, Field, type FieldLabels } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
 import { TimeBoxes } from './TimeBoxes';
@@ -8,14 +8,12 @@ import { useField, type FieldName } from './useField';
 type TextFieldProps<Values extends FieldValues> = FieldName<Values> &
   FieldLabels &
   Omit<TextBoxProps, 'ref'> & {
-    /** A unit shown inside the box, after the text. */
-    suffix?: string | null;
     /** Takes minutes and seconds. */
     isTime?: boolean;
   };
 
 export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>) {
-  const { control, name, label, hint, optional, suffix, isTime, ...box } = props;
+  const { control, name, label, hint, optional, isTime, ...box } = props;
   const Box = isTime ? TimeBoxes : TextBox;
   const { value, setValue, focusRef, error, messageId } = useField<string, Values>({ control, name });
   return (
@@ -27,13 +25,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
         value={value}
         onChangeText={setValue}
         invalid={Boolean(error)}
-        after={
-          suffix ? (
-            <Text color="muted" numberOfLines={1} style={{ maxWidth: '60%' }}>
-              {suffix}
-            </Text>
-          ) : null
-        }
+
         {...box}
       />
     </Field>
