@@ -33,8 +33,8 @@ function unprivilegedUser() {
   return process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
 }
 
-/** A throw-away cluster on loopback. `url` signs in as its superuser. */
-export async function startCluster(bin: string) {
+/** A throw-away cluster on loopback. `url` signs in as its superuser. `tuning` overrides the tests' settings. */
+export async function startCluster(bin: string, tuning: string[] = []) {
   const folder = await mkdtemp(join(tmpdir(), 'iep-postgres-'));
   const [data, passwordFile, password] = [join(folder, 'data'), join(folder, 'password'), randomUUID()];
   const user = unprivilegedUser();
@@ -46,10 +46,11 @@ export async function startCluster(bin: string) {
 
   const port = await freePort();
   // A zone far from UTC shows up any query that depends on the database's own.
-  const settings = ['max_connections=300', 'unix_socket_directories=', 'timezone=Pacific/Kiritimati'];
+  const zone = 'timezone=Pacific/Kiritimati';
+  const settings = ['max_connections=300', 'unix_socket_directories=', 'fsync=off', zone, ...tuning];
   const postgres = spawn(
     join(bin, 'postgres'),
-    ['-D', data, '-h', '127.0.0.1', '-p', String(port), '-F', ...settings.flatMap((each) => ['-c', each])],
+    ['-D', data, '-h', '127.0.0.1', '-p', String(port), ...settings.flatMap((each) => ['-c', each])],
     { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
   );
   const exited = once(postgres, 'exit');
