@@ -3,6 +3,7 @@ import type { Device } from './device';
 import { isAboutDrafts } from './drafts';
 import { createLinks } from './link/links';
 import { createObservable, type Observable } from './observable';
+import { isAboutScreenLock } from './screen-lock/stored';
 import { createAuth } from './session/auth';
 import { createOwner } from './session/owner';
 import { createSessionStore, type SignIn } from './session/stored';
@@ -45,13 +46,14 @@ export async function openClient(device: Device) {
     else if (open.signIn.id !== signIn.id) {
       workspace.renew(signIn.token);
       void workspace.actions.refresh();
+      await workspace.rereadLock();
     }
     open = { signIn, workspace };
     session.set({ status: 'signed-in', account: signIn.account, workspace });
   }
 
   const stopListening = device.tabs.listen((change) => {
-    if (isAboutDrafts(change)) return;
+    if (isAboutDrafts(change) || isAboutScreenLock(change)) return;
     const takeIn = async () => (sessions.isAbout(change) ? follow() : open?.workspace.takeIn(change));
     // The next refresh makes up for a failure here.
     locked(takeIn).catch(() => undefined);

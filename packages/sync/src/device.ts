@@ -55,12 +55,21 @@ interface HttpReply {
   text(): Promise<string>;
 }
 
+/** A phone's own unlock: face or finger, and the passcode where those fail. */
+interface Passcode {
+  isSet(): Promise<boolean>;
+  ask(prompt: string): Promise<boolean>;
+}
+
 export interface Device {
   app: { platform: AppPlatform; version: string };
   storage: Storage;
   lock: Lock;
   tabs: Tabs;
   parting?: Parting;
+  /** A slow hash, on a device that unlocks with a PIN. */
+  hashPin?: (pin: string, salt: string) => Promise<string>;
+  passcode?: Passcode;
   clock: Clock;
   newId(): string;
   /** `path` starts with /api. */

@@ -18,6 +18,7 @@ import type { Device, StoredChange } from './device';
 import { createDrafts } from './drafts';
 import { createObservable, type Observable } from './observable';
 import { createQueue, type EntryChange } from './queue/queue';
+import { createScreenLock } from './screen-lock/screen-lock';
 import type { Owner } from './session/owner';
 import { STORE_LOCK } from './store/shelf';
 import type { UserStore } from './store/user-store';
@@ -59,6 +60,7 @@ export function createWorkspace(device: Device, owner: Owner) {
     reread: (id) => cache.reread([id]),
   });
   const drafts = createDrafts(store, (studentId) => cache.missing.has(studentId));
+  const screenLock = createScreenLock(device, owner.userId);
   const refresher = createRefresher(store, send, cache, queue, drafts);
   const buildView = createViewer(connection, cache, queue);
 
@@ -98,6 +100,7 @@ export function createWorkspace(device: Device, owner: Owner) {
     billing,
     entitlement: owner.entitlement,
     drafts: drafts.forScreens,
+    screenLock: screenLock.forScreens,
     actions: {
       ...accountActions(owner, { ...connection, send }, sendQueue),
       ...studentActions(online, async () => owner.isFamilyOnly() && showAccount()),
@@ -120,7 +123,7 @@ export function createWorkspace(device: Device, owner: Owner) {
 
     /** The caller holds the store's lock. */
     async load() {
-      await Promise.all([cache.load(), drafts.load()]);
+      await Promise.all([cache.load(), drafts.load(), screenLock.load()]);
       await queue.load();
       publish();
     },
@@ -130,10 +133,12 @@ export function createWorkspace(device: Device, owner: Owner) {
       publish();
     },
     renew: connection.renew,
+    rereadLock: screenLock.load,
     close() {
       isOpen = false;
       connection.close();
       drafts.close();
+      screenLock.close();
       publish();
     },
   };

@@ -11,6 +11,7 @@ import { credentialHeaders } from '../api/connection';
 import { ApiError, hasCode } from '../api/error';
 import { routes, type Call } from '../api/routes';
 import type { Device } from '../device';
+import { forgetScreenLock, unlockBySignIn } from '../screen-lock/stored';
 import { queueVault, STORE_LOCK } from '../store/shelf';
 import { wipe, type SessionStore } from './stored';
 
@@ -48,6 +49,7 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
     const { current, toEnd } = await sessions.read();
     const isSameUser = current?.account.id === account.id;
     if (current && !isSameUser) await wipe(device, current.account.id);
+    await unlockBySignIn(device, account.id);
     const id = device.newId();
     await sessions.write({
       current: {
@@ -92,7 +94,9 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
   async function storeDeletion(userId: string) {
     const { current, toEnd } = await sessions.read();
     try {
-      await wipe(device, userId).finally(() => device.storage.destroy(queueVault(userId)));
+      await wipe(device, userId)
+        .finally(() => device.storage.destroy(queueVault(userId)))
+        .finally(() => forgetScreenLock(device, userId));
     } finally {
       if (current?.account.id === userId) await sessions.signOut(toEnd);
       await follow();

@@ -3,6 +3,7 @@ import { AccountSchema } from '@iep/domain';
 import * as v from 'valibot';
 import type { Device, StoredChange } from '../device';
 import { wipeDrafts } from '../drafts';
+import { wipeWatch } from '../screen-lock/stored';
 import { cacheVault, createShelf, DEVICE_VAULT, type ShelfKind } from '../store/shelf';
 
 const SignIn = v.object({
@@ -59,6 +60,8 @@ export async function wipe(device: Device, userId: string) {
   try {
     await device.storage.destroy(cacheVault(userId));
   } finally {
-    await wipeDrafts(device, userId).finally(() => device.clearSharedFiles());
+    await wipeDrafts(device, userId)
+      .finally(() => wipeWatch(device, userId))
+      .finally(() => device.clearSharedFiles());
   }
 }
