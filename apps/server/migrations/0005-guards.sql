@@ -77,6 +77,8 @@ create trigger guard_entitlement before insert or update on app.services
   for each row when (app.is_request()) execute function private.guard_entitlement();
 create trigger guard_entitlement before insert or update on app.accommodations
   for each row when (app.is_request()) execute function private.guard_entitlement();
+create trigger guard_entitlement before insert on app.receipts
+  for each row when (app.is_request()) execute function private.guard_entitlement();
 
 create function private.guard_iep() returns trigger language plpgsql as $$
 begin

@@ -11,7 +11,7 @@ import { startInbox } from './inbox';
 /** A server inside the test's own process, whose database the test can reach as well. */
 export async function startTestServer(
   env: Record<string, string>,
-  options: Partial<Pick<AppOptions, 'websiteFolder' | 'suggestions'>> = {},
+  options: Partial<Pick<AppOptions, 'websiteFolder' | 'suggestions' | 'timeouts'>> = {},
 ) {
   const inbox = await startInbox();
   const settings = readSettings({ PORT: '0', SMTP_URL: inbox.url, ...env });
@@ -19,7 +19,7 @@ export async function startTestServer(
   const url = `http://127.0.0.1:${port}`;
 
   // Skips the email, which would take longer than most tests do.
-  const { newCode } = await createSignIn(database.owner);
+  const { newCode } = await createSignIn(database.owner, settings.secretKey);
   const signIn = async (email = anEmail()) => redeemCode(url, email, await newCode(email));
 
   /** Plain SQL past the policies, to arrange and inspect rows. */
@@ -32,6 +32,7 @@ export async function startTestServer(
     inbox,
     codeFor: inbox.codeFor,
     visitor: apiClient(url),
+    newCode,
     signIn,
     sql: ownerSql,
 
