@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    // Tests are refused on purpose, and the server logs each refusal.
+    onConsoleLog: (line) => !line.startsWith('{"event":'),
     // Apart, so that Postgres starts only when a test that uses it is run.
     projects: [
       { extends: true, test: { name: 'plain', include: ['packages/*/src/**/*.test.ts', NEED_NO_DATABASE] } },

@@ -1,6 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 import * as v from 'valibot';
+import { accessLogRoutes } from './access-log/routes';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { sessionCookie } from './auth/session-cookie';
@@ -13,12 +14,17 @@ import { entryRoutes } from './entries/routes';
 import { familyRoutes } from './family/routes';
 import { feedbackRoutes } from './feedback/routes';
 import { goalRoutes } from './goals/routes';
+import { bodies } from './http/body';
+import { genuineCheck } from './http/genuine';
 import { openApiRoute } from './http/openapi';
 import { refusal } from './http/refusals';
-import { errorReply } from './http/replies';
+import { errorReply, refusalFor } from './http/replies';
+import { REQUEST_LIMIT, requestRate } from './http/request-rate';
 import { route } from './http/route';
 import { sameSiteOnly } from './http/same-site';
+import { securityEvents } from './http/security-events';
 import { serveRoute } from './http/serve-route';
+import { TIMEOUTS, type Timeouts } from './http/timeouts';
 import { iepRoutes } from './ieps/routes';
 import { importRoutes } from './imports/routes';
 import { linkOwnerRoutes } from './links/owner-routes';
@@ -55,9 +61,16 @@ export interface AppOptions {
   database: Database;
   websiteFolder: string;
   suggestions?: Suggestions;
+  timeouts?: Timeouts;
 }
 
-export async function createApp({ settings, database, websiteFolder, suggestions }: AppOptions) {
+export async function createApp({
+  settings,
+  database,
+  websiteFolder,
+  suggestions,
+  timeouts = TIMEOUTS,
+}: AppOptions) {
   const { owner } = database;
   const cookie = sessionCookie(settings);
   const routes = [
@@ -72,6 +85,7 @@ export async function createApp({ settings, database, websiteFolder, suggestions
     ...serviceRoutes,
     ...entryRoutes,
     correctionsRoute,
+    ...accessLogRoutes,
     ...importRoutes,
     ...plannerRoutes,
     ...reviewRoutes,
@@ -87,12 +101,18 @@ export async function createApp({ settings, database, websiteFolder, suggestions
   ];
 
   const app = new Hono<{ Bindings: HttpBindings }>();
-  app.onError((error) => errorReply(error, 'A request'));
+  const rate = requestRate(settings.requestLimit ?? REQUEST_LIMIT, genuineCheck(owner));
+  const serving = { settings, database, cookie, rate, bodyOf: bodies(timeouts.stall) };
+  app.onError((error, http) => {
+    const refused = refusalFor(error, 'A request');
+    securityEvents(settings, '*').refused(http, refused);
+    return errorReply(refused);
+  });
   app.use(sameSiteOnly(settings));
   for (const each of [...routes, openApiRoute(routes, cookie.name)]) {
-    app.on(each.method, each.path.replace(/\{(\w+)\}/g, ':$1'), serveRoute(each, database, cookie));
+    app.on(each.method, each.path.replace(/\{(\w+)\}/g, ':$1'), serveRoute(each, serving));
   }
-  app.all(unknownRoute.path, serveRoute(unknownRoute, database, cookie));
+  app.all(unknownRoute.path, serveRoute(unknownRoute, serving));
   app.route('/', website(websiteFolder, settings.publicUrl?.protocol === 'https:'));
   return app;
 }

@@ -6,6 +6,7 @@ import { createApp, type AppOptions } from './app';
 import { deleteExpired } from './auth/expiry';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
+import { TIMEOUTS, type Timeouts } from './http/timeouts';
 import { logFailure } from './log';
 import { listenForCommands } from './operator/socket';
 import { urlOf, type Settings } from './settings';
@@ -28,6 +29,14 @@ export interface RunningServer {
   /** Lets requests in progress finish, then closes the database. */
   stop(): Promise<void>;
 }
+
+const httpServer = ({ headers, upload, silence }: Timeouts): Server =>
+  createServer({
+    keepAliveTimeout: KEEP_ALIVE_MS,
+    headersTimeout: headers,
+    requestTimeout: upload,
+    connectionsCheckingInterval: headers / 5,
+  }).setTimeout(silence);
 
 async function listen(server: Server, { host, port }: Settings): Promise<number> {
   try {
@@ -58,7 +67,7 @@ export async function startServer({ prepare, ...options }: ServerOptions): Promi
   try {
     await prepare?.(database);
     const app = await createApp({ ...options, database });
-    const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, getRequestListener(app.fetch));
+    const server = httpServer(options.timeouts ?? TIMEOUTS).on('request', getRequestListener(app.fetch));
     const port = await listen(server, settings);
     const commands = settings.databaseUrl ? null : await listenForCommands(settings.dataDir, database.owner);
     const expiry = setInterval(() => {

@@ -1,5 +1,6 @@
 import { isIP, isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
+import { PROVIDERS, type Provider } from '@iep/domain';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
 import { StartupError } from './startup-error';
@@ -12,6 +13,11 @@ export interface Settings {
   /** Without it, sign-in codes are printed in the terminal, and invites are not emailed. */
   mail?: { url: string; from: string };
   publicUrl?: URL;
+  /** Keys emailed codes and authenticators from outside the database. */
+  secretKey?: string;
+  providers?: Partial<Record<Provider, { id: string; secret: string; issuer: string }>>;
+  /** Requests in five minutes from one sign-in or link. */
+  requestLimit?: number;
 }
 
 const UrlOf = (protocols: string[], example: string) =>
@@ -55,6 +61,9 @@ const Environment = v.object({
   ...Listening.entries,
   ...Store.entries,
   SMTP_URL: v.optional(UrlOf(['smtp:', 'smtps:'], 'smtps://user:password@mail.school.org')),
+  REQUEST_LIMIT: v.optional(
+    v.pipe(v.string(), v.regex(/^[1-9]\d*$/, 'must be a whole number above 0'), v.transform(Number)),
+  ),
   MAIL_FROM: v.optional(v.pipe(v.string(), v.rfcEmail('must be an email address'))),
   PUBLIC_URL: v.optional(
     v.pipe(
@@ -63,6 +72,25 @@ const Environment = v.object({
       v.check((url) => url.href === `${url.origin}/`, 'must have no path, like https://iep.school.org'),
     ),
   ),
+});
+
+const Issuer = (usual: string) =>
+  v.pipe(
+    v.optional(v.string(), usual),
+    v.check((text) => {
+      const url = URL.canParse(text) ? new URL(text) : null;
+      return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url.hostname));
+    }, `must look like ${usual}`),
+  );
+
+const SigningIn = v.object({
+  SECRET_KEY: v.optional(v.pipe(v.string(), v.minLength(32, 'must be at least 32 random characters'))),
+  GOOGLE_CLIENT_ID: v.optional(v.string()),
+  GOOGLE_CLIENT_SECRET: v.optional(v.string()),
+  GOOGLE_ISSUER: Issuer('https://accounts.google.com'),
+  MICROSOFT_CLIENT_ID: v.optional(v.string()),
+  MICROSOFT_CLIENT_SECRET: v.optional(v.string()),
+  MICROSOFT_ISSUER: Issuer('https://login.microsoftonline.com/organizations/v2.0'),
 });
 
 /** Messages name the setting and never repeat its value, which may hold a password. */
@@ -76,8 +104,23 @@ function read<Schema extends v.GenericSchema>(schema: Schema, env: NodeJS.Proces
 export const isLoopback = (host: string): boolean =>
   /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
 
+function readSignInSettings(env: NodeJS.ProcessEnv): Pick<Settings, 'secretKey' | 'providers'> {
+  const given = read(SigningIn, env);
+  const providers: Settings['providers'] = {};
+  for (const provider of PROVIDERS) {
+    const name = provider.toUpperCase() as Uppercase<Provider>;
+    const [id, secret] = [given[`${name}_CLIENT_ID`], given[`${name}_CLIENT_SECRET`]];
+    if (id && secret) providers[provider] = { id, secret, issuer: given[`${name}_ISSUER`] };
+    else if (id ?? secret) throw new StartupError(`Set both ${name}_CLIENT_ID and ${name}_CLIENT_SECRET, or neither.`);
+  }
+  return { secretKey: given.SECRET_KEY, providers };
+}
+
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const { PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, PUBLIC_URL } = read(Environment, env);
+  const { PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, REQUEST_LIMIT, PUBLIC_URL } = read(
+    Environment,
+    env,
+  );
   const hasPublicName = PUBLIC_URL !== undefined && !isLoopback(PUBLIC_URL.hostname);
   if (hasPublicName || !isLoopback(HOST)) {
     const cause = `${hasPublicName ? 'PUBLIC_URL' : 'HOST'} opens the server to other computers`;
@@ -94,11 +137,15 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     databaseUrl: DATABASE_URL,
     mail: SMTP_URL ? { url: SMTP_URL, from } : undefined,
     publicUrl: PUBLIC_URL,
+    ...readSignInSettings(env),
+    requestLimit: REQUEST_LIMIT,
   };
 }
 
+export type StoreSettings = Pick<Settings, 'dataDir' | 'databaseUrl'>;
+
 /** The operator's commands read only where the records are. */
-export function readStoreSettings(env: NodeJS.ProcessEnv): Pick<Settings, 'dataDir' | 'databaseUrl'> {
+export function readStoreSettings(env: NodeJS.ProcessEnv): StoreSettings {
   const { DATA_DIR, DATABASE_URL } = read(Store, env);
   return { dataDir: resolve(DATA_DIR), databaseUrl: DATABASE_URL };
 }

@@ -75,7 +75,10 @@ describeServer('passwords and sessions', (server) => {
     const cookie = headers.get('Set-Cookie') ?? '';
     expect(body.token).toBeUndefined();
     expect(cookie).toMatch(/HttpOnly.*SameSite=Strict/);
-    const browser = apiClient(server.url, { Cookie: cookie.split(';')[0] });
+    const browser = apiClient(server.url, {
+      Cookie: cookie.split(';')[0],
+      [ACCOUNT_HEADER]: body.account.id,
+    });
     expect((await browser.get('/account')).body).toEqual(body.account);
     const signedOut = await browser.post('/auth/sign-out', {});
     expect(signedOut.outcome).toBe('204');

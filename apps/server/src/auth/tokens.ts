@@ -5,15 +5,27 @@ import type { Caller } from '../db/as-user';
 import type { HttpContext } from '../http/route';
 import type { SessionCookie } from './session-cookie';
 
+const BEARER = /^Bearer\b\s*(.*)/i;
+
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
 /** Only this is stored, so a copy of the database signs nobody in. */
 export const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
 
+/** Whoever's token or cookie came with a request. Enough to sign out, and for nothing else. */
 export function callerOf(http: HttpContext, cookie: SessionCookie): Caller | null {
-  const bearer = http.req.header('Authorization')?.match(/^Bearer\b\s*(.*)/i);
+  const bearer = http.req.header('Authorization')?.match(BEARER);
   const token = bearer ? bearer[1] : getCookie(http, cookie.name);
   return token ? { tokenHash: hashOf(token), accountId: http.req.header(ACCOUNT_HEADER) ?? null } : null;
+}
+
+/**
+ * A browser adds its cookie to whatever it is made to ask for, so a cookie counts only beside the account
+ * header. Neither another site nor the address bar can send that.
+ */
+export function appCallerOf(http: HttpContext, cookie: SessionCookie): Caller | null {
+  const caller = callerOf(http, cookie);
+  return caller?.accountId || BEARER.test(http.req.header('Authorization') ?? '') ? caller : null;
 }
 
 /** The hash of the link's secret that a request carries. */

@@ -11,8 +11,16 @@ export const isDuplicateKey = (error: unknown): boolean => codeOf(error) === '23
 
 export const lacksPrivilege = (error: unknown): boolean => codeOf(error) === '42501';
 
-/** Lost connections, timeouts, a full disk, a shutdown, a standby, a deadlock: all worth trying again. */
-export const isTemporary = (error: unknown): boolean =>
-  /^(08|40|53|55|57|58|25006|CONNECT|QUEUE_TIMEOUT|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/.test(
-    codeOf(error),
-  );
+const OUTAGES = [
+  [/^(53100|ENOSPC|EDQUOT)$/, 'database_full'],
+  [/^25006$/, 'database_read_only'],
+  [/^(57014|QUEUE_TIMEOUT)$/, 'database_slow'],
+  // Lost connections, a shutdown, a deadlock, a lack of memory, a failing disk.
+  [
+    /^(08|40|53|55|57|58|25P03|CONNECT|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/,
+    'database_down',
+  ],
+] as const;
+
+/** The reason to give for a failure that is worth trying again, or undefined for any other. */
+export const outageOf = (error: unknown) => OUTAGES.find(([codes]) => codes.test(codeOf(error)))?.[1];

@@ -1,4 +1,4 @@
-import { ErrorReply, LINK_HEADER } from '@iep/domain';
+import { ACCOUNT_HEADER, ErrorReply, LINK_HEADER } from '@iep/domain';
 import { toJsonSchema } from '@valibot/to-json-schema';
 import * as v from 'valibot';
 import manifest from '../../package.json' with { type: 'json' };
@@ -10,9 +10,13 @@ function jsonContent(schema: v.GenericSchema) {
   return { 'application/json': { schema: converted } };
 }
 
-const operationOf = ({ path, summary, query = {}, body, reply, empty, etag }: Route) => ({
+const operationOf = ({ path, summary, query = {}, body, reply, empty, redirect, etag }: Route) => ({
   summary,
-  security: isPublic(path) ? [] : isForLinks(path) ? [{ link: [] }] : [{ bearer: [] }, { cookie: [] }],
+  security: isPublic(path)
+    ? []
+    : isForLinks(path)
+      ? [{ link: [] }]
+      : [{ bearer: [] }, { cookie: [], account: [] }],
   parameters: [
     ...idNamesOf(path).map((name) => ({
       name,
@@ -31,6 +35,7 @@ const operationOf = ({ path, summary, query = {}, body, reply, empty, etag }: Ro
   responses: {
     200: reply && { description: 'Done.', content: jsonContent(reply) },
     204: empty && { description: empty },
+    303: redirect && { description: redirect },
     304: etag && { description: 'The ETag in If-None-Match is current.' },
     default: { $ref: '#/components/responses/refusal' },
   },
@@ -48,6 +53,7 @@ function describe(routes: Route[], cookieName: string) {
       securitySchemes: {
         bearer: { type: 'http', scheme: 'bearer' },
         cookie: { type: 'apiKey', in: 'cookie', name: cookieName },
+        account: { type: 'apiKey', in: 'header', name: ACCOUNT_HEADER },
         link: { type: 'apiKey', in: 'header', name: LINK_HEADER },
       },
     },

@@ -13,11 +13,13 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { field?: string; retryAfterSeconds?: number } = {},
+    readonly details: { reason?: string; field?: string; retryAfterSeconds?: number } = {},
   ) {
     super(message);
   }
 }
+
+const WEAK_PASSWORD = 'This password is too common or too easy to guess. Try a few unrelated words.';
 
 /** The database gives these same reasons, through `app.refuse`. */
 const REASONS = {
@@ -104,22 +106,56 @@ const REASONS = {
     'code',
   ],
   wrong_password: ['wrong_credentials', 'That email and password don’t match.', 'password'],
+  weak_password: ['invalid', WEAK_PASSWORD, 'password'],
+  weak_new_password: ['invalid', WEAK_PASSWORD, 'newPassword'],
+  wrong_authenticator_code: ['wrong_credentials', 'That code is wrong or was already used. Try the next one that your app shows.', 'code'],
+  wrong_recovery_code: ['wrong_credentials', 'That recovery code is wrong or was already used.', 'code'],
+  authenticator_unreadable: ['unavailable', 'The server can’t check authenticator codes. Use a recovery code.'],
+  no_authenticator: ['conflict', 'Set up an authenticator app first.'],
+  no_authenticator_key: ['conflict', 'This setup is no longer open. Close it and start again.'],
+  sign_in_expired: ['wrong_credentials', 'This sign-in has expired. Start again.'],
+  device_signed_out: ['device_signed_out', 'This device was signed out. Sign in to continue.'],
+  no_device: ['not_found', 'That device is no longer signed in.'],
+  provider_off: ['invalid', 'This server does not sign in that way.', 'provider'],
+  provider_down: ['unavailable', 'That sign-in can’t be reached. Try again, or sign in with a code.'],
+  provider_refused: ['wrong_credentials', 'That sign-in was not completed. Try again, or sign in with a code.'],
+  address_not_vouched: ['wrong_credentials', 'That account’s email address could not be confirmed. Sign in with a code instead.'],
+  other_identity: ['wrong_credentials', 'This address already signs in with another account there. Sign in with a code instead.'],
   other_site: ['forbidden', 'This request came from another website.'],
   other_host: ['forbidden', 'This server does not answer to that name. Open localhost, or set PUBLIC_URL.'],
   no_route: ['not_found', 'There is nothing at this address.'],
   mail_down: ['unavailable', 'The email could not be sent. Try again in a few minutes.'],
   suggestions_down: ['unavailable', 'Suggestions unavailable, try later.'],
   database_down: ['unavailable', 'The server can’t reach its database. Try again in a moment.'],
+  database_full: [
+    'unavailable',
+    'The server’s disk is full, so it can’t save anything. Tell whoever runs it.',
+  ],
+  database_read_only: [
+    'unavailable',
+    'The server’s database is read-only for now, so it can’t save anything.',
+  ],
+  database_slow: ['unavailable', 'The server’s database took too long. Try again in a moment.'],
+  busy: ['unavailable', 'The server is busy. Try again in a moment.'],
+  upload_stalled: ['unavailable', 'The upload stopped part way. Check your connection and try again.'],
   internal: ['internal', 'Something went wrong on the server. Try again.'],
 } satisfies Record<string, [code: ErrorCode, message: string, field?: string]>;
 
 type Reason = keyof typeof REASONS;
 
+const SECONDS_TO_WAIT: Partial<Record<Reason, number>> = {
+  database_down: 1,
+  busy: 2,
+  database_slow: 5,
+  database_full: 10,
+  database_read_only: 10,
+};
+
 export const isReason = (text: string | null): text is Reason => text !== null && text in REASONS;
 
 export function refusal(reason: Reason): Refusal {
   const [code, message, field] = REASONS[reason];
-  return new Refusal(code, message, { field });
+  return new Refusal(code, message, { reason, field, retryAfterSeconds: SECONDS_TO_WAIT[reason] });
 }
 
 export const invalid = ({ field, message }: FieldProblem): Refusal =>

@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { constants, gzip } from 'node:zlib';
 import { ERROR_STATUSES, type ErrorReply } from '@iep/domain';
-import { isTemporary, refusalReasonOf } from '../db/errors';
+import { outageOf, refusalReasonOf } from '../db/errors';
 import { logFailure } from '../log';
 import { isReason, Refusal, refusal } from './refusals';
 
@@ -12,14 +12,15 @@ const API_HEADERS = {
   'Cache-Control': 'no-store',
   'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
   'Cross-Origin-Resource-Policy': 'same-origin',
+  'Referrer-Policy': 'no-referrer',
   'X-Content-Type-Options': 'nosniff',
 };
-const JSON_HEADERS = { ...API_HEADERS, 'Content-Type': 'application/json' };
+const JSON_HEADERS = { ...API_HEADERS, 'Content-Type': 'application/json; charset=utf-8' };
 
 const WORTH_COMPRESSING = 8192;
 const compress = promisify(gzip);
 
-export const emptyReply = (status: 204 | 304, headers: ReplyHeaders): Response =>
+export const emptyReply = (status: 204 | 303 | 304, headers: ReplyHeaders): Response =>
   new Response(null, { status, headers: { ...API_HEADERS, ...headers } });
 
 export async function jsonReply(json: string, headers: ReplyHeaders, acceptEncoding = ''): Promise<Response> {
@@ -31,16 +32,15 @@ export async function jsonReply(json: string, headers: ReplyHeaders, acceptEncod
   });
 }
 
-function refusalFor(error: unknown, during: string): Refusal {
+export function refusalFor(error: unknown, during: string): Refusal {
   if (error instanceof Refusal) return error;
   const reason = refusalReasonOf(error);
   if (isReason(reason)) return refusal(reason);
   logFailure(during, error);
-  return refusal(isTemporary(error) ? 'database_down' : 'internal');
+  return refusal(outageOf(error) ?? 'internal');
 }
 
-export function errorReply(error: unknown, during: string): Response {
-  const { code, message, details } = refusalFor(error, during);
+export function errorReply({ code, message, details }: Refusal): Response {
   const body: ErrorReply = { error: { code, message, field: details.field } };
   return new Response(JSON.stringify(body), {
     status: ERROR_STATUSES[code],

@@ -34,6 +34,8 @@ export interface Route<Path extends string = string, Body = unknown> {
   reply?: v.GenericSchema;
   /** When the answer is 204, which `handle` asks for by returning null. */
   empty?: string;
+  /** When the answer is 303, which `handle` asks for by setting Location and returning null. */
+  redirect?: string;
   /** Whether the reply carries an ETag and honors If-None-Match. */
   etag?: true;
   handle(request: Request<Path, Body>): unknown;

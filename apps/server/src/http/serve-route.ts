@@ -3,13 +3,17 @@ import { Id } from '@iep/domain';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { SessionCookie } from '../auth/session-cookie';
-import { callerOf, linkOf } from '../auth/tokens';
-import { asLink, asUser, type Work } from '../db/as-user';
+import { appCallerOf, linkOf } from '../auth/tokens';
+import { asLink, asUser, type Caller, type Work } from '../db/as-user';
 import type { Database } from '../db/database';
-import { readBody } from './body';
+import type { Settings } from '../settings';
+import { MEGABYTE, SMALL_BODY, type Bodies } from './body';
+import { clientOf } from './client-address';
 import { refusal } from './refusals';
-import { emptyReply, errorReply, jsonReply, type ReplyHeaders } from './replies';
+import { emptyReply, errorReply, jsonReply, refusalFor, type ReplyHeaders } from './replies';
+import type { RequestRate } from './request-rate';
 import { idNamesOf, isForLinks, isPublic, type HttpContext, type Route } from './route';
+import { securityEvents } from './security-events';
 
 function readId(text: string | undefined): string {
   const id = v.safeParse(Id, text);
@@ -18,7 +22,7 @@ function readId(text: string | undefined): string {
 }
 
 function send(route: Route, http: HttpContext, result: unknown, headers: ReplyHeaders) {
-  if (result === null || !route.reply) return emptyReply(204, headers);
+  if (result === null || !route.reply) return emptyReply(route.redirect ? 303 : 204, headers);
   // Parsing drops whatever the schema does not name.
   const json = JSON.stringify(v.parse(route.reply, result));
   if (route.etag) {
@@ -28,15 +32,36 @@ function send(route: Route, http: HttpContext, result: unknown, headers: ReplyHe
   return jsonReply(json, headers, http.req.header('Accept-Encoding'));
 }
 
-export function serveRoute(route: Route, database: Database, cookie: SessionCookie) {
+/** What all the routes of one server share. */
+interface Serving {
+  settings: Settings;
+  database: Database;
+  cookie: SessionCookie;
+  rate: RequestRate;
+  bodyOf: Bodies;
+}
+
+export function serveRoute(route: Route, { settings, database, cookie, rate, bodyOf }: Serving) {
   const idNames = idNamesOf(route.path);
   const name = `${route.method.toUpperCase()} ${route.path}`;
   const takesLink = isForLinks(route.path);
 
-  async function answer(http: HttpContext): Promise<Response> {
-    const [caller, link] = takesLink ? [null, linkOf(http)] : [callerOf(http, cookie), null];
+  const unknownCaller = () => refusal(takesLink ? 'link_ended' : 'signed_out');
+  const isSignIn = route.path.startsWith('/api/auth/');
+  const events = securityEvents(settings, route.path);
+  // The usual limit is several times the largest goal that the schemas allow.
+  const bytes = isPublic(route.path) ? SMALL_BODY : (route.largeBody?.megabytes ?? 1) * MEGABYTE;
+
+  async function answer(http: HttpContext, caller: Caller | null, link: string | null): Promise<Response> {
     let needsCheck = !isPublic(http.req.path);
-    if (needsCheck && !caller && !link) throw refusal(takesLink ? 'link_ended' : 'signed_out');
+    const credential = needsCheck ? (caller?.tokenHash ?? link) : null;
+    if (credential) await rate.admit(credential, () => clientOf(http, settings));
+    else if (needsCheck) throw unknownCaller();
+    else rate.admitVisitor(name, clientOf(http, settings));
+    const admit = async () => {
+      if (credential && !(await rate.verify(credential))) throw unknownCaller();
+    };
+    const reader = route.body && bodyOf(http.req);
     const principals = {
       async asUser<Result>(work: Work<Result>) {
         needsCheck = false;
@@ -52,11 +77,14 @@ export function serveRoute(route: Route, database: Database, cookie: SessionCook
     try {
       const ids = Object.fromEntries(idNames.map((idName) => [idName, readId(http.req.param(idName))]));
       await route.largeBody?.admit({ ids, ...principals });
-      const body = route.body && (await readBody(http.req, route.body, route.largeBody?.megabytes));
+      const body = route.body && (await reader?.read(route.body, { bytes, admit }));
       const replyHeaders = {};
       const result = await route.handle({ http, ids, body, replyHeaders, ...principals });
+      if (credential && !needsCheck) rate.prove(credential);
+      if (isSignIn) events.answered(http, result);
       return await send(route, http, result, replyHeaders);
     } finally {
+      reader?.release();
       // The check of credentials rides with the route's own query. A request that ended before making one, as bad
       // input does, is checked here, so that a signed-out caller learns nothing else.
       if (needsCheck && takesLink) await principals.asLink(sql`select app.link_source()`);
@@ -64,5 +92,12 @@ export function serveRoute(route: Route, database: Database, cookie: SessionCook
     }
   }
 
-  return (http: HttpContext) => answer(http).catch((error) => errorReply(error, name));
+  return (http: HttpContext) => {
+    const [caller, link] = takesLink ? [null, linkOf(http)] : [appCallerOf(http, cookie), null];
+    return answer(http, caller, link).catch((error) => {
+      const refused = refusalFor(error, name);
+      events.refused(http, refused, caller?.tokenHash ?? link ?? undefined);
+      return errorReply(refused);
+    });
+  };
 }

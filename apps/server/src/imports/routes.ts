@@ -1,4 +1,5 @@
 import {
+  IMPORT_MEGABYTES,
   ImportedReply,
   ImportRequest,
   ImportsReply,
@@ -9,9 +10,6 @@ import {
 import { sql } from 'kysely';
 import { route } from '../http/route';
 import { saveImport } from './save-import';
-
-/** Room for the most entries that a student can be given at once, or the largest records package. */
-const IMPORT_MEGABYTES = 256;
 
 type Undone = Omit<UndoneReply, 'id' | 'name'> & Pick<Student, 'firstName' | 'lastInitial'>;
 

@@ -24,6 +24,8 @@ import { VoidInput } from './team';
 
 /** For one student in one import. */
 export const MOST_IMPORTED_ENTRIES = 200_000;
+/** As JSON. Thirteen years of daily scores on five goals, with a report each quarter, fit. */
+export const IMPORT_MEGABYTES = 16;
 
 const List = <Item extends v.GenericSchema>(item: Item, most: number, things: string) =>
   v.optional(
