@@ -33,6 +33,13 @@ create table private.sessions (
   expires_at timestamptz not null,
   ip_address text,
   user_agent text,
+  -- 'ended' by a change of factor, or 'revoked', which also tells the device to remove what it holds.
+  state text not null default 'live' check (state in ('live', 'ended', 'revoked')),
+  by_provider boolean not null default false,
+  device_name text not null default 'Unknown device',
+  device_kind text not null default 'computer',
+  -- The encrypted key of an authenticator that this session is setting up.
+  new_authenticator text,
   created_at timestamptz not null default now(),
   updated_at timestamptz not null default now()
 );
@@ -93,23 +100,40 @@ return nullif(current_setting('app.user_id', true), '')::uuid;
 create function app.is_request() returns boolean language sql stable
 return current_user = :'app_role';
 
+-- However much it is used, a session lasts 90 days at most.
+create function private.has_access(s private.sessions) returns boolean language sql stable
+return s.state = 'live' and s.expires_at > now() and s.created_at > now() - interval '90 days';
+
 -- Checks the session, then gives up all privileges for the rest of the transaction.
 create function private.begin_request(token_hash text, meant_for text) returns void language plpgsql as $$
 declare
   found_session record;
 begin
-  select id, user_id, updated_at into found_session
-  from private.sessions where token = token_hash and expires_at > now();
+  select id, user_id, updated_at, state, private.has_access(s) into found_session
+  from private.sessions s where token = token_hash;
   if not found or found_session.user_id::text <> meant_for then
     perform app.refuse('signed_out');
+  elsif not found_session.has_access then
+    perform app.refuse(case found_session.state when 'revoked' then 'device_signed_out' else 'signed_out' end);
   end if;
-  -- A session keeps its length but slides, at most once a day so that polls write nothing.
-  if found_session.updated_at < now() - interval '1 day' then
+  -- A session keeps its length but slides, seldom, so that polls write nothing.
+  if found_session.updated_at < now() - interval '8 hours' then
     update private.sessions set expires_at = now() + (expires_at - updated_at), updated_at = now()
     where id = found_session.id;
   end if;
   perform set_config('app.user_id', found_session.user_id::text, true),
     set_config('app.session_id', found_session.id::text, true), set_config('role', :'app_role', true);
+end $$;
+
+-- A provider may let someone in without asking for anything, so its sign-ins are never fresh.
+create function app.require_fresh_sign_in() returns void language plpgsql security definer set search_path = '' as $$
+begin
+  if not exists (
+    select from private.sessions
+    where id = current_setting('app.session_id')::uuid and created_at > now() - interval '10 minutes' and not by_provider
+  ) then
+    perform app.refuse('stale_sign_in');
+  end if;
 end $$;
 
 -- A time as JavaScript writes it.
@@ -122,5 +146,6 @@ begin atomic
   update private.users set name = display_name, updated_at = now() where id = app.user_id();
 end;
 
-grant execute on function app.refuse, app.user_id, app.is_request, app.instant, app.set_display_name
+grant execute on function app.refuse, app.user_id, app.is_request, app.instant, app.set_display_name,
+  app.require_fresh_sign_in
 to :"app_role";

@@ -93,12 +93,7 @@ declare
   me uuid := app.user_id();
   address text;
 begin
-  if not exists (
-    select from private.sessions
-    where id = current_setting('app.session_id')::uuid and created_at > now() - interval '10 minutes'
-  ) then
-    perform app.refuse('stale_sign_in');
-  end if;
+  perform app.require_fresh_sign_in();
   -- Once these are held, no student can become or stop being this user's.
   select email into address from private.users where id = me for update;
   perform private.lock_records(array(

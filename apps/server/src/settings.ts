@@ -111,7 +111,8 @@ function readSignInSettings(env: NodeJS.ProcessEnv): Pick<Settings, 'secretKey' 
     const name = provider.toUpperCase() as Uppercase<Provider>;
     const [id, secret] = [given[`${name}_CLIENT_ID`], given[`${name}_CLIENT_SECRET`]];
     if (id && secret) providers[provider] = { id, secret, issuer: given[`${name}_ISSUER`] };
-    else if (id ?? secret) throw new StartupError(`Set both ${name}_CLIENT_ID and ${name}_CLIENT_SECRET, or neither.`);
+    else if (id ?? secret)
+      throw new StartupError(`Set both ${name}_CLIENT_ID and ${name}_CLIENT_SECRET, or neither.`);
   }
   return { secretKey: given.SECRET_KEY, providers };
 }

@@ -27,7 +27,7 @@ export async function openClient(device: Device) {
   let isClosed = false;
   const updates = createUpdates(device);
   const links = createLinks(device);
-  const { finishSignOuts, forgetUser, ...auth } = createAuth(device, sessions, follow);
+  const { finishSignOuts, forgetUser, revoke, ...auth } = createAuth(device, sessions, follow);
 
   /** Shows the stored session, whichever tab stored it. The caller holds the store's lock. */
   async function follow() {
@@ -41,7 +41,7 @@ export async function openClient(device: Device) {
     if (!signIn || signIn === open?.signIn) return;
     const workspace =
       open?.workspace ??
-      createWorkspace(device, createOwner(device, sessions, signIn, { follow, forgetUser }));
+      createWorkspace(device, createOwner(device, sessions, signIn, { follow, forgetUser, revoke }));
     if (!open) await workspace.load();
     else if (open.signIn.id !== signIn.id) {
       workspace.renew(signIn.token);

@@ -1,4 +1,6 @@
 import { ACCOUNT_HEADER, type EntryInput } from '@iep/domain';
+import { accessLogActions } from './access-log/actions';
+import { createDeviceEvents } from './access-log/device-events';
 import { accountActions } from './actions/account';
 import { createBilling } from './actions/billing';
 import { importActions } from './actions/imports';
@@ -48,12 +50,14 @@ export function createWorkspace(device: Device, owner: Owner) {
   };
   const connection = createConnection(device, { [ACCOUNT_HEADER]: owner.userId }, owner.token, publish);
   const send: Send = (call) =>
-    connection.send(call).catch(async (error: unknown) => {
-      // The screens then offer the paywall, and not the same change again.
-      if (hasCode(error, 'lapsed'))
-        await owner.updateAccount(() => connection.send(routes.account()), 'poll').catch(ignore);
-      throw error;
-    });
+    owner
+      .whileAllowed(() => connection.send(call))
+      .catch(async (error: unknown) => {
+        // The screens then offer the paywall, and not the same change again.
+        if (hasCode(error, 'lapsed'))
+          await owner.updateAccount(() => connection.send(routes.account()), 'poll').catch(ignore);
+        throw error;
+      });
   const cache = createCache(store);
   const queue = createQueue(store, {
     get: (id) => cache.copies.get(id)?.record,
@@ -75,6 +79,8 @@ export function createWorkspace(device: Device, owner: Owner) {
   const online = createOnline(send, cache, refresher, queue, sendQueue);
   const billing = createBilling(device, owner, send, queue, sendSoon);
 
+  const events = createDeviceEvents(device, owner.userId, send, () => isOpen);
+
   const showAccount = () => billing.checkEntitlements().catch(ignore);
 
   const refresh = coalesce(async () => {
@@ -85,6 +91,7 @@ export function createWorkspace(device: Device, owner: Owner) {
       await sendQueue().catch((error: unknown) => {
         if (hasCode(error, 'unreachable', 'signed_out')) throw error;
       });
+      void events.sendAll();
       await refresher.refreshCaseload();
       refreshFailed = false;
       await showAccount();
@@ -102,7 +109,8 @@ export function createWorkspace(device: Device, owner: Owner) {
     drafts: drafts.forScreens,
     screenLock: screenLock.forScreens,
     actions: {
-      ...accountActions(owner, { ...connection, send }, sendQueue),
+      ...accountActions(owner, { ...connection, send }, () => sendQueue().finally(events.sendAll)),
+      ...accessLogActions(events, send),
       ...studentActions(online, async () => owner.isFamilyOnly() && showAccount()),
       ...teamActions(online, owner.userId, showAccount),
       ...reportActions(online, send),

@@ -2,19 +2,19 @@ import { CODE_LENGTH, TRIAL_DAYS } from '@iep/domain';
 import { betterAuth } from 'better-auth';
 import { emailOTP } from 'better-auth/plugins/email-otp';
 import type { Queries } from '../db/database';
+import type { Keys } from './keys';
 
 export const CODE_MINUTES = 10;
 const CODE_ATTEMPTS = 5;
-const IDLE_SESSION_DAYS = 30;
+
 const DAY_SECONDS = 86_400;
 
 export const trialEndFromNow = (): Date => new Date(Date.now() + TRIAL_DAYS * DAY_SECONDS * 1000);
 
 /** Used as a library only. Its HTTP handler is never mounted, so none of its other routes exist. */
-export async function createBetterAuth(owner: Queries) {
-  const store = await owner.selectFrom('private.store').select('signingSecret').executeTakeFirstOrThrow();
+export function createBetterAuth(owner: Queries, keys: Keys) {
   return betterAuth({
-    secret: store.signingSecret,
+    secret: keys.signingSecret,
     baseURL: 'http://localhost',
     telemetry: { enabled: false },
     logger: { disabled: true },
@@ -24,7 +24,7 @@ export async function createBetterAuth(owner: Queries) {
       modelName: 'users',
       additionalFields: { trialEndsAt: { type: 'date', input: false, defaultValue: trialEndFromNow } },
     },
-    session: { modelName: 'sessions', expiresIn: IDLE_SESSION_DAYS * DAY_SECONDS },
+    session: { modelName: 'sessions' },
     account: { modelName: 'credentials' },
     verification: { modelName: 'codes' },
     plugins: [
@@ -32,7 +32,8 @@ export async function createBetterAuth(owner: Queries) {
         otpLength: CODE_LENGTH,
         expiresIn: CODE_MINUTES * 60,
         allowedAttempts: CODE_ATTEMPTS,
-        storeOTP: 'hashed',
+        // Keyed, since a plain hash of six digits is reversed by trying them all.
+        storeOTP: { hash: async (code) => keys.digest('codes', code) },
         // The plugin would hide a failure to send, so our route sends the code that it makes.
         sendVerificationOTP: () => Promise.reject(new Error('Codes are sent by the route.')),
       }),

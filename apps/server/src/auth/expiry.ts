@@ -4,6 +4,7 @@ import type { Queries } from '../db/database';
 export async function deleteExpired(owner: Queries): Promise<void> {
   const now = new Date();
   await owner.deleteFrom('private.sessions').where('expiresAt', '<', now).execute();
+  await owner.deleteFrom('private.challenges').where('expiresAt', '<', now).execute();
   await owner.deleteFrom('private.codes').where('expiresAt', '<', now).execute();
   await owner.deleteFrom('private.rateLimits').where('resetsAt', '<', now).execute();
 }

@@ -9,6 +9,8 @@ const DAY = 24 * 60;
 const LIMITS = {
   codesSent: { most: 10, minutes: 60 },
   codeGuesses: { most: 15, minutes: 60 },
+  authenticatorGuesses: { most: 10, minutes: 60 },
+  authenticatorSetup: { most: 10, minutes: 15 },
   passwordGuesses: { most: 10, minutes: 15 },
   client: { most: 2000, minutes: 15 },
   inviteGuesses: { most: 10, minutes: 60 },

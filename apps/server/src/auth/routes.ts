@@ -3,25 +3,27 @@ import {
   CodeRequest,
   CodeSignIn,
   Fields,
+  PasswordChange,
   PasswordReset,
   PasswordSignIn,
-  SESSION_KIND_HEADER,
-  SignInReply,
+  SecondStep,
 } from '@iep/domain';
-import type * as v from 'valibot';
-import { ACCOUNT } from '../account/routes';
-import { asUser } from '../db/as-user';
+import { authenticatorRoutes } from '../account/authenticator-routes';
+import { deviceRoutes } from '../account/device-routes';
 import type { Database } from '../db/database';
-import { clientOf } from '../http/client-address';
 import { refusal } from '../http/refusals';
 import { route, type HttpContext, type Route } from '../http/route';
 import { logFailure } from '../log';
 import type { Settings } from '../settings';
+import { admitWithSecondStep, type Proof } from './admission';
 import { codeDelivery } from './code-delivery';
-import { forgive, spend, type Limit } from './rate-limits';
+import { createDoor } from './door';
+import { providerRoutes } from './provider-routes';
+import { forgive, type Limit } from './rate-limits';
 import type { SessionCookie } from './session-cookie';
+import { signOut } from './sessions';
 import { createSignIn } from './sign-in';
-import { callerOf, hashOf } from './tokens';
+import { callerOf } from './tokens';
 
 export async function authRoutes(
   settings: Settings,
@@ -29,33 +31,18 @@ export async function authRoutes(
   cookie: SessionCookie,
 ): Promise<Route[]> {
   const { owner } = database;
-  const signIn = await createSignIn(owner);
+  const signIn = await createSignIn(owner, settings.secretKey);
   const delivery = codeDelivery(settings);
+  const door = createDoor(settings, database, cookie);
 
-  async function admit(http: HttpContext, limit: Limit, email: string): Promise<void> {
-    await spend(owner, 'client', clientOf(http, settings));
-    await spend(owner, limit, email);
-  }
-
-  const signInRoute = <Body extends CodeRequest>(
-    declaration: { path: string; summary: string; body: v.GenericSchema<unknown, Body> },
-    limit: Limit,
-    prove: (body: Body) => Promise<string>,
-  ) =>
-    route({
-      ...declaration,
-      method: 'post',
-      reply: SignInReply,
-      async handle({ http, body, replyHeaders }) {
-        await admit(http, limit, body.email);
-        const token = await prove(body);
-        await forgive(owner, [limit, 'codesSent', 'passwordGuesses'], body.email);
-        const account = await asUser(database, { tokenHash: hashOf(token), accountId: null }, ACCOUNT);
-        if (http.req.header(SESSION_KIND_HEADER) === 'token') return { account, token };
-        replyHeaders['Set-Cookie'] = cookie.holding(token);
-        return { account };
-      },
-    });
+  const firstStep =
+    <Body extends CodeRequest>(limit: Limit, prove: (body: Body) => Promise<Proof>) =>
+    async ({ http, body }: { http: HttpContext; body: Body }) => {
+      await door.countFor(http, limit, body.email);
+      const admission = await door.admit(http, await prove(body));
+      await forgive(owner, [limit, 'codesSent', 'passwordGuesses'], body.email);
+      return admission;
+    };
 
   return [
     route({
@@ -65,7 +52,7 @@ export async function authRoutes(
       body: CodeRequest,
       reply: CodeReply,
       async handle({ http, body: { email } }) {
-        await admit(http, 'codesSent', email);
+        await door.countFor(http, 'codesSent', email);
         const code = await signIn.newCode(email);
         try {
           await delivery.send(email, code);
@@ -77,21 +64,34 @@ export async function authRoutes(
         return { delivery: delivery.kind };
       },
     }),
-    signInRoute(
+    door.route(
       { path: '/api/auth/sign-in/code', summary: 'Sign in with a code', body: CodeSignIn },
-      'codeGuesses',
-      signIn.withCode,
+      firstStep('codeGuesses', signIn.withCode),
     ),
-    signInRoute(
+    door.route(
       { path: '/api/auth/sign-in/password', summary: 'Sign in with a password', body: PasswordSignIn },
-      'passwordGuesses',
-      signIn.withPassword,
+      firstStep('passwordGuesses', signIn.withPassword),
     ),
-    signInRoute(
+    door.route(
       { path: '/api/auth/password', summary: 'Set a password with a code, and sign in', body: PasswordReset },
-      'codeGuesses',
-      signIn.withNewPassword,
+      firstStep('codeGuesses', signIn.withReset),
     ),
+    door.route(
+      { path: '/api/auth/password/change', summary: 'Change a password, and sign in', body: PasswordChange },
+      firstStep('passwordGuesses', signIn.withChange),
+    ),
+    door.route(
+      {
+        path: '/api/auth/sign-in/authenticator',
+        summary: 'Finish a sign-in with an authenticator’s code or a recovery code',
+        body: SecondStep,
+      },
+      async ({ http, body }) => {
+        await door.count(http);
+        return admitWithSecondStep(owner, signIn.keys, body, door.arrivalOf(http));
+      },
+    ),
+    ...providerRoutes(settings, signIn, door),
     route({
       method: 'post',
       path: '/api/auth/sign-out',
@@ -100,10 +100,12 @@ export async function authRoutes(
       empty: 'Signed out.',
       async handle({ http, replyHeaders }) {
         const caller = callerOf(http, cookie);
-        if (caller) await signIn.signOut(caller);
+        if (caller) await signOut(owner, caller);
         replyHeaders['Set-Cookie'] = cookie.cleared;
         return null;
       },
     }),
+    ...authenticatorRoutes(owner, signIn.keys),
+    ...deviceRoutes(owner),
   ];
 }

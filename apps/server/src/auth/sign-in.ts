@@ -1,72 +1,77 @@
-import type { CodeSignIn, PasswordReset, PasswordSignIn } from '@iep/domain';
+import type { CodeSignIn, PasswordChange, PasswordReset, PasswordSignIn } from '@iep/domain';
 import { isAPIError } from 'better-auth/api';
-import type { Caller } from '../db/as-user';
+import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';
-import { createBetterAuth } from './better-auth';
-import { hashOf, newToken } from './tokens';
+import type { Proof } from './admission';
+import { createBetterAuth, trialEndFromNow } from './better-auth';
+import { passwordHashOf, storePassword, userWithIdentity } from './credentials';
+import { loadKeys } from './keys';
+import type { Identified } from './providers';
+import { isWeak } from './weak-passwords';
 
-/** The ways to prove who you are. Each returns the new session's token. */
-export async function createSignIn(owner: Queries) {
-  const auth = await createBetterAuth(owner);
-  const { internalAdapter: accounts, password: passwords } = await auth.$context;
+export type SignIn = Awaited<ReturnType<typeof createSignIn>>;
 
-  /** Swaps the token that better-auth stores in the clear for the hash of a new one. */
-  async function issueToken(session: { token: string }): Promise<string> {
-    const token = newToken();
-    await accounts.updateSession(session.token, { token: hashOf(token) });
-    return token;
+/** The ways to prove who you are. None makes a session: its proof goes to `admit`. */
+export async function createSignIn(owner: Queries, secretKey?: string) {
+  const keys = await loadKeys(owner, secretKey);
+  const auth = createBetterAuth(owner, keys);
+  const { internalAdapter: accounts } = await auth.$context;
+
+  async function withCode({ email, code }: CodeSignIn): Promise<Proof> {
+    const { user, token } = await auth.api
+      .signInEmailOTP({ body: { email, otp: code } })
+      .catch((error: unknown) => {
+        throw isAPIError(error) && error.statusCode < 500 ? refusal('wrong_code') : error;
+      });
+    // The library's own session never works, since requests are matched by hash.
+    await owner.deleteFrom('private.sessions').where('token', '=', token).execute();
+    return { userId: user.id };
   }
 
-  async function redeem({ email, code }: CodeSignIn) {
-    try {
-      return await auth.api.signInEmailOTP({ body: { email, otp: code } });
-    } catch (error) {
-      throw isAPIError(error) && error.statusCode < 500 ? refusal('wrong_code') : error;
-    }
+  // Not better-auth's own endpoint, which turns away some valid addresses that codes work for.
+  async function withPassword({ email, password }: PasswordSignIn): Promise<Proof> {
+    const user = (await accounts.findUserByEmail(email))?.user;
+    const hash = user?.emailVerified && (await passwordHashOf(owner, user.id));
+    // As slow as a real check, so that the time taken does not reveal who has an account.
+    if (!hash) await hashPassword(password);
+    if (!hash || !(await verifyPassword({ hash, password }))) throw refusal('wrong_password');
+    return { userId: user.id, checkedPassword: hash };
   }
-
-  async function setPassword(userId: string, password: string): Promise<void> {
-    const hash = await passwords.hash(password);
-    if (await accounts.findCredentialAccount(userId)) await accounts.updatePassword(userId, hash);
-    else
-      await accounts.createAccount({ userId, accountId: userId, providerId: 'credential', password: hash });
-  }
-
-  const passwordHashOf = async (userId: string) => (await accounts.findCredentialAccount(userId))?.password;
 
   return {
-    setPassword,
+    keys,
+    withCode,
+    withPassword,
+
+    setPassword: async (userId: string, password: string) =>
+      storePassword(owner, userId, await hashPassword(password)),
 
     newCode: (email: string) => auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } }),
 
-    withCode: async (input: CodeSignIn) => issueToken(await redeem(input)),
-
-    // Not better-auth's own endpoint, which turns away some valid addresses that codes work for.
-    async withPassword({ email, password }: PasswordSignIn) {
-      const user = (await accounts.findUserByEmail(email))?.user;
-      const hash = user?.emailVerified && (await passwordHashOf(user.id));
-      // As slow as a real check, so that the time taken does not reveal who has an account.
-      if (!hash) await passwords.hash(password);
-      if (!hash || !(await passwords.verify({ hash, password }))) throw refusal('wrong_password');
-      const session = await accounts.createSession(user.id);
-      // A reset during the check has already ended the other sessions, and must end this one too.
-      if ((await passwordHashOf(user.id)) !== hash) throw refusal('wrong_password');
-      return issueToken(session);
+    async withReset(input: PasswordReset): Promise<Proof> {
+      // First, so that a weak password does not use up the code.
+      if (await isWeak(input.password, input.email)) throw refusal('weak_password');
+      return { ...(await withCode(input)), newPassword: await hashPassword(input.password) };
     },
 
-    async withNewPassword(input: PasswordReset) {
-      const { user } = await redeem(input);
-      await setPassword(user.id, input.password);
-      await accounts.deleteUserSessions(user.id);
-      return issueToken(await accounts.createSession(user.id));
+    async withChange(input: PasswordChange): Promise<Proof> {
+      const proof = await withPassword(input);
+      if (await isWeak(input.newPassword, input.email)) throw refusal('weak_new_password');
+      return { ...proof, newPassword: await hashPassword(input.newPassword) };
     },
 
-    async signOut({ tokenHash, accountId }: Caller) {
-      const found = await accounts.findSession(tokenHash);
-      // A tab left open by the last person must not sign out the one who came after.
-      if (found && accountId !== null && accountId !== found.user.id) throw refusal('signed_out');
-      await accounts.deleteSession(tokenHash);
+    async withIdentity({ identity, email }: Identified): Promise<Proof> {
+      const known = await userWithIdentity(owner, identity);
+      if (known) return { userId: known, identity };
+      if (!email) throw refusal('address_not_vouched');
+      const { id } = await owner
+        .insertInto('private.users')
+        .values({ email, emailVerified: true, name: '', trialEndsAt: trialEndFromNow() })
+        .onConflict((held) => held.column('email').doUpdateSet({ email }))
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      return { userId: id, identity };
     },
   };
 }

@@ -1,9 +1,12 @@
 import { Command } from 'commander';
 import { appVersionCommand } from './app-version';
+import { backupCommand } from './backup';
 import { feedbackCommand } from './feedback';
 import { grantCommand } from './grant';
 import { reportCommand } from './report';
+import { restoreCommand } from './restore';
 import { serveCommand } from './serve';
+import { removeAuthenticatorCommand, signOutCommand } from './sign-in';
 
 /** These mean a fault in the program, where the stack is what its maintainer needs. */
 const FAULTS = [TypeError, ReferenceError, RangeError, SyntaxError];
@@ -12,7 +15,11 @@ const program = new Command('iep-tracker')
   .description('Record progress on IEP goals and service minutes, and turn them into reports for parents.')
   .addCommand(serveCommand, { isDefault: true })
   .addCommand(reportCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(grantCommand)
+  .addCommand(signOutCommand)
+  .addCommand(removeAuthenticatorCommand)
   .addCommand(appVersionCommand)
   .addCommand(feedbackCommand);
 

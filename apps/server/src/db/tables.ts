@@ -31,13 +31,27 @@ type MaybeTimestamp = ColumnType<Date | null, Written | null | undefined, Writte
 export interface Tables {
   'private.store': { signingSecret: string };
   'private.users': {
-    id: string;
+    id: Generated<string>;
     email: string;
     emailVerified: boolean;
     name: string;
     trialEndsAt: Timestamp;
   };
-  'private.sessions': { userId: string; token: string; expiresAt: Timestamp };
+  'private.sessions': {
+    id: Generated<string>;
+    userId: string;
+    token: string;
+    expiresAt: Timestamp;
+    state: Generated<'live' | 'ended' | 'revoked'>;
+    byProvider: Generated<boolean>;
+    deviceName: Generated<string>;
+    deviceKind: Generated<string>;
+    newAuthenticator: string | null;
+  };
+  'private.credentials': { userId: string; providerId: string; accountId: string; password: string | null };
+  'private.authenticators': { userId: string; secret: string; lastStep: number };
+  'private.recoveryCodes': { userId: string; digest: string };
+  'private.challenges': { digest: string; userId: string; proof: string; expiresAt: Timestamp };
   'private.codes': { expiresAt: Timestamp };
   'private.rateLimits': { key: string; used: number; resetsAt: Timestamp };
   'private.grants': { grantee: string; endsAt: Timestamp };

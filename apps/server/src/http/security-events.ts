@@ -9,6 +9,7 @@ import { idNamesOf, type HttpContext } from './route';
 const EVENTS: Partial<Record<ErrorCode, string>> = {
   wrong_credentials: 'sign_in_failed',
   signed_out: 'not_signed_in',
+  device_signed_out: 'not_signed_in',
   link_ended: 'not_signed_in',
   stale_sign_in: 'access_denied',
   forbidden: 'access_denied',

@@ -1,10 +1,23 @@
+import { removeAuthenticator, signOutDevices } from '../auth/operator-tasks';
+import { backUpEmbedded } from '../backups/write-backup';
 import { grant } from '../billing/grants';
 import type { Queries } from '../db/database';
 import { listFeedback } from '../feedback/list-feedback';
 import { changeVersions } from '../versions/app-versions';
 
+/** Only shows that a server is there. */
+const greet = async () => null;
+
 /** What the operator's commands do in a store. Inputs and results are JSON, since they may cross a socket. */
-const TASKS = { grant, listFeedback, changeVersions };
+const TASKS = {
+  grant,
+  removeAuthenticator,
+  signOutDevices,
+  listFeedback,
+  changeVersions,
+  backUpEmbedded,
+  greet,
+};
 
 export type TaskName = keyof typeof TASKS;
 export type InputOf<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[1];

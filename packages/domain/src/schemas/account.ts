@@ -18,7 +18,7 @@ export const Email = v.pipe(
 );
 
 const codeMessage = `Enter the ${CODE_LENGTH}-digit code.`;
-const Code = v.pipe(
+export const Code = v.pipe(
   v.string(codeMessage),
   v.transform((typed) => typed.replace(/[\s-]/g, '')),
   v.digits(codeMessage),
@@ -47,6 +47,9 @@ export type PasswordSignIn = v.InferOutput<typeof PasswordSignIn>;
 /** Sets a password, first or new, with a fresh code as proof of the address. */
 export const PasswordReset = Fields({ email: Email, code: Code, password: NewPassword });
 export type PasswordReset = v.InferOutput<typeof PasswordReset>;
+
+export const PasswordChange = Fields({ email: Email, password: Password, newPassword: NewPassword });
+export type PasswordChange = v.InferOutput<typeof PasswordChange>;
 
 export const ProfileInput = Fields({ displayName: RequiredText({ max: 60 }, 'Enter your name.') });
 export type ProfileInput = v.InferOutput<typeof ProfileInput>;

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { AccountSchema } from './account';
 import { EntrySchema, PlanSchema } from './record';
+import { ChallengeReply } from './security';
 
 /** Names the account that a request is meant for, since tabs share one cookie. */
 export const ACCOUNT_HEADER = 'X-Account';
@@ -13,6 +14,7 @@ export const ERROR_STATUSES = {
   future_date: 400,
   wrong_credentials: 400,
   signed_out: 401,
+  device_signed_out: 401,
   link_ended: 401,
   stale_sign_in: 403,
   lapsed: 402,
@@ -37,6 +39,9 @@ export type CodeReply = v.InferOutput<typeof CodeReply>;
 
 export const SignInReply = v.object({ account: AccountSchema, token: v.optional(v.string()) });
 export type SignInReply = v.InferOutput<typeof SignInReply>;
+
+export const SignInOutcome = v.union([SignInReply, ChallengeReply]);
+export type SignInOutcome = v.InferOutput<typeof SignInOutcome>;
 
 /** A cursor is opaque. It changes with the record, the reader's role, and a restore of the store. */
 export const CaseloadReply = v.object({

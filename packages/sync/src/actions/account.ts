@@ -1,4 +1,4 @@
-import type { FeedbackInput, ProfileInput, SuggestionRequest } from '@iep/domain';
+import type { AuthenticatorCode, FeedbackInput, ProfileInput, SuggestionRequest } from '@iep/domain';
 import type { Connection } from '../api/connection';
 import { hasCode, unreachable } from '../api/error';
 import { routes } from '../api/routes';
@@ -24,6 +24,14 @@ export const accountActions = (
     });
     await owner.forget();
   },
+
+  readSecurity: () => send(routes.security()),
+  signOutDevice: (id: string) => send(routes.signOutDevice(id)),
+  signOutOtherDevices: () => send(routes.signOutOtherDevices()),
+  newAuthenticatorKey: () => send(routes.newAuthenticatorKey()),
+  turnOnAuthenticator: (input: AuthenticatorCode) => send(routes.turnOnAuthenticator(input)),
+  turnOffAuthenticator: () => send(routes.turnOffAuthenticator()),
+  newRecoveryCodes: () => send(routes.newRecoveryCodes()),
 
   async sendFeedback(feedbackId: string, input: FeedbackInput) {
     await send(routes.sendFeedback(feedbackId, input));

@@ -1,11 +1,14 @@
 /** Every call that the app makes. A new route is one more entry here. */
 import {
+  AccessLogReply,
   AccountSchema,
+  AuthenticatorKeyReply,
   CaseloadReply,
   ChangesReply,
   CodeReply,
   CorrectionsReply,
   DeletedReply,
+  DeviceEventsReply,
   DoneReply,
   FamilyReply,
   ImportedReply,
@@ -14,21 +17,28 @@ import {
   LinkViewSchema,
   NewLinkReply,
   PlannerReply,
+  ProvidersReply,
+  ProviderStartReply,
+  RecoveryCodesReply,
   ReportFileReply,
   SavedReply,
-  SignInReply,
+  SecurityReply,
+  SignInOutcome,
   StudentsReply,
   SUGGESTION_TIMEOUT_MS,
   SuggestionReply,
   UndoneReply,
   VersionReply,
   type AcceptInviteInput,
+  type AccessLogQuery,
   type AccommodationInput,
   type AppPlatform,
+  type AuthenticatorCode,
   type CalendarInput,
   type CodeRequest,
   type CodeSignIn,
   type CommentInput,
+  type DeviceEvent,
   type EntryInput,
   type FeedbackInput,
   type GoalInput,
@@ -41,12 +51,16 @@ import {
   type LinkEntryInput,
   type LinkInput,
   type NextIepInput,
+  type PasswordChange,
   type PasswordReset,
   type PasswordSignIn,
   type ProfileInput,
+  type ProviderSignIn,
+  type ProviderStart,
   type PurchaseInput,
   type ReportingInput,
   type ReviewInput,
+  type SecondStep,
   type ServiceInput,
   type StudentInput,
   type SuggestionRequest,
@@ -79,6 +93,11 @@ const call = <Reply>(
 
 const student = (id: string) => `students/${encodeURIComponent(id)}`;
 
+const queryOf = (values: Record<string, string | undefined>) =>
+  Object.entries(values)
+    .flatMap(([name, value]) => (value ? `${name}=${encodeURIComponent(value)}` : []))
+    .join('&');
+
 /** Only a reply that names the write acknowledges it. */
 const saved = (id: string, { version }: { version: number }) =>
   v.pipe(
@@ -91,7 +110,7 @@ const deleted = (id: string) =>
     v.check((reply) => reply.id === id),
   );
 
-/** The server may wait for its mail server before it answers. */
+/** The server may wait for its mail server, or for Google or Microsoft, before it answers. */
 const MAIL_TIMEOUT = 30_000;
 
 /** A report may be several megabytes. */
@@ -102,14 +121,30 @@ const IMPORT_TIMEOUT = 600_000;
 
 export const routes = {
   requestCode: (body: CodeRequest) => call('POST', 'auth/code', CodeReply, { body, timeout: MAIL_TIMEOUT }),
-  signInWithCode: (body: CodeSignIn) => call('POST', 'auth/sign-in/code', SignInReply, { body }),
-  signInWithPassword: (body: PasswordSignIn) => call('POST', 'auth/sign-in/password', SignInReply, { body }),
-  setPassword: (body: PasswordReset) => call('POST', 'auth/password', SignInReply, { body }),
+  signInWithCode: (body: CodeSignIn) => call('POST', 'auth/sign-in/code', SignInOutcome, { body }),
+  signInWithPassword: (body: PasswordSignIn) =>
+    call('POST', 'auth/sign-in/password', SignInOutcome, { body }),
+  setPassword: (body: PasswordReset) => call('POST', 'auth/password', SignInOutcome, { body }),
+  changePassword: (body: PasswordChange) => call('POST', 'auth/password/change', SignInOutcome, { body }),
+  finishSignIn: (body: SecondStep) => call('POST', 'auth/sign-in/authenticator', SignInOutcome, { body }),
+  providers: () => call('GET', 'auth/providers', ProvidersReply, { aside: true }),
+  startWithProvider: (body: ProviderStart) =>
+    call('POST', 'auth/provider', ProviderStartReply, { body, timeout: MAIL_TIMEOUT }),
+  signInWithProvider: (body: ProviderSignIn) =>
+    call('POST', 'auth/sign-in/provider', SignInOutcome, { body, timeout: MAIL_TIMEOUT }),
   signOut: () => call('POST', 'auth/sign-out', v.null(), { body: {} }),
 
   account: () => call('GET', 'account', AccountSchema),
   saveProfile: (body: ProfileInput) => call('PUT', 'account', AccountSchema, { body }),
   deleteAccount: (id: string) => call('DELETE', 'account', deleted(id)),
+  security: () => call('GET', 'account/security', SecurityReply),
+  signOutDevice: (id: string) => call('DELETE', `account/devices/${id}`, v.null()),
+  signOutOtherDevices: () => call('DELETE', 'account/devices', v.null()),
+  newAuthenticatorKey: () => call('POST', 'account/authenticator/key', AuthenticatorKeyReply, { body: {} }),
+  turnOnAuthenticator: (body: AuthenticatorCode) =>
+    call('POST', 'account/authenticator', RecoveryCodesReply, { body }),
+  turnOffAuthenticator: () => call('DELETE', 'account/authenticator', v.null()),
+  newRecoveryCodes: () => call('POST', 'account/recovery-codes', RecoveryCodesReply, { body: {} }),
   purchase: (id: string, body: PurchaseInput) =>
     call('PUT', `billing/purchases/${id}`, AccountSchema, { body }),
   sendFeedback: (id: string, body: FeedbackInput) => call('PUT', `feedback/${id}`, DoneReply, { body }),
@@ -188,6 +223,10 @@ export const routes = {
     }),
   corrections: (studentId: string) =>
     call('GET', `${student(studentId)}/corrections`, CorrectionsReply, { timeout: FILE_TIMEOUT }),
+  accessLog: (studentId: string, query: AccessLogQuery) =>
+    call('GET', `${student(studentId)}/access-log?${queryOf(query)}`, AccessLogReply, { timeout: 30_000 }),
+  logEvents: (events: DeviceEvent[]) =>
+    call('PUT', 'access-events', DeviceEventsReply, { body: { events }, aside: true }),
   family: () => call('GET', 'family', FamilyReply),
   removeFamily: (studentId: string, id: string) =>
     call('DELETE', `${student(studentId)}/family/${id}`, deleted(id)),

@@ -1,11 +1,19 @@
 import {
+  PROVIDERS,
   SESSION_KIND_HEADER,
+  type ChallengeReply,
   type CodeRequest,
   type CodeSignIn,
+  type PasswordChange,
   type PasswordReset,
   type PasswordSignIn,
+  type ProviderSignIn,
+  type ProviderStart,
+  type SecondStep,
+  type SignInOutcome,
   type SignInReply,
 } from '@iep/domain';
+import { eventsVault } from '../access-log/device-events';
 import { createApi } from '../api/api';
 import { credentialHeaders } from '../api/connection';
 import { ApiError, hasCode } from '../api/error';
@@ -65,15 +73,22 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
     await follow();
   }
 
-  const signIn = (call: Call<SignInReply>) =>
-    device.lock(AUTH_LOCK, async () => {
-      const wantsToken = device.sessionKind === 'token';
+  const wantsToken = device.sessionKind === 'token';
+  const kindHeaders: Record<string, string> = wantsToken ? { [SESSION_KIND_HEADER]: 'token' } : {};
+
+  /** Resolves with null once signed in, or with the challenge that `finishSignIn` must answer. */
+  const signIn = (call: Call<SignInOutcome>) =>
+    device.lock(AUTH_LOCK, async (): Promise<ChallengeReply | null> => {
       // This is the last moment at which the browser holds the old cookie.
       if (!wantsToken) await endSignIns().catch(() => undefined);
-      const reply = await post(call, wantsToken ? { [SESSION_KIND_HEADER]: 'token' } : {});
+      const reply = await post(call, kindHeaders);
+      if ('challenge' in reply) return reply;
       await locked(() => storeSignIn(reply)).catch(() =>
         Promise.reject(new ApiError('internal', NOT_STORED)),
       );
+      // The token that this one replaces stops working now, and not at the next poll.
+      if (wantsToken) await endSignIns().catch(() => undefined);
+      return null;
     });
 
   /** Tells the server of sign-outs that it has not heard of. Never rejects. */
@@ -88,6 +103,11 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
       await sessions.signOut(current ? [...toEnd, current.token] : toEnd);
       await follow();
     }
+  }
+
+  /** A late answer to an earlier sign-in says nothing about this one. */
+  async function storeRevocation(signInId: string) {
+    if ((await sessions.read()).current?.id === signInId) await storeSignOut();
   }
 
   /** The server has already ended every sign-in of a deleted account. */
@@ -111,8 +131,17 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
     signInWithCode: (input: CodeSignIn) => signIn(routes.signInWithCode(input)),
     signInWithPassword: (input: PasswordSignIn) => signIn(routes.signInWithPassword(input)),
     setPassword: (input: PasswordReset) => signIn(routes.setPassword(input)),
+    changePassword: (input: PasswordChange) => signIn(routes.changePassword(input)),
+    finishSignIn: (input: SecondStep) => signIn(routes.finishSignIn(input)),
+    async listProviders() {
+      const { providers } = await post(routes.providers());
+      return PROVIDERS.filter((known) => providers.includes(known));
+    },
+    startWithProvider: (input: ProviderStart) => post(routes.startWithProvider(input), kindHeaders),
+    signInWithProvider: (input: ProviderSignIn) => signIn(routes.signInWithProvider(input)),
     signOut: () => wiping(storeSignOut).finally(() => void finishSignOuts()),
     finishSignOuts,
+    revoke: (signInId: string) => wiping(() => storeRevocation(signInId)),
     forgetUser: (userId: string) => wiping(() => storeDeletion(userId)),
   };
 }

@@ -1,4 +1,5 @@
 import type { Account } from '@iep/domain';
+import { ApiError, hasCode } from '../api/error';
 import type { Device } from '../device';
 import { STORE_LOCK } from '../store/shelf';
 import { entitlementAt } from './entitlement';
@@ -13,6 +14,8 @@ interface Session {
   /** Makes the app show the stored session. The caller holds the store's lock. */
   follow(): Promise<void>;
   forgetUser(userId: string): Promise<void>;
+  /** Signs out, if this is still the sign-in in use. */
+  revoke(signInId: string): Promise<void>;
 }
 
 export type Owner = ReturnType<typeof createOwner>;
@@ -52,6 +55,15 @@ export function createOwner(device: Device, sessions: SessionStore, first: SignI
       const fetched = await fetchAccount();
       await device.lock(STORE_LOCK, () => store(fetched, before));
       return latest().account;
+    },
+    /** Makes a call, and signs out here if the answer is that this device was signed out from elsewhere. */
+    whileAllowed<Reply>(call: () => Promise<Reply>): Promise<Reply> {
+      const { id } = latest();
+      return call().catch(async (error: unknown) => {
+        if (!hasCode(error, 'device_signed_out')) throw error;
+        await session.revoke(id);
+        throw new ApiError('signed_out', error.message);
+      });
     },
     /** Signs out, and removes all that the device holds for this user. */
     forget: () => session.forgetUser(account.id),
