@@ -4,6 +4,7 @@ import { clearSharedFiles } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import { hasNetwork } from '@/platform/network';
 import { parting } from '@/platform/parting';
+import { unlocking } from '@/platform/screen-lock';
 import { fetchFromServer, sessionKind } from '@/platform/server';
 import { openStorage } from '@/platform/storage';
 import { lock, tabs } from '@/platform/tabs';
@@ -14,6 +15,7 @@ export const openDevice = async (): Promise<Device> => ({
   lock,
   tabs,
   parting,
+  ...unlocking,
   clock: {
     now: () => Date.now(),
     after(milliseconds, callback) {

@@ -17,5 +17,6 @@ export {
   useSyncStatus,
 } from './hooks';
 export { useLink } from './link';
+export { useLockStatus, useScreenLock } from './screen-lock';
 export { auth, useSession } from './session';
 export { useUpdate } from './update';

@@ -1,9 +1,8 @@
 import { countOf, hasLessonData, runningSince, type Lesson, type StudentRecord } from '@iep/domain';
 import { useGlobalSearchParams, usePathname, useRouter } from 'expo-router';
 import { useState } from 'react';
-import { useCaseload, useEntitlement } from '@/data';
-import { useUnsavedLessons } from '@/parts/lesson/kept-lessons';
-import { paths } from '@/parts/paths';
+import { useCaseload, useEntitlement, useLockStatus } from '@/data';
+import { lessonPathAt, useUnsavedLessons } from '@/parts/lesson/kept-lessons';
 import { studentLabel } from '@/parts/student-labels';
 import { Elapsed } from '@/parts/timers';
 import { Dialog } from '@/ui/Dialog';
@@ -22,18 +21,17 @@ function whoOf({ attendees: [first, ...others] }: Lesson, records: StudentRecord
 /** A running timer or an unsaved lesson shows on every screen but its own, so that it is never forgotten. */
 export function LessonBanner() {
   const router = useRouter();
-  const pathname = usePathname();
-  const { students: picked } = useGlobalSearchParams<{ students?: string }>();
+  const here = lessonPathAt(usePathname(), useGlobalSearchParams());
+  const { stage } = useLockStatus();
   const { records } = useCaseload();
   const [isListing, setListing] = useState(false);
-  const unsaved = useUnsavedLessons(picked ? paths.recordTogether(picked.split(',')) : pathname).flatMap(
-    ({ path, lesson }) => {
-      const who = hasLessonData(lesson) && whoOf(lesson, records);
-      return who ? { path, who, since: runningSince(lesson) } : [];
-    },
-  );
+  const unsaved = useUnsavedLessons(here).flatMap(({ path, lesson }) => {
+    const who = hasLessonData(lesson) && whoOf(lesson, records);
+    return who ? { path, who, since: runningSince(lesson) } : [];
+  });
   const first = unsaved.find(({ since }) => since !== null) ?? unsaved[0];
-  if (useEntitlement() === 'lapsed' || !first) return null;
+  // Above a lesson that the lock has left open, it would name other students.
+  if (useEntitlement() === 'lapsed' || stage !== 'awake' || !first) return null;
 
   const { path, who, since } = first;
   const more = unsaved.length - 1;

@@ -12,6 +12,7 @@ import { paths } from '@/parts/paths';
 import { ToastProvider } from '@/ui/Toast';
 import { WholeScreenState, Loading } from '@/ui/status';
 import { useColors } from '@/ui/theme';
+import { Lock } from './Lock';
 import { Workspace } from './Workspace';
 
 const WithoutAccount = () => (
@@ -51,12 +52,9 @@ function Gate() {
   if (session.status === 'signed-out') return <SignIn isForFamily={isForFamily} />;
   if (session.account.displayName === null) return isForFamily ? <FamilyWelcomeScreen /> : <WelcomeScreen />;
   return (
-    <Workspace
-      key={session.account.id}
-      justSignedIn={sawSignIn}
-      openInvite={openInvite}
-      onInviteChange={setOpenInvite}
-    />
+    <Lock key={session.account.id}>
+      <Workspace justSignedIn={sawSignIn} openInvite={openInvite} onInviteChange={setOpenInvite} />
+    </Lock>
   );
 }
 

@@ -3,12 +3,14 @@ import { useNavigationState, useRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UnlockOffer } from '@/features/lock/UnlockOffer';
 import { Icon } from '@/ui/Icon';
 import { themedStyles } from '@/ui/styles';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, useLayout } from '@/ui/theme';
 import { DESTINATIONS } from './destinations';
+import { SignInAsSameUser } from './Lock';
 
 function TabBar({ currentRoute }: { currentRoute?: string }) {
   const styles = useStyles();
@@ -48,15 +50,18 @@ function Scene({ children }: { children: ReactNode }) {
 export function TabsLayout() {
   const { wide } = useLayout();
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
-      tabBar={({ state }) => !wide && <TabBar currentRoute={state.routes[state.index]?.name} />}
-    >
-      {DESTINATIONS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
-      ))}
-    </Tabs>
+    <View style={{ flex: 1 }}>
+      <UnlockOffer signIn={<SignInAsSameUser />} />
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        tabBar={({ state }) => !wide && <TabBar currentRoute={state.routes[state.index]?.name} />}
+      >
+        {DESTINATIONS.map(({ route }) => (
+          <Tabs.Screen key={route} name={route} />
+        ))}
+      </Tabs>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Stack, usePathname, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { ScreenVeil } from '@/features/lock/LockGate';
 import { useFamilySpace } from '@/parts/family-space';
 import { paths } from '@/parts/paths';
 import { useLayout } from '@/ui/theme';
@@ -54,7 +55,11 @@ export function Workspace({ justSignedIn, openInvite, onInviteChange }: Workspac
           )}
           <Stack
             screenOptions={{ headerShown: false }}
-            screenLayout={({ route, children }) => <FamilyGuard route={route}>{children}</FamilyGuard>}
+            screenLayout={({ route, children }) => (
+              <ScreenVeil routeName={route.name}>
+                <FamilyGuard route={route}>{children}</FamilyGuard>
+              </ScreenVeil>
+            )}
           />
         </ToastProvider>
       </View>

@@ -9,6 +9,8 @@ import { themedStyles } from './styles';
 import { Text } from './Text';
 import { space, useLayout } from './theme';
 import { useModalTurn } from './useModalTurn';
+import { useCoverInDialog } from './veil/Covered';
+import { useIsVeiled, Veil } from './veil/Veil';
 
 interface DialogProps {
   title: string;
@@ -22,31 +24,41 @@ interface DialogProps {
 export function Dialog({ title, onClose, flush, children }: DialogProps) {
   const styles = useStyles();
   const { wide } = useLayout();
-  const { bottom } = useSafeAreaInsets();
-  if (!useModalTurn()) return null;
+  const { top, bottom } = useSafeAreaInsets();
+  const isMyTurn = useModalTurn();
+  const isVeiled = useIsVeiled();
+  const cover = useCoverInDialog(isMyTurn);
+  if (!isMyTurn || (isVeiled && !cover)) return null;
   return (
     <Modal
       supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={cover?.label ?? title}
+      onRequestClose={isVeiled ? () => {} : onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, wide && styles.dialog, { paddingBottom: bottom + space.sm }]}>
-          <Row style={styles.header}>
-            <Text variant="heading" level={2} style={{ flex: 1 }}>
-              {title}
-            </Text>
-            <Button label="Close" icon="close" iconOnly kind="plain" onPress={onClose} />
-          </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.body}>
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+      <Veil when={isVeiled}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={[styles.sheet, wide && styles.dialog, { paddingBottom: bottom + space.sm }]}>
+            <Row style={styles.header}>
+              <Text variant="heading" level={2} style={{ flex: 1 }}>
+                {title}
+              </Text>
+              <Button label="Close" icon="close" iconOnly kind="plain" onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.body}>
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </Veil>
+      {cover?.content && (
+        <KeyboardAvoidingView behavior="padding" style={[styles.cover, { paddingTop: top }]}>
+          {cover.content}
+        </KeyboardAvoidingView>
+      )}
     </Modal>
   );
 }
@@ -81,6 +93,7 @@ export function MoreMenu({ label, title, items }: { label: string; title: string
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  cover: { flex: 1, backgroundColor: colors.ground },
   centered: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     maxHeight: '88%',

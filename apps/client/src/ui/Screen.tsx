@@ -35,6 +35,8 @@ interface ScreenProps {
   subtitle?: string;
   /** Follows the subtitle where there is room, and takes a line of its own on phones. */
   detail?: string;
+  /** A line with a control, which stays in view below the title. */
+  byline?: ReactNode;
   /** Where Back leads when there is no history. Tabs have none. */
   parent?: Href;
   actions?: ReactNode;
@@ -51,6 +53,7 @@ export function Screen({
   title,
   subtitle,
   detail,
+  byline,
   parent,
   actions,
   footer,
@@ -90,8 +93,10 @@ export function Screen({
               </Text>
             ) : null}
           </Column>
+          {short && byline}
           {actions}
         </Row>
+        {byline && !short && <View style={[gutter, styles.byline]}>{byline}</View>}
         {detail && !inline ? (
           <Text variant="small" color="muted" style={gutter}>
             {detail}
@@ -142,6 +147,8 @@ const useStyles = themedStyles((colors) => ({
   aside: { flex: 1, backgroundColor: colors.sunken },
   screen: { flex: 1, backgroundColor: colors.ground, outlineWidth: 0, outlineStyle: 'solid' },
   header: { minHeight: 72, paddingVertical: space.sm },
+  // Its target reaches into the padding on either side.
+  byline: { marginTop: -space.md, marginBottom: -space.xs, zIndex: 1 },
   shortHeader: { minHeight: 0, paddingTop: space.xs, paddingBottom: space.xs },
   wideHeader: { paddingTop: space.xl, paddingBottom: space.lg },
   footer: {

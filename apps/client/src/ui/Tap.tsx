@@ -3,7 +3,9 @@ import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { tapFeedback } from '@/platform/haptics';
 import { keysOfChoice } from '@/platform/keyboard';
+import { noteActivity } from './activity';
 import { isStrayTap } from './stray-taps';
+import { useIsVeiled } from './veil/Veil';
 
 export type TapHandle = ComponentRef<typeof View>;
 
@@ -27,11 +29,15 @@ function Surface({
   ...props
 }: PressableProps & { look: StyleProp<ViewStyle>; guarded?: boolean }) {
   const id = useId();
+  const isVeiled = useIsVeiled();
   return (
     <Pressable
       {...props}
       onPressIn={tapFeedback}
       onPress={(event) => {
+        // A phone's keyboard can still reach what is veiled.
+        if (isVeiled) return;
+        noteActivity();
         if (!isStrayTap(id, event?.nativeEvent) || !guarded) props.onPress?.(event);
       }}
       style={(state) => [

@@ -1,5 +1,6 @@
 /** The phone that the tests run on. Each test starts with a new one; unmounting the app keeps what it stored. */
 import { network } from './native/network';
+import { guard } from './native/screen-lock';
 import { keychain } from './native/secure-store';
 import { databases } from './native/sqlite';
 
@@ -30,5 +31,6 @@ export const phone = {
     keychain.items.clear();
     keychain.unreadable.clear();
     network.isConnected = true;
+    guard.reset();
   },
 };

@@ -2,6 +2,7 @@
 import { configure } from '@testing-library/react-native';
 import { ExpoCrypto, ExpoCryptoAES } from './native/crypto';
 import { ExpoNetwork, network } from './native/network';
+import { ExpoLocalAuthentication, ExpoScreenCapture } from './native/screen-lock';
 import { ExpoSecureStore } from './native/secure-store';
 import { ExpoSQLite } from './native/sqlite';
 import { phone } from './phone';
@@ -12,6 +13,8 @@ const inPackage = (name, file) => require.resolve(name).replace(/[^/\\]+$/, file
 for (const [name, file, module] of [
   ['expo-crypto', 'ExpoCrypto.js', ExpoCrypto],
   ['expo-crypto', 'aes/ExpoCryptoAES.js', ExpoCryptoAES],
+  ['expo-local-authentication', 'ExpoLocalAuthentication.js', ExpoLocalAuthentication],
+  ['expo-screen-capture', 'ExpoScreenCapture.js', ExpoScreenCapture],
   ['expo-network', 'ExpoNetwork.js', ExpoNetwork],
   ['expo-secure-store', 'ExpoSecureStore.js', ExpoSecureStore],
   ['expo-sqlite', 'ExpoSQLite.js', ExpoSQLite],

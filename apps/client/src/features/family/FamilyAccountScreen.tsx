@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { auth, useAccount, useActions } from '@/data';
 import { useTask } from '@/forms/useTask';
 import { useFamilySpace } from '@/parts/family-space';
+import { LockSettings } from '@/parts/lock/LockSettings';
 import { paths } from '@/parts/paths';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -50,6 +51,7 @@ export function FamilyAccountScreen() {
             <ListRow icon="mail" title={displayName ?? words.email} detail={email} />
             <ListRow icon="invite" title={words.enterCode} href={paths.familyJoin} />
           </RowGroup>
+          <LockSettings language={words.language} signIn={<ProveAddress submitLabel={words.continue} />} />
           <RowGroup>
             <ListRow icon="signOut" title={words.signOut} onPress={() => attempt(auth.signOut())} />
             <ListRow

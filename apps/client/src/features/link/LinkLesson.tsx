@@ -16,6 +16,7 @@ import { DiscardButton } from '@/parts/lesson/DiscardButton';
 import { LessonProvider } from '@/parts/lesson/editing';
 import { KeyLegend } from '@/parts/lesson/KeyLegend';
 import { LessonError, LessonField } from '@/parts/lesson/LessonField';
+import { RecordingAs } from '@/parts/lesson/RecordingAs';
 import { runningScore } from '@/parts/lesson/ScoreSummary';
 import { SessionDate } from '@/parts/lesson/SessionDate';
 import { TallyScore } from '@/parts/lesson/TallyScore';
@@ -59,14 +60,15 @@ export function LinkLesson({
     onSaved: (entries) =>
       toast({ message: `Saved ${countOf(entries.length, 'entry', 'entries')}. Thank you.` }),
   });
-  const sending = link.isOnline ? link.pendingCount > 0 && 'sending' : 'offline';
+  const sending = link.isOnline ? link.pendingCount > 0 && 'Sending' : 'Offline';
 
   return (
     <LessonProvider state={state}>
       <Cues lesson={lesson} />
       <Screen
         title={view.initials}
-        subtitle={joinDetails(`Recording as ${link.recorder}`, sending)}
+        subtitle={sending || undefined}
+        byline={<RecordingAs name={link.recorder ?? ''} onNotYou={onRename} />}
         width="form"
         actions={<UndoButton state={state} />}
         footer={<SubmitButton state={saving} label="Save" />}
@@ -120,7 +122,7 @@ export function LinkLesson({
             <SessionDate date={lesson.sessionDate} />
           </View>
           <DiscardButton state={state} />
-          <Button kind="plain" icon="edit" label={`Not ${link.recorder}?`} onPress={onRename} />
+
           <Text variant="small" color="muted" style={{ textAlign: 'center' }}>
             This link works until {formatDateOfInstant(view.expiresAt)}, at{' '}
             {formatTimeOfDay(localTimeOf(new Date(view.expiresAt)))}. Saved entries can’t be seen or changed

@@ -15,6 +15,7 @@ import { Notice } from '@/ui/status';
 import { space, useLayout } from '@/ui/theme';
 import { useToast } from '@/ui/Toast';
 import { MinutesBar } from './MinutesBar';
+import { Recorder } from './Recorder';
 
 interface LessonScreenProps {
   title: string;
@@ -98,6 +99,7 @@ export function LessonScreen(props: LessonScreenProps) {
       {inFront && <Cues lesson={lesson} />}
       <Screen
         {...screen}
+        byline={<Recorder />}
         width={width}
         footer={footer}
         aside={pane}

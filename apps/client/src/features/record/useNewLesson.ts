@@ -14,11 +14,12 @@ import {
   type StudentRecord,
 } from '@iep/domain';
 import type { Href } from 'expo-router';
-import { useMemo, useRef } from 'react';
+import { use, useMemo, useRef } from 'react';
 import { newId, useAccount, useActions } from '@/data';
 import { newLessonKey, useLessonStore } from '@/parts/lesson/kept-lessons';
 import { useLesson } from '@/parts/lesson/useLesson';
 import { useLessonSave } from '@/parts/lesson/useLessonSave';
+import { LessonSavedContext, useOpenLesson } from '@/parts/lock/open-lesson';
 import { useToast } from '@/ui/Toast';
 import { useGoBack } from '@/ui/useLeaving';
 import { settingOf } from './setting';
@@ -102,6 +103,9 @@ export function useNewLesson(options: NewLessonOptions) {
     },
   });
 
+  useOpenLesson(path, hasLessonData(state.lesson));
+  const noteSaved = use(LessonSavedContext);
+
   const saving = useLessonSave(state, {
     emptyMessage: 'Enter a score, minutes or a note.',
     settingOf(attendee, lesson) {
@@ -120,6 +124,7 @@ export function useNewLesson(options: NewLessonOptions) {
         if (!store.get()) store.set(withNewIds(lesson));
       }
       toast({ message: `Saved ${savedMessage(entries, records)} for ${name}`, undo: reopen });
+      noteSaved();
       goBack();
     },
   });

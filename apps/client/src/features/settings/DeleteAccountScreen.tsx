@@ -12,7 +12,7 @@ import { Screen, ScreenBody } from '@/ui/Screen';
 import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { ProveAddress } from './ProveAddress';
-import { UnsentNotice } from './SignOutDialog';
+import { UnsentNotice } from '@/parts/account/SignOutDialog';
 
 export function DeleteAccountScreen() {
   const { records } = useCaseload();

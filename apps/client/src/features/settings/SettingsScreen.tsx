@@ -4,6 +4,7 @@ import { APP_VERSION, SITE_URL, useAccount, useActions, useCaseload, useSyncStat
 import { NameForm } from '@/parts/account/NameForm';
 import { describeEntitlement } from '@/parts/entitlement-labels';
 import { ExportButtons } from '@/parts/ExportButtons';
+import { LockSettings } from '@/parts/lock/LockSettings';
 import { paths } from '@/parts/paths';
 import { formatTime, useIsCurrent, useSyncSummary } from '@/parts/sync-labels';
 
@@ -17,7 +18,7 @@ import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
 import { ProveAddress } from './ProveAddress';
-import { SignOutDialog } from './SignOutDialog';
+import { SignOutDialog } from '@/parts/account/SignOutDialog';
 
 function SyncRow() {
   const { label, icon } = useSyncSummary();
@@ -79,6 +80,7 @@ export function SettingsScreen() {
             href={paths.subscription}
           />
         </RowGroup>
+        <LockSettings signIn={<ProveAddress submitLabel="Continue" />} />
         <RowGroup>
           <SyncRow />
           <ListRow

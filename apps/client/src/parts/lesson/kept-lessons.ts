@@ -1,12 +1,19 @@
 import type { Lesson } from '@iep/domain';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useDrafts } from '@/data';
+import { paths } from '../paths';
 import type { LessonStore } from './useLesson';
 
 const NEW_LESSON = 'lesson:';
 
 /** A new lesson is kept under the address of the screen that records it. */
 export const newLessonKey = (path: string): string => NEW_LESSON + path;
+
+/** The address that a lesson on this screen would be kept under. Picked students are part of theirs. */
+export function lessonPathAt(pathname: string, { students }: { students?: string | string[] }): string {
+  const picked = paths.recordTogether([students ?? []].flat());
+  return picked.startsWith(`${pathname}?`) ? picked : pathname;
+}
 
 export function useLessonStore(key: string): LessonStore {
   const drafts = useDrafts();
@@ -20,18 +27,19 @@ export function useLessonStore(key: string): LessonStore {
   );
 }
 
+export const unsavedLessons = (drafts: ReturnType<typeof useDrafts>) =>
+  drafts
+    .keys()
+    .sort()
+    .flatMap((key) => {
+      const lesson = key.startsWith(NEW_LESSON) && drafts.get<Lesson>(key);
+      return lesson ? { path: key.slice(NEW_LESSON.length), lesson } : [];
+    });
+
 /** The lessons that were started and not saved, apart from the one at `openPath`, whose taps must redraw nothing else. */
 export function useUnsavedLessons(openPath: string): { path: string; lesson: Lesson }[] {
   const drafts = useDrafts();
-  const read = () =>
-    drafts
-      .keys()
-      .sort()
-      .flatMap((key) => {
-        const lesson =
-          key.startsWith(NEW_LESSON) && key !== newLessonKey(openPath) && drafts.get<Lesson>(key);
-        return lesson ? { path: key.slice(NEW_LESSON.length), lesson } : [];
-      });
+  const read = () => unsavedLessons(drafts).filter(({ path }) => path !== openPath);
   // As text, which is the same value for as long as nothing changes.
   return JSON.parse(useSyncExternalStore(drafts.subscribe, () => JSON.stringify(read())));
 }

@@ -1,7 +1,9 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { noteActivity } from '../activity';
 import { Text } from '../Text';
 import { space, typeScale, useColors } from '../theme';
+import { useIsVeiled } from '../veil/Veil';
 import { useControlStyles } from './Field';
 
 export type TextBoxHandle = ComponentRef<typeof TextInput>;
@@ -26,10 +28,12 @@ export function TextBox({
   style,
   onFocus,
   onBlur,
+  onChangeText,
   ...props
 }: TextBoxProps) {
   const styles = useControlStyles();
   const colors = useColors();
+  const isVeiled = useIsVeiled();
   const [focused, setFocused] = useState(false);
   const minHeight = lines * typeScale.body.lineHeight + 2 * space.md;
   return (
@@ -41,6 +45,11 @@ export function TextBox({
         placeholderTextColor={colors.muted}
         multiline={lines > 1}
         {...props}
+        onChangeText={(text) => {
+          if (isVeiled) return;
+          noteActivity();
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -3,10 +3,14 @@ import { auth, useSyncStatus } from '@/data';
 import { ConfirmDialog } from '@/forms/ConfirmDialog';
 import { Notice } from '@/ui/status';
 
+export function useUnsentCount(): number {
+  const { pendingIds, refused, unreadableCount } = useSyncStatus();
+  return pendingIds.size + refused.length + unreadableCount;
+}
+
 /** `fate` says what becomes of the entries that only this device holds. */
 export function UnsentNotice({ fate }: { fate: string }) {
-  const { pendingIds, refused, unreadableCount } = useSyncStatus();
-  const unsent = pendingIds.size + refused.length + unreadableCount;
+  const unsent = useUnsentCount();
   return (
     unsent > 0 && (
       <Notice

@@ -1,0 +1,50 @@
+import { createContext, use, useId, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from '../theme';
+import { Veil, VeiledContext } from './Veil';
+
+interface Cover {
+  label: string;
+  content: ReactNode;
+}
+
+const CoverContext = createContext<(Cover & { hostId?: string }) | null>(null);
+const HostsContext = createContext<(change: (ids: string[]) => string[]) => void>(() => {});
+
+function CoverSheet({ children }: { children: ReactNode }) {
+  return (
+    <VeiledContext value={false}>
+      <View style={{ flex: 1, backgroundColor: useColors().ground }}>{children}</View>
+    </VeiledContext>
+  );
+}
+
+/** Shows `cover`, while there is one, in place of everything inside, open dialogs included. */
+export function Covered({ cover, children }: { cover: Cover | null; children: ReactNode }) {
+  const [dialogIds, setDialogIds] = useState<string[]>([]);
+  const hostId = dialogIds.at(-1);
+  const hosted = useMemo(() => cover && { ...cover, hostId }, [cover, hostId]);
+  return (
+    <HostsContext value={setDialogIds}>
+      <CoverContext value={hosted}>
+        <Veil when={cover !== null}>{children}</Veil>
+      </CoverContext>
+      {cover && !hostId && <CoverSheet>{cover.content}</CoverSheet>}
+    </HostsContext>
+  );
+}
+
+/** Nothing can be drawn over an open dialog, and closing it would lose what was typed. So the top one shows the cover. */
+export function useCoverInDialog(isOpen: boolean): Cover | null {
+  const id = useId();
+  const setDialogIds = use(HostsContext);
+  const cover = use(CoverContext);
+  useLayoutEffect(() => {
+    if (!isOpen) return undefined;
+    setDialogIds((ids) => [...ids, id]);
+    return () => setDialogIds((ids) => ids.filter((other) => other !== id));
+  }, [id, isOpen, setDialogIds]);
+  return (
+    cover && { label: cover.label, content: cover.hostId === id && <CoverSheet>{cover.content}</CoverSheet> }
+  );
+}
