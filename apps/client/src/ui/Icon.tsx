@@ -27,9 +27,11 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Delete from 'lucide-react-native/icons/delete';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
+import History from 'lucide-react-native/icons/history';
 import HouseHeart from 'lucide-react-native/icons/house-heart';
 import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
@@ -94,6 +96,7 @@ const ICONS = {
   forward: ChevronRight,
   goal: Target,
   handOver: ArrowRightLeft,
+  history: History,
   info: Info,
   invite: UserPlus,
   italic: Italic,
@@ -133,6 +136,7 @@ const ICONS = {
   up: ArrowUp,
   update: RefreshCw,
   upload: Upload,
+  viewed: Eye,
   web: Globe,
   zoomIn: ZoomIn,
   zoomOut: ZoomOut,
