@@ -1,5 +1,5 @@
 -- Recording links. A link's requests run as :"link_role", which has no right to any table and may call
--- only the three functions granted to it at the end.
+-- only the three functions granted to it at the end, and app.open_link.
 
 -- Returns when the link expires. A repeat replaces the secret, since the first reply may have been lost.
 create function app.create_link(

@@ -73,6 +73,14 @@ export const formatWeekday = dateFormat({ weekday: 'long' });
 /** The date that this device's clock showed at an ISO instant. */
 export const formatDateOfInstant = (instant: string): string => formatDate(localDateOf(new Date(instant)));
 
+let clock: Intl.DateTimeFormat | undefined;
+
+/** "Mar 1, 2027, 2:30 PM", by this device's clock. */
+export function formatInstant(instant: string): string {
+  clock ??= new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-digit' });
+  return `${formatDateOfInstant(instant)}, ${clock.format(new Date(instant))}`;
+}
+
 export const formatDateRange = ({ from, to }: DateRange): string =>
   from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
 

@@ -25,7 +25,7 @@ export const caseloadRoutes = [
     empty: 'The cursor is current.',
     handle({ http, ids, asUser }) {
       const since = cursorArguments(http.req.query('since'));
-      return asUser(sql`select app.changes(${ids.id}, ${since}) as result`);
+      return asUser(sql`select app.read_changes(${ids.id}, ${since}) as result`);
     },
   }),
 ];

@@ -32,7 +32,8 @@ const storedCorrections = (studentId: string) => sql<{ result: Stored }>`
         ),
         sql` `,
       )})
-  ) as result`;
+  ) as result, (
+    select app.log_download(student_id, 'corrections') from app.caseload where student_id = ${studentId} and role = 'owner')`;
 
 export const correctionsRoute = route({
   method: 'get',

@@ -79,6 +79,6 @@ export interface Tables {
   'app.family': OfStudent & Plan['family'][number];
   'app.reports': OfStudent & IssuedReport;
   'app.reportFiles': OfStudent & { reportId: string; fileName: string; pdf: Uint8Array; model: unknown };
-  'app.entries': OfStudent & Entry;
+  'app.entries': OfStudent & Entry & { createdAt?: string };
   'app.receipts': OfStudent & { rowId: string; version: number; digest: string };
 }

@@ -15,7 +15,7 @@ describeServer('a link is a principal of its own', (server) => {
   const run = (link, statement) =>
     asLink(server.database, hashOf(link.secret), async (queries) => (await statement.execute(queries)).rows);
 
-  test('its role has no right to any table, and may call three functions', async () => {
+  test('its role has no right to any table, and may call four functions', async () => {
     const link = await addLink(server, await aStudent());
     const [{ role }] = await run(link, sql`select current_user::text as role`);
     expect(
@@ -30,6 +30,7 @@ describeServer('a link is a principal of its own', (server) => {
     expect(callable.map(({ proname }) => proname)).toEqual([
       'link_entry_was_saved',
       'link_source',
+      'open_link',
       'save_link_entry',
     ]);
     expect(

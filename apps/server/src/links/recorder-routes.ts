@@ -20,7 +20,7 @@ interface LinkSource {
   link: ViewArguments[2];
 }
 
-const SOURCE = sql<{ result: LinkSource }>`select app.link_source() as result`;
+const SOURCE = sql<{ result: LinkSource }>`select app.open_link() as result`;
 
 /** Null for a repeat, which is acknowledged even after the link has ended. */
 const sourceOfNewEntry = (id: string, { recordedAt }: EntryInput) => sql<{ result: LinkSource | null }>`

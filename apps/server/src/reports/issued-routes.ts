@@ -60,7 +60,8 @@ export function issuedReportRoutes(settings: Settings) {
         // Postgres breaks base64 into lines.
         const file = await asUser(sql<{ result: ReportFileReply | undefined }>`
           select json_build_object('id', report_id, 'fileName', file_name, 'model', model,
-            'pdf', replace(encode(pdf, 'base64'), chr(10), '')) as result
+            'pdf', replace(encode(pdf, 'base64'), chr(10), '')) as result,
+            app.log_download(student_id, 'report', report_id)
           from app.report_files where student_id = ${ids.id} and report_id = ${ids.reportId}`);
         if (!file) throw refusal('not_found');
         return file;

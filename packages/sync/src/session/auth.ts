@@ -120,6 +120,8 @@ export function createAuth(device: Device, sessions: SessionStore, follow: () =>
     } finally {
       if (current?.account.id === userId) await sessions.signOut(toEnd);
       await follow();
+      // Only now has the workspace stopped writing events.
+      await device.lock(eventsVault(userId), () => device.storage.destroy(eventsVault(userId)));
     }
   }
 
