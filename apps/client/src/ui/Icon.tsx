@@ -37,6 +37,7 @@ import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import Laptop from 'lucide-react-native/icons/laptop';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
@@ -54,6 +55,9 @@ import School from 'lucide-react-native/icons/school';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tablet from 'lucide-react-native/icons/tablet';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -85,6 +89,7 @@ const ICONS = {
   close: X,
   collapse: ChevronUp,
   comment: MessageSquare,
+  computer: Laptop,
   copy: Copy,
   delete: Trash2,
   down: ArrowDown,
@@ -111,6 +116,7 @@ const ICONS = {
   password: KeyRound,
   paste: ClipboardPaste,
   pending: CloudUpload,
+  phone: Smartphone,
   play: Play,
   print: Printer,
   private: Lock,
@@ -121,6 +127,7 @@ const ICONS = {
   save: Download,
   school: School,
   search: Search,
+  security: ShieldCheck,
   settings: Settings,
   share: Share,
   sheet: FileSpreadsheet,
@@ -129,6 +136,7 @@ const ICONS = {
   subscription: CreditCard,
   suggest: Lightbulb,
   synced: CloudCheck,
+  tablet: Tablet,
   timer: Timer,
   today: CalendarCheck,
   unclear: CircleQuestionMark,
