@@ -33,6 +33,11 @@ module.exports = {
       { path: '^apps/client/src/(data|forms|parts)/' },
     ),
     rule(
+      'files-leave-only-through-the-access-log',
+      { path: '^apps/client/src/', pathNot: `${TESTS}|^apps/client/src/data/(access-log|device)\\.ts$` },
+      { path: '^apps/client/src/platform/files\\.', dependencyTypesNot: ['type-only'] },
+    ),
+    rule(
       'only-db-knows-the-driver',
       { path: '^apps/server/', pathNot: `${TESTS}|^apps/server/src/db/` },
       { path: 'node_modules/(postgres|kysely-postgres-js|@electric-sql)/' },

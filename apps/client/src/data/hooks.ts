@@ -2,6 +2,7 @@ import type { Account, Planner } from '@iep/domain';
 import type { Billing, Caseload, Entitlement, RecordState, SyncStatus, Workspace } from '@iep/sync';
 import { useSyncExternalStore } from 'react';
 import useSWR from 'swr';
+import { useViewed } from './access-log';
 import { useSignIn } from './session';
 
 const OPEN_STUDENT_INTERVAL = 15_000;
@@ -27,13 +28,15 @@ export const useCaseload = (): Caseload => useWorkspace(({ view }) => view.get()
 
 export const usePlanner = (): Planner | null => useWorkspace(({ view }) => view.get().planner);
 
-/** Also keeps the record fresh for as long as it is mounted. */
+/** Also logs the view, and keeps the record fresh for as long as it is mounted. */
 export function useRecord(studentId: string): RecordState {
   const { workspace } = useSignIn();
   useSWR(['record', workspace.id, studentId], () => pollOnce(workspace, studentId), {
     refreshInterval: OPEN_STUDENT_INTERVAL,
   });
-  return useWorkspace(({ view }) => view.get().record(studentId));
+  const state = useWorkspace(({ view }) => view.get().record(studentId));
+  useViewed(state.status === 'ready' ? [studentId] : []);
+  return state;
 }
 
 export const useSyncStatus = (): SyncStatus => useWorkspace(({ view }) => view.get().sync);

@@ -1,13 +1,13 @@
 import type { StudentRecord } from '@iep/domain';
-import { exportCaseload, useAccount } from '@/data';
+import { exportCaseload, useAccount, useExport } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useTask } from '@/forms/useTask';
-import { saveFile } from '@/platform/files';
 import { Column, SideBySide } from '@/ui/layout';
 
 function ExportButton({ format, records }: { format: 'csv' | 'json'; records: StudentRecord[] }) {
   const account = useAccount();
-  const task = useTask(async () => saveFile(await exportCaseload(format, records, account)));
+  const { save } = useExport({ document: format, studentIds: records.map(({ student }) => student.id) });
+  const task = useTask(async () => save(await exportCaseload(format, records, account)));
   return (
     <Column gap="sm">
       <SubmitButton state={task} kind="secondary" icon="save" label={`Export ${format.toUpperCase()}`} />

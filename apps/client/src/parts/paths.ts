@@ -32,6 +32,7 @@ export const paths = {
   reviewedPdf: (studentId: string, { from, to }: DateRange) =>
     `${student(studentId)}/reviewed-report?from=${from}&to=${to}`,
   settings: '/settings',
+  security: '/security',
   attention: '/attention',
   subscription: '/subscription',
   import: '/import',
@@ -55,6 +56,7 @@ export const paths = {
     `${student(studentId)}/accommodations/${accommodationId}`,
   newLink: (studentId: string) => `${student(studentId)}/links/new`,
   team: (studentId: string) => `${student(studentId)}/team`,
+  history: (studentId: string) => `${student(studentId)}/history`,
   invite: (studentId: string) => `${student(studentId)}/invite`,
   nextIep: (studentId: string) => `${student(studentId)}/next-iep`,
   goal,

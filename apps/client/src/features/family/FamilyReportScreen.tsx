@@ -32,6 +32,7 @@ function Report() {
         {...screen}
         {...file.opened}
         language={words.language}
+        subject={{ document: 'issued_report', studentIds: [studentId] }}
         onSaved={() => toast({ message: words.saved })}
       />
     );

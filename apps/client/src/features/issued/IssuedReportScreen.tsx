@@ -50,6 +50,7 @@ function Viewer({ record, report }: ReportProps) {
         {...opened}
         notice={!stands && <NoLongerStands record={record} report={report} />}
         options={stands && canEditStudent(record) && <ReportMenu studentId={studentId} report={report} />}
+        subject={{ document: 'issued_report', studentIds: [studentId] }}
         onSaved={() => toast({ message: 'Report saved' })}
       />
     );

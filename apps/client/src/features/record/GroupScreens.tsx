@@ -8,7 +8,7 @@ import {
 } from '@iep/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { useCaseload, useDrafts, usePlanner } from '@/data';
+import { useCaseload, useDrafts, usePlanner, useViewed } from '@/data';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { groupName } from '@/parts/group-labels';
 
@@ -46,6 +46,7 @@ function GroupLesson({ name, path, usualMinutes, records }: GroupProps & { recor
     caseload: useCaseload().records,
   });
   const { attendees, sessionDate } = state.lesson;
+  useViewed(records.map(({ student }) => student.id));
   if (attendees.length === 0) {
     const message =
       'This group has been deleted, or its students are archived or no longer on your caseload.';

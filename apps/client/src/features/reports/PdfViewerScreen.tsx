@@ -50,6 +50,7 @@ function PdfViewer({ record }: RecordProps) {
           />
         )
       }
+      subject={{ document: 'report', studentIds: [record.student.id] }}
       onSaved={() => {
         forgetNotes();
         toast({ message: 'Report saved' });

@@ -49,6 +49,7 @@ function ReviewedPdf({ record, range }: OwnedRangeProps) {
             <IssueButton record={record} report={report} />
           )
         }
+        subject={{ document: 'report', studentIds: [studentId] }}
         onSaved={() => toast({ message: 'Report saved' })}
       />
     );

@@ -53,6 +53,7 @@ export function StudentMenu({ record, name }: RecordProps & { name: string }) {
             onPress: () => router.push(paths.invite(studentId)),
           },
           { title: 'Start next IEP', icon: 'calendar', onPress: () => router.push(paths.nextIep(studentId)) },
+          { title: 'History', icon: 'history', onPress: () => router.push(paths.history(studentId)) },
           { title: 'Records package', icon: 'save', onPress: () => setPackaging(true) },
           { title: offered.label, icon: 'archive', onPress: paid(() => setChange(offered)) },
           { title: 'Delete student', icon: 'delete', danger: true, onPress: paid(() => setDeleting(true)) },

@@ -4,6 +4,7 @@ import { paths } from '@/parts/paths';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
 import { Column, RowGroup } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
 import { ScreenBody } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/theme';
@@ -47,6 +48,20 @@ function Team({ record }: RecordProps) {
       )}
       {canEditStudent(record) && <FamilyList record={record} />}
       {canEditStudent(record) && <LinkList record={record} />}
+      {canEditStudent(record) ? (
+        <RowGroup>
+          <ListRow
+            icon="history"
+            title="History"
+            detail="Who opened, changed or passed on this record"
+            href={paths.history(studentId)}
+          />
+        </RowGroup>
+      ) : (
+        <Text variant="small" color="muted">
+          The case manager can see who opens, changes or exports this record, and when.
+        </Text>
+      )}
     </ScreenBody>
   );
 }

@@ -3,7 +3,8 @@ import type { Content } from '@iep/report';
 import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { canShareFiles, printPdf, saveFile, shareFile, type OutputFile } from '@/platform/files';
+import { useMadeFile, type FileSubject } from '@/data';
+import type { OutputFile } from '@/platform/files';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { PdfPages } from '@/ui/pdf/PdfPages';
@@ -18,27 +19,29 @@ const MOST_ZOOM = 3;
 
 interface FileProps {
   file: OutputFile;
+  subject: FileSubject;
   onSaved: () => void;
   /** A button for changing what the document holds. */
   options?: ReactNode;
 }
 
-function FileActions({ file, onSaved, options, words }: FileProps & { words: ViewerWords }) {
+function FileActions({ file, subject, onSaved, options, words }: FileProps & { words: ViewerWords }) {
   const { wide } = useLayout();
   const attempt = useAttempt();
+  const files = useMadeFile(subject);
   async function save() {
-    if (await saveFile(file)) onSaved();
+    if (await files.save(file)) onSaved();
   }
   return (
     <Row>
       {options}
-      <Button icon="print" label={words.print} iconOnly={!wide} onPress={() => attempt(printPdf(file))} />
-      {canShareFiles() && (
+      <Button icon="print" label={words.print} iconOnly={!wide} onPress={() => attempt(files.print(file))} />
+      {files.canShare && (
         <Button
           icon="share"
           label={words.share}
           iconOnly={!wide && (Boolean(options) || words !== VIEWER_WORDS.en)}
-          onPress={() => attempt(shareFile(file))}
+          onPress={() => attempt(files.share(file))}
         />
       )}
       <Button
@@ -95,14 +98,16 @@ interface DocumentViewerProps extends FileProps {
 
 /** A whole screen that shows a PDF, and saves, shares or prints it. */
 export function DocumentViewer(props: DocumentViewerProps) {
-  const { file, content, onSaved, options, notice, language = 'en', ...screen } = props;
+  const { file, subject, content, onSaved, options, notice, language = 'en', ...screen } = props;
   const words = VIEWER_WORDS[language];
   const gutter = useGutter('full');
   const [zoom, setZoom] = useState(1);
   const [reading, setReading] = useState(false);
   const { wide } = useLayout();
   const { sunken } = useColors();
-  const fileActions = <FileActions file={file} onSaved={onSaved} options={options} words={words} />;
+  const fileActions = (
+    <FileActions file={file} subject={subject} onSaved={onSaved} options={options} words={words} />
+  );
   const actions = wide ? (
     <>
       <ZoomButtons zoom={zoom} onChange={setZoom} words={words} />

@@ -61,6 +61,7 @@ function ServiceLog({ record }: RecordProps) {
         {...screen}
         {...outcome}
         options={<LogOptions choices={choices} onChange={remake} />}
+        subject={{ document: 'service_log', studentIds: [record.student.id] }}
         onSaved={() => toast({ message: 'Service log saved' })}
       />
     );

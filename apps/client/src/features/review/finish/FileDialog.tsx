@@ -1,8 +1,9 @@
 import { countOf } from '@iep/domain';
 import { useEffect, useEffectEvent } from 'react';
+import { useMadeFile } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useTask } from '@/forms/useTask';
-import { canShareFiles, printPdf, saveFile, shareFile, type OutputFile } from '@/platform/files';
+import type { OutputFile } from '@/platform/files';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Notice } from '@/ui/status';
@@ -35,10 +36,12 @@ interface FileDialogProps {
 function ReadyFile({ kind, order, unconfirmed, onClose, file }: FileDialogProps & { file: OutputFile }) {
   const toast = useToast();
   const { holds, save: saveLabel } = KINDS[kind];
-  const print = useTask(() => printPdf(file));
-  const share = useTask(() => shareFile(file));
+  const studentIds = order.reports.map(({ record }) => record.student.id);
+  const files = useMadeFile({ document: 'reports', studentIds });
+  const print = useTask(() => files.print(file));
+  const share = useTask(() => files.share(file));
   const save = useTask(async () => {
-    if (!(await saveFile(file))) return;
+    if (!(await files.save(file))) return;
     toast({ message: 'File saved' });
     onClose();
   });
@@ -59,7 +62,7 @@ function ReadyFile({ kind, order, unconfirmed, onClose, file }: FileDialogProps 
         />
       )}
       {kind === 'printable' && <SubmitButton state={print} kind="secondary" icon="print" label="Print" />}
-      {canShareFiles() && <SubmitButton state={share} kind="secondary" icon="share" label="Share" />}
+      {files.canShare && <SubmitButton state={share} kind="secondary" icon="share" label="Share" />}
       <SubmitButton state={save} icon="save" label={saveLabel} />
     </>
   );

@@ -1,6 +1,6 @@
 import { countOf } from '@iep/domain';
 import { useState } from 'react';
-import { useActions, useSyncStatus } from '@/data';
+import { useActions, useMadeFile, useSyncStatus } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useBatch } from '@/forms/useBatch';
 import { useTask } from '@/forms/useTask';
@@ -8,7 +8,6 @@ import { useStudentLabel } from '@/parts/student-labels';
 
 import { useReportContext } from '@/parts/useReportContext';
 import type { RecordProps } from '@/parts/withRecord';
-import { canShareFiles, saveFile, shareFile } from '@/platform/files';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Checkbox } from '@/ui/form/Checkbox';
@@ -29,11 +28,18 @@ const HOLDS = [
   'The data, for a spreadsheet or another account',
 ];
 
-function Ready({ file, count, isImportable, onClose }: Made & { onClose: () => void }) {
+function Ready({
+  file,
+  count,
+  isImportable,
+  studentId,
+  onClose,
+}: Made & { studentId: string; onClose: () => void }) {
+  const files = useMadeFile({ document: 'records_package', studentIds: [studentId] });
   const toast = useToast();
-  const share = useTask(() => shareFile(file));
+  const share = useTask(() => files.share(file));
   const save = useTask(async () => {
-    if (!(await saveFile(file))) return;
+    if (!(await files.save(file))) return;
     toast({ message: 'Records package saved' });
     onClose();
   });
@@ -46,7 +52,7 @@ function Ready({ file, count, isImportable, onClose }: Made & { onClose: () => v
           message="This package is complete, but too large to import. Another account can import the Entries.csv in it."
         />
       )}
-      {canShareFiles() && <SubmitButton state={share} kind="secondary" icon="share" label="Share" />}
+      {files.canShare && <SubmitButton state={share} kind="secondary" icon="share" label="Share" />}
       <SubmitButton state={save} icon="save" label="Save ZIP" />
     </>
   );
@@ -76,7 +82,7 @@ export function RecordsPackageDialog({ record, onClose }: RecordProps & { onClos
   return (
     <Dialog title="Records package" onClose={onClose}>
       {batch && 'result' in batch ? (
-        <Ready {...batch.result} onClose={onClose} />
+        <Ready {...batch.result} studentId={student.id} onClose={onClose} />
       ) : batch && 'done' in batch ? (
         <>
           <Column gap="sm">

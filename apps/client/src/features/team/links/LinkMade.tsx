@@ -1,8 +1,8 @@
 import { formatDateOfInstant, type LinkView } from '@iep/domain';
 import { linkSheetContent } from '@iep/report';
 import { useState } from 'react';
+import { useExport } from '@/data';
 import { useTask } from '@/forms/useTask';
-import { printPdf } from '@/platform/files';
 import { renderPdf } from '@/platform/report-pdf';
 import { canShareText, copyText, shareText } from '@/platform/share-text';
 import { Button } from '@/ui/Button';
@@ -22,16 +22,18 @@ export interface MadeLink {
 
 interface LinkMadeProps {
   link: MadeLink;
+  studentId: string;
   studentName: string;
   parent: string;
 }
 
-export function LinkMade({ link: { label, address, view }, studentName, parent }: LinkMadeProps) {
+export function LinkMade({ link: { label, address, view }, studentId, studentName, parent }: LinkMadeProps) {
   const attempt = useAttempt();
   const [copied, setCopied] = useState(false);
+  const files = useExport({ document: 'link_sheet', studentIds: [studentId] });
   const print = useTask(async () => {
     const bytes = await renderPdf(linkSheetContent({ view, address }));
-    await printPdf({ name: 'Recording link.pdf', mimeType: 'application/pdf', bytes });
+    await files.print({ name: 'Recording link.pdf', mimeType: 'application/pdf', bytes });
   });
   return (
     <DoneScreen title="Link ready" subtitle={studentName} parent={parent}>

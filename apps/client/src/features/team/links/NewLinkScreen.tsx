@@ -65,7 +65,7 @@ function LinkForm({ record, iep, goals }: RecordProps & { iep: Iep; goals: Goal[
   });
   const { control } = state;
   const goalIds = useWatch({ control, name: 'goalIds' });
-  if (made) return <LinkMade link={made} studentName={name} parent={parent} />;
+  if (made) return <LinkMade link={made} studentId={record.student.id} studentName={name} parent={parent} />;
 
   const preview = (
     <Card title="What the link shows">
