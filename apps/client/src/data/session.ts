@@ -75,5 +75,10 @@ export const auth: Client['auth'] = {
   signInWithCode: async (input) => currentAuth().signInWithCode(input),
   signInWithPassword: async (input) => currentAuth().signInWithPassword(input),
   setPassword: async (input) => currentAuth().setPassword(input),
+  changePassword: async (input) => currentAuth().changePassword(input),
+  finishSignIn: async (input) => currentAuth().finishSignIn(input),
+  listProviders: async () => currentAuth().listProviders(),
+  startWithProvider: async (input) => currentAuth().startWithProvider(input),
+  signInWithProvider: async (input) => currentAuth().signInWithProvider(input),
   signOut: async () => currentAuth().signOut(),
 };

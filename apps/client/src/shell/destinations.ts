@@ -17,7 +17,9 @@ export function destinationOf(pathname: string): string {
   if (/\/(report|review)/.test(pathname)) return paths.reports;
   if (/^\/(today|groups|record)\b/.test(pathname)) return paths.today;
   if (pathname.startsWith(paths.calendar)) return paths.settings;
-  return [paths.settings, paths.security, paths.subscription, paths.help, paths.deleteAccount].includes(pathname)
+  return [paths.settings, paths.security, paths.subscription, paths.help, paths.deleteAccount].includes(
+    pathname,
+  )
     ? paths.settings
     : paths.caseload;
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';
 
@@ -23,7 +24,9 @@ export async function storePassword(queries: Queries, userId: string, password: 
   await queries
     .insertInto('private.credentials')
     .values({ userId, providerId: PASSWORD, accountId: userId, password })
-    .onConflict((held) => held.columns(['providerId', 'accountId']).doUpdateSet({ password }))
+    .onConflict((held) =>
+      held.columns(['providerId', 'accountId']).doUpdateSet({ password, updatedAt: sql`now()` }),
+    )
     .execute();
 }
 

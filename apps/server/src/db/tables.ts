@@ -48,7 +48,13 @@ export interface Tables {
     deviceKind: Generated<string>;
     newAuthenticator: string | null;
   };
-  'private.credentials': { userId: string; providerId: string; accountId: string; password: string | null };
+  'private.credentials': {
+    userId: string;
+    providerId: string;
+    accountId: string;
+    password: string | null;
+    updatedAt: Timestamp;
+  };
   'private.authenticators': { userId: string; secret: string; lastStep: number };
   'private.recoveryCodes': { userId: string; digest: string };
   'private.challenges': { digest: string; userId: string; proof: string; expiresAt: Timestamp };

@@ -34,13 +34,30 @@ function DeleteDialog({ onClose }: { onClose: () => void }) {
   );
 }
 
+function OtherDevicesDialog({ onClose }: { onClose: () => void }) {
+  const words = useWords();
+  const { signOutOtherDevices } = useActions();
+  const [step, setStep] = useState<'prove' | 'confirm' | 'done'>('prove');
+  const task = useTask(() => signOutOtherDevices().then(() => setStep('done')));
+  return (
+    <Dialog title={words.signOutOthers} onClose={onClose}>
+      {step === 'prove' && (
+        <ProveAddress submitLabel={words.continue} onSignedIn={() => setStep('confirm')} />
+      )}
+      {step === 'confirm' && <TaskButton task={task} label={words.signOutOthers} />}
+      {step === 'done' && <Notice tone="accent" icon="check" message={words.signedOutOthers} />}
+    </Dialog>
+  );
+}
+
 export function FamilyAccountScreen() {
   useKeptLanguage();
   const words = useWords();
   const attempt = useAttempt();
   const { displayName, email } = useAccount();
   const { isFamilyOnly, openSchoolSide } = useFamilySpace();
-  const [deleting, setDeleting] = useState(false);
+  const [dialog, setDialog] = useState<'devices' | 'delete' | null>(null);
+  const close = () => setDialog(null);
   // Anyone with students has more to lose, and deletes their account from Settings.
   if (!isFamilyOnly) return <Redirect href={paths.caseload} />;
   return (
@@ -54,12 +71,13 @@ export function FamilyAccountScreen() {
           <LockSettings language={words.language} signIn={<ProveAddress submitLabel={words.continue} />} />
           <RowGroup>
             <ListRow icon="signOut" title={words.signOut} onPress={() => attempt(auth.signOut())} />
+            <ListRow opens icon="phone" title={words.signOutOthers} onPress={() => setDialog('devices')} />
             <ListRow
               danger
               opens
               icon="delete"
               title={words.deleteAccount}
-              onPress={() => setDeleting(true)}
+              onPress={() => setDialog('delete')}
             />
           </RowGroup>
           <Button
@@ -69,7 +87,8 @@ export function FamilyAccountScreen() {
             style={{ alignSelf: 'center' }}
           />
         </ScreenBody>
-        {deleting && <DeleteDialog onClose={() => setDeleting(false)} />}
+        {dialog === 'devices' && <OtherDevicesDialog onClose={close} />}
+        {dialog === 'delete' && <DeleteDialog onClose={close} />}
       </Screen>
     </InLanguage>
   );

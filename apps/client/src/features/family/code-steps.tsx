@@ -1,4 +1,4 @@
-import { CodeSignIn } from '@iep/domain';
+import { CodeSignIn, SecondStep, type ChallengeReply } from '@iep/domain';
 import { useState } from 'react';
 import { auth, useAccount } from '@/data';
 import { useTask } from '@/forms/useTask';
@@ -17,7 +17,32 @@ interface Proof {
 export function CodeStep({ sent: { email, delivery }, submitLabel, onSignedIn }: Proof & { sent: SentCode }) {
   const words = useWords();
   const [sends, setSends] = useState(0);
-  const sendAgain = useTask(() => sendCode(email).then(() => setSends(sends + 1)));
+  const [asked, setAsked] = useState<ChallengeReply | null>(null);
+  const sendAgain = useTask(async () => {
+    await sendCode(email);
+    setSends(sends + 1);
+    setAsked(null);
+  });
+  const follow = (outcome: ChallengeReply | null) => (outcome ? setAsked(outcome) : onSignedIn?.());
+  if (asked) {
+    return (
+      <>
+        <Notice tone="accent" icon="security" message={words.secondStep} />
+        <Question
+          label={words.secondCode}
+          refusal={words.badSecondCode}
+          submitLabel={submitLabel}
+          schema={SecondStep}
+          toInput={(code) => ({ ...asked, code })}
+          send={(input) => auth.finishSignIn(input).then(follow)}
+          autoComplete="one-time-code"
+          autoCapitalize="characters"
+          autoFocus
+        />
+        <TaskButton task={sendAgain} kind="plain" label={words.startAgain} />
+      </>
+    );
+  }
   return (
     <>
       <Notice
@@ -32,7 +57,7 @@ export function CodeStep({ sent: { email, delivery }, submitLabel, onSignedIn }:
         submitLabel={submitLabel}
         schema={CodeSignIn}
         toInput={(code) => ({ email, code })}
-        send={(input) => auth.signInWithCode(input).then(onSignedIn)}
+        send={(input) => auth.signInWithCode(input).then(follow)}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -26,6 +26,12 @@ export const SPANISH: Words = {
   codeNotSent: 'Este servidor no envía correos. Pida su código a quien lo administra.',
   code: 'Código',
   badCode: `Revise el código de ${CODE_LENGTH} dígitos o pida uno nuevo.`,
+  secondStep:
+    'Ahora escriba el código de su aplicación de autenticación o uno de sus códigos de recuperación.',
+  secondCode: 'Código de autenticación o de recuperación',
+  badSecondCode:
+    'Pruebe el siguiente código que muestre su aplicación. Si pasaron 10 minutos, empiece de nuevo.',
+  startAgain: 'Empezar de nuevo',
   signIn: 'Iniciar sesión',
   signInAgain: 'Inicie sesión de nuevo',
   willSendCode: (email) => `Para confirmar que es usted, primero enviaremos un código a ${email}.`,
@@ -62,6 +68,8 @@ export const SPANISH: Words = {
   account: 'Cuenta',
   worksInSchool: 'Trabajo en una escuela',
   signOut: 'Cerrar sesión',
+  signOutOthers: 'Cerrar sesión en mis otros dispositivos',
+  signedOutOthers: 'Se cerró la sesión en sus otros dispositivos.',
   deleteAccount: 'Eliminar la cuenta',
   deleteWarning:
     'Su cuenta se eliminará para siempre y ya no verá informes aquí. Guarde los que quiera conservar. La escuela conserva sus propios registros.',

@@ -11,7 +11,7 @@ import { Card } from '@/ui/layout';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
-import { ProveAddress } from './ProveAddress';
+import { ProveAddress } from '@/parts/account/ProveAddress';
 import { UnsentNotice } from '@/parts/account/SignOutDialog';
 
 export function DeleteAccountScreen() {

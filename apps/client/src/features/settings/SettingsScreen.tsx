@@ -16,8 +16,8 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
-import { useToast } from '@/ui/Toast';
-import { ProveAddress } from './ProveAddress';
+
+import { ProveAddress } from '@/parts/account/ProveAddress';
 import { SignOutDialog } from '@/parts/account/SignOutDialog';
 
 function SyncRow() {
@@ -56,10 +56,8 @@ function ExportDialog({ onClose }: { onClose: () => void }) {
 
 export function SettingsScreen() {
   const account = useAccount();
-  const toast = useToast();
-  const [dialog, setDialog] = useState<'name' | 'password' | 'export' | 'sign-out' | null>(null);
+  const [dialog, setDialog] = useState<'name' | 'export' | 'sign-out' | null>(null);
   const close = () => setDialog(null);
-  const passwordTitle = account.hasPassword ? 'Change password' : 'Set a password';
   return (
     <Screen title="Settings" width="form">
       <ScreenBody width="form">
@@ -72,7 +70,12 @@ export function SettingsScreen() {
             detail={account.displayName}
             onPress={() => setDialog('name')}
           />
-          <ListRow opens icon="password" title={passwordTitle} onPress={() => setDialog('password')} />
+          <ListRow
+            icon="security"
+            title="Sign-in and security"
+            detail="Password, authenticator app and devices"
+            href={paths.security}
+          />
           <ListRow
             icon="subscription"
             title="Subscription"
@@ -118,18 +121,6 @@ export function SettingsScreen() {
       {dialog === 'name' && (
         <Dialog title="Change name" onClose={close}>
           <NameForm saveLabel="Save name" onSaved={close} />
-        </Dialog>
-      )}
-      {dialog === 'password' && (
-        <Dialog title={passwordTitle} onClose={close}>
-          <ProveAddress
-            setsPassword
-            submitLabel="Save password"
-            onSignedIn={() => {
-              toast({ message: 'Password saved' });
-              close();
-            }}
-          />
         </Dialog>
       )}
       {dialog === 'export' && <ExportDialog onClose={close} />}

@@ -4,6 +4,7 @@ import { auth } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { CodeForm, sendCode, type SentCode } from '@/parts/account/CodeForm';
+import { useSecondStep } from '@/parts/account/SecondStepForm';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/form/TextField';
 import { Column } from '@/ui/layout';
@@ -15,11 +16,12 @@ type Method = keyof typeof SUBMIT_LABELS;
 export function SignInForm({ email = '' }: { email?: string }) {
   const [method, setMethod] = useState<Method>('code');
   const [sent, setSent] = useState<SentCode | null>(null);
+  const secondStep = useSecondStep('Sign in');
   const state = useSchemaForm<PasswordSignIn, CodeRequest | PasswordSignIn>({
     schema: method === 'password' ? PasswordSignIn : CodeRequest,
     initial: { email, password: '' },
     async save(input) {
-      if ('password' in input) await auth.signInWithPassword(input);
+      if ('password' in input) secondStep.follow(await auth.signInWithPassword(input));
       else setSent(await sendCode(input.email));
     },
   });
@@ -35,6 +37,7 @@ export function SignInForm({ email = '' }: { email?: string }) {
     />
   );
 
+  if (secondStep.form) return secondStep.form;
   if (sent) {
     return (
       <>

@@ -4,6 +4,7 @@ import { OpenInApp } from '@/parts/OpenInApp';
 import { paths } from '@/parts/paths';
 import { Doorway } from '@/parts/Doorway';
 import { SignInForm } from './SignInForm';
+import { WithProviders } from './WithProviders';
 
 export function SignInScreen() {
   const isInvited = usePathname().startsWith(`${paths.join}/`);
@@ -17,7 +18,9 @@ export function SignInScreen() {
       }
       footnote={`New here? Signing in with a code creates your account and starts a free ${TRIAL_DAYS}-day trial.`}
     >
-      <SignInForm />
+      <WithProviders>
+        <SignInForm />
+      </WithProviders>
       {isInvited && <OpenInApp />}
     </Doorway>
   );

@@ -7,6 +7,7 @@ import { failureOf } from '@/forms/useTask';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/form/TextField';
 import { Notice } from '@/ui/status';
+import { useSecondStep } from './SecondStepForm';
 
 export interface SentCode extends CodeReply {
   email: string;
@@ -24,6 +25,14 @@ function whereToLook({ email, delivery }: SentCode, again: boolean): string {
     : `This server sends no email. Look in the terminal where it runs for a ${code} for ${email}.`;
 }
 
+export const NEW_PASSWORD_FIELD = {
+  label: 'New password',
+  hint: `At least ${SHORTEST_PASSWORD} characters. Your other devices will have to sign in again.`,
+  secureTextEntry: true,
+  autoCapitalize: 'none',
+  autoComplete: 'new-password',
+} as const;
+
 interface CodeFormProps {
   sent: SentCode;
   /** Whether the code also sets a new password. */
@@ -35,12 +44,12 @@ interface CodeFormProps {
 /** The second step of anything that proves an email address. */
 export function CodeForm({ sent, setsPassword, submitLabel, onSignedIn }: CodeFormProps) {
   const [sentAgain, setSentAgain] = useState(false);
+  const secondStep = useSecondStep(submitLabel, onSignedIn);
   const state = useSchemaForm<{ email: string; code: string; password: string }, CodeSignIn | PasswordReset>({
     schema: setsPassword ? PasswordReset : CodeSignIn,
     initial: { email: sent.email, code: '', password: '' },
     async save(input) {
-      await ('password' in input ? auth.setPassword(input) : auth.signInWithCode(input));
-      onSignedIn?.();
+      secondStep.follow(await ('password' in input ? auth.setPassword(input) : auth.signInWithCode(input)));
     },
   });
   const sendAgain = () =>
@@ -48,6 +57,7 @@ export function CodeForm({ sent, setsPassword, submitLabel, onSignedIn }: CodeFo
       () => setSentAgain(true),
       (error: unknown) => state.setFailure(failureOf(error)),
     );
+  if (secondStep.form) return secondStep.form;
   return (
     <>
       <Notice tone="accent" icon="mail" message={whereToLook(sent, sentAgain)} />
@@ -64,11 +74,7 @@ export function CodeForm({ sent, setsPassword, submitLabel, onSignedIn }: CodeFo
         <TextField
           control={state.control}
           name="password"
-          label="New password"
-          hint={`At least ${SHORTEST_PASSWORD} characters. Your other devices will be signed out.`}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete="new-password"
+          {...NEW_PASSWORD_FIELD}
           onSubmitEditing={state.submit}
         />
       )}

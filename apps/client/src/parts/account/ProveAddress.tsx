@@ -3,7 +3,7 @@ import { useAccount } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useTask } from '@/forms/useTask';
 import { Text } from '@/ui/Text';
-import { CodeForm, sendCode, type SentCode } from '@/parts/account/CodeForm';
+import { CodeForm, sendCode, type SentCode } from './CodeForm';
 
 /** Asks someone who is already signed in for a fresh code. */
 export function ProveAddress(props: Omit<ComponentProps<typeof CodeForm>, 'sent'>) {

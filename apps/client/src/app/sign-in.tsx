@@ -1,0 +1,1 @@
+export { ProviderReturn as default } from '@/features/sign-in/ProviderReturn';
