@@ -1,3 +1,4 @@
+import { keepBackups } from './backups/automatic';
 import { startServer } from './server';
 import { readSettings } from './settings';
 import { isBuilt, NOT_BUILT } from './website/website';
@@ -10,7 +11,9 @@ async function startReal(websiteFolder: string) {
       : `Records are kept in ${settings.dataDir}`,
     settings.mail ? 'Sign-in codes are sent by email.' : 'Sign-in codes will appear here.',
   ];
-  return { server: await startServer({ settings, websiteFolder }), notes };
+  const server = await startServer({ settings, websiteFolder });
+  const backups = keepBackups(server.database.owner, settings);
+  return { server: { ...server, stop: () => backups.stop().then(server.stop) }, notes };
 }
 
 /** Serves until the process is asked to stop. */

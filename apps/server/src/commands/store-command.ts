@@ -9,6 +9,8 @@ whether or not the server is running.`;
 export const storeCommand = (name: string, help: string) =>
   new Command(name).addHelpText('after', `${help}\n${STORE_HELP}`);
 
+export const namedStore = async () => (await import('../settings')).readStoreSettings(process.env);
+
 /** Loads the database's code only now, so that no other command waits for it. */
 export const inStore = async <Name extends TaskName>(name: Name, input: InputOf<Name>) =>
-  (await import('../operator/run-task')).runTask(name, input);
+  (await import('../operator/run-task')).runTask(await namedStore(), name, input);

@@ -36,35 +36,66 @@ async function ensureRole(queries: Queries, suffix: string) {
   return { name, literal };
 }
 
-/** Applies the missing files of migrations/ in one transaction. Other starting servers wait, then find none. */
-export async function migrate(owner: Queries): Promise<void> {
-  const known = (await readdir(FOLDER)).filter((name) => name.endsWith('.sql')).sort();
-  await owner.transaction().execute(async (queries) => {
-    await sql`select pg_advisory_xact_lock(hashtext('iep-tracker migrations'))`.execute(queries);
-    const ledger =
-      await sql`select from pg_tables where (schemaname, tablename) = ('private', 'migrations')`.execute(
-        queries,
-      );
-    if (ledger.rows.length === 0) await runScript(queries, LEDGER);
+export const knownMigrations = async () =>
+  (await readdir(FOLDER)).filter((name) => name.endsWith('.sql')).sort();
 
-    const { rows } = await sql<{ name: string }>`select name from private.migrations`.execute(queries);
-    if (rows.some(({ name }) => !known.includes(name))) {
-      throw new StartupError('This data was written by a newer IEP Tracker. Update this one to open it.');
-    }
-    const missing = known.filter((file) => !rows.some(({ name }) => name === file));
-    if (missing.length === 0) return;
+/** Null for a database that has never been used. */
+export async function appliedMigrations(queries: Queries): Promise<string[] | null> {
+  const ledger =
+    await sql`select from pg_tables where (schemaname, tablename) = ('private', 'migrations')`.execute(
+      queries,
+    );
+  if (ledger.rows.length === 0) return null;
+  const { rows } = await sql<{ name: string }>`select name from private.migrations`.execute(queries);
+  return rows.map(({ name }) => name).sort();
+}
 
-    const [appRole, linkRole] = [await ensureRole(queries, '_requests'), await ensureRole(queries, '_links')];
-    for (const file of missing) {
-      const script = await readFile(new URL(file, FOLDER), 'utf8');
-      // The same spelling as psql's variables.
-      const filled = script
-        .replaceAll(':"app_role"', () => appRole.name)
-        .replaceAll(":'app_role'", () => appRole.literal)
-        .replaceAll(':"link_role"', () => linkRole.name)
-        .replaceAll(":'link_role'", () => linkRole.literal);
-      await runScript(queries, filled);
-      await sql`insert into private.migrations (name) values (${file})`.execute(queries);
-    }
+/** Other starting servers wait until this transaction ends, however long that takes. */
+export async function lockSchema(transaction: Queries): Promise<void> {
+  await sql`set local statement_timeout = 0`.execute(transaction);
+  await sql`select pg_advisory_xact_lock(hashtext('iep-tracker migrations'))`.execute(transaction);
+}
+
+/** Applies those of these files that are missing. */
+export async function applyMigrations(transaction: Queries, files: string[]): Promise<void> {
+  const applied = await appliedMigrations(transaction);
+  if (!applied) await runScript(transaction, LEDGER);
+  const missing = files.filter((file) => !applied?.includes(file));
+  if (missing.length === 0) return;
+
+  const appRole = await ensureRole(transaction, '_requests');
+  const linkRole = await ensureRole(transaction, '_links');
+  for (const file of missing) {
+    const script = await readFile(new URL(file, FOLDER), 'utf8');
+    // The same spelling as psql's variables.
+    const filled = script
+      .replaceAll(':"app_role"', () => appRole.name)
+      .replaceAll(":'app_role'", () => appRole.literal)
+      .replaceAll(':"link_role"', () => linkRole.name)
+      .replaceAll(":'link_role'", () => linkRole.literal);
+    await runScript(transaction, filled);
+    await sql`insert into private.migrations (name) values (${file})`.execute(transaction);
+  }
+}
+
+/** Applies the missing files of migrations/ in one transaction. `beforeUpgrade` runs first if there is data to change. */
+export async function migrate(
+  owner: Queries,
+  beforeUpgrade?: (first: string) => Promise<void>,
+): Promise<void> {
+  const known = await knownMigrations();
+  const applied = await owner.transaction().execute(async (transaction) => {
+    await lockSchema(transaction);
+    return appliedMigrations(transaction);
+  });
+  if (applied?.some((name) => !known.includes(name))) {
+    throw new StartupError('This data was written by a newer IEP Tracker. Update this one to open it.');
+  }
+  const first = known.find((name) => !applied?.includes(name));
+  if (!first) return;
+  if (applied) await beforeUpgrade?.(first);
+  await owner.transaction().execute(async (transaction) => {
+    await lockSchema(transaction);
+    await applyMigrations(transaction, known);
   });
 }

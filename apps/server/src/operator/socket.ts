@@ -10,6 +10,7 @@ import { socketAddress } from './socket-address';
 import { perform, type Task } from './tasks';
 
 const PATIENCE_MS = 30_000;
+const BACKUP_PATIENCE_MS = 3_600_000;
 
 const folderIn = (dataDir: string) => join(dataDir, 'server.commands');
 
@@ -45,7 +46,8 @@ export async function listenForCommands(dataDir: string, owner: Queries) {
 }
 
 async function send(socketPath: string, task: Task) {
-  const asking = request({ socketPath, method: 'POST', agent: false, timeout: PATIENCE_MS });
+  const timeout = task.name === 'backUpEmbedded' ? BACKUP_PATIENCE_MS : PATIENCE_MS;
+  const asking = request({ socketPath, method: 'POST', agent: false, timeout });
   asking.on('timeout', () => asking.destroy(new Error('The server that holds DATA_DIR did not answer.')));
   const [reply] = await once(asking.end(JSON.stringify(task)), 'response');
   const { result, error } = (await json(reply)) as { result?: unknown; error?: string };
@@ -67,3 +69,6 @@ export async function askServer(dataDir: string, task: Task): Promise<{ result: 
     });
   }
 }
+
+export const isServerListening = async (dataDir: string) =>
+  (await askServer(dataDir, { name: 'greet', input: null })) !== null;
