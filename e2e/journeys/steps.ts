@@ -6,11 +6,16 @@ const GOAL = 'Reads **20** words *aloud*';
 /** His row in the caseload. */
 export const SAM = /Sam K\..*Grade 3/;
 
-export async function signIn(person: Person) {
-  await person.type('Email', person.email);
+/** Where the address is already known. */
+export async function signInAgain(person: Person) {
   await person.press('Email me a code');
   await person.type('Code', await person.emailedCode());
   await person.press('Sign in');
+}
+
+export async function signIn(person: Person) {
+  await person.type('Email', person.email);
+  await signInAgain(person);
 }
 
 export async function signUp(person: Person, name = 'Dana Rivera') {

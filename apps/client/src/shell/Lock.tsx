@@ -9,7 +9,7 @@ import { SignInForm } from '@/features/sign-in/SignInForm';
 import { useFamilySpace } from '@/parts/family-space';
 import { paths } from '@/parts/paths';
 
-export const SignInAsSameUser = () => <SignInForm email={useAccount().email} />;
+export const SignInAsSameUser = () => <SignInForm email={useAccount().email} isEmailFixed />;
 
 /** The lock, with the sign-in and the language of whichever side of the app it covers. */
 export function Lock({ children }: { children: ReactNode }) {

@@ -32,6 +32,8 @@ export const FAQ = {
     'On the student’s page, choose More, then Start next IEP. The current IEP is archived with its data, and the goals you choose are carried over. If the student is moving to another case manager, open Team and make that person the case manager.',
   'Why does an entry need attention?':
     'The server could not accept it, for example because you left that student’s team while you were offline. It stays on this device and counts in no total until you fix, move, copy or discard it.',
+  'Why did the app lock?':
+    'It locks after 15 idle minutes, which you can change in Settings. A running lesson stays open. On the website, set a PIN to unlock without Wi-Fi; a phone uses its own face, fingerprint or passcode. Signing in again always works, and keeps your drafts and unsent entries.',
   'Who can see a student’s record?':
     'In the app, only the case manager and the team members they invited. Family see issued reports alone. The note on a student is for the case manager alone. Copies on your device are encrypted, and are removed when you sign out.',
   'What happens when my trial or subscription ends?': `The trial lasts ${TRIAL_DAYS} days. After that, without a subscription or a school license, nothing is deleted: you can still view your records, make reports and export them, but can’t add or change anything.`,

@@ -13,7 +13,13 @@ import { Text } from '@/ui/Text';
 const SUBMIT_LABELS = { code: 'Email me a code', password: 'Sign in', reset: 'Email me a reset code' };
 type Method = keyof typeof SUBMIT_LABELS;
 
-export function SignInForm({ email = '' }: { email?: string }) {
+interface SignInFormProps {
+  email?: string;
+  /** For unlocking, where a sign-in as someone else would discard drafts without a warning. */
+  isEmailFixed?: boolean;
+}
+
+export function SignInForm({ email = '', isEmailFixed }: SignInFormProps) {
   const [method, setMethod] = useState<Method>('code');
   const [sent, setSent] = useState<SentCode | null>(null);
   const secondStep = useSecondStep('Sign in');
@@ -48,7 +54,7 @@ export function SignInForm({ email = '' }: { email?: string }) {
         />
         <Button
           kind="plain"
-          label="Use a different address"
+          label={isEmailFixed ? 'Cancel' : 'Use a different address'}
           onPress={() => setSent(null)}
           style={{ marginTop: -16 }}
         />
@@ -62,6 +68,7 @@ export function SignInForm({ email = '' }: { email?: string }) {
         control={state.control}
         name="email"
         label="Email"
+        readOnly={isEmailFixed}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

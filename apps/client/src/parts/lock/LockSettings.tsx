@@ -23,8 +23,8 @@ function IdleDialog({ words, signIn, onClose }: LockDialogProps) {
       <Text color="muted">{words.idleDetail}</Text>
       <Choices
         label={words.idleTime}
-        size="tile"
-        options={IDLE_CHOICES.map((minutes) => ({ value: String(minutes), label: words.minutes(minutes) }))}
+        size="key"
+        options={IDLE_CHOICES.map((minutes) => ({ value: String(minutes), label: `${minutes} min` }))}
         value={String(chosen)}
         onChange={(value) => setChosen(IDLE_CHOICES.find((minutes) => minutes === Number(value)) ?? chosen)}
       />
