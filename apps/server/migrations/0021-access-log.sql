@@ -93,7 +93,7 @@ begin
     perform private.log(new.student_id, 'changed', 'import_undone');
   else
     perform private.log(new.student_id, 'changed', 'imported', detail => jsonb_build_object(
-      'goals', (select count(*) from app.goals where id = any (new.row_ids)),
+      'goals', cardinality(private.ids_among(new.parts, 'goals')),
       'entries', (select entries from private.import_batches where id = new.id)));
   end if;
   return null;
@@ -165,7 +165,8 @@ language plpgsql security definer set search_path = '' as $$
 begin
   if new is distinct from old then
     perform private.log(new.student_id, 'shared',
-      case when tg_op = 'INSERT' then 'link_made' when new.revoked_at is null then 'link_renewed' else 'link_revoked' end,
+      case when tg_op = 'INSERT' then 'link_made' when new.revoked_at is not null then 'link_revoked'
+        when new.expires_at < old.expires_at then 'link_ended' else 'link_renewed' end,
       detail => jsonb_build_object('label', new.label, 'goals', cardinality(new.goal_ids)));
   end if;
   return null;
@@ -253,9 +254,11 @@ begin
       select from private.access_log
       where (actor_id, student_id) = (app.user_id(), student) and action in ('record', 'changes') and revision <= since)
     or (
-      select count(*) > 200 or min(coalesce(h.replaced_at, e.created_at)) < now() - interval '7 days'
-      from (select id, revision, created_at from app.entries where student_id = student and revision > since limit 201) e
-      left join app.history h on (h.student_id, h.row_id, h.revision) = (student, e.id, e.revision))
+      select count(*) > 200 or min(changed_at) < now() - interval '7 days' from (
+        select coalesce(
+          (select replaced_at from app.history h where (h.student_id, h.row_id, h.revision) = (student, e.id, e.revision)),
+          created_at) as changed_at
+        from app.entries e where student_id = student and revision > since order by revision limit 201) sent)
   then
     return 'changes';
   end if;
@@ -300,6 +303,9 @@ declare
   sent record;
   added integer := 0;
 begin
+  if me is null then
+    perform app.refuse('signed_out');
+  end if;
   -- This also queues the user's batches, so that two cannot both add one event.
   insert into private.rate_limits as held (key, used, resets_at) values ('accessEvents:' || me, 0, now() + interval '24 hours')
   on conflict (key) do update set
@@ -382,7 +388,7 @@ begin
       (select e.revision, to_jsonb(e) as version from app.entries e
       where has_changes and student_id = student and revision < below and import_batch is null
         and (person is null or person in (author_id, link_id))
-        and not exists (select from app.history h where (h.student_id, h.row_id) = (student, e.id) offset 0)
+        and not exists (select from app.history h where (h.student_id, h.row_id, h.table_name) = (student, e.id, 'entries') offset 0)
       order by revision desc limit most)
       union all
       (select (previous ->> 'revision')::bigint, previous from app.history h
@@ -390,7 +396,8 @@ begin
         and previous ->> 'import_batch' is null
         and (person is null or person::text in (previous ->> 'author_id', previous ->> 'link_id'))
         and not exists (
-          select from app.history o where (o.student_id, o.row_id) = (student, h.row_id) and o.revision < h.revision offset 0)
+          select from app.history o where (o.student_id, o.row_id, o.table_name) = (student, h.row_id, 'entries')
+            and o.revision < h.revision offset 0)
       order by 1 desc limit most)),
     events as (
       (select revision, position, kind, action, actor_id, actor_role, at, received_at, times, address, detail, about_id,
@@ -448,12 +455,12 @@ begin
     'events', events,
     -- What the events may name.
     'parts', array(
-      select to_jsonb(part) from app.ieps part where student_id = student
-      union all select to_jsonb(part) from app.goals part where student_id = student
-      union all select to_jsonb(part) from app.objectives part where student_id = student
-      union all select to_jsonb(part) from app.services part where student_id = student
-      union all select to_jsonb(part) from app.accommodations part where student_id = student
-      union all select to_jsonb(missed) from app.entries missed where id = any (array(
+      select jsonb_build_object('table', 'ieps', 'row', part) from app.ieps part where student_id = student
+      union all select jsonb_build_object('table', 'goals', 'row', part) from app.goals part where student_id = student
+      union all select jsonb_build_object('table', 'objectives', 'row', part) from app.objectives part where student_id = student
+      union all select jsonb_build_object('table', 'services', 'row', part) from app.services part where student_id = student
+      union all select jsonb_build_object('table', 'accommodations', 'row', part) from app.accommodations part where student_id = student
+      union all select jsonb_build_object('table', 'entries', 'row', missed) from app.entries missed where id = any (array(
         select unnest(array[event -> 'before', event -> 'after']) ->> 'makes_up_id' from json_array_elements(events) event)::uuid[])
         and student_id = student),
     'people', array(

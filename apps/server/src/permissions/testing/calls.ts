@@ -1,4 +1,5 @@
 import { randomUUID as newId } from 'node:crypto';
+import { anEvent } from '../../access-log/testing/log';
 import { columnsOf } from '../../db/as-columns';
 import { anEmail, type Person } from '../../testing/api-client';
 import { aPdf, MARCH } from '../../testing/reports';
@@ -30,6 +31,11 @@ async function inOpenBatch({ server, sam }: School, ...args: unknown[]) {
 /** Valid arguments for each row of functions.md that takes any. */
 export const CALLS: Record<string, MakeCall> = {
   'app.changes': ({ sam }) => [sam.id, null, null],
+  'app.read_changes': ({ sam }) => [sam.id, null, null],
+  'app.download_in': ({ sam }) => [sam.id, null, null],
+  'app.log_download': ({ sam }) => [sam.id, 'record'],
+  'app.read_access_log': ({ sam }) => [sam.id, null, null, null, null, 1000],
+  'app.log_device_events': ({ sam }) => [JSON.stringify([anEvent(sam)]), 10],
   'app.plan': ({ sam }) => [sam.id, 'owner'],
   'app.owner_breaks': ({ sam }) => [sam.id],
   'app.owner_reporting': ({ sam }) => [sam.id],

@@ -1,4 +1,5 @@
 import { randomUUID as newId } from 'node:crypto';
+import { anEvent } from '../../access-log/testing/log';
 import { anEmail, type Person } from '../../testing/api-client';
 import { SPRING } from '../../testing/planners';
 import { aReport, MARCH } from '../../testing/reports';
@@ -46,6 +47,9 @@ export const SAMPLES: Record<string, MakeSample> = {
   'POST /auth/password': (school) => withCode(school, { password: PASSWORD }),
   'POST /auth/sign-out': () => ({ body: {} }),
 
+  'PUT /access-events answered alike, stored only for the team': ({ sam }) => ({
+    body: { events: [anEvent(sam)] },
+  }),
   'PUT /account': () => ({ body: { displayName: 'Dana' } }),
   'PUT /billing/purchases/{purchaseId}': () => ({ purchaseId: newId(), body: { plan: 'yearly' } }),
   'PUT /feedback/{feedbackId}': () => ({
