@@ -71,6 +71,8 @@ describeEngines('a restore', (newStore) => {
 
   test('over another store’s data keeps that as a backup, and takes nothing from it', async () => {
     const other = await withDataDir(await newStore());
+    // The tests' stores are copies of one.
+    await inspect(other, (owner) => sql`update private.store set signing_secret = default`.execute(owner));
     await serving(other, async (server) => addStudent(await server.signIn()));
     const replaced = await inspect(other, everyRow);
     const said = await restoreTo(other, file, true);
@@ -78,6 +80,12 @@ describeEngines('a restore', (newStore) => {
     expect(await inspect(other, everyRow)).toEqual({ ...rows, ...SIGNED_OUT });
     await restoreTo(other, /kept for 30 days in (.+)/.exec(said)[1], true);
     expect(await inspect(other, everyRow)).toEqual({ ...replaced, ...SIGNED_OUT });
+  });
+
+  test('over tables that it cannot follow says so, and reapplies nothing halfway', async () => {
+    await inspect(store, (owner) => sql`alter table app.entries rename void_reason to other`.execute(owner));
+    expect(await restoreTo(store, file, true)).toMatch(/could NOT be reapplied: .*void_reason/);
+    expect(await inspect(store, everyRow)).toEqual({ ...rows, ...SIGNED_OUT });
   });
 });
 

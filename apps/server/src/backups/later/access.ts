@@ -60,6 +60,12 @@ export const ACCESS_STEPS: Step[] = [
       where ${isNoted('link', 'id')} and revoked_at is null returning 1`,
   },
   {
+    names: ['link ended by a hand-over', 'links ended by a hand-over'],
+    query: sql`update app.links set expires_at = noted.removed_at from private.removals noted
+      where ${isNoted('owner', 'student_id')} and created_at < noted.removed_at and noted.removed_at < expires_at
+        and revoked_at is null returning 1`,
+  },
+  {
     query: sql`update app.links set secret_hash = replaced.secret_hash, expires_at = replaced.expires_at
       from replaced_app.links replaced
       where replaced.id = links.id and (replaced.secret_hash, replaced.expires_at) <> (links.secret_hash, links.expires_at)`,

@@ -104,6 +104,7 @@ describeEngines('after a restore over a readable store', (newStore) => {
         );
       await succeed(() => setPassword(OLD));
       await handed.addEntry();
+      const handedLink = await addLink(server, handed);
       const file = await backupOf(store);
 
       const { key } = (await guest.post('/account/authenticator/key', {})).body;
@@ -134,7 +135,7 @@ describeEngines('after a restore over a readable store', (newStore) => {
         file,
         sam,
         handed,
-        link,
+        links: [link, handedLink],
         parent,
         aide,
         guest,
@@ -148,7 +149,7 @@ describeEngines('after a restore over a readable store', (newStore) => {
         returned,
       };
     });
-    const { file, sam, handed, link, guest, forgetful } = before;
+    const { file, sam, handed, links, guest, forgetful } = before;
 
     const said = await restoreTo(store, file, true);
     for (const line of [
@@ -173,7 +174,8 @@ describeEngines('after a restore over a readable store', (newStore) => {
         '200',
       ]);
       expect((await as('tablet').get('/account')).outcome).toBe('401 signed_out');
-      expect((await withSecret(server.url, link.secret).get('/link')).outcome).toContain('link_ended');
+      for (const { secret } of links)
+        expect((await withSecret(server.url, secret).get('/link')).outcome).toContain('link_ended');
       await before.canceled.acceptAs(as('guest'));
       await before.used.acceptAs(as('visitor'));
       for (const name of ['aide', 'guest', 'visitor', 'returned'])

@@ -67,6 +67,7 @@ async function openSchool(server: TestServer) {
   await server.sql`insert into private.grants (grantee, ends_at) values ('elsewhere.example', now())`;
   await server.sql`insert into private.app_versions (platform) values ('ios')`;
   await server.sql`insert into private.deleted_students (id) values (${randomUUID()})`;
+  await server.sql`insert into private.removals (kind, key) values ('account', ${randomUUID()})`;
 
   const callers: Record<Role | keyof typeof LOOKALIKES, Caller> = {
     Owner: signedIn(owner),
