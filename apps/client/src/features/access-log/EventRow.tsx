@@ -8,9 +8,9 @@ import { Text } from '@/ui/Text';
 import { space, useLayout } from '@/ui/theme';
 
 export const EVENT_COLUMNS = {
-  when: { caption: 'When', size: { width: 176 } },
+  when: { caption: 'When', size: { width: 196 } },
   who: { caption: 'Who', size: { flex: 1 } },
-  kind: { caption: 'Kind', size: { width: 124 } },
+  kind: { caption: 'Kind', size: { width: 140 } },
   what: { caption: 'What', size: { flex: 3 } },
 };
 
@@ -22,7 +22,7 @@ const ICONS: Record<AccessKind, IconName> = {
   shared: 'invite',
 };
 
-const FIRST_CHANGES = 3;
+const FIRST_CHANGES = 2;
 /** Past this, the device was offline or its clock is wrong, and both times are shown. */
 const LATE = 10 * 60_000;
 const PADDING = { paddingHorizontal: space.lg, paddingVertical: space.md };

@@ -69,7 +69,7 @@ function History({ record }: RecordProps) {
         renderItem={(event) => <EventRow event={event} />}
         captions={twoPanes ? <TableCaptions columns={EVENT_COLUMNS} /> : null}
         header={
-          <Column gap="md" style={{ marginBottom: space.lg, maxWidth: 560 }}>
+          <Column gap="md" style={{ marginBottom: space.lg }}>
             <Text variant="small" color="muted">
               Who opened, changed or passed on this record. Only you see this, and nobody can edit it.
             </Text>

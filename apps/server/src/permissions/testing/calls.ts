@@ -35,7 +35,10 @@ export const CALLS: Record<string, MakeCall> = {
   'app.download_in': ({ sam }) => [sam.id, null, null],
   'app.log_download': ({ sam }) => [sam.id, 'record'],
   'app.read_access_log': ({ sam }) => [sam.id, null, null, null, null, 1000],
-  'app.log_device_events': ({ sam }) => [JSON.stringify([anEvent(sam)]), 10],
+  'app.log_device_events printing an issued report': ({ sam }) => [
+    JSON.stringify([anEvent(sam, { action: 'printed', document: 'issued_report' })]),
+    10,
+  ],
   'app.plan': ({ sam }) => [sam.id, 'owner'],
   'app.owner_breaks': ({ sam }) => [sam.id],
   'app.owner_reporting': ({ sam }) => [sam.id],

@@ -1,5 +1,6 @@
 import { randomUUID as newId } from 'node:crypto';
 import { anEvent } from '../../access-log/testing/log';
+import { addAuthenticator, codeFrom } from '../../auth/testing/authenticators';
 import { anEmail, type Person } from '../../testing/api-client';
 import { SPRING } from '../../testing/planners';
 import { aReport, MARCH } from '../../testing/reports';
@@ -45,11 +46,33 @@ export const SAMPLES: Record<string, MakeSample> = {
   'POST /auth/sign-in/code': (school) => withCode(school),
   'POST /auth/sign-in/password': ({ bystander }) => ({ body: { email: bystander, password: PASSWORD } }),
   'POST /auth/password': (school) => withCode(school, { password: PASSWORD }),
+  'POST /auth/password/change': ({ bystander }) => ({
+    body: { email: bystander, password: PASSWORD, newPassword: PASSWORD },
+  }),
+  'POST /auth/sign-in/authenticator': ({ secondStep }) => ({ body: secondStep }),
+  'POST /auth/provider': () => ({ body: { provider: 'google' } }),
+  'POST /auth/sign-in/provider': async ({ server, google }) => {
+    const { url, attempt } = (await server.visitor.post('/auth/provider', { provider: 'google' })).body;
+    return { body: { attempt, answer: (await google.visit(url)).split('#')[1] } };
+  },
   'POST /auth/sign-out': () => ({ body: {} }),
 
-  'PUT /access-events answered alike, stored only for the team': ({ sam }) => ({
+  'PUT /access-events answered alike, whether stored or not': ({ sam }) => ({
     body: { events: [anEvent(sam)] },
   }),
+  'DELETE /account/devices/{deviceId}': async ({ server }, me) => {
+    const other = await server.signIn(me.email);
+    return { deviceId: (await other.get('/account/security')).body.devices[0].id };
+  },
+    'DELETE /account/devices/{deviceId} a colleague’s': async ({ sam }) => ({ deviceId: (await sam.colleague.get('/account/security')).body.devices[0].id }),
+  'POST /account/authenticator/key': () => ({ body: {} }),
+  'POST /account/authenticator': async (_, me) => ({
+    body: { code: codeFrom((await me.post('/account/authenticator/key', {})).body.key) },
+  }),
+  'POST /account/recovery-codes': async (_, me) => {
+    await addAuthenticator(me);
+    return { body: {} };
+  },
   'PUT /account': () => ({ body: { displayName: 'Dana' } }),
   'PUT /billing/purchases/{purchaseId}': () => ({ purchaseId: newId(), body: { plan: 'yearly' } }),
   'PUT /feedback/{feedbackId}': () => ({
@@ -140,7 +163,7 @@ export const SAMPLES: Record<string, MakeSample> = {
     reviewId: newId(),
     body: { ...sam.review.form, to: MARCH.from },
   }),
-  'PUT /students/{id}/reviews/{reviewId}': ({ sam }) => ({ body: { ...sam.review.form, version: 2 } }),
+  'PUT /students/{id}/reviews/{reviewId}': ({ sam }) => ({ body: { ...sam.review.form, version: 2, to: MARCH.from } }),
   'PUT /students/{id}/reports/{reportId}': async ({ sam }) => ({
     reportId: newId(),
     body: (await aReport(sam, { supersedesId: sam.report.id })).form,
