@@ -29,7 +29,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await teacher.type('Email', 'dana.rivera@example.org');
     await teacher.type('Password', 'demo-password');
     await open('Sign in', 'Aaliyah J.');
-    await open('Settings', 'Change password');
+    await open('Settings', 'Export everything');
+    await open(/^Sign-in and security/, 'This device');
+    await teacher.press('Back');
     await open(/^Subscription/, 'Subscribe');
     await teacher.press('Back');
     await open('Help and feedback', 'Common questions');

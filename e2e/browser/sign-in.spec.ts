@@ -37,6 +37,7 @@ test('a password is set in Settings, used, and reset when forgotten', async ({ n
   const teacher = await newPerson();
   await signUp(teacher);
   await teacher.press('Settings');
+  await teacher.press(/^Sign-in and security/);
   await teacher.press('Set a password');
   await teacher.press('Email me a code');
   await teacher.type('Code', await teacher.emailedCode());
@@ -45,7 +46,13 @@ test('a password is set in Settings, used, and reset when forgotten', async ({ n
   await expect(teacher.input('New password')).toHaveAccessibleDescription('Use at least 10 characters.');
   await teacher.type('New password', 'purple crayon box');
   await teacher.press('Save password');
-  await teacher.see('Change password');
+  await teacher.press('Change password');
+  await teacher.type('Current password', 'purple crayon box');
+  await teacher.type('New password', 'teacher12345');
+  await teacher.press('Save password');
+  await expect(teacher.input('New password')).toHaveAccessibleDescription(/too easy to guess/);
+  await teacher.press('Close');
+  await teacher.press('Back');
 
   await signOut(teacher);
   await teacher.press('Use a password');

@@ -2,6 +2,7 @@ import type { CodeSignIn, PasswordChange, PasswordReset, PasswordSignIn } from '
 import { isAPIError } from 'better-auth/api';
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import type { Queries } from '../db/database';
+import { isDuplicateKey } from '../db/errors';
 import { refusal } from '../http/refusals';
 import type { Proof } from './admission';
 import { createBetterAuth, trialEndFromNow } from './better-auth';
@@ -10,6 +11,8 @@ import { loadKeys } from './keys';
 import type { Identified } from './providers';
 import { isWeak } from './weak-passwords';
 
+const NEW_CODE_TRIES = 10;
+
 export type SignIn = Awaited<ReturnType<typeof createSignIn>>;
 
 /** The ways to prove who you are. None makes a session: its proof goes to `admit`. */
@@ -17,6 +20,16 @@ export async function createSignIn(owner: Queries, secretKey?: string) {
   const keys = await loadKeys(owner, secretKey);
   const auth = createBetterAuth(owner, keys);
   const { internalAdapter: accounts } = await auth.$context;
+
+  /** The library gives up when another code for the address is being made at the same moment. */
+  const newCode = (email: string, triesLeft = NEW_CODE_TRIES): Promise<string> =>
+    auth.api
+      .createVerificationOTP({ body: { email, type: 'sign-in' } })
+      .catch((error: unknown) =>
+        (isAPIError(error) || isDuplicateKey(error)) && triesLeft > 1
+          ? newCode(email, triesLeft - 1)
+          : Promise.reject(error),
+      );
 
   async function withCode({ email, code }: CodeSignIn): Promise<Proof> {
     const { user, token } = await auth.api
@@ -41,13 +54,12 @@ export async function createSignIn(owner: Queries, secretKey?: string) {
 
   return {
     keys,
+    newCode,
     withCode,
     withPassword,
 
     setPassword: async (userId: string, password: string) =>
       storePassword(owner, userId, await hashPassword(password)),
-
-    newCode: (email: string) => auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } }),
 
     async withReset(input: PasswordReset): Promise<Proof> {
       // First, so that a weak password does not use up the code.

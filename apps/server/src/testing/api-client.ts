@@ -7,6 +7,7 @@ export function apiClient(url: string, usualHeaders: HeaderValues = {}) {
   async function request(method: string, path: string, body?: unknown, headers?: HeaderValues) {
     const response = await fetch(`${url}/api${path}`, {
       method,
+      redirect: 'manual',
       headers: {
         ...(body !== undefined && { 'Content-Type': 'application/json' }),
         ...usualHeaders,

@@ -28,10 +28,16 @@ export function describeEngines(name: string, suite: (newStore: NewStore) => voi
 }
 
 /** Declares a suite with a running server on each engine. Its tests share it, and keep apart by user. */
-export function describeServer(name: string, suite: (server: TestServer) => void): void {
+export function describeServer(
+  name: string,
+  suite: (server: TestServer) => void,
+  moreSettings?: NewStore,
+): void {
   describeEngines(name, (newStore) => {
     const server = {} as TestServer;
-    beforeAll(async () => Object.assign(server, await startTestServer(await newStore())));
+    beforeAll(async () =>
+      Object.assign(server, await startTestServer({ ...(await newStore()), ...(await moreSettings?.()) })),
+    );
     afterAll(() => server.stop());
     suite(server);
   });

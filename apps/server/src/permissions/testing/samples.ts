@@ -64,7 +64,9 @@ export const SAMPLES: Record<string, MakeSample> = {
     const other = await server.signIn(me.email);
     return { deviceId: (await other.get('/account/security')).body.devices[0].id };
   },
-    'DELETE /account/devices/{deviceId} a colleague’s': async ({ sam }) => ({ deviceId: (await sam.colleague.get('/account/security')).body.devices[0].id }),
+  'DELETE /account/devices/{deviceId} a colleague’s': async ({ sam }) => ({
+    deviceId: (await sam.colleague.get('/account/security')).body.devices[0].id,
+  }),
   'POST /account/authenticator/key': () => ({ body: {} }),
   'POST /account/authenticator': async (_, me) => ({
     body: { code: codeFrom((await me.post('/account/authenticator/key', {})).body.key) },
@@ -163,7 +165,9 @@ export const SAMPLES: Record<string, MakeSample> = {
     reviewId: newId(),
     body: { ...sam.review.form, to: MARCH.from },
   }),
-  'PUT /students/{id}/reviews/{reviewId}': ({ sam }) => ({ body: { ...sam.review.form, version: 2, to: MARCH.from } }),
+  'PUT /students/{id}/reviews/{reviewId}': ({ sam }) => ({
+    body: { ...sam.review.form, version: 2, to: MARCH.from },
+  }),
   'PUT /students/{id}/reports/{reportId}': async ({ sam }) => ({
     reportId: newId(),
     body: (await aReport(sam, { supersedesId: sam.report.id })).form,

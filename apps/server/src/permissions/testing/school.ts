@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, beforeEach, expect } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { addAuthenticator } from '../../auth/testing/authenticators';
+import { startOpenIdProvider } from '../../auth/testing/openid-provider';
 import { hashOf } from '../../auth/tokens';
 import { anEmail, type apiClient, type Person } from '../../testing/api-client';
 import { describeServer } from '../../testing/engines';
@@ -63,7 +65,14 @@ async function openSchool(server: TestServer) {
     await stranger.put(`/feedback/${randomUUID()}`, { category: 'idea', message: 'Hi', appVersion: '1' }),
   ].map(({ outcome }) => outcome);
   expect(outcomes).toEqual(outcomes.map(() => '200'));
+  const guarded = await server.signIn();
+  const [code] = (await addAuthenticator(guarded)).recoveryCodes;
+  const firstStep = { email: guarded.email, code: await server.newCode(guarded.email) };
+  const secondStep = { ...(await server.visitor.post('/auth/sign-in/code', firstStep)).body, code };
+  await server.sql`update private.challenges set expires_at = now() + interval '1 day'`;
   await server.newCode(anEmail());
+  await server.sql`insert into private.report_notices (user_id, due_at) values (${family.id}, 'infinity')`;
+  await server.sql`delete from private.report_notices where due_at < 'infinity'`;
   await server.sql`insert into private.grants (grantee, ends_at) values ('elsewhere.example', now())`;
   await server.sql`insert into private.app_versions (platform) values ('ios')`;
   await server.sql`insert into private.deleted_students (id) values (${randomUUID()})`;
@@ -85,7 +94,7 @@ async function openSchool(server: TestServer) {
   };
 
   return {
-    ...{ server, sam, classmate, otherTeams, bystander, callers },
+    ...{ server, sam, classmate, otherTeams, bystander, secondStep, callers },
     contents: await databaseContents(server.database.owner),
     /** Someone who has written nothing gets the owner's. */
     writtenBy: (person: Person) => written.get(person) ?? written.get(owner),
@@ -102,18 +111,31 @@ async function openSchool(server: TestServer) {
   };
 }
 
-export type School = Awaited<ReturnType<typeof openSchool>>;
+export type School = Awaited<ReturnType<typeof openSchool>> & {
+  google: Awaited<ReturnType<typeof startOpenIdProvider>>;
+};
 
 /** Declares a suite on each engine, in which every test starts from the same school. */
 export function describeSchool(name: string, suite: (school: School) => void): void {
-  describeServer(name, (server) => {
-    const school = {} as School;
-    let opening;
-    beforeAll(async () => {
-      Object.assign(school, await openSchool(server));
-      opening = await school.contents.read();
-    });
-    beforeEach(() => school.contents.restore(opening));
-    suite(school);
-  });
+  const school = {} as School;
+  async function settings() {
+    school.google = await startOpenIdProvider('google');
+    school.google.person = { sub: 'one', email: 'someone@gmail.com', email_verified: true };
+    return school.google.env;
+  }
+  describeServer(
+    name,
+    (server) => {
+      let opening;
+      beforeAll(async () => {
+        school.google.register(server.url.replace('127.0.0.1', 'localhost'));
+        Object.assign(school, await openSchool(server));
+        opening = await school.contents.read();
+      });
+      beforeEach(() => school.contents.restore(opening));
+      afterAll(() => school.google.stop());
+      suite(school);
+    },
+    settings,
+  );
 }

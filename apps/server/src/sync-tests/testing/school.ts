@@ -55,7 +55,7 @@ export function openSchool() {
 
   async function signIn(app, email) {
     await app.auth.requestCode({ email });
-    await app.auth.signInWithCode({ email, code: await inbox.codeFor(email) });
+    return app.auth.signInWithCode({ email, code: await inbox.codeFor(email) });
   }
 
   const unusedDevice = (sessionKind) =>
