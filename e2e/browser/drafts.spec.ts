@@ -1,6 +1,7 @@
 import { addStudent, SAM, signUp, teacherOfSam } from '../journeys/steps';
 import { browserPerson } from './browser-person';
 import { expect, test } from './fixtures';
+import { unlockBySignIn } from './lock-steps';
 
 const DAY = 86_400_000;
 const shown = (time) => new Date(time).toLocaleDateString('en-US', { dateStyle: 'medium' });
@@ -48,6 +49,7 @@ test('a timer keeps its goal, and a draft for another goal or day asks first', a
   await teacher.press('Correct');
 
   await teacher.setClock(Date.now() + DAY);
+  await unlockBySignIn(teacher);
   await teacher.see('You have an unsaved session');
   await teacher.see('Reads 20 words aloud · 1 of 1 · 100%');
 });
@@ -55,9 +57,11 @@ test('a timer keeps its goal, and a draft for another goal or day asks first', a
 test('a blank form left open overnight records under the new day', async ({ newPerson }) => {
   const teacher = await teacherOfSam({ newPerson });
   await teacher.setClock(Date.now() - DAY);
+  await unlockBySignIn(teacher);
   await teacher.press('Record progress');
   await teacher.see(shown(Date.now() - DAY));
   await teacher.setClock(Date.now());
+  await unlockBySignIn(teacher);
   await teacher.press('Correct');
   await teacher.see(shown(Date.now()));
 });

@@ -40,7 +40,7 @@ test('a link is used, offline too, and then revoked', async ({ newPerson, server
   await aide.press('Save');
   await aide.see(/^1 entry is waiting/);
   await aide.setOnline(true);
-  await aide.notSee(/waiting|sending/);
+  await aide.notSee(/waiting|Sending/);
 
   await teacher.page.reload();
   await teacher.press('Activity');

@@ -1,6 +1,7 @@
 import { addGoal, LESSONS, recordGoal } from '../journeys/lessons';
 import { teacherOfSam } from '../journeys/steps';
 import { expect, test } from './fixtures';
+import { unlockBySignIn } from './lock-steps';
 
 for (const [title, journey] of Object.entries(LESSONS))
   test(title, ({ newPerson }) => journey({ newPerson, expect }));
@@ -51,7 +52,11 @@ test('a stopwatch adds up a duration, times a latency and a rate, and survives a
   await teacher.press('Start stopwatch');
   await pass(20 * 60);
   await teacher.press('Save entry');
-  await teacher.see('Saved 9 per hour (3 in 20 min) for Sam K.');
+  await teacher.see('Your lesson was saved.');
+  await unlockBySignIn(teacher);
+  await teacher.press('Activity');
+  await teacher.see('9 per hour (3 in 20 min)');
+  await teacher.press('Goals');
 
   await teacher.press('Build a report');
   await teacher.press('Generate report');

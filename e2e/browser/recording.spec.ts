@@ -1,5 +1,6 @@
 import { recordTrials, teacherOfSam, YEAR } from '../journeys/steps';
 import { expect, test } from './fixtures';
+import { unlockBySignIn } from './lock-steps';
 
 const MEASURES = [
   { measure: /^Percent/, target: '80', enter: (person) => person.type('Score', '85.5'), shown: '85.5%' },
@@ -79,6 +80,7 @@ test('a timer shows on other screens, survives a reload, and is added on saving'
   await teacher.see(/^Timing/);
   await teacher.setClock(start + 20 * 60_000);
   await teacher.page.reload();
+  await unlockBySignIn(teacher);
   await teacher.press('Timing Sam K. · 20:00');
   await teacher.press('Save entry');
   await teacher.press('Activity');
@@ -90,10 +92,12 @@ test('a timer left running past 480 minutes asks', async ({ newPerson }) => {
   const teacher = await teacherOfSam({ newPerson });
   const start = Date.now();
   await teacher.setClock(start - 9 * 3_600_000);
+  await unlockBySignIn(teacher);
   await teacher.press('Record progress');
   await teacher.press('Correct');
   await teacher.press('Start timer');
   await teacher.setClock(start);
+  await unlockBySignIn(teacher);
   await teacher.press('Save entry');
   await teacher.see('The timer ran for 9:00:00. How many minutes was the session?');
   await teacher.press('Save entry');
@@ -147,6 +151,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo', 'Pacific/Kiritima
   test(`entries on March 1 and late on March 31 stay in March in ${timezoneId}`, async ({ newPerson }) => {
     const teacher = await teacherOfSam({ newPerson: () => newPerson({ timezoneId }) });
     await teacher.setClock(await teacher.page.evaluate((year) => +new Date(year, 2, 31, 17, 30), YEAR));
+    await unlockBySignIn(teacher);
     await recordTrials(teacher, 7, { minutes: 15, date: `${YEAR}-03-01` });
     await recordTrials(teacher, 8, { minutes: 30 });
     await teacher.press('Build a report');
