@@ -11,6 +11,9 @@ import { backupName, listBackups } from './folder';
 import { inspect, schemaOf } from './testing/contents';
 import { restoreTo } from './testing/stores';
 
+// Each test opens the embedded store several times.
+vi.setConfig({ testTimeout: 180_000 });
+
 const grant = sql`insert into private.grants (grantee, ends_at) values ('school.example', now())`;
 const daysAgo = (days) => new Date(Date.now() - days * 86_400_000);
 

@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { signIn } from '../testing/api-client';
 import { describeEngines, newDataDir } from '../testing/engines';
 import { spawnServer } from '../testing/spawn-server';
@@ -13,6 +13,9 @@ import { backUp } from './back-up';
 import { listBackups } from './folder';
 import { everyRow, inspect } from './testing/contents';
 import { backupOf, restoreTo, serving, withDataDir } from './testing/stores';
+
+// Each test opens the embedded store several times.
+vi.setConfig({ testTimeout: 180_000 });
 
 const COMMAND = fileURLToPath(new URL('../../../../bin/iep-tracker.js', import.meta.url));
 const entriesIn = async (store) => (await inspect(store, everyRow))['app.entries'].length;
@@ -44,7 +47,7 @@ describeEngines('the commands', (newStore) => {
     expect(revisions('app.revisions')).toEqual([Math.max(...revisions('app.entries'))]);
   });
 
-  test('a restore that is killed leaves all the old data or all the new', { timeout: 180_000 }, async () => {
+  test('a restore that is killed leaves all the old data or all the new', async () => {
     const store = await withDataDir(await newStore());
     const file = await anOlderBackup(store);
     const before = await inspect(store, everyRow);
@@ -66,45 +69,37 @@ describeEngines('the commands', (newStore) => {
   });
 });
 
-test(
-  'the real server backs itself up as it starts, and `backup` never overwrites or makes a store',
-  { timeout: 180_000 },
-  async () => {
-    const DATA_DIR = await newDataDir();
-    await serving({ DATA_DIR }, (server) => server.signIn());
-    const server = await spawnServer({ env: { DATA_DIR } });
-    onTestFinished(server.stop);
-    await addStudent(await signIn(server));
-    expect(await server.command('backup')).toMatch(
-      /^Backed up 2 accounts and 1 student to .*manual\.iepbackup\n$/,
-    );
-    const backups = await listBackups(DATA_DIR);
-    expect(backups).toMatchObject([{ reason: 'daily' }, { reason: 'manual' }]);
+test('the real server backs itself up as it starts, and `backup` never overwrites or makes a store', async () => {
+  const DATA_DIR = await newDataDir();
+  await serving({ DATA_DIR }, (server) => server.signIn());
+  const server = await spawnServer({ env: { DATA_DIR } });
+  onTestFinished(server.stop);
+  await addStudent(await signIn(server));
+  expect(await server.command('backup')).toMatch(
+    /^Backed up 2 accounts and 1 student to .*manual\.iepbackup\n$/,
+  );
+  const backups = await listBackups(DATA_DIR);
+  expect(backups).toMatchObject([{ reason: 'daily' }, { reason: 'manual' }]);
 
-    await expect(backUp({ dataDir: DATA_DIR }, backups[0].path)).rejects.toThrow('already exists');
-    await expect(backUp({ dataDir: DATA_DIR }, join(DATA_DIR, 'no/file'))).rejects.toThrow('no folder');
-    const mistyped = join(DATA_DIR, 'mistyped');
-    await expect(backUp({ dataDir: mistyped })).rejects.toThrow('no store');
-    expect(existsSync(mistyped)).toBe(false);
-  },
-);
+  await expect(backUp({ dataDir: DATA_DIR }, backups[0].path)).rejects.toThrow('already exists');
+  await expect(backUp({ dataDir: DATA_DIR }, join(DATA_DIR, 'no/file'))).rejects.toThrow('no folder');
+  const mistyped = join(DATA_DIR, 'mistyped');
+  await expect(backUp({ dataDir: mistyped })).rejects.toThrow('no store');
+  expect(existsSync(mistyped)).toBe(false);
+});
 
-test(
-  'a store that cannot be read is set aside, and the operator is told what is unknown',
-  { timeout: 180_000 },
-  async () => {
-    const store = { DATA_DIR: await newDataDir() };
-    const file = await anOlderBackup(store);
-    await writeFile(join(store.DATA_DIR, 'postgres/global/pg_control'), 'damaged');
-    await expect(restoreTo(store, file)).rejects.toThrow(/cannot be read.*--replace/);
-    expect(await restoreTo(store, file, true)).toMatch(
-      /could NOT be reapplied: the store that was here cannot be read.*Ask case managers/s,
-    );
-    const [aside] = await listBackups(store.DATA_DIR);
-    expect(await readdir(aside.path)).toContain('PG_VERSION');
-    expect(await entriesIn(store)).toBe(1);
-  },
-);
+test('a store that cannot be read is set aside, and the operator is told what is unknown', async () => {
+  const store = { DATA_DIR: await newDataDir() };
+  const file = await anOlderBackup(store);
+  await writeFile(join(store.DATA_DIR, 'postgres/global/pg_control'), 'damaged');
+  await expect(restoreTo(store, file)).rejects.toThrow(/cannot be read.*--replace/);
+  expect(await restoreTo(store, file, true)).toMatch(
+    /could NOT be reapplied: the store that was here cannot be read.*Ask case managers/s,
+  );
+  const [aside] = await listBackups(store.DATA_DIR);
+  expect(await readdir(aside.path)).toContain('PG_VERSION');
+  expect(await entriesIn(store)).toBe(1);
+});
 
 test('a kill between the renames that replace a store leaves one or the other', async () => {
   const store = { DATA_DIR: await newDataDir() };

@@ -3,7 +3,7 @@ import { readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 import {
   clusterUrl,
   describeEngines,
@@ -17,6 +17,9 @@ import { addStudent } from '../testing/students';
 import { fillRecord } from '../testing/whole-record';
 import { everyRow, inspect, schemaOf } from './testing/contents';
 import { at, backupOf, restoreTo, serving, withDataDir } from './testing/stores';
+
+// Each test opens the embedded store several times.
+vi.setConfig({ testTimeout: 180_000 });
 
 const AWKWARD = 'a "quote", a \\ (and) {braces}\n\tniño 🙂 \\N NULL';
 const SIGNED_OUT = { 'private.sessions': [], 'private.codes': [] };

@@ -1,7 +1,7 @@
 import { inputOf, trialsScore } from '@iep/domain';
 import { sql } from 'kysely';
 import { TOTP } from 'otpauth';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { AS_TOKEN } from '../../testing/api-client';
 import { describeEngines } from '../../testing/engines';
 import { imported, recordOf, sheetOf } from '../../testing/imports';
@@ -13,6 +13,9 @@ import { acceptHandover, caseloadOf, invite, offerHandover } from '../../testing
 import { fillRecord } from '../../testing/whole-record';
 import { inspect } from '../testing/contents';
 import { at, backupOf, restoreTo, serving, withDataDir } from '../testing/stores';
+
+// Each test opens the embedded store several times.
+vi.setConfig({ testTimeout: 180_000 });
 
 const [OLD, NEW] = ['an early, rare passphrase', 'a later, rarer passphrase'];
 
