@@ -42,6 +42,9 @@ function without(draft: Draft, isGone: (studentId: string) => boolean): Draft | 
   return attendees.length > 0 ? { ...draft, content: { ...lesson, attendees, taps } } : null;
 }
 
+const studentsIn = (draft: Draft) =>
+  (draft.kind === 'form' ? [draft] : draft.content.attendees).flatMap(({ studentId }) => studentId ?? []);
+
 export type Drafts = ReturnType<typeof createDrafts>;
 
 /** Unfinished forms and running timers. A draft's content is JSON; its key is stored unencrypted. */
@@ -129,6 +132,9 @@ export function createDrafts(store: UserStore, isPurged: (studentId: string) => 
       subscribe: changes.subscribe,
     },
     flush,
+
+    studentIds: () =>
+      [...shelf.items.values(), ...unwritten.values()].flatMap((draft) => (draft ? studentsIn(draft) : [])),
 
     /** The caller holds the store's lock, and has seen that the user is signed in. */
     load: () =>

@@ -1,4 +1,4 @@
-import { ACCOUNT_HEADER, type EntryInput } from '@iep/domain';
+import { ACCOUNT_HEADER } from '@iep/domain';
 import { accessLogActions } from './access-log/actions';
 import { createDeviceEvents } from './access-log/device-events';
 import { accountActions } from './actions/account';
@@ -61,6 +61,7 @@ export function createWorkspace(device: Device, owner: Owner) {
   const cache = createCache(store);
   const queue = createQueue(store, {
     get: (id) => cache.copies.get(id)?.record,
+    hasEntry: cache.hasEntry,
     reread: (id) => cache.reread([id]),
   });
   const drafts = createDrafts(store, (studentId) => cache.missing.has(studentId));
@@ -118,10 +119,6 @@ export function createWorkspace(device: Device, owner: Owner) {
       ...plannerActions(online, owner.userId),
       /** All or nothing on disk, then sent in this order. */
       changeEntries,
-      saveEntry: (studentId: string, entryId: string, input: EntryInput) =>
-        changeEntries([{ studentId, entryId, input }]),
-      deleteEntry: (studentId: string, entryId: string) =>
-        changeEntries([{ studentId, entryId, input: null }]),
       retryRefused: (entryId: string) => queue.retry(entryId).then(sendSoon),
       discardRefused: queue.discard,
       refresh,

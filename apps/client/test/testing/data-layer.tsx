@@ -103,5 +103,7 @@ export async function addSam(app, studentId) {
     });
   });
   return (recorder, note = null) =>
-    recorder.actions.saveEntry(studentId, newId(), { ...sevenOfTen(iepId, goalId), sdiMinutes: 15, note });
+    recorder.actions.changeEntries([
+      { studentId, entryId: newId(), input: { ...sevenOfTen(iepId, goalId), sdiMinutes: 15, note } },
+    ]);
 }

@@ -1,7 +1,7 @@
 import type { PlannerReply } from '@iep/domain';
 import * as v from 'valibot';
 import type { StoredChange } from '../device';
-import { cacheVault, createShelf, type ShelfKind } from '../store/shelf';
+import { cacheVault, createShelf, STORE_LOCK, type ShelfKind } from '../store/shelf';
 import type { UserStore } from '../store/user-store';
 import { COPIES, type Copy } from './copy';
 import { PLANNERS } from './planner';
@@ -42,6 +42,8 @@ export function createCache(store: UserStore) {
     /** Students that the server says are not this user's. */
     missing: missing as ReadonlySet<string>,
     studentIds: () => [...new Set([...records.items.keys(), ...records.unreadable])],
+    hasEntry: (entryId: string) =>
+      [...records.items.values()].some(({ record }) => record.entries.some(({ id }) => id === entryId)),
     isStoredAt: (id: string, cursor: string) => records.items.get(id)?.cursor === cursor && !unsaved.has(id),
     planner: () => planners.items.get(LAST)?.planner,
     isPlannerAt: (cursor: string) => planners.items.get(LAST)?.cursor === cursor && isPlannerSaved,
@@ -65,6 +67,15 @@ export function createCache(store: UserStore) {
       await planners.reread(planners.keysIn(stored));
     },
 
+    /** A sign-out or a change of user that was cut short wipes the disk and leaves the sign-in. */
+    noticeWipe: () =>
+      device.lock(STORE_LOCK, async () => {
+        const stored = { vault: cacheVault(userId), names: await device.storage.names(cacheVault(userId)) };
+        const storedIds = new Set(records.keysIn(stored));
+        for (const id of records.items.keys()) if (!storedIds.has(id)) unsaved.add(id);
+        if (planners.keysIn(stored).length === 0) isPlannerSaved = false;
+      }),
+
     /** Says whether the copy is on disk. */
     save: (id: string, copy: Copy) =>
       store.whileSignedIn(async () => {
@@ -85,10 +96,9 @@ export function createCache(store: UserStore) {
     purge: (id: string, first: () => Promise<void>) =>
       store.whileSignedIn(async () => {
         missing.add(id);
-        if (!records.items.has(id) && !records.unreadable.has(id)) return;
-        records.items.delete(id);
+        const isHeld = records.items.delete(id) || records.unreadable.has(id);
         await first();
-        await records.commit([[id, null]]);
+        if (isHeld) await records.commit([[id, null]]);
       }),
 
     noteContact: (listedAt: number, isWhole: boolean) =>

@@ -64,11 +64,12 @@ export function createRefresher(store: UserStore, send: Send, cache: Cache, queu
 
   async function refreshCaseload() {
     // A student who arrives while the list is on its way may be newer than the list.
-    const heldBefore = cache.studentIds();
+    const heldBefore = [...new Set([...cache.studentIds(), ...drafts.studentIds()])];
     const askedAt = device.clock.now();
     const { students, plannerCursor } = await send(routes.caseload());
     const listed = new Set(students.map(({ id }) => id));
     for (const id of heldBefore.filter((held) => !listed.has(held))) await purgeStudent(id);
+    await cache.noticeWipe();
     const stale = students.filter(({ id, cursor }) => !cache.isStoredAt(id, cursor)).map(({ id }) => id);
     if (stale.length > 0) await cache.noteContact(askedAt, false);
     await refreshStudents([...stale, ...queue.studentsAwaitingRefresh()]).finally(() =>

@@ -15,6 +15,8 @@ import type { NewWrite } from './logbook';
 export interface EditContext {
   userId: string;
   cachedRecord(studentId: string): StudentRecord | undefined;
+  /** Whether any student's record holds the entry. */
+  isCached(entryId: string): boolean;
   newId(): string;
   /** Whether the user has read the warning about replacing this version. If not, they are about to. */
   wasWarnedOf(entryId: string, version: number | 'deleted'): boolean;
@@ -113,7 +115,7 @@ function replaceRefused(
   }
   // An id stays with its student and is never used again once deleted, so this becomes a new entry.
   const copy = { studentId: target.studentId, entryId: context.newId(), log: undefined };
-  return [...appendSave(context, copy, { ...input, version: 1 }), ...planDelete(context, original)];
+  return [...appendSave(context, copy, { ...input, version: 1 }), ...removeIfHeld(context, original)];
 }
 
 export function planSave(context: EditContext, target: Target, input: EntryInput): LogChanges {
@@ -121,19 +123,50 @@ export function planSave(context: EditContext, target: Target, input: EntryInput
   const last = log?.unsent.at(-1) ?? log?.acknowledged;
   if (log?.refusal && last) return replaceRefused(context, target, log, last, input);
   if (last?.action === 'delete') throw new ApiError('conflict', 'This entry was deleted. Record a new one.');
-  if (log && log.studentId !== target.studentId)
-    throw new ApiError('conflict', 'This entry was already saved for another student.');
 
   const current = currentEntry(context, target);
+  const isElsewhere = log
+    ? log.studentId !== target.studentId
+    : !current && input.version > 1 && context.isCached(target.entryId);
+  if (isElsewhere) throw new ApiError('conflict', 'This entry was already saved for another student.');
+
   const sameVersion = log?.unsent.find(({ entry }) => entry.version === input.version)?.entry;
   if ([current, sameVersion].some((entry) => entry && haveSameContent(inputOf(entry), input))) return [];
-  // The server acknowledges a repeated version 1 unread, so a changed one must travel as an edit.
-  return appendSave(context, target, current && input.version === 1 ? { ...input, version: 2 } : input);
+  if (!current) return appendSave(context, target, input);
+  // The server acknowledges a repeated version 1 unread, so a changed one must travel as an edit. A form
+  // that is ahead of the device began with a change since discarded, and must not pass over another device's.
+  const version = Math.max(2, Math.min(input.version, current.version + 1));
+  return appendSave(context, target, { ...input, version });
 }
 
-export function planDelete(context: EditContext, target: Target): LogChanges {
+/**
+ * A late copy of a refused request can still create the entry. The server then acknowledges the mended
+ * version 1 unread, which shows only once the record has been fetched, so it goes again as an edit.
+ */
+export function resendIfUnread(
+  log: EntryLog,
+  record: StudentRecord | undefined,
+  newWrite: NewWrite,
+): EntryLog {
+  const sent = log.acknowledged;
+  if (!sent || !isCreation(sent) || log.unsent.length > 0) return log;
+  const stored = record?.entries.find(({ id }) => id === sent.entry.id);
+  if (stored?.version !== 1 || haveSameContent(inputOf(stored), inputOf(sent.entry))) return log;
+  return { ...log, unsent: [newWrite('save', { ...sent.entry, version: 2 })] };
+}
+
+function removeIfHeld(context: EditContext, target: Target): LogChanges {
   const { entryId, log } = target;
   const current = currentEntry(context, target);
   if (current) return append(context, target, context.newWrite('delete', current));
   return log?.refusal ? [[entryId, withoutUnsent(log)]] : [];
+}
+
+export function planDelete(context: EditContext, target: Target): LogChanges {
+  const { studentId, log } = target;
+  const needsRecord = !log || (log.refusal && !log.unsent.some(isCreation));
+  // Without the record, an entry that the server holds would seem to be gone already.
+  if (needsRecord && !context.cachedRecord(studentId))
+    throw new ApiError('not_found', 'You no longer have access');
+  return removeIfHeld(context, target);
 }

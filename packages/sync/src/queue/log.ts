@@ -56,8 +56,7 @@ const unlessEmpty = (log: EntryLog) => (log.acknowledged || log.unsent.length > 
 
 export const withoutUnsent = (log: EntryLog) => unlessEmpty({ ...log, unsent: [], refusal: null });
 
-export const afterRefresh = (log: EntryLog, shown: Write) =>
-  log.acknowledged?.id === shown.id ? unlessEmpty({ ...log, acknowledged: null }) : log;
+export const afterRefresh = (log: EntryLog) => unlessEmpty({ ...log, acknowledged: null });
 
 export function afterAcknowledgment(log: EntryLog, sent: Write): EntryLog {
   const index = log.unsent.findIndex(({ id }) => id === sent.id);

@@ -81,7 +81,13 @@ export function createLogbook(store: UserStore, rereadRecord?: (studentId: strin
     load: async () => reread(await shelf.allKeys()),
     takeIn: (stored: StoredChange) => reread(shelf.keysIn(stored)),
     retry: (entryId: string) => update(entryId, (log) => (log.refusal ? { ...log, refusal: null } : log)),
-    discard: (entryId: string) => update(entryId, (log) => (log.refusal ? withoutUnsent(log) : log)),
+    discard(entryId: string) {
+      // Another tab may have put a newer change in place of the one that this tab shows.
+      const shown = logs.get(entryId)?.unsent.at(-1)?.id;
+      return update(entryId, (log) =>
+        log.refusal && log.unsent[0]?.id === shown ? withoutUnsent(log) : log,
+      );
+    },
     refusedAs: (code: string) => [...logs].filter(([, log]) => log.refusal?.code === code).map(([id]) => id),
     /** Oldest first. */
     refusedLogs: () =>

@@ -3,7 +3,7 @@ import type { Send } from '../api/api';
 import { routes } from '../api/routes';
 import type { UserStore } from '../store/user-store';
 import { drain } from './drain';
-import { planDelete, planSave, type EditContext } from './edits';
+import { planDelete, planSave, resendIfUnread, type EditContext } from './edits';
 import { afterAcknowledgment, afterRefresh, isPending } from './log';
 import { checked, createLogbook, type Step } from './logbook';
 
@@ -12,6 +12,7 @@ const TIME_TO_READ = 1000;
 
 interface CachedRecords {
   get(studentId: string): StudentRecord | undefined;
+  hasEntry(entryId: string): boolean;
   reread(studentId: string): Promise<void>;
 }
 
@@ -34,6 +35,7 @@ export function createQueue(store: UserStore, cached: CachedRecords) {
   const context: Omit<EditContext, 'newWrite'> = {
     userId,
     cachedRecord: cached.get,
+    isCached: cached.hasEntry,
     newId: device.newId,
     wasWarnedOf(id, version) {
       const now = device.clock.now();
@@ -75,7 +77,10 @@ export function createQueue(store: UserStore, cached: CachedRecords) {
         .flatMap((log) => (log.studentId === studentId && log.acknowledged) || [])
         .map((write): Step => ({
           entryId: write.entry.id,
-          plan: (log) => (log ? [[write.entry.id, afterRefresh(log, write)]] : []),
+          plan(log, newWrite) {
+            if (!log || log.acknowledged?.id !== write.id) return [];
+            return [[write.entry.id, afterRefresh(resendIfUnread(log, cached.get(studentId), newWrite))]];
+          },
         }));
       return () => logbook.change(steps.filter(({ entryId }) => !logbook.unreadable.has(entryId)));
     },

@@ -120,7 +120,16 @@ export class TestDevice {
     return {
       ...client,
       workspace,
-      actions: () => workspace().actions,
+      actions() {
+        const { actions } = workspace();
+        const saveEntry = (studentId, entryId, input) =>
+          actions.changeEntries([{ studentId, entryId, input }]);
+        return {
+          ...actions,
+          saveEntry,
+          deleteEntry: (studentId, entryId) => saveEntry(studentId, entryId, null),
+        };
+      },
       view: () => workspace().view.get(),
       entries: (studentId) => workspace().view.get().record(studentId).record.entries,
       kill() {
