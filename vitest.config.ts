@@ -12,6 +12,7 @@ export default defineConfig({
     // Apart, so that Postgres starts only when a test that uses it is run.
     projects: [
       { extends: true, test: { name: 'plain', include: ['packages/*/src/**/*.test.ts', NEED_NO_DATABASE] } },
+      { extends: true, test: { name: 'sim', include: ['sim/*.test.ts'] } },
       {
         extends: true,
         test: {
