@@ -13,7 +13,7 @@ create table private.imports (
   primary key (user_id, id)
 );
 
--- What one request added to one student. Entries name their batch, and the rest is listed in `row_ids`.
+-- What one request added to one student. Entries name their batch, and the rest is listed in `parts`.
 create table private.import_batches (
   id bigint generated always as identity primary key,
   student_id uuid not null references app.students on delete cascade,
@@ -23,7 +23,8 @@ create table private.import_batches (
   -- True while all that the source holds is known to have reached this student.
   is_whole boolean not null default true,
   added_student boolean not null,
-  row_ids uuid[] not null default '{}',
+  -- Each as `table:id`, since the sender chooses ids, and one may also be the id of a row of another table.
+  parts text[] not null default '{}',
   entries integer not null default 0,
   -- The rows of app.history with these revisions hold what it filled in.
   revisions int8range not null default 'empty',
@@ -36,6 +37,9 @@ create index on private.import_batches (user_id, import_id);
 
 alter table private.imports enable row level security;
 alter table private.import_batches enable row level security;
+
+create function private.ids_among(parts text[], table_name text) returns uuid[] language sql immutable
+return array(select split_part(part, ':', 2)::uuid from unnest(parts) part where starts_with(part, table_name || ':'));
 
 create function private.forget_import_label() returns trigger
 language plpgsql security definer set search_path = '' as $$
@@ -171,9 +175,9 @@ begin
   insert into private.imports as held (user_id, id, label, students, goals)
   values (me, import, sent ->> 'label', is_new::integer, jsonb_array_length(sent -> 'goals'))
   on conflict (user_id, id) do update set students = held.students + excluded.students, goals = held.goals + excluded.goals;
-  insert into private.import_batches (student_id, user_id, import_id, source, added_student, revisions, row_ids)
+  insert into private.import_batches (student_id, user_id, import_id, source, added_student, revisions, parts)
   select student, me, import, sent ->> 'source', is_new, int8range(first_revision, revision, '(]'), array(
-    select (part ->> 'id')::uuid
+    select list || ':' || (part ->> 'id')::uuid
     from unnest('{ieps, goals, objectives, services, accommodations, comments, reports}'::text[]) list,
       jsonb_array_elements(sent -> list) part)
   from app.revisions where student_id = student returning id into batch;
@@ -231,11 +235,13 @@ begin
     latest := kind.entry;
     latest.measure := coalesce(latest.measure, (select measure from app.goals where id = latest.goal_id));
     perform private.check_entry(latest);
-    if kind.iep_id <> all (begun.row_ids) then
+    if 'ieps:' || kind.iep_id <> all (begun.parts) then
       perform app.require_unarchived(begun.student_id, kind.iep_id);
     end if;
     total := kind.total;
   end loop;
+  update app.revisions set entries_added = entries_added + total where student_id = begun.student_id;
+  perform private.count_entries(begun.student_id, 0);
   update private.import_batches set entries = entries + total where id = batch;
   update private.imports set entries = entries + total where (user_id, id) = (begun.user_id, begun.import_id);
   return total;

@@ -31,7 +31,8 @@ begin
         select from app.entries where student_id = student and goal_id = goal.id and measure is distinct from goal.measure);
     end if;
     if found then
-      delete from app.history where student_id = student and row_id = filled.row_id and revision >= lower(batch.revisions);
+      delete from app.history where (student_id, table_name, row_id) = (student, filled.table_name, filled.row_id)
+        and revision >= lower(batch.revisions);
     end if;
   end loop;
 end $$;
@@ -51,17 +52,24 @@ return exists (
     union all select student_id from app.family
     union all select student_id from app.invites where status = 'pending'
     union all select student_id from app.members where role <> 'owner' and left_at is null
-    union all select student_id from app.ieps where id <> all (batch.row_ids)
+    union all select student_id from app.ieps where 'ieps:' || id <> all (batch.parts)
     union all select unnest(student_ids) from app.groups where user_id = batch.user_id
   ) held where student_id = batch.student_id);
 
 create function private.undo_batch(batch private.import_batches) returns void language plpgsql as $$
 declare
   student uuid := batch.student_id;
+  its_ieps uuid[] := private.ids_among(batch.parts, 'ieps');
+  its_goals uuid[] := private.ids_among(batch.parts, 'goals');
+  its_objectives uuid[] := private.ids_among(batch.parts, 'objectives');
+  its_services uuid[] := private.ids_among(batch.parts, 'services');
+  its_accommodations uuid[] := private.ids_among(batch.parts, 'accommodations');
+  its_comments uuid[] := private.ids_among(batch.parts, 'comments');
+  its_reports uuid[] := private.ids_among(batch.parts, 'reports');
   -- An archived IEP can't be changed, unless it came that way.
   frozen uuid[] := array(
     select id from app.ieps where student_id = student and archived_at is not null
-      and (id <> all (batch.row_ids) or private.was_changed(student, id)));
+      and (id <> all (its_ieps) or private.was_changed(student, id)));
   changed uuid[];
   in_use uuid[];
   goal uuid;
@@ -70,17 +78,19 @@ begin
     delete from app.entries where student_id = student and import_batch = batch.id and iep_id <> all (frozen)
       and (deleted_at is not null or id not in (select row_id from app.history where student_id = student))
     returning id, deleted_at)
-  delete from app.history
-  where student_id = student and row_id = any (array(select id from gone where deleted_at is not null));
+  delete from app.history where student_id = student and table_name = 'entries'
+    and row_id = any (array(select id from gone where deleted_at is not null));
 
-  changed := array(select distinct row_id from app.history where student_id = student and row_id = any (batch.row_ids));
+  changed := array(
+    select distinct row_id from app.history where student_id = student and table_name || ':' || row_id = any (batch.parts));
   delete from app.imported_corrections where student_id = student and import_id = batch.import_id;
-  delete from app.comments where id = any (batch.row_ids) and (removed_at is not null or id <> all (changed));
+  delete from app.comments where student_id = student and id = any (its_comments)
+    and (removed_at is not null or id <> all (changed));
   -- Reports name those that they replace, so they stay or go together. An imported one ended when it was issued.
-  delete from app.reports where id = any (batch.row_ids) and not exists (
+  delete from app.reports where student_id = student and id = any (its_reports) and not exists (
     select from app.reports r where student_id = student
-      and (r.id = any (batch.row_ids) and r.ended_at > r.issued_at
-        or r.id <> all (batch.row_ids) and r.supersedes_id = any (batch.row_ids)));
+      and (r.id = any (its_reports) and r.ended_at > r.issued_at
+        or r.id <> all (its_reports) and r.supersedes_id = any (its_reports)));
 
   in_use := array(
     select part from (
@@ -89,17 +99,18 @@ begin
       union select unnest(goal_ids) from app.links where student_id = student and revoked_at is null
       union select (jsonb_array_elements(goals) ->> 'goalId')::uuid from app.reviews where student_id = student
     ) used (part) where part is not null);
-  delete from app.services where id = any (batch.row_ids) and id <> all (in_use) and iep_id <> all (frozen)
-    and (removed_at is not null or id <> all (changed));
-  delete from app.accommodations where id = any (batch.row_ids) and id <> all (in_use) and iep_id <> all (frozen)
-    and (removed_at is not null or id <> all (changed));
+  delete from app.services where student_id = student and id = any (its_services)
+    and id <> all (in_use) and iep_id <> all (frozen) and (removed_at is not null or id <> all (changed));
+  delete from app.accommodations where student_id = student and id = any (its_accommodations)
+    and id <> all (in_use) and iep_id <> all (frozen) and (removed_at is not null or id <> all (changed));
   -- Those of an imported goal stay or go with it.
   delete from app.objectives o using app.goals g
-  where o.id = any (batch.row_ids) and o.id <> all (in_use) and g.id = o.goal_id and g.id <> all (batch.row_ids)
+  where o.student_id = student and o.id = any (its_objectives) and o.id <> all (in_use)
+    and g.id = o.goal_id and g.id <> all (its_goals)
     and g.iep_id <> all (frozen) and not private.was_changed(student, g.id, upper(batch.revisions));
   for goal in
-    select id from app.goals where id = any (batch.row_ids) and id <> all (in_use) and iep_id <> all (frozen)
-      and (removed_at is not null or id <> all (changed)) order by position desc
+    select id from app.goals where student_id = student and id = any (its_goals) and id <> all (in_use)
+      and iep_id <> all (frozen) and (removed_at is not null or id <> all (changed)) order by position desc
   loop
     delete from app.goals where id = goal
       and not exists (select from app.goals where student_id = student and carried_from_id = goal);
@@ -107,7 +118,7 @@ begin
   perform private.unfill_plan(batch);
 
   -- A student always has an IEP.
-  delete from app.ieps i where id = any (batch.row_ids) and id <> all (changed)
+  delete from app.ieps i where student_id = student and id = any (its_ieps) and id <> all (changed)
     and not (batch.added_student and position = (select max(position) from app.ieps where student_id = student))
     and not exists (
       select from (
@@ -116,13 +127,14 @@ begin
         union all select student_id, iep_id from app.services
         union all select student_id, iep_id from app.accommodations
       ) held where (student_id, iep_id) = (student, i.id));
-  delete from app.history where student_id = student and row_id = any (batch.row_ids) and row_id not in (
-    select id from app.ieps where student_id = student
-    union all select id from app.goals where student_id = student
-    union all select id from app.objectives where student_id = student
-    union all select id from app.services where student_id = student
-    union all select id from app.accommodations where student_id = student
-    union all select id from app.comments where student_id = student);
+  delete from app.history where student_id = student and table_name || ':' || row_id in (
+    select unnest(batch.parts)
+    except select 'ieps:' || id from app.ieps where student_id = student
+    except select 'goals:' || id from app.goals where student_id = student
+    except select 'objectives:' || id from app.objectives where student_id = student
+    except select 'services:' || id from app.services where student_id = student
+    except select 'accommodations:' || id from app.accommodations where student_id = student
+    except select 'comments:' || id from app.comments where student_id = student);
 end $$;
 
 create function app.undo_import(import uuid, student uuid) returns json
@@ -130,7 +142,7 @@ language plpgsql security definer set search_path = '' as $$
 declare
   batch private.import_batches;
   batches private.import_batches[];
-  added uuid[] := '{}';
+  added text[] := '{}';
   named app.students;
 begin
   perform private.lock_planner();
@@ -144,7 +156,7 @@ begin
   select * into named from app.students where id = student;
 
   foreach batch in array batches loop
-    added := added || batch.row_ids;
+    added := added || batch.parts;
     continue when batch.is_undone;
     perform app.require_entitlement();
     perform private.undo_batch(batch);
@@ -162,17 +174,18 @@ begin
   return json_build_object(
     'firstName', named.first_name, 'lastInitial', named.last_initial,
     'keptStudent', batch.added_student and exists (select from app.students where id = student),
-    'keptGoals', (select count(*) from app.goals where id = any (added) and removed_at is null),
+    'keptGoals', (
+      select count(*) from app.goals where student_id = student and 'goals:' || id = any (added) and removed_at is null),
     'keptEntries', (
       select count(*) from app.entries where student_id = student and deleted_at is null
         and import_batch = any (array(select id from unnest(batches)))),
     'keptOthers', (
       select count(*) from (
-        select id from app.services where removed_at is null
-        union all select id from app.accommodations where removed_at is null
-        union all select id from app.comments where removed_at is null
-        union all select id from app.reports
-      ) held where id = any (added)));
+        select student_id, 'services:' || id as part from app.services where removed_at is null
+        union all select student_id, 'accommodations:' || id from app.accommodations where removed_at is null
+        union all select student_id, 'comments:' || id from app.comments where removed_at is null
+        union all select student_id, 'reports:' || id from app.reports
+      ) held where student_id = student and part = any (added)));
 end $$;
 
 grant execute on function app.undo_import to :"app_role";

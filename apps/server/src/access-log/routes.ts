@@ -10,8 +10,7 @@ import {
 } from '@iep/domain';
 import { sql } from 'kysely';
 import * as v from 'valibot';
-import { inCamelCase, type Columns } from '../corrections/corrections';
-import type { Find } from '../corrections/wording';
+import { finderOf, type TableRow } from '../corrections/corrections';
 import { invalid, Refusal } from '../http/refusals';
 import { route } from '../http/route';
 import { ACTOR_LABELS, eventInWords, type ActorRole, type StoredEvent } from './wording';
@@ -22,13 +21,12 @@ const MOST_EVENTS_A_DAY = 10_000;
 
 interface StoredPage {
   events: StoredEvent[];
-  parts: Columns[];
+  parts: TableRow[];
   people: { id: string; name: string | null; role: ActorRole }[];
 }
 
 function pageInWords({ events, parts, people }: StoredPage, size: number): AccessLogReply {
-  const rows = new Map(parts.map((part) => [part.id, inCamelCase(part)]));
-  const find = ((_, id) => rows.get(id)) as Find;
+  const find = finderOf(parts);
   return {
     events: events.slice(0, size).flatMap((event) => eventInWords(event, find) ?? []),
     next: (events.length > size && events[size - 1]?.key) || null,

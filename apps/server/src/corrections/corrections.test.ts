@@ -72,4 +72,19 @@ describeServer('corrections', (server) => {
       ['Former team member edited Entry of Mar 10, 2025: Reads 20 words aloud', 'Minutes: 15 > 20'],
     ]);
   });
+
+  test('an entry that has the id of a goal hides and garbles nothing, here or in the access log', async () => {
+    const sam = await addStudent(await server.signIn());
+    const [aide, { body }] = [await server.join(sam), sam.anEntry()];
+    await sam.editGoal({ target: 90 });
+    await aide.put(`${sam.path}/entries/${sam.goalId}`, body);
+    await aide.put(`${sam.path}/entries/${sam.goalId}`, { ...body, version: 2, sdiMinutes: 20 });
+    const { corrections } = (await sam.owner.get(`${sam.path}/corrections`)).body;
+    expect(corrections.map(({ changes }) => changes.map(({ field }) => field))).toEqual([
+      ['Target'],
+      ['Minutes'],
+    ]);
+    const { events } = (await sam.owner.get(`${sam.path}/access-log?kind=changed&person=${aide.id}`)).body;
+    expect(events).toHaveLength(2);
+  });
 });

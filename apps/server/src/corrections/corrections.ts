@@ -3,11 +3,16 @@ import { WORDINGS, type Find, type Rows, type Wording } from './wording';
 
 export type Columns = Record<string, unknown>;
 
+export interface TableRow {
+  table: string;
+  row: Columns;
+}
+
 export interface History {
   /** Oldest first. */
   replaced: { table: keyof Rows; previous: Columns; at: string; by: string | null }[];
   /** Every row that one of those could name. */
-  current: Columns[];
+  current: TableRow[];
 }
 
 export const inCamelCase = (columns: Columns): Columns =>
@@ -17,6 +22,14 @@ export const inCamelCase = (columns: Columns): Columns =>
       value,
     ]),
   );
+
+/** People choose their ids, so an entry may have the same one as a goal. */
+const keyOf = (table: string, id: unknown) => `${table} ${id}`;
+
+export function finderOf(stored: TableRow[]): Find {
+  const rows = new Map(stored.map(({ table, row }) => [keyOf(table, row.id), inCamelCase(row)]));
+  return ((table, id) => rows.get(keyOf(table, id))) as Find;
+}
 
 const isGone = (row: Columns) => Boolean(row.deletedAt ?? row.removedAt);
 
@@ -48,13 +61,13 @@ export function differenceOf(word: (row: Columns) => Wording, before: Columns, a
 
 /** Compares each replaced version with the one that followed it. */
 export function correctionsOf({ replaced, current }: History): Correction[] {
-  const rows = new Map(current.map((row) => [row.id, inCamelCase(row)]));
-  const find = ((_, id) => rows.get(id)) as Find;
-  const following = new Map(rows);
+  const find = finderOf(current);
+  const following = new Map<string, Columns>();
   const newestFirst = [...replaced].reverse().flatMap(({ table, previous, at, by }): Correction[] => {
     const before = inCamelCase(previous);
-    const after = following.get(before.id);
-    following.set(before.id, before);
+    const key = keyOf(table, before.id);
+    const after = following.get(key) ?? (find(table, String(before.id)) as Columns | undefined);
+    following.set(key, before);
     const difference = after && differenceOf((row) => WORDINGS[table](row as never, find), before, after);
     return difference ? [{ at, by: by ?? 'Former team member', ...difference }] : [];
   });

@@ -23,12 +23,13 @@ const storedCorrections = (studentId: string) => sql<{ result: Stored }>`
       from app.history h left join app.members m on (m.student_id, m.user_id) = (h.student_id, h.replaced_by)
       where h.student_id = ${studentId} and table_name in (${sql.join(Object.keys(WORDINGS))}) order by revision),
     'current', array(
-      select to_jsonb(e) from app.entries e where student_id = ${studentId}
+      select jsonb_build_object('table', 'entries', 'row', e) from app.entries e where student_id = ${studentId}
         and (missed_reason is not null or id in (select row_id from app.history where student_id = ${studentId}))
       ${sql.join(
         PLAN_TABLES.map(
           (table) =>
-            sql`union all select to_jsonb(part) from ${sql.table(`app.${table}`)} part where student_id = ${studentId}`,
+            sql`union all select jsonb_build_object('table', ${sql.lit(table)}, 'row', part)
+              from ${sql.table(`app.${table}`)} part where student_id = ${studentId}`,
         ),
         sql` `,
       )})
