@@ -57,6 +57,8 @@ begin
       perform app.refuse('not_asked');
     end if;
     update app.invites set status = 'canceled' where student_id = student and status = 'pending';
+    -- The former owner was shown each link's address. Expiring, unlike revoking, still lets in what was recorded in time.
+    update app.links set expires_at = now() where student_id = student and revoked_at is null and now() < expires_at;
     update app.members set role = 'teacher' where student_id = student and role = 'owner' and left_at is null;
     update app.members set role = 'owner', handover = null where student_id = student and user_id = app.user_id();
   end loop;

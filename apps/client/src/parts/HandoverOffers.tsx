@@ -37,6 +37,9 @@ function Offer({ from, records }: { from: string; records: StudentRecord[] }) {
         {from} asks you to take over as case manager for{' '}
         <Text variant="strong">{records.map(({ student }) => studentName(student)).join(', ')}</Text>
       </Text>
+      <Text variant="small" color="muted">
+        Any recording links end when you take over. Make new ones on each student’s Team tab.
+      </Text>
       {missingBreaks.length > 0 && (
         <Checkbox
           label={`Add ${countOf(missingBreaks.length, 'break')} from their school calendar to mine`}

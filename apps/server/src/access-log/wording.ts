@@ -71,6 +71,7 @@ const SENTENCES = {
   handover_accepted: () => 'Took over as case manager',
   link_made: ({ label, goals }) => `Made the recording link “${label}” for ${countOf(goals, 'goal')}`,
   link_renewed: ({ label }) => `Gave the recording link “${label}” a new address`,
+  link_ended: ({ label }) => `Ended the recording link “${label}” by taking over`,
   link_revoked: ({ label }) => `Revoked the recording link “${label}”`,
   report_issued: (range) => `Issued the report for ${formatDateRange(range)}`,
   report_imported: (range) => `Imported an issued report for ${formatDateRange(range)}`,

@@ -69,7 +69,8 @@ export function HandoverScreen() {
       <Card>
         <Text>
           Once they accept, they become the case manager. All goals, entries and your note on each student go
-          along, and you stay on the team as a teacher.
+          along, and you stay on the team as a teacher. Your recording links for these students end, and they
+          can make new ones.
         </Text>
         <ChoiceField
           control={state.control}
