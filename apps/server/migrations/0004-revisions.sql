@@ -62,9 +62,11 @@ create trigger revise after insert or update or delete on app.student_notes
 
 create function private.revise_entry() returns trigger
 language plpgsql security definer set search_path = '' as $$
+declare
+  added bigint;
 begin
-  update app.revisions set revision = revision + 1
-  where student_id = new.student_id returning revision into new.revision;
+  update app.revisions set revision = revision + 1, entries_added = entries_added + (tg_op = 'INSERT')::integer
+  where student_id = new.student_id returning revision, entries_added into new.revision, added;
   if tg_op = 'UPDATE' then
     -- Deleting a student deletes its members too, which clears the authors of entries that are about to go.
     if not exists (select from app.students where id = old.student_id) then
@@ -72,13 +74,40 @@ begin
     end if;
     insert into app.history (student_id, row_id, revision, table_name, previous, replaced_by)
     values (old.student_id, old.id, new.revision, tg_table_name, to_jsonb(old), app.user_id());
+  elsif added > private.most('entries') then
+    perform private.count_entries(new.student_id, 1);
   end if;
   return new;
 end $$;
-create trigger revise before update on app.entries for each row execute function private.revise_entry();
+-- Requests cannot set `revision`. private.disown_entries does.
+create trigger revise before update on app.entries
+  for each row when (new.revision = old.revision) execute function private.revise_entry();
 -- An import raises the revision once for many entries.
 create trigger revise_new before insert on app.entries
   for each row when (new.import_batch is null) execute function private.revise_entry();
+
+-- What the foreign key and the trigger above would do for a deleted account, but raising the revision once.
+-- Raising it for each entry takes quadratic time.
+create function private.disown_entries() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  latest bigint;
+begin
+  select revision into latest from app.revisions r join app.students s on s.id = r.student_id
+  where s.id = old.student_id for no key update of r;
+  if found then
+    with written as (
+      select id, to_jsonb(e) as previous, latest + row_number() over (order by revision) as revision
+      from app.entries e where student_id = old.student_id and author_id = old.user_id),
+    kept as (
+      insert into app.history (student_id, row_id, revision, table_name, previous, replaced_by)
+      select old.student_id, id, revision, 'entries', previous, app.user_id() from written),
+    disowned as (update app.entries e set author_id = null, revision = w.revision from written w where e.id = w.id)
+    update app.revisions set revision = latest + (select count(*) from written) where student_id = old.student_id;
+  end if;
+  return old;
+end $$;
+create trigger disown_entries before delete on app.members for each row execute function private.disown_entries();
 
 create function private.name_member() returns trigger
 language plpgsql security definer set search_path = '' as $$

@@ -38,6 +38,7 @@ describeServer('deleting an account', (server) => {
     await server.visitor.post('/auth/code', { email: leaver.email });
     expect(await server.tablesHolding(leaver.email)).toEqual([
       'app.invites',
+      'private.access_log',
       'private.codes',
       'private.rate_limits',
       'private.users',
