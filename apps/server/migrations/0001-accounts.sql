@@ -130,7 +130,7 @@ create function app.require_fresh_sign_in() returns void language plpgsql securi
 begin
   if not exists (
     select from private.sessions
-    where id = current_setting('app.session_id')::uuid and created_at > now() - interval '10 minutes' and not by_provider
+    where id = nullif(current_setting('app.session_id', true), '')::uuid and created_at > now() - interval '10 minutes' and not by_provider
   ) then
     perform app.refuse('stale_sign_in');
   end if;

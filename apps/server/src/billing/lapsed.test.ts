@@ -5,32 +5,8 @@ import { describeServer } from '../testing/engines';
 import { addStudent } from '../testing/students';
 import { acceptHandover, invite, offerHandover } from '../testing/teams';
 
+// What a lapsed owner cannot do is in the permission matrix.
 describeServer('a lapsed user', (server) => {
-  test('can create, change and delete nothing', async () => {
-    const sam = await addStudent(await server.signIn());
-    const { owner, path, iepId } = sam;
-    const [archived, entry, voided] = [await addStudent(owner), await sam.addEntry(), await sam.addEntry()];
-    await owner.put(`${voided.path}/void`, { reason: 'Wrong probe' });
-    await server.archive(archived);
-    await server.lapse(owner);
-    const before = [await sam.read(), await archived.read()];
-    const next = { ...sam.form.iep, carriedGoals: [] };
-    const replies = [
-      await invite([sam], anEmail()),
-      await owner.put(`${entry.path}/void`, { reason: 'Wrong probe' }),
-      await owner.delete(`${voided.path}/void`),
-      await owner.put(`${path}/ieps/${iepId}/status`, { status: 'archived' }),
-      await owner.put(`${archived.path}/ieps/${archived.iepId}/status`, { status: 'active' }),
-      await owner.put(`${path}/ieps/${randomUUID()}`, { ...next, previousIepId: iepId }),
-      await owner.put(`${archived.path}/ieps/${randomUUID()}`, { ...next, previousIepId: archived.iepId }),
-      await owner.delete(sam.goalPath),
-      await owner.delete(path),
-      await owner.post('/suggest-objectives', { goal_text: sam.goalForm.text, measure: 'trials' }),
-    ];
-    expect(replies.map(({ outcome }) => outcome)).toEqual(Array(10).fill('402 lapsed'));
-    expect([await sam.read(), await archived.read()]).toEqual(before);
-  });
-
   test('can still join, revoke, hand over, leave, send feedback and delete the account', async () => {
     const sam = await addStudent(await server.signIn());
     const { owner, path } = sam;

@@ -66,6 +66,15 @@ describeServer('the catalog', (server) => {
     ).toEqual([{ userId: null, isRequest: false, rolsuper: false }]);
   });
 
+  test('so do links', async () => {
+    expect(
+      await server.sql`
+        select rolsuper or rolbypassrls or rolcreaterole or rolcreatedb or rolcanlogin as powerful,
+          exists (select from pg_auth_members where member = r.oid) or has_schema_privilege(oid, 'private', 'usage') as trusted
+        from pg_roles r where rolname = current_user || '_links'`,
+    ).toEqual([{ powerful: false, trusted: false }]);
+  });
+
   test('dates are read as text and big numbers as numbers', async () => {
     expect(await server.sql`select '2025-03-01'::date as day, 7::int8 as big, 1.5::numeric as exact`).toEqual(
       [{ day: '2025-03-01', big: 7, exact: 1.5 }],

@@ -5,6 +5,15 @@ import { addStudent, instantDaysAgo } from '../testing/students';
 describeServer('who may record, and when', (server) => {
   const aStudent = async () => addStudent(await server.signIn());
 
+  // The device may have been offline when it was retired, and no entry is refused for that.
+  test.each(['mastered', 'discontinued'])('a %s goal or objective still takes entries', async (status) => {
+    const sam = await aStudent();
+    const objectives = sam.goalForm.objectives.map((objective) => ({ ...objective, status }));
+    expect(await sam.editGoal({ status, objectives })).toBe('200');
+    for (const objectiveId of [null, sam.objectiveId])
+      expect(await sam.anEntry({ objectiveId }).send(sam.owner)).toBe('200');
+  });
+
   test('each member changes only their own entries, the owner too', async () => {
     const sam = await aStudent();
     const therapist = await server.join(sam);

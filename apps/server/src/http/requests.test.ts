@@ -14,6 +14,13 @@ async function statusForHost(url, Host) {
 }
 
 describeServer('requests', (server) => {
+  test('the OpenAPI document describes bodies from their schemas', async () => {
+    const { requestBody } = (await server.visitor.get('/openapi.json')).body.paths['/api/students/{id}'].put;
+    const { required, properties } = requestBody.content['application/json'].schema;
+    expect(required).toEqual(['version', 'firstName', 'lastInitial', 'grade', 'iep']);
+    expect(properties.grade.enum).toContain('PK');
+  });
+
   test('replies are never stored by a cache', async () => {
     const person = await server.signIn();
     for (const reply of [

@@ -1,12 +1,10 @@
 import { expect, test } from 'vitest';
 import { TOLD } from './testing/marks';
 import { columnOf, gapsBetween, ROLES } from './testing/matrix';
-import { operationsOf, ROUTES } from './testing/requests';
+import { ABOUT_THE_STUDENT, operationsOf, ROUTES } from './testing/requests';
 import { SAMPLES } from './testing/samples';
 import { describeSchool, LOOKALIKES } from './testing/school';
 import { walkRoutes } from './testing/walk-routes';
-
-const CLOSED_TO_STRANGERS = ROUTES.filter(({ expected }) => expected.Stranger === '404');
 
 describeSchool('routes.md', (school) => {
   test('has a row for every operation, and for nothing else', async () => {
@@ -26,8 +24,8 @@ describeSchool('routes.md', (school) => {
   );
 
   test.each(Object.entries(LOOKALIKES))('%s is answered as %s', async (who, role) => {
-    const { cells, told } = await walkRoutes(school, CLOSED_TO_STRANGERS, await school.enter(who));
-    expect(cells).toEqual(columnOf(CLOSED_TO_STRANGERS, role));
+    const { cells, told } = await walkRoutes(school, ABOUT_THE_STUDENT, await school.enter(who));
+    expect(cells).toEqual(columnOf(ABOUT_THE_STUDENT, role));
     expect(TOLD[role]).toEqual(expect.arrayContaining([...told]));
   });
 });

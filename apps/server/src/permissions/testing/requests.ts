@@ -6,6 +6,10 @@ import type { Caller, School } from './school';
 
 export const ROUTES = readMatrix('routes.md');
 
+export const ABOUT_THE_STUDENT = ROUTES.filter(
+  ({ subject, expected }) => expected.Stranger === '404' && !subject.includes('/account/'),
+);
+
 export const NOT_FOUND = { error: { code: 'not_found', message: 'You no longer have access' } };
 
 /** From the document that the server serves, so that no route can be left out. */

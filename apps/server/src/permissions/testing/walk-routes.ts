@@ -23,7 +23,7 @@ export async function walkRoutes(school: School, rows: Row[], caller: Caller) {
     ];
     cells[row.name] = cell === 'yes' ? cell : [cell, ...faults].join(', ');
     for (const mark of marks) told.add(mark);
-    if (changedTables(opening, after).length > 0) await contents.restore(opening);
+    await contents.restore(opening, after);
   }
   return { cells, told };
 }
