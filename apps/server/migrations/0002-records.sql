@@ -248,7 +248,9 @@ create table app.revisions (
   -- The last of those that a report could show: not a change to a review, or to who has access.
   printed_revision bigint not null default 0,
   -- The last that removed entries outright, as undoing an import does. An older copy is replaced whole.
-  reset_revision bigint not null default 0
+  reset_revision bigint not null default 0,
+  -- Never less than the number of entries.
+  entries_added bigint not null default 0
 ) with (fillfactor = 70);
 
 -- Every replaced version of a student, an entry, a comment, an IEP or a part of one.

@@ -43,6 +43,17 @@ grant select on app.reports, app.report_files to :"app_role";
 create trigger revise after insert or update or delete on app.reports
   for each row execute function private.revise_plan();
 
+-- A parent who has yet to be emailed that a report is ready. It does not say about whom.
+create table private.report_notices (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references private.users on delete cascade,
+  queued_at timestamptz not null default now(),
+  due_at timestamptz not null default now()
+);
+create index on private.report_notices (due_at);
+create index on private.report_notices (user_id);
+alter table private.report_notices enable row level security;
+
 -- Whether a report made from the record at this cursor could print something that no longer holds.
 create function private.is_outdated(student uuid, since_scope text, since bigint) returns boolean
 language plpgsql stable as $$
@@ -53,17 +64,17 @@ begin
     or exists (select from app.entries where student_id = student and revision > since);
 end $$;
 
--- `fields` holds columns of app.reports, and `file_name`. Returns the addresses to tell: none for a repeat.
+-- `fields` holds columns of app.reports, and `file_name`. A repeat changes nothing, and tells nobody.
 create function app.issue_report(
   student uuid, report uuid, since_scope text, since bigint, fields jsonb, pdf bytea, model json, most_reports integer
-) returns json language plpgsql security definer set search_path = '' as $$
+) returns void language plpgsql security definer set search_path = '' as $$
 declare
   sent app.reports := jsonb_populate_record(null::app.reports, fields);
   earlier_status text;
 begin
   perform private.require_owner(student);
   if exists (select from app.reports where student_id = student and id = report) then
-    return '[]';
+    return;
   end if;
   perform app.require_entitlement();
   select status into earlier_status from app.reports where student_id = student and id = sent.supersedes_id;
@@ -92,7 +103,7 @@ begin
     perform app.refuse('not_found');
   end if;
   insert into app.report_files values (student, report, fields ->> 'file_name', pdf, model);
-  return to_json(array(select email from app.family where student_id = student));
+  insert into private.report_notices (user_id) select user_id from app.family where student_id = student;
 end $$;
 
 -- Needs no entitlement: a report that went out by mistake must always be possible to take back.

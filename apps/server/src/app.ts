@@ -62,6 +62,7 @@ export interface AppOptions {
   websiteFolder: string;
   suggestions?: Suggestions;
   timeouts?: Timeouts;
+  onReportIssued?(): void;
 }
 
 export async function createApp({
@@ -70,6 +71,7 @@ export async function createApp({
   websiteFolder,
   suggestions,
   timeouts = TIMEOUTS,
+  onReportIssued,
 }: AppOptions) {
   const { owner } = database;
   const cookie = sessionCookie(settings);
@@ -89,7 +91,7 @@ export async function createApp({
     ...importRoutes,
     ...plannerRoutes,
     ...reviewRoutes,
-    ...issuedReportRoutes(settings),
+    ...issuedReportRoutes(onReportIssued),
     ...familyRoutes,
     ...linkOwnerRoutes,
     ...linkRecorderRoutes,

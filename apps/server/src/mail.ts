@@ -20,11 +20,16 @@ export function mailSender({ mail }: Settings, patienceMs = 10_000): SendMail | 
     greetingTimeout: patienceMs,
     socketTimeout: patienceMs,
   });
+  const from = { name: 'IEP Tracker', address: mail.from };
   return ({ to, subject, text }) =>
-    transport.sendMail({
-      from: { name: 'IEP Tracker', address: mail.from },
-      to: { name: '', address: to },
-      subject,
-      text,
+    new Promise((resolve, reject) => {
+      // A server that answers each step just in time would otherwise outlast the app, which waits 30 seconds.
+      const late = () =>
+        reject(Object.assign(new Error('The mail server is too slow.'), { code: 'ETIMEDOUT' }));
+      const deadline = setTimeout(late, patienceMs * 2.5);
+      transport
+        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .then(resolve, reject)
+        .finally(() => clearTimeout(deadline));
     });
 }

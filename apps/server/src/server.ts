@@ -6,6 +6,7 @@ import { createApp, type AppOptions } from './app';
 import { deleteExpired } from './auth/expiry';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
+import { startReportMail } from './family/report-mail';
 import { TIMEOUTS, type Timeouts } from './http/timeouts';
 import { logFailure } from './log';
 import { listenForCommands } from './operator/socket';
@@ -64,12 +65,14 @@ async function drain(server: Server): Promise<void> {
 export async function startServer({ prepare, ...options }: ServerOptions): Promise<RunningServer> {
   const { settings } = options;
   const database = await openDatabase(settings);
+  let reportMail: ReturnType<typeof startReportMail> | undefined;
   try {
     await prepare?.(database);
-    const app = await createApp({ ...options, database });
+    const app = await createApp({ ...options, database, onReportIssued: () => reportMail?.wake() });
     const server = httpServer(options.timeouts ?? TIMEOUTS).on('request', getRequestListener(app.fetch));
     const port = await listen(server, settings);
     const commands = settings.databaseUrl ? null : await listenForCommands(settings.dataDir, database.owner);
+    reportMail = startReportMail(settings, database.owner, urlOf(settings, port));
     const expiry = setInterval(() => {
       deleteExpired(database.owner).catch((error) => logFailure('Deleting expired sign-ins', error));
     }, HOUR_MS);
@@ -79,7 +82,7 @@ export async function startServer({ prepare, ...options }: ServerOptions): Promi
       database,
       async stop() {
         clearInterval(expiry);
-        await drain(server);
+        await Promise.all([drain(server), reportMail?.stop()]);
         await commands?.stop();
         await database.close();
       },

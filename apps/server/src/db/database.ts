@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, type CompiledQuery, type Dialect } from 'kysely';
+import { CamelCasePlugin, Kysely, type CompiledQuery, type Dialect, type Logger } from 'kysely';
 import type { Tables } from './tables';
 
 export type Queries = Kysely<Tables>;
@@ -12,8 +12,8 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export const queriesOn = (dialect: Dialect): Queries =>
-  new Kysely({ dialect, plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] });
+export const queriesOn = (dialect: Dialect, log?: Logger): Queries =>
+  new Kysely({ dialect, log, plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] });
 
 const [INT8, DATE, NUMERIC] = [20, 1082, 1700];
 

@@ -3,8 +3,11 @@ import { PostgresJSDialect } from 'kysely-postgres-js';
 import postgres from 'postgres';
 import { StartupError } from '../startup-error';
 import { PARSERS, queriesOn, type Database } from './database';
+import { outageOf } from './errors';
 
 const OLDEST_VERSION = 15;
+const STATEMENT_MS = 30_000;
+const RECONNECT_MS = 2000;
 
 const types = Object.fromEntries(
   Object.entries(PARSERS).map(([oid, parse]) => [
@@ -13,18 +16,27 @@ const types = Object.fromEntries(
   ]),
 );
 
+const newPool = (url: string): postgres.Sql =>
+  postgres(url, {
+    types,
+    connect_timeout: 10,
+    queue_timeout: 15,
+    // Queries fail until the next attempt to connect, and the default wait grows with each failure.
+    backoff: 0.25,
+    onnotice: () => {},
+    connection: {
+      application_name: 'iep-tracker',
+      DateStyle: 'ISO',
+      statement_timeout: STATEMENT_MS,
+      // A server that hangs or is cut off must not keep a student's record locked.
+      idle_in_transaction_session_timeout: STATEMENT_MS,
+    },
+  });
+
 async function connect(url: string) {
   let pool: postgres.Sql | undefined;
   try {
-    pool = postgres(url, {
-      types,
-      connect_timeout: 10,
-      queue_timeout: 15,
-      // Queries fail until the next attempt to connect, and the default wait grows with each failure.
-      backoff: 0.25,
-      onnotice: () => {},
-      connection: { application_name: 'iep-tracker', DateStyle: 'ISO' },
-    });
+    pool = newPool(url);
     const [server] = await pool`select current_setting('server_version_num')::integer / 10000 as version`;
     if (server?.version < OLDEST_VERSION) throw new Error(`Postgres ${OLDEST_VERSION} or later is needed`);
     return pool;
@@ -36,14 +48,33 @@ async function connect(url: string) {
 }
 
 export async function openPostgres(url: string): Promise<Database> {
-  const pool = await connect(url);
+  let pool = await connect(url);
+  let reconnectAt = 0;
+
+  /** A connection that found the database read-only stays so, even once its address leads to the primary. */
+  function leaveStandby(error: unknown): void {
+    if (outageOf(error) !== 'database_read_only' || performance.now() < reconnectAt) return;
+    reconnectAt = performance.now() + RECONNECT_MS;
+    void pool.end({ timeout: STATEMENT_MS / 1000 });
+    pool = newPool(url);
+  }
+
+  // The dialect takes a pool once, and asks it only for connections.
+  const current = async () => ({ reserve: () => pool.reserve(), end: () => pool.end() }) as postgres.Sql;
   const prepared = ({ sql, parameters }: CompiledQuery) =>
     pool.unsafe(sql, parameters as postgres.ParameterOrJSON<never>[], { prepare: true, simple: false });
   return {
-    owner: queriesOn(new PostgresJSDialect({ postgres: pool })),
+    owner: queriesOn(new PostgresJSDialect({ postgres: current }), (event) => {
+      if (event.level === 'error') leaveStandby(event.error);
+    }),
     async batch<Row>(first: CompiledQuery, second: CompiledQuery<Row>) {
-      const [, rows] = await pool.batch([prepared(first), prepared(second)]);
-      return rows as unknown as Row[];
+      try {
+        const [, rows] = await pool.batch([prepared(first), prepared(second)]);
+        return rows as unknown as Row[];
+      } catch (error) {
+        leaveStandby(error);
+        throw error;
+      }
     },
     close: () => pool.end({ timeout: 5 }),
   };

@@ -1,28 +1,77 @@
-import type { HttpContext } from '../http/route';
+import { sql } from 'kysely';
+import type { Queries } from '../db/database';
 import { logFailure } from '../log';
-import { mailSender, siteUrlFor } from '../mail';
+import { mailSender } from '../mail';
 import type { Settings } from '../settings';
 
+const CHECK_MS = 30_000;
+
 /** It names no child. The server does not know which language a parent reads. */
-const message = (siteUrl: string, email: string) =>
-  [
+const message = (siteUrl: string, email: string) => ({
+  to: email,
+  subject: 'A progress report is ready / Hay un informe de progreso',
+  text: [
     'A new progress report from your child’s school is ready in IEP Tracker.',
     `To read it, open ${siteUrl} and sign in as ${email}.`,
     'Hay un nuevo informe de progreso de la escuela de su hijo o hija en IEP Tracker.',
     `Para leerlo, abra ${siteUrl} e inicie sesión con ${email}.\n`,
-  ].join('\n\n');
+  ].join('\n\n'),
+});
 
-/** Returns at once. The report is issued whether or not its emails go, and they are tried only once. */
-export function reportMailer(settings: Settings) {
+/**
+ * Taking a notice sets its next try, later than any attempt can last. So no other process sends it meanwhile,
+ * and it is not lost if this one dies. The wait grows with its age.
+ */
+const TAKE_NEXT = sql<{ id: string; email: string; isLastTry: boolean }>`
+  update private.report_notices notice
+  set due_at = now() + least(greatest(now() - queued_at, interval '1 minute'), interval '15 minutes')
+  where id = (select id from private.report_notices where due_at <= now() order by due_at limit 1 for update skip locked)
+  returning id, (select email from private.users where id = notice.user_id),
+    queued_at < now() - interval '7 days' as is_last_try`;
+
+const ANY_DUE = sql`select from private.report_notices where due_at <= now() limit 1`;
+
+/** Emails parents the notices that issuing a report has queued, at once when woken and every half minute. */
+export function startReportMail(settings: Settings, owner: Queries, siteUrl: string) {
   const sendMail = mailSender(settings);
+  let isStopped = false;
+  let isWaiting = false;
+  let passes = Promise.resolve();
 
-  return (http: HttpContext, addresses: string[]): void => {
-    for (const to of addresses) {
-      sendMail?.({
-        to,
-        subject: 'A progress report is ready / Hay un informe de progreso',
-        text: message(siteUrlFor(http, settings), to),
-      }).catch((error: unknown) => logFailure('Sending word of a report through SMTP_URL', error));
+  async function sendDue(): Promise<void> {
+    isWaiting = false;
+    if (isStopped || (await ANY_DUE.execute(owner)).rows.length === 0) return;
+    while (!isStopped) {
+      const [notice] = (await TAKE_NEXT.execute(owner)).rows;
+      if (!notice) return;
+      try {
+        await sendMail?.(message(siteUrl, notice.email));
+      } catch (error) {
+        logFailure(
+          `Sending word of a report through SMTP_URL${notice.isLastTry ? ' for the last time' : ''}`,
+          error,
+        );
+        if (!notice.isLastTry) continue;
+      }
+      await sql`delete from private.report_notices where id = ${notice.id}`.execute(owner);
     }
+  }
+
+  function wake(): void {
+    if (isWaiting) return;
+    isWaiting = true;
+    passes = passes.then(sendDue).catch((error) => logFailure('Reading the emails that wait', error));
+  }
+
+  const checks = setInterval(wake, CHECK_MS);
+  wake();
+  return {
+    wake,
+    /** Waits for the email that is on its way, so that a restart does not send it again. */
+    stop(): Promise<void> {
+      isStopped = true;
+      clearInterval(checks);
+      return passes;
+    },
   };
 }

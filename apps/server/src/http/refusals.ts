@@ -63,6 +63,14 @@ const REASONS = {
   too_many_comments: ['invalid', `A student can have at most ${MOST_COMMENTS} comments.`],
   too_many_reviews: ['invalid', `A student can have drafts for at most ${MOST_REPORTS} ranges of dates.`],
   too_many_reports: ['invalid', `A student can have at most ${MOST_REPORTS} issued reports.`],
+  too_many_report_bytes: ['invalid', 'A student’s issued reports can take up at most 200 MB.'],
+  too_many_students: [
+    'invalid',
+    'You can manage at most 5,000 students. Hand some over or delete them first.',
+  ],
+  too_many_ieps: ['invalid', 'A student can have at most 100 IEPs.'],
+  too_many_goals: ['invalid', 'A student can have at most 2,000 goals.'],
+  too_many_entries: ['invalid', 'A student can have at most 250,000 entries.'],
   not_commenter: ['forbidden', 'Only the person who wrote this comment can change it.'],
   comment_deleted: ['not_found', 'This comment was deleted.'],
   report_outdated: [

@@ -2,16 +2,14 @@ import { DeletedReply, DoneReply, IssueInput, MOST_REPORTS, ReportFileReply, typ
 import { sql } from 'kysely';
 import { cursorArguments } from '../caseload/cursor';
 import { asColumns } from '../db/as-columns';
-import { reportMailer } from '../family/report-mail';
+
 import { invalid, refusal } from '../http/refusals';
 import { route } from '../http/route';
-import type { Settings } from '../settings';
 
 /** The largest PDF as base64, and room for its model. */
 const REPORT_MEGABYTES = 16;
 
-export function issuedReportRoutes(settings: Settings) {
-  const tellFamily = reportMailer(settings);
+export function issuedReportRoutes(onIssued?: () => void) {
   return [
     route({
       method: 'put',
@@ -30,14 +28,14 @@ export function issuedReportRoutes(settings: Settings) {
         },
       },
       reply: DoneReply,
-      async handle({ http, ids, body: { cursor, pdf, model, ...fields }, asUser }) {
+      async handle({ ids, body: { cursor, pdf, model, ...fields }, asUser }) {
         if (Buffer.from(pdf, 'base64').toString('base64') !== pdf) {
           throw invalid({ field: 'pdf', message: 'Send the PDF as base64.' });
         }
-        const addresses = await asUser(sql<{ result: string[] }>`
+        await asUser(sql`
           select app.issue_report(${ids.id}, ${ids.reportId}, ${cursorArguments(cursor)}, ${asColumns(fields)},
-            decode(${pdf}, 'base64'), ${JSON.stringify(model)}::text::json, ${MOST_REPORTS}) as result`);
-        tellFamily(http, addresses);
+            decode(${pdf}, 'base64'), ${JSON.stringify(model)}::text::json, ${MOST_REPORTS})`);
+        onIssued?.();
         return { id: ids.reportId };
       },
     }),

@@ -48,23 +48,36 @@ export async function startCluster(bin: string, tuning: string[] = []) {
   // A zone far from UTC shows up any query that depends on the database's own.
   const zone = 'timezone=Pacific/Kiritimati';
   const settings = ['max_connections=300', 'unix_socket_directories=', 'fsync=off', zone, ...tuning];
-  const postgres = spawn(
-    join(bin, 'postgres'),
-    ['-D', data, '-h', '127.0.0.1', '-p', String(port), ...settings.flatMap((each) => ['-c', each])],
-    { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
-  );
-  const exited = once(postgres, 'exit');
-  await new Promise<void>((resolve, reject) => {
-    let log = '';
-    postgres.stderr.on('data', (text) => (log += text).includes('ready to accept connections') && resolve());
-    exited.then(() => reject(new Error(`Postgres did not start:\n${log}`)), reject);
-  });
+  async function launch() {
+    const postgres = spawn(
+      join(bin, 'postgres'),
+      ['-D', data, '-h', '127.0.0.1', '-p', String(port), ...settings.flatMap((each) => ['-c', each])],
+      { ...options, stdio: ['ignore', 'ignore', 'pipe'] },
+    );
+    const exited = once(postgres, 'exit');
+    await new Promise<void>((resolve, reject) => {
+      let log = '';
+      postgres.stderr.on('data', (text) => (log += text).includes('ready to accept') && resolve());
+      exited.then(() => reject(new Error(`Postgres did not start:\n${log}`)), reject);
+    });
+
+    return (signal: NodeJS.Signals) => {
+      postgres.kill(signal);
+      return exited;
+    };
+  }
+  let halt = await launch();
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    /** Keeps the data. SIGINT shuts down in good order, and SIGQUIT as in a crash. */
+    halt: (signal: 'SIGINT' | 'SIGQUIT') => halt(signal),
+    async resume({ asStandby = false } = {}) {
+      if (asStandby) await writeFile(join(data, 'standby.signal'), '');
+      halt = await launch();
+    },
     async stop() {
-      postgres.kill('SIGINT');
-      await exited;
+      await halt('SIGINT');
       await rm(folder, { recursive: true, force: true });
     },
   };
