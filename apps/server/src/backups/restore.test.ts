@@ -30,6 +30,8 @@ async function fill(server) {
   await sam.addEntry(sam.owner, { note: AWKWARD });
   await server.sql`update app.goals set baseline = 100 / 3::float8`;
   await issue(sam, { pdf: aPdf(randomBytes(300_000)), model: { format: 1, text: AWKWARD, none: null } });
+  // Emailing the parent changes rows too.
+  await expect.poll(() => server.sql`select id from private.report_notices`, { timeout: 60_000 }).toEqual([]);
   return { sam, cursor: (await sam.read()).cursor };
 }
 
