@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { ACCOUNT_HEADER } from '@iep/domain';
 import { pdfRuns, pdfText } from '@iep/report/testing';
 import { expect, type Page } from '@playwright/test';
 import type { Person } from '../journeys/person';
@@ -31,6 +32,21 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
   async function download(button) {
     const [file] = await Promise.all([page.waitForEvent('download'), press(button)]);
     return readFile(await file.path());
+  }
+
+  let accountId = '';
+  page
+    .context()
+    .on('request', (request) => (accountId = request.headers()[ACCOUNT_HEADER.toLowerCase()] ?? accountId));
+  /** Calls the API with this browser's sign-in, as another tab would. */
+  async function api(method, path, data?) {
+    const reply = await page.request.fetch(`/api${path}`, {
+      method,
+      data,
+      headers: { [ACCOUNT_HEADER]: accountId },
+    });
+    await expect(reply).toBeOK();
+    return reply.json();
   }
 
   const person: Person = {
@@ -76,5 +92,5 @@ export function browserPerson(page: Page, server, email = `${randomUUID()}@schoo
     if (!isClockSet) await page.reload();
     isClockSet = true;
   }
-  return { ...person, page, input, control, download, setClock };
+  return { ...person, page, api, input, control, download, setClock };
 }

@@ -14,18 +14,38 @@ const serverFixture = (options) => [
 
 export const LAPTOP = { width: 1366, height: 768 };
 
-/** Each person has a browser profile of their own. A script error or a request to another host fails the test. */
+/**
+ * Each person has a browser profile of their own. A script error, a request to another host, or anything that the
+ * content security policy stops fails the test.
+ */
 export const test = base.extend({
   server: serverFixture({}),
   demoServer: serverFixture({ demo: true }),
 
-  async visit({ browser, viewport, colorScheme }, provide) {
-    const contexts = [];
+  // eslint-disable-next-line no-empty-pattern -- As above.
+  async faults({}, provide) {
     const faults = [];
+    await provide(faults);
+    expect(faults).toEqual([]);
+  },
+
+  async visit({ browser, viewport, colorScheme, faults }, provide) {
+    const contexts = [];
     await provide(async (server, { email, ...options } = {}) => {
       const context = await browser.newContext({ viewport, colorScheme, baseURL: server.url, ...options });
       contexts.push(context);
       context.on('weberror', (fault) => faults.push(fault.error().message));
+      // The console also hears from workers. The event also fires for an eval whose error is caught.
+      context.on('console', (message) => {
+        if (/Content.Security.Policy/.test(message.text())) faults.push(message.text());
+      });
+      await context.addInitScript(() =>
+        addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI, sourceFile }) =>
+          console.error(
+            `Content Security Policy: ${effectiveDirective} stopped ${blockedURI} in ${sourceFile}`,
+          ),
+        ),
+      );
       context.on('request', (request) => {
         if (/^https?:/.test(request.url()) && !request.url().startsWith(server.url))
           faults.push(request.url());
@@ -35,7 +55,6 @@ export const test = base.extend({
       return browserPerson(page, server, email);
     });
     await Promise.all(contexts.map((context) => context.close()));
-    expect(faults).toEqual([]);
   },
 
   newPerson: ({ visit, server }, provide) => provide((options) => visit(server, options)),

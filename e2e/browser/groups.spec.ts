@@ -1,5 +1,6 @@
 import { addStudent, addTrialsGoal, signUp } from '../journeys/steps';
 import { expect, LAPTOP, test } from './fixtures';
+import { enterPin, setPin, unlockBySignIn } from './lock-steps';
 import { createGroup } from './planning-steps';
 
 /** Leaves a teacher on Today, with a group whose students each have a trials goal. */
@@ -15,7 +16,7 @@ async function teacherOfGroup(newPerson, names, options) {
   await createGroup(teacher, { name: 'Reading group', students: names.map((name) => `${name} K.`) });
   const row = (name) => teacher.page.getByRole('group', { name: `${name} K.` });
   async function entriesOnServer() {
-    const get = async (path) => (await teacher.page.request.get(`/api/${path}`)).json();
+    const get = (path) => teacher.api('GET', `/${path}`);
     const records = await Promise.all(
       (await get('caseload')).students.map(({ id }) => get(`students/${id}/changes`)),
     );
@@ -36,6 +37,8 @@ test('a group lesson that a reload interrupts while offline loses no tap, and is
   await teacher.page.evaluate(() => navigator.serviceWorker.ready);
   const start = Date.now() - 20 * 60_000;
   await teacher.setClock(start);
+  await unlockBySignIn(teacher);
+  await setPin(teacher);
   await teacher.setOnline(false);
   await teacher.press('Start Reading group');
   await teacher.press('Start timer');
@@ -59,6 +62,7 @@ test('a group lesson that a reload interrupts while offline loses no tap, and is
 
   // As after the app was killed: it opens at the caseload, and points to the lesson.
   await teacher.openApp();
+  await enterPin(teacher);
   await teacher.press('Timing Ava K. and 2 others · 20:00');
   await teacher.press('Save for everyone');
   await teacher.see('Saved 3 entries for Reading group');
@@ -130,6 +134,7 @@ test('a running timer is shown in the minutes, outlasts a failed save, and gives
   const teacher = await teacherOfGroup(newPerson, ['Ava', 'Sam']);
   const start = Date.now() - 30 * 60_000;
   await teacher.setClock(start);
+  await unlockBySignIn(teacher);
   await teacher.press('Start Reading group');
   await teacher.press('Start timer');
   await teacher.chooseDate('Session date', '2099-01-01');
@@ -149,7 +154,7 @@ test('a lesson can still be saved after its group was deleted', async ({ newPers
   const teacher = await teacherOfGroup(newPerson, ['Ava', 'Sam']);
   await teacher.press('Start Reading group');
   await teacher.tap('Ava', 'Correct');
-  await teacher.page.request.delete(`/api/groups/${teacher.page.url().split('/').at(-2)}`);
+  await teacher.api('DELETE', `/groups/${teacher.page.url().split('/').at(-2)}`);
   await teacher.openApp();
   await teacher.press('Not saved yet: Ava K. and 1 other');
   await teacher.see('Group lesson');

@@ -31,11 +31,10 @@ async function showTwoWeeks(person) {
 }
 
 /** Stores entries for the open student as another device would, and reloads. */
-async function record({ page }, entriesOf) {
-  const student = `/api/students/${/students\/([\w-]+)/.exec(page.url())[1]}`;
-  const call = (path, init) =>
-    page.evaluate(async (request) => (await fetch(...request)).json(), [path, init]);
-  const { plan } = await call(`${student}/changes`, {});
+async function record({ page, api }, entriesOf) {
+  const student = `/students/${/students\/([\w-]+)/.exec(page.url())[1]}`;
+
+  const { plan } = await api('GET', `${student}/changes`);
   for (const { id = randomUUID(), ...entry } of entriesOf(plan)) {
     const body = {
       version: 1,
@@ -45,12 +44,8 @@ async function record({ page }, entriesOf) {
       serviceId: plan.services[0]?.id,
       ...entry,
     };
-    const init = {
-      method: 'PUT',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify(body),
-    };
-    expect(await call(`${student}/entries/${id}`, init)).toEqual({ id, version: 1 });
+
+    expect(await api('PUT', `${student}/entries/${id}`, body)).toEqual({ id, version: 1 });
   }
   await page.reload();
 }
@@ -139,18 +134,10 @@ test('an edit that meets another keeps its draft, and saves only what it changed
   await teacher.press('Edit Speech');
   await teacher.type('Service', 'Speech and language');
   await teacher.press('Back');
-  await teacher.page.evaluate(
-    async (student) => {
-      const [service] = (await (await fetch(`${student}/changes`)).json()).plan.services;
-      const body = JSON.stringify({ ...service, version: 2, terms: [{ ...service.terms[0], minutes: 20 }] });
-      await fetch(`${student}/services/${service.id}`, {
-        method: 'PUT',
-        headers: { 'Content-Type': 'application/json' },
-        body,
-      });
-    },
-    `/api/students/${/students\/([\w-]+)/.exec(teacher.page.url())[1]}`,
-  );
+  const student = `/students/${/students\/([\w-]+)/.exec(teacher.page.url())[1]}`;
+  const [service] = (await teacher.api('GET', `${student}/changes`)).plan.services;
+  const terms = [{ ...service.terms[0], minutes: 20 }];
+  await teacher.api('PUT', `${student}/services/${service.id}`, { ...service, version: 2, terms });
   await teacher.press('Edit Speech');
   await teacher.press('Save service');
   await teacher.press('Save mine');

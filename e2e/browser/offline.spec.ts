@@ -68,8 +68,8 @@ for (const [how, outageFor] of Object.entries(OUTAGES)) {
     await teacher.see('Pending');
     await outage.end();
     await teacher.notSee('Pending');
-    const changes = await page.request.get(`/api${studentPath}/changes`);
-    expect((await changes.json()).entries).toMatchObject([{ correct: 7, sdiMinutes: 15 }]);
+    const changes = await teacher.api('GET', `${studentPath}/changes`);
+    expect(changes.entries).toMatchObject([{ correct: 7, sdiMinutes: 15 }]);
     expect(await keptUrls(teacher)).not.toContain('/api/');
   });
 }

@@ -95,13 +95,8 @@ test('a group that was changed elsewhere keeps both changes once the conflict is
   await createGroup(teacher, { name: 'Reading', students: ['Sam K.'] });
   await teacher.press(/^Edit Reading/);
   await teacher.type('Name', 'Phonics');
-  const { groups } = (await (await teacher.page.request.get('/api/planner')).json()).planner;
-  const origin = new URL(teacher.page.url()).origin;
-  const elsewhere = await teacher.page.request.put(`/api/groups/${groups[0].id}`, {
-    data: { ...groups[0], minutes: 25, version: 2 },
-    headers: { origin },
-  });
-  expect(elsewhere.ok()).toBe(true);
+  const { groups } = (await teacher.api('GET', '/planner')).planner;
+  await teacher.api('PUT', `/groups/${groups[0].id}`, { ...groups[0], minutes: 25, version: 2 });
   await teacher.press('Save group');
   await teacher.press('Save mine');
   await teacher.see('Saved Phonics');

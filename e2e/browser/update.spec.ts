@@ -7,6 +7,7 @@ import { buildServiceWorker } from '../../scripts/build-service-worker.js';
 import { ROOT } from '../../scripts/run.js';
 import { recordTrials, teacherOfSam } from '../journeys/steps';
 import { expect, test as base } from './fixtures';
+import { unlockBySignIn } from './lock-steps';
 
 const BUILT_VERSION = JSON.parse(readFileSync(join(ROOT, 'apps/client/app.json'), 'utf8')).expo.version;
 
@@ -113,11 +114,12 @@ test('a required update lands on the new build, and four pending entries sync', 
 
   site.publish('9.0.0');
   await teacher.press('Update now');
+  await unlockBySignIn(teacher);
   await teacher.see(/4 entries waiting$/);
   await page.context().unroute(entryWrites);
   await page.goto(`${studentPath}/activity`);
   await teacher.see('4 entries · 60 SDI minutes');
   await teacher.notSee('Pending');
-  const changes = await page.request.get(`/api${studentPath}/changes`);
-  expect((await changes.json()).entries).toHaveLength(4);
+  const changes = await teacher.api('GET', `${studentPath}/changes`);
+  expect(changes.entries).toHaveLength(4);
 });

@@ -45,9 +45,34 @@ test.each([
   expect(Object.fromEntries(page.headers)).toMatchObject({
     'content-type': expect.stringContaining('text/html'),
     'cache-control': 'no-cache',
-    'x-frame-options': 'SAMEORIGIN',
+    'x-frame-options': 'DENY',
+    'permissions-policy': expect.stringContaining('camera=()'),
     'referrer-policy': 'no-referrer',
   });
+});
+
+test('the policy allows no inline code but the page’s own, and follows a new build', async () => {
+  const folder = await scratchFolder();
+  const site = website(folder, true);
+  async function headersWith(page) {
+    await writeFile(join(folder, 'index.html'), page);
+    return (await site.request('/settings')).headers;
+  }
+  const headers = await headersWith('<script src="/app.js"></script>');
+  const policy = headers.get('Content-Security-Policy');
+  expect(policy).not.toMatch(/unsafe|\*|https?:/);
+  expect(policy.split('; ')).toEqual(
+    expect.arrayContaining([
+      "script-src 'self'",
+      "connect-src 'self'",
+      ...['default-src', 'object-src', 'base-uri', 'frame-ancestors'].map((name) => `${name} 'none'`),
+    ]),
+  );
+  expect(headers.get('Strict-Transport-Security')).toBe('max-age=31536000; includeSubDomains');
+
+  expect(
+    (await headersWith("<script>alert('Hello, world.');</script>")).get('Content-Security-Policy'),
+  ).toContain("script-src 'self' 'sha256-qznLcsROx4GACP2dm0UCKCzCG+HiZ1guq6ZZDob/Tng=';");
 });
 
 test('only files with a hash in their name are cached for good', async () => {

@@ -1,9 +1,9 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
-import { secureHeaders } from 'hono/secure-headers';
+import { contentSecurityPolicy, fixedHeaders } from './headers';
 
 export const NOT_BUILT = 'The website is not built yet. Run “npm start”, without --website, to build it.';
 
@@ -13,10 +13,28 @@ export const isBuilt = (folder: string): boolean => existsSync(join(folder, 'ind
 const HASHED_NAME = /[./-][0-9a-f]{32}(@\d+x)?\.\w+$/;
 const FILE_PATH = /^\/(_expo|assets)\/|\.\w+$/;
 
+/** The policy of the page that is in the folder now. */
+function currentPolicy(folder: string): () => string {
+  const page = join(folder, 'index.html');
+  let known: { changedAt?: number; policy: string } | undefined;
+  return () => {
+    const changedAt = statSync(page, { throwIfNoEntry: false })?.ctimeMs;
+    if (!known || known.changedAt !== changedAt) {
+      known = { changedAt, policy: contentSecurityPolicy(changedAt ? readFileSync(page, 'utf8') : '') };
+    }
+    return known.policy;
+  };
+}
+
 /** Serves a single-page export, which may be built or rebuilt while the server runs. */
 export function website(folder: string, isHttps: boolean): Hono {
   const site = new Hono();
-  site.use(secureHeaders({ strictTransportSecurity: isHttps && 'max-age=31536000' }), compress());
+  const [fixed, policy] = [Object.entries(fixedHeaders(isHttps)), currentPolicy(folder)];
+  site.use(async (http, next) => {
+    await next();
+    for (const [name, value] of fixed) http.res.headers.set(name, value);
+    http.res.headers.set('Content-Security-Policy', policy());
+  }, compress());
   site.get('*', async (http, next) => {
     if (!isBuilt(folder)) return http.text(NOT_BUILT, 503);
     await next();
