@@ -120,12 +120,15 @@ export function createScreenLock(device: Device, userId: string) {
       dismissOffer: () => afresh(() => changeSetup({ isOfferDismissed: true })),
 
       /** Only while awake, so that a lock can't be used to open another lesson. */
-      setLessonOpen: (path: string, isOpen: boolean) =>
-        watcher.update((watch) => {
-          if (watch.stage !== 'awake' || watch.openLessons.includes(path) === isOpen) return watch;
+      async setLessonOpen(path: string, isOpen: boolean) {
+        if (watcher.current().stage !== 'awake') return;
+        // The phone may sleep through the idle time before this is stored.
+        await watcher.update((watch) => {
+          if (watch.stage === 'locked' || watch.openLessons.includes(path) === isOpen) return watch;
           const others = watch.openLessons.filter((other) => other !== path);
           return { ...watch, openLessons: isOpen ? [...others, path] : others };
-        }),
+        });
+      },
     },
     load,
     close: stopListening,

@@ -16,7 +16,7 @@ import { OutsideIepNotice } from './OutsideIepNotice';
 import { StudentFields } from './StudentFields';
 
 /** The height of a row with full-size buttons, and of what the header, footer and a banner take. */
-const HEIGHTS = { row: 140, around: 292 };
+const HEIGHTS = { row: 140, around: 284 };
 
 interface GroupFieldsProps {
   state: LessonState;
