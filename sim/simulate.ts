@@ -36,7 +36,7 @@ async function begin(world: World) {
   if (dice.chance(0.6)) await inEach(world, [secondTab], (app) => openLink(world, app));
 }
 
-/** One run, which depends on nothing but its seed. While it lasts, `Date.now` gives simulated time. */
+/** One run, which depends on nothing but its seed.  */
 export async function simulate(
   seed: number,
   database: SimDatabase,
@@ -44,9 +44,9 @@ export async function simulate(
 ): Promise<RunResult> {
   const world = createWorld(seed, database, openClient);
   const { scheduler, trace } = world;
-  const [realNow, realInfo] = [Date.now, console.info];
+  const realInfo = console.info;
   let broken: RunResult['broken'];
-  Date.now = scheduler.now;
+  database.useClock(scheduler.now);
   // The server logs each request that it denies, which the trace already shows.
   console.info = () => undefined;
   process.on('unhandledRejection', scheduler.abort);
@@ -61,7 +61,7 @@ export async function simulate(
         ? { invariant: error.invariant, detail: trace.readable(error.message) }
         : { invariant: 'nothing crashes', detail: String(error instanceof Error ? error.stack : error) };
   } finally {
-    [Date.now, console.info] = [realNow, realInfo];
+    console.info = realInfo;
     process.off('unhandledRejection', scheduler.abort);
   }
   const digest = createHash('sha256').update(trace.lines.join('\n')).digest('hex').slice(0, 16);
