@@ -17,12 +17,13 @@ test('the owner reads and exports what an aide did, offline too', async ({ newPe
   await entry.send(aidesDesk, { version: 2, correct: 8, value: 80, note: '=Miscounted' });
 
   await aide.page.goto('/settings');
+  await aide.press('Export everything');
   await aide.download('Export CSV');
   await aide.openApp();
   await aide.see(SAM);
   await aide.setOnline(false);
   await aide.page.getByText(SAM, { exact: true }).click();
-  await aide.page.getByRole('tab', { name: 'Team' }).click();
+  await aide.press('Team');
   await aide.see(/^The case manager can see who opens/);
   await aide.setOnline(true);
   const summariesOf = async ({ path }) =>

@@ -29,9 +29,10 @@ describeServer('deleting a student', (server) => {
       await server.sql`select 'app.' || tablename as name from pg_tables where schemaname = 'app' and tablename not in ('calendars', 'reporting') order by 1`;
     expect(await server.tablesHolding(sam.id)).toEqual([
       ...tables.map(({ name }) => name),
+      'private.access_log',
       'private.import_batches',
     ]);
-    expect(await server.tablesHolding(MARK)).toHaveLength(14);
+    expect(await server.tablesHolding(MARK)).toHaveLength(15);
     const other = await max.read();
 
     expect((await aide.delete(sam.path)).outcome).toBe('403 forbidden');
