@@ -28,6 +28,8 @@ export interface SyncStatus {
   state: ConnectionState;
   /** False from launch until the server first answers. Until then, `online` is only a guess. */
   wasReached: boolean;
+  /** The server’s own words for why it can’t be read, or can’t take the entries that wait. */
+  trouble: string | null;
   pendingIds: ReadonlySet<string>;
   refused: RefusedEntry[];
   lastSyncedAt: string | null;
@@ -54,6 +56,7 @@ export const EMPTY_VIEW: View = {
   sync: {
     state: 'online',
     wasReached: false,
+    trouble: null,
     pendingIds: new Set(),
     refused: [],
     lastSyncedAt: null,
@@ -87,6 +90,7 @@ export function createViewer(connection: Connection, cache: Cache, queue: Queue)
     return reuse(sync, {
       state,
       wasReached: connection.wasReached(),
+      trouble: (pending.length > 0 ? connection.troubles.write : null) ?? connection.troubles.read,
       pendingIds: samePending ? sync.pendingIds : new Set(pending),
       refused,
       lastSyncedAt: syncedAt === null ? null : new Date(syncedAt).toISOString(),

@@ -27,13 +27,20 @@ function SignInAgain({ label }: { label: string }) {
 }
 
 export function SyncBanners() {
-  const { state, refused, unreadableCount } = useSyncStatus();
+  const { state, trouble, pendingIds, refused, unreadableCount } = useSyncStatus();
   const { label } = useSyncSummary();
   const pathname = usePathname();
   const stuck = refused.length + unreadableCount;
   return (
     <View aria-live="polite">
-      {state === 'offline' && (
+      {trouble && state !== 'expired' && (
+        <Banner icon="alert" tone="caution">
+          {pendingIds.size > 0
+            ? `${trouble} ${countOf(pendingIds.size, 'entry is', 'entries are')} safe on this device.`
+            : trouble}
+        </Banner>
+      )}
+      {state === 'offline' && !trouble && (
         <Banner icon="offline" tone="neutral">
           {label}
         </Banner>

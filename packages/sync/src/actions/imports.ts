@@ -62,7 +62,7 @@ export function importActions(
           // The student may have been saved all the same, and a namesake must not be taken for them.
           seenStudentIds.push(studentId);
           results.push({ studentId, error: error.message, addedEntries: 0 });
-          if (hasCode(error, 'unreachable', 'signed_out', 'lapsed')) obstacle = error;
+          if (hasCode(error, 'unreachable', 'signed_out', 'lapsed', 'rate_limited')) obstacle = error;
           else if (!input.student) await show([studentId]);
         }
         onProgress?.(results.length, plans.length);

@@ -105,3 +105,34 @@ describe('retries', () => {
     expect(device.requests).toHaveLength(1);
   });
 });
+
+describe('Retry-After', () => {
+  const later = (status, code, seconds) => () =>
+    Response.json({ error: { code, message: 'Later.' } }, { status, headers: { 'Retry-After': seconds } });
+  const caseload = () => Response.json(CASELOAD);
+
+  it('sets the pause before a retry, when it is short', async () => {
+    const { send, device } = answering(later(503, 'unavailable', '2'), caseload);
+    expect(await send(routes.caseload())).toEqual(CASELOAD);
+    expect(device.pauses).toEqual([expect.toSatisfy((pause) => pause > 250 && pause <= 2000)]);
+  });
+
+  it.each([
+    [429, 'rate_limited', '600', 600_000],
+    [503, 'unavailable', '600', 600_000],
+    [429, 'rate_limited', '99999999', 3_600_000],
+    [429, 'rate_limited', '600', -600_000],
+  ])(
+    'holds back a call answered %i %s for %s s, until the clock moves %i ms',
+    async (status, code, seconds, moved) => {
+      const { send, device } = answering(later(status, code, seconds), caseload);
+      for (const offset of [0, 500_000]) {
+        device.clockOffset = offset;
+        await expect(send(routes.caseload())).rejects.toMatchObject({ code, message: 'Later.' });
+      }
+      expect(device.requests).toHaveLength(1);
+      device.clockOffset = moved;
+      expect(await send(routes.caseload())).toEqual(CASELOAD);
+    },
+  );
+});

@@ -1,6 +1,7 @@
 import type { Device } from '../device';
 import { createApi, type Send } from './api';
 import { hasCode, isRefusal } from './error';
+import type { Call } from './routes';
 
 export type ConnectionState = 'online' | 'offline' | 'expired';
 
@@ -19,6 +20,8 @@ export function createConnection(
   let signIn = { token };
   let state: ConnectionState = device.hasNetwork() ? 'online' : 'offline';
   let wasReached = false;
+  /** What the server last said of a fault or a limit, for reads and for writes, since a full disk stops only one. */
+  const troubles: { read: string | null; write: string | null } = { read: null, write: null };
   const headers = () => ({ ...identity, ...credentialHeaders(signIn.token) });
   // Retries hide a hiccup, but at launch "online" is only a guess, and one failure is enough to drop it.
   const api = createApi(device, headers, () => !wasReached && state === 'online' && become('offline'));
@@ -30,13 +33,25 @@ export function createConnection(
     changed();
   }
 
+  function noteTrouble({ method, aside }: Call<unknown>, error?: unknown) {
+    // A POST is about an email, a code or suggestions, and its own screen shows why it failed.
+    if (aside || method === 'POST') return;
+    const kind = method === 'GET' ? 'read' : 'write';
+    const words = hasCode(error, 'unavailable', 'internal', 'rate_limited') ? error.message : null;
+    if (words === troubles[kind]) return;
+    troubles[kind] = words;
+    changed();
+  }
+
   const send: Send = async (call) => {
     const sentWith = signIn;
     try {
       const reply = await api.send(call);
+      noteTrouble(call);
       become('online');
       return reply;
     } catch (error) {
+      noteTrouble(call, error);
       // A late 401 says nothing about a newer sign-in.
       if (hasCode(error, 'signed_out')) {
         if (sentWith === signIn) become('expired');
@@ -51,8 +66,10 @@ export function createConnection(
     close: api.close,
     state: () => state,
     wasReached: () => wasReached,
+    troubles: troubles as Readonly<typeof troubles>,
     renew(newToken: string | null) {
       signIn = { token: newToken };
+      api.forgetWaits();
       become('online');
     },
   };
