@@ -20,6 +20,7 @@ export const Email = v.pipe(
 const codeMessage = `Enter the ${CODE_LENGTH}-digit code.`;
 export const Code = v.pipe(
   v.string(codeMessage),
+  v.maxLength(100, codeMessage),
   v.transform((typed) => typed.replace(/[\s-]/g, '')),
   v.digits(codeMessage),
   v.length(CODE_LENGTH, codeMessage),

@@ -7,6 +7,7 @@ export const Id = v.pipe(v.string('An id is required.'), v.uuid('This is not an 
 
 export const Instant = v.pipe(
   v.string('A time is required.'),
+  v.maxLength(24, 'Use a UTC time such as 2027-03-01T14:30:00.000Z.'),
   v.check(
     (text) => /^\d{4}-/.test(text) && text >= '1970' && new Date(text).toJSON() === text,
     'Use a UTC time such as 2027-03-01T14:30:00.000Z.',
@@ -23,6 +24,7 @@ export const Version = v.pipe(
 
 export const DateField = v.pipe(
   v.string('Choose a date.'),
+  v.maxLength(10, 'Choose a date.'),
   v.check(isCalendarDate, 'Choose a date.'),
   v.check((date) => date >= '1990' && date < '2100', 'Choose a date from 1990 to 2099.'),
 );
@@ -53,15 +55,17 @@ function tidy(text: string, multiline?: boolean): string {
   return (multiline ? lines : lines.replace(/\s+/g, ' ')).trim();
 }
 
+/** What reads as one character may be an emoji of many parts, or have marks and spaces around it. */
+const MOST_UNITS_A_CHARACTER = 20;
+
 function Text({ max, multiline, rich }: TextRules, missing: string) {
+  const tooLong = `Use at most ${formatNumber(max)} characters.`;
   return v.pipe(
     v.string(missing),
+    v.maxLength(max * MOST_UNITS_A_CHARACTER, tooLong),
     v.transform((text) => tidy(text, multiline)),
     v.check((text) => !UNPRINTABLE.test(text), 'Remove the hidden control characters, or retype this.'),
-    v.check(
-      (text) => characterCount(rich ? plainText(text) : text) <= max,
-      `Use at most ${formatNumber(max)} characters.`,
-    ),
+    v.check((text) => characterCount(rich ? plainText(text) : text) <= max, tooLong),
   );
 }
 

@@ -23,8 +23,8 @@ import { LastInitial, StudentInput } from './student-input';
 import { VoidInput } from './team';
 
 /** For one student in one import. */
-export const MOST_IMPORTED_ENTRIES = 200_000;
-/** As JSON. Thirteen years of daily scores on five goals, with a report each quarter, fit. */
+export const MOST_IMPORTED_ENTRIES = 15_000;
+/** As JSON. Thirteen years of daily scores on five goals fit, with a report each quarter. */
 export const IMPORT_MEGABYTES = 16;
 
 const List = <Item extends v.GenericSchema>(item: Item, most: number, things: string) =>

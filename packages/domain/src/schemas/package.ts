@@ -30,7 +30,10 @@ export const CorrectionSchema = v.object({
   /** Such as "Entry of Mar 1, 2027: Reading fluency". */
   subject: Words,
   /** Null is no value. */
-  changes: v.array(v.object({ field: Words, before: v.nullable(Words), after: v.nullable(Words) })),
+  changes: v.pipe(
+    v.array(v.object({ field: Words, before: v.nullable(Words), after: v.nullable(Words) })),
+    v.maxLength(200),
+  ),
 });
 export type Correction = v.InferOutput<typeof CorrectionSchema>;
 

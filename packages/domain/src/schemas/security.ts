@@ -17,6 +17,7 @@ export const SecondStep = Fields({
   challenge: Ticket,
   code: v.pipe(
     v.string(eitherCode),
+    v.maxLength(100, eitherCode),
     v.transform((typed) => typed.replace(/[\s-]/g, '').toUpperCase()),
     v.regex(new RegExp(`^(\\d{${CODE_LENGTH}}|[A-Z\\d]{${RECOVERY_CODE_LENGTH}})$`), eitherCode),
   ),

@@ -38,6 +38,7 @@ const codeMessage = `Enter the ${INVITE_CODE_LENGTH}-character code from your in
 export const AcceptInviteInput = Fields({
   code: v.pipe(
     v.string(codeMessage),
+    v.maxLength(2000, codeMessage),
     // People paste the whole link, and type the code in groups and in lower case.
     v.transform((typed) => (typed.trim().split('/').at(-1) ?? '').replace(/[\s-]/g, '').toUpperCase()),
     v.regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), codeMessage),
