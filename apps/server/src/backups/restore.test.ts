@@ -31,7 +31,10 @@ async function fill(server) {
   await server.sql`update app.goals set baseline = 100 / 3::float8`;
   await issue(sam, { pdf: aPdf(randomBytes(300_000)), model: { format: 1, text: AWKWARD, none: null } });
   // Emailing the parent changes rows too.
-  await expect.poll(() => server.sql`select id from private.report_notices`, { timeout: 60_000 }).toEqual([]);
+  await vi.waitUntil(
+    async () => (await server.sql`select id from private.report_notices`).length === 0,
+    60_000,
+  );
   return { sam, cursor: (await sam.read()).cursor };
 }
 
