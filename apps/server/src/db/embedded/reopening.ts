@@ -7,7 +7,7 @@ const RETRY_MS = 2000;
 /** Recovery may need a new 16 MB file of the write-ahead log. */
 const ROOM_TO_REOPEN = 20 * 1024 * 1024;
 
-type Session = Pick<Transaction, 'query'>;
+type Session = Pick<Transaction, 'query' | 'rollback'>;
 
 /** Its code is the one that a real Postgres gives for a full disk, or while it starts up. */
 const outage = (isFull: boolean) =>
@@ -83,11 +83,15 @@ export async function reopening(folder: string, start: (disk: WatchedDisk) => Pr
       return use((open) =>
         open.transaction((session) => {
           hasBegun = true;
-          return work({ query: (...args) => guard(session.query(...args)) });
+          return work({
+            query: (...args) => guard(session.query(...args)),
+            rollback: () => guard(session.rollback()),
+          });
         }),
       ).catch(async (error: unknown) => {
         // Kysely would wait forever for a transaction that could not begin.
-        if (!hasBegun) await work({ query: () => Promise.reject(error) });
+        const fail = () => Promise.reject(error);
+        if (!hasBegun) await work({ query: fail, rollback: fail });
         throw error;
       });
     },
