@@ -9,6 +9,7 @@ test('with no settings, or blank ones, the server keeps to this computer', () =>
   expect(readSettings({ PORT: '', DATABASE_URL: '' })).toEqual({
     port: 8080,
     host: '127.0.0.1',
+    providers: {},
     dataDir: expect.stringContaining(process.env.XDG_DATA_HOME ?? homedir()),
   });
 });

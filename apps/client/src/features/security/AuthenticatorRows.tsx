@@ -27,8 +27,8 @@ export function AuthenticatorRows({ authenticator, onChange }: AuthenticatorRows
         <RowGroup>
           <ListRow
             icon="security"
-            title="Authenticator app is on"
-            detail="Each sign-in also asks for its code"
+            title="Authenticator app"
+            detail="On for every sign-in"
             trailing={<Button kind="plain" label="Turn off" onPress={() => setDialog('off')} />}
           />
           <ListRow
