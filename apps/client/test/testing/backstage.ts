@@ -12,3 +12,5 @@ export const newEmail = () => `${crypto.randomUUID()}@school.example`;
 export const codeFor = remote('codeFor');
 export const mailFor = remote('mailFor');
 export const command = remote('command');
+export const allMail = remote('allMail');
+export const serverOutput = remote('output');

@@ -8,7 +8,7 @@ export default async function startServer() {
   const { spawnServer } = requireTypeScript('../../../server/src/testing/spawn-server.ts', import.meta.url);
   const server = await spawnServer();
   const backstage = createServer(async (request, response) =>
-    server[request.url.slice(1)](...(await json(request))).then(
+    Promise.resolve(server[request.url.slice(1)](...(await json(request)))).then(
       (result) => response.end(result),
       (error) => response.writeHead(500).end(error.message),
     ),

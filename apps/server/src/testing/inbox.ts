@@ -16,13 +16,15 @@ const SIGN_IN_CODE = /^Your sign-in code is (\d{6})$/m;
 /** A real mail server on loopback. Set `isFailing` to make it turn messages away. */
 export async function startInbox() {
   const messages: Mail[] = [];
+  const transcript: string[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ text = '' }) => {
+      simpleParser(stream).then(({ text = '', ...parts }) => {
+        transcript.push(JSON.stringify({ text, ...parts }));
         if (inbox.isFailing) return done(new Error('Try again later'));
         const from = envelope.mailFrom ? envelope.mailFrom.address : '';
         for (const { address } of envelope.rcptTo) messages.push({ to: address, from, text });
@@ -60,6 +62,8 @@ export async function startInbox() {
       }, `No new code was sent to ${email}.`),
     /** The text of the newest message to this address, waiting for one if there is none. */
     mailFor: (email: string) => waitFor(() => sentTo(email).at(-1)?.text, `Nothing was sent to ${email}.`),
+    /** Every message that was offered, decoded, with its subject and headers. */
+    allMail: async () => transcript.join('\n'),
     stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
   return inbox;
