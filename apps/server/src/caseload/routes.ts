@@ -1,11 +1,10 @@
 import { CaseloadReply, ChangesReply } from '@iep/domain';
 import { sql } from 'kysely';
 import { route } from '../http/route';
+import { CASELOAD_QUERY } from './caseload-query';
 import { cursorArguments } from './cursor';
 
-const CASELOAD = sql<{ result: CaseloadReply }>`
-  select json_build_object('students', coalesce(json_agg(student), '[]'), 'plannerCursor', app.planner_cursor()) as result
-  from (select student_id as id, scope || '.' || revision as cursor from app.caseload order by student_id) student`;
+const CASELOAD = sql.raw<{ result: CaseloadReply }>(CASELOAD_QUERY);
 
 export const caseloadRoutes = [
   route({
