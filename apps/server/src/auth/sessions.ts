@@ -63,6 +63,8 @@ export async function signOut(owner: Queries, { tokenHash, accountId }: Caller):
 
 /** After a change of factor, the other devices must sign in again. They keep what they hold, drafts included. */
 export async function endOtherSessions(queries: Queries, userId: string, keptId?: string): Promise<void> {
+  // By this a restore tells which side has the newer factors.
+  await sql`update private.users set updated_at = now() where id = ${userId}`.execute(queries);
   await queries.deleteFrom('private.challenges').where('userId', '=', userId).execute();
   const live = queries
     .updateTable('private.sessions')

@@ -19,6 +19,12 @@ export const ACCESS_STEPS: Step[] = [
       and (student_id, user_id) not in ${NEW_OWNERS} returning 1`,
   },
   {
+    // What the last owner took out of it must not reach the new one.
+    query: sql`update app.student_notes set note = replaced.note from replaced_app.student_notes replaced
+      where replaced.student_id = student_notes.student_id
+        and replaced.student_id in (select student_id from ${NEW_OWNERS} handed)`,
+  },
+  {
     query: sql`update app.members set role = 'teacher'
       where role = 'owner' and student_id in (select student_id from ${NEW_OWNERS} handed)`,
   },

@@ -11,9 +11,12 @@ const ONLY_GROW = ['private.purchases', 'private.first_joins', 'private.feedback
 
 export const DELETED_ACCOUNTS = sql`(select id from private.users, private.removals noted where ${isNoted('account', 'id')})`;
 
-/** Leaves out an account whose password is newer in the backup, as after restoring one that was too old. */
+const DELETED_ADDRESSES = sql`(select email from private.users where id in ${DELETED_ACCOUNTS})`;
+
+/** Leaves out an account that is newer in the backup, as after restoring one that was too old to a new server. */
 const KEPT_ACCOUNTS = sql`(
-  select id from private.users join replaced_private.users using (id)
+  select id from private.users restored join replaced_private.users replaced using (id)
+  where restored.updated_at <= replaced.updated_at
   except select user_id from private.credentials restored join replaced_private.credentials replaced using (user_id)
   where restored.password <> replaced.password and restored.updated_at > replaced.updated_at)`;
 
@@ -56,9 +59,11 @@ export async function accountSteps(transaction: Queries): Promise<Step[]> {
       query: sql`create temporary table kept_accounts on commit drop as ${KEPT_ACCOUNTS}
         union (select id from replaced_private.users except select id from private.users)`,
     },
-    { query: sql`delete from private.sessions` },
+    { query: sql`delete from private.sessions where state <> 'revoked'` },
+    { query: sql`delete from app.invites where email in ${DELETED_ADDRESSES}` },
+    { query: sql`update private.access_log set address = null where address in ${DELETED_ADDRESSES}` },
     {
-      query: sql`delete from app.invites where email in (select email from private.users where id in ${DELETED_ACCOUNTS})`,
+      query: sql`delete from private.rate_limits where substr(key, strpos(key, ':') + 1) in ${DELETED_ADDRESSES}`,
     },
     // Its address may have a new account by now, and this one stays until its students have been handed over.
     { query: sql`update private.users set email = id where id in ${DELETED_ACCOUNTS}` },
@@ -76,7 +81,8 @@ export async function accountSteps(transaction: Queries): Promise<Step[]> {
     ...tables.map(({ name, columns }) => ({
       query: sql`insert into ${sql.raw(name)} (${listOf(columns)}) overriding system value
         select ${listOf(columns)} from ${sql.raw(`replaced_${name}`)}
-        where user_id in (select id from private.users join kept_accounts using (id)) on conflict do nothing`,
+        where user_id in (select id from private.users)
+          and (${sql.lit(ONLY_GROW.includes(name))} or user_id in (select id from kept_accounts)) on conflict do nothing`,
     })),
     {
       names: ['license given or ended', 'licenses given or ended'],

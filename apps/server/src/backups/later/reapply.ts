@@ -67,8 +67,9 @@ export async function reapplyLaterChanges(transaction: Queries): Promise<LaterCh
     { query: NOTE_REMOVALS },
     { query: sql`analyze private.removals` },
     ...STUDENT_STEPS,
-    { query: KEEP_ACCESS_LOG },
     ...(await accountSteps(transaction)),
+    // After the step that erases a deleted account's address, which may have been invited again since.
+    { query: KEEP_ACCESS_LOG },
     ...ACCESS_STEPS,
     ...DELETION_STEPS,
   ]);
