@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { register } from 'tsx/esm/api';
+import { pathToFileURL } from 'node:url';
+import { builtCommand } from '../scripts/build-command.js';
 
-register();
-await import('../apps/server/src/commands/main.ts');
+await import(pathToFileURL(await builtCommand()).href);

@@ -74,6 +74,9 @@ describeServer('logging downloads', (server) => {
     await server.sql`update app.revisions set revision = revision - 200 where student_id = ${sam.id}`;
     await entry.send(sam.owner, { version: 2, note: 'Tired' });
     await server.sql`update app.history set replaced_at = now() - interval '8 days' where row_id = ${entry.id}`;
+    await server.sql`alter table app.entries disable trigger revise`;
+    await server.sql`update app.entries set created_at = now() - interval '9 days' where id = ${entry.id}`;
+    await server.sql`alter table app.entries enable trigger revise`;
     await sam.read(second, cursors[1]);
     expect((await linesOf(sam, 'downloaded')).sort()).toEqual([
       `Aide: ${EARLIER}`,

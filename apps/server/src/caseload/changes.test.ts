@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { ChangesReply } from '@iep/domain';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { describeServer } from '../testing/engines';
 import { addStudent } from '../testing/students';
+import { fillRecord } from '../testing/whole-record';
 
 describeServer('keeping a copy of the caseload', (server) => {
   const aStudent = async () => addStudent(await server.signIn());
@@ -17,6 +21,21 @@ describeServer('keeping a copy of the caseload', (server) => {
     expect([await poll(), await poll('W/')]).toEqual(['304', '304']);
     await sam.addEntry();
     expect(await poll()).toBe('200');
+  });
+
+  test('a record holds exactly what its schema names, since it is sent as Postgres wrote it', async () => {
+    const sam = await aStudent();
+    await fillRecord(server, sam);
+    await sam.editGoal({ objectives: [{ id: randomUUID(), text: 'Reads 10 words' }] });
+    await sam.owner.put(`/invites/${randomUUID()}`, {
+      email: 'aide@school.example',
+      role: 'aide',
+      studentIds: [sam.id],
+    });
+    await sam.addEntry();
+    const record = await sam.read();
+    expect(record).toEqual(v.parse(ChangesReply, record));
+    expect(Object.entries(record.plan).filter(([, part]) => part?.length === 0)).toEqual([]);
   });
 
   test('a poll brings only what changed, deletions included', async () => {

@@ -21,10 +21,11 @@ export const caseloadRoutes = [
     summary: 'Read a student’s record, or what changed in it',
     query: { since: 'The cursor of the copy that you hold.' },
     reply: ChangesReply,
+    verbatim: true,
     empty: 'The cursor is current.',
     handle({ http, ids, asUser }) {
       const since = cursorArguments(http.req.query('since'));
-      return asUser(sql`select app.read_changes(${ids.id}, ${since}) as result`);
+      return asUser(sql`select app.read_changes(${ids.id}, ${since})::text as result`);
     },
   }),
 ];

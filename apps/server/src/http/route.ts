@@ -32,6 +32,8 @@ export interface Route<Path extends string = string, Body = unknown> {
     admit(request: Pick<Request<Path, Body>, 'ids' | 'asUser'>): Promise<void>;
   };
   reply?: v.GenericSchema;
+  /** `handle` returns JSON text that Postgres wrote in the shape of `reply`, and it is sent unread. */
+  verbatim?: true;
   /** When the answer is 204, which `handle` asks for by returning null. */
   empty?: string;
   /** When the answer is 303, which `handle` asks for by setting Location and returning null. */

@@ -24,7 +24,7 @@ function readId(text: string | undefined): string {
 function send(route: Route, http: HttpContext, result: unknown, headers: ReplyHeaders) {
   if (result === null || !route.reply) return emptyReply(route.redirect ? 303 : 204, headers);
   // Parsing drops whatever the schema does not name.
-  const json = JSON.stringify(v.parse(route.reply, result));
+  const json = route.verbatim ? String(result) : JSON.stringify(v.parse(route.reply, result));
   if (route.etag) {
     headers.ETag = `"${createHash('sha256').update(json).digest('base64url')}"`;
     if (http.req.header('If-None-Match')?.includes(headers.ETag)) return emptyReply(304, headers);
