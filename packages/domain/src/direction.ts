@@ -21,6 +21,3 @@ export function impliedDirection({ text, measure, baseline, target }: Wording): 
 /** Forms and the API ask for the direction when none is implied. Only an import falls back on higher. */
 export const directionOf = (goal: Wording & { direction?: Direction | null }): Direction =>
   goal.direction ?? impliedDirection(goal) ?? 'increase';
-
-/** Multiplying by this turns any goal into one where higher is better. */
-export const directionSign = (direction: Direction): 1 | -1 => (direction === 'increase' ? 1 : -1);

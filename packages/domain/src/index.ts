@@ -1,4 +1,5 @@
 export * from './analysis/break-evidence';
+export * from './analysis/direction-sign';
 export * from './analysis/help';
 export * from './analysis/mastery';
 export * from './analysis/median';
@@ -34,6 +35,7 @@ export * from './schemas/fields';
 export * from './schemas/goal-input';
 export * from './schemas/iep-input';
 export * from './schemas/import-input';
+export * from './schemas/import-replies';
 export * from './schemas/link';
 export * from './schemas/package';
 export * from './schemas/planner';

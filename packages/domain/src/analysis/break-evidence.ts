@@ -1,6 +1,6 @@
 /** Regression and recoupment over school breaks: what a team weighs for extended school year services. */
 import { addDays, daysBetween, earliest, isWithin, type CalendarDate, type DateRange } from '../dates';
-import { directionSign } from '../direction';
+import { directionSign } from './direction-sign';
 import { isScored } from '../entries';
 import { aimOf, type Aim } from '../goals';
 import { MEASURES } from '../measures';

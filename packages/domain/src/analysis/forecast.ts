@@ -1,6 +1,6 @@
 /** Puts a goal in the terms of `project`, and its answer back in the goal's. */
 import type { DateRange } from '../dates';
-import { directionSign } from '../direction';
+import { directionSign } from './direction-sign';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';

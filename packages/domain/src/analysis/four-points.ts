@@ -1,5 +1,5 @@
 import { daysBetween } from '../dates';
-import { directionSign } from '../direction';
+import { directionSign } from './direction-sign';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';

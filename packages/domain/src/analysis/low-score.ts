@@ -1,5 +1,5 @@
 import type { DateRange } from '../dates';
-import { directionSign } from '../direction';
+import { directionSign } from './direction-sign';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
 import { forecastOf } from './forecast';

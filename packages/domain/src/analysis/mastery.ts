@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates';
 import type { ScoredEntry } from '../entries';
-import { directionSign } from '../direction';
+import { directionSign } from './direction-sign';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';
 import { creditedScore } from './help';
