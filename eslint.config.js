@@ -18,6 +18,9 @@ export default defineConfig(
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   // Metro and Jest load their settings as CommonJS.
-  { files: ['apps/client/*.js', '*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['apps/client/{,bundling/}*.js', '*.cjs'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: ['apps/client/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
 );

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join, relative } from 'node:path';
 import { buildServiceWorker } from './build-service-worker.js';
+import { compressScripts } from './compress-scripts.js';
 import { QUIET_EXPO, ROOT, runOrExit } from './run.js';
 
 const CLIENT = join(ROOT, 'apps/client');
@@ -49,6 +50,7 @@ if (!existsSync(BUILT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== 
     env: { ...QUIET_EXPO, CI: '1' },
   });
   buildServiceWorker(UNFINISHED);
+  await compressScripts(UNFINISHED);
   keepLastBuildsScripts();
   rmSync(BUILT, { recursive: true, force: true });
   renameSync(UNFINISHED, BUILT);

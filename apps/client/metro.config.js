@@ -1,7 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { createProxyMiddleware } = require('http-proxy-middleware');
+const { trimWebsite } = require('./bundling/website');
 
 const config = getDefaultConfig(__dirname);
+trimWebsite(config);
 
 // In development the website and the API still share an origin, as its cookie needs.
 if (process.env.DEV_API_PORT) {

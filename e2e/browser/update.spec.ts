@@ -14,6 +14,7 @@ const BUILT_VERSION = JSON.parse(readFileSync(join(ROOT, 'apps/client/app.json')
 /** Turns the website into another build: every script gets a new name, and the old ones are gone. */
 function rebuild(folder, from, to) {
   const scripts = join(folder, '_expo/static/js/web');
+  for (const name of readdirSync(scripts)) if (name.endsWith('.br')) rmSync(join(scripts, name));
   const names = readdirSync(scripts).map((name) => [
     name,
     name.replace(/[0-9a-f]{32}/, randomBytes(16).toString('hex')),

@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import useSWR, { SWRConfig } from 'swr';
 import { watchNetwork } from '@/platform/network';
-import { keepFontsFor, keepSiteOffline } from '@/platform/offline-site';
+import { keepFontsFor } from '@/platform/offline-site';
 import { CATCH_UP_INTERVAL, REFRESH_INTERVAL } from './intervals';
 import { start, useAppState } from './session';
 
@@ -45,11 +45,6 @@ function Refresher({ client, workspace }: { client: Client; workspace?: Workspac
   });
   useSWR('version', client.updates.check, { refreshInterval: VERSION_INTERVAL });
   useEffect(() => watchNetwork(() => void Promise.all([client.refresh(), client.updates.check()])), [client]);
-  // This is mounted with the first screen, so fetching the rest of the website does not hold that back.
-  useEffect(() => {
-    keepSiteOffline();
-    return watchNetwork(keepSiteOffline);
-  }, []);
   useEffect(
     () => workspace?.view.subscribe(() => keepFontsFor(workspace.view.get().caseload.records)),
     [workspace],

@@ -1,7 +1,7 @@
 import type { StudentRecord } from '@iep/domain';
 import { SINGLE_FACES } from '@iep/report';
 import type { FontName } from '@iep/report/pdf';
-import { loadFont } from './report-fonts';
+import { ENTRY_SCRIPT } from './first-load.web';
 
 const isSupported = !__DEV__ && 'serviceWorker' in navigator;
 
@@ -17,16 +17,15 @@ function fetchNeededFonts() {
   for (const name of needed) {
     if (asked.has(name)) continue;
     asked.add(name);
-    loadFont(name).catch(() => asked.delete(name));
+    import('./report-fonts').then(({ loadFont }) => loadFont(name)).catch(() => asked.delete(name));
   }
 }
 
 if (isSupported) {
   navigator.serviceWorker.addEventListener('controllerchange', fetchNeededFonts);
   // Held until the tab closes. The service worker keeps this build's files for as long as it is.
-  const script = document.querySelector('script[src*="/entry-"]')?.getAttribute('src');
   void navigator.locks.request(
-    `iep-tracker/script${script}`,
+    `iep-tracker/script${ENTRY_SCRIPT}`,
     { mode: 'shared' },
     () => new Promise(() => undefined),
   );

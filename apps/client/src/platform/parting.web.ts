@@ -1,4 +1,5 @@
 import type { Device } from '@iep/sync';
+import { firstLoadEnded } from './first-load.web';
 
 /** Past this, another tab may have changed the same drafts. */
 const FRESH_FOR = 60_000;
@@ -19,16 +20,19 @@ async function cipherOf(secret: string) {
 export const parting: Device['parting'] = {
   watch(name, secret, read) {
     const watching = new AbortController();
-    void cipherOf(secret).then(
-      ({ seal }) => {
-        function keep() {
-          const text = read();
-          if (text !== undefined) sessionStorage.setItem(name, `${Date.now()} ${seal(text)}`);
-        }
-        addEventListener('pagehide', keep, watching);
-      },
-      () => undefined,
-    );
+    // No screen of the first load keeps a draft.
+    void firstLoadEnded
+      .then(() => cipherOf(secret))
+      .then(
+        ({ seal }) => {
+          function keep() {
+            const text = read();
+            if (text !== undefined) sessionStorage.setItem(name, `${Date.now()} ${seal(text)}`);
+          }
+          addEventListener('pagehide', keep, watching);
+        },
+        () => undefined,
+      );
     return () => watching.abort();
   },
 
