@@ -2,13 +2,14 @@
 
 -- Whether this user's write is already stored. It looks past the policies, because a repeat is acknowledged
 -- even after its author has left the team. `fields` holds columns of app.entries, `version` among them.
+-- Locking the row is a write, so a repeat's commit waits for a synchronous standby, which may still lack the entry.
 create function app.entry_was_saved(student uuid, entry uuid, fields jsonb) returns boolean
-language plpgsql stable security definer set search_path = '' as $$
+language plpgsql security definer set search_path = '' as $$
 declare
   stored app.entries;
 begin
-  select * into stored from app.entries where id = entry;
-  if not found or stored.student_id <> student or stored.author_id is distinct from app.user_id() then
+  select * into stored from app.entries where id = entry and author_id = app.user_id() for key share;
+  if not found or stored.student_id <> student then
     return false;
   end if;
   return (fields ->> 'version')::integer = 1
@@ -20,10 +21,10 @@ begin
 end $$;
 
 create function app.entry_was_deleted(student uuid, entry uuid) returns boolean
-language sql stable security definer set search_path = ''
+language sql security definer set search_path = ''
 return exists (
   select from app.entries
-  where id = entry and student_id = student and author_id = app.user_id() and deleted_at is not null);
+  where id = entry and student_id = student and author_id = app.user_id() and deleted_at is not null for key share);
 
 -- Says why an entry could not be changed, without telling a hidden one from a missing one.
 create function app.refuse_entry_change(student uuid, entry uuid) returns void language sql

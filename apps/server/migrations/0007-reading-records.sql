@@ -1,9 +1,14 @@
 -- What devices read, in the shapes of @iep/domain's replies. These run with the user's rights, and are
 -- stable, so that all of one reply comes from one snapshot.
 
+-- It includes Postgres's timeline, which a failover changes. A device may have read revisions that the standby
+-- never got, and the new primary gives their numbers to other changes.
 create function app.epoch() returns text language plpgsql stable security definer set search_path = '' as $$
 begin
-  return (select epoch from private.store);
+  if pg_is_in_recovery() then
+    return (select epoch || upper(to_hex(timeline_id)) from private.store, pg_control_checkpoint());
+  end if;
+  return (select epoch || ltrim(left(pg_walfile_name(pg_current_wal_lsn()), 8), '0') from private.store);
 end $$;
 
 -- A cursor is `scope.revision`. Changes can follow on only from a cursor of the same scope.

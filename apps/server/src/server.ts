@@ -68,6 +68,7 @@ export async function startServer({ prepare, ...options }: ServerOptions): Promi
   let reportMail: ReturnType<typeof startReportMail> | undefined;
   try {
     await prepare?.(database);
+    database.limitQueries?.();
     const app = await createApp({ ...options, database, onReportIssued: () => reportMail?.wake() });
     const server = httpServer(options.timeouts ?? TIMEOUTS).on('request', getRequestListener(app.fetch));
     const port = await listen(server, settings);

@@ -9,6 +9,8 @@ export interface Database {
   owner: Queries;
   /** Runs two statements as one transaction in one round trip, and returns the second one's rows. */
   batch<Row>(first: CompiledQuery, second: CompiledQuery<Row>): Promise<Row[]>;
+  /** From now on, gives up on a query that is not answered in time. Migrations and backups may take any time. */
+  limitQueries?(seconds?: number): void;
   close(): Promise<void>;
 }
 

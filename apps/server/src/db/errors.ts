@@ -14,7 +14,8 @@ export const lacksPrivilege = (error: unknown): boolean => codeOf(error) === '42
 const OUTAGES = [
   [/^(53100|ENOSPC|EDQUOT)$/, 'database_full'],
   [/^25006$/, 'database_read_only'],
-  [/^(57014|QUEUE_TIMEOUT)$/, 'database_slow'],
+  [/^(57014|QUEUE_TIMEOUT|QUERY_TIMEOUT)$/, 'database_slow'],
+  [/^NOT_REPLICATED$/, 'standby_behind'],
   // Lost connections, a shutdown, a deadlock, a lack of memory, a failing disk.
   [
     /^(08|40|53|55|57|58|25P03|CONNECT|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/,

@@ -160,6 +160,7 @@ const REASONS = {
     'The server’s database is read-only for now, so it can’t save anything.',
   ],
   database_slow: ['unavailable', 'The server’s database took too long. Try again in a moment.'],
+  standby_behind: ['unavailable', 'The server’s standby database isn’t keeping up. Try again in a moment.'],
   busy: ['unavailable', 'The server is busy. Try again in a moment.'],
   upload_stalled: ['unavailable', 'The upload stopped part way. Check your connection and try again.'],
   internal: ['internal', 'Something went wrong on the server. Try again.'],
@@ -171,6 +172,7 @@ const SECONDS_TO_WAIT: Partial<Record<Reason, number>> = {
   database_down: 1,
   busy: 2,
   database_slow: 5,
+  standby_behind: 5,
   database_full: 10,
   database_read_only: 10,
 };
