@@ -1,11 +1,11 @@
 import { execFile, execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
 const DEBIAN = '/usr/lib/postgresql';
@@ -33,16 +33,25 @@ function unprivilegedUser() {
   return process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
 }
 
-/** A throw-away cluster on loopback. `url` signs in as its superuser. `tuning` overrides the tests' settings. */
-export async function startCluster(bin: string, tuning: string[] = []) {
+/**
+ * A throw-away cluster on loopback. `url` signs in as its superuser. `tuning` overrides the tests' settings.
+ * Given another cluster's `url`, it is that one's streaming standby.
+ */
+export async function startCluster(bin: string, tuning: string[] = [], primaryUrl?: string) {
   const folder = await mkdtemp(join(tmpdir(), 'iep-postgres-'));
-  const [data, passwordFile, password] = [join(folder, 'data'), join(folder, 'password'), randomUUID()];
+  const [data, passwordFile] = [join(folder, 'data'), join(folder, 'password')];
+  const password = primaryUrl ? new URL(primaryUrl).password : randomUUID();
   const user = unprivilegedUser();
   await writeFile(passwordFile, password);
   if (user) for (const path of [folder, passwordFile]) await chown(path, user.uid, user.gid);
   const options = { ...user, cwd: folder, env: { ...process.env, LC_ALL: 'C' } };
-  const init = ['-D', data, '-U', 'postgres', '-E', 'UTF8', '-A', 'scram-sha-256', '--pwfile', passwordFile];
-  await promisify(execFile)(join(bin, 'initdb'), [...init, '--no-sync'], options);
+  // PATH may hold links to only some of Postgres's programs.
+  const home = dirname(realpathSync(join(bin, 'initdb')));
+  const create = (program: string, ...args: string[]) =>
+    promisify(execFile)(join(home, program), ['-D', data, '--no-sync', ...args], options);
+  await (primaryUrl
+    ? create('pg_basebackup', '-d', primaryUrl, '--write-recovery-conf', '--checkpoint=fast')
+    : create('initdb', '-U', 'postgres', '-E', 'UTF8', '-A', 'scram-sha-256', '--pwfile', passwordFile));
 
   const port = await freePort();
   // A zone far from UTC shows up any query that depends on the database's own.
@@ -61,23 +70,27 @@ export async function startCluster(bin: string, tuning: string[] = []) {
       exited.then(() => reject(new Error(`Postgres did not start:\n${log}`)), reject);
     });
 
-    return (signal: NodeJS.Signals) => {
-      postgres.kill(signal);
-      return exited;
+    return {
+      pid: postgres.pid as number,
+      halt(signal: NodeJS.Signals) {
+        postgres.kill(signal);
+        return exited;
+      },
     };
   }
-  let halt = await launch();
+  let running = await launch();
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    pid: () => running.pid,
     /** Keeps the data. SIGINT shuts down in good order, and SIGQUIT as in a crash. */
-    halt: (signal: 'SIGINT' | 'SIGQUIT') => halt(signal),
+    halt: (signal: 'SIGINT' | 'SIGQUIT' | 'SIGKILL') => running.halt(signal),
     async resume({ asStandby = false } = {}) {
       if (asStandby) await writeFile(join(data, 'standby.signal'), '');
-      halt = await launch();
+      running = await launch();
     },
     async stop() {
-      await halt('SIGINT');
+      await running.halt('SIGINT');
       await rm(folder, { recursive: true, force: true });
     },
   };

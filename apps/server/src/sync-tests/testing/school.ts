@@ -13,7 +13,7 @@ import { runCommand } from '../../testing/spawn-server';
 export const TODAY = new Date().toISOString().slice(0, 10);
 
 /** Adds a student with a trials goal, through the app. */
-async function addStudent(app, firstName) {
+export async function addStudent(app, firstName) {
   const [id, iepId, goalId] = [randomUUID(), randomUUID(), randomUUID()];
   const iep = { id: iepId, startDate: addDays(TODAY, -30), endDate: addDays(TODAY, 300) };
   const input = { version: 1, firstName, lastInitial: 'K', grade: '3', iep };
