@@ -1,9 +1,10 @@
-import { formatNumber, MOST_IMPORTED_ENTRIES, type ImportInput, type StudentRecord } from '@iep/domain';
+import type { ImportInput, StudentRecord } from '@iep/domain';
 import { mergeEntries } from './entries';
 import { fingerprintOf } from './fingerprint';
 import { mergeGoals } from './goals';
 import { mergeIeps } from './ieps';
 import type { Found, Merge } from './merge';
+import { fitOneRequest } from './one-request';
 import { mergeComments, mergeReports } from './reports';
 import { mergeServicePlan } from './services';
 
@@ -63,13 +64,8 @@ export function planImport(
   const { alreadyThere, sameDay } = mergeEntries(merge, homes, goals, mergeServicePlan(merge, homes));
   mergeComments(merge, goals);
   mergeReports(merge);
-  const later = input.entries.splice(MOST_IMPORTED_ENTRIES).length;
-  if (later > 0) {
-    merge.problems.add(
-      `One import takes ${formatNumber(MOST_IMPORTED_ENTRIES)} entries a student. ` +
-        `Import this file again for the other ${formatNumber(later)}.`,
-    );
-  }
+  const later = fitOneRequest(input);
+  if (later) merge.problems.add(later);
   return {
     studentId: existing?.student.id ?? newId(),
     input: { ...input, source: fingerprintOf(merge) },
