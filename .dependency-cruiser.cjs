@@ -34,7 +34,11 @@ module.exports = {
     ),
     rule(
       'files-leave-only-through-the-access-log',
-      { path: '^apps/client/src/', pathNot: `${TESTS}|^apps/client/src/data/(access-log|device)\\.ts$` },
+      {
+        path: '^apps/client/src/',
+        // The others only clear files away, or save recovery codes, which are no student's.
+        pathNot: `${TESTS}|/(data/(access-log|device)|platform/screen-lock.web|security/RecoveryCodes)\\.tsx?$`,
+      },
       { path: '^apps/client/src/platform/files\\.', dependencyTypesNot: ['type-only'] },
     ),
     rule(

@@ -1,35 +1,14 @@
-import { createHash } from 'node:crypto';
-import { cpSync, existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { basename, join, relative } from 'node:path';
+import { cpSync, existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { buildServiceWorker } from './build-service-worker.js';
 import { compressScripts } from './compress-scripts.js';
 import { QUIET_EXPO, ROOT, runOrExit } from './run.js';
+import { sourceHash } from './source-hash.js';
 
 const CLIENT = join(ROOT, 'apps/client');
 const [BUILT, UNFINISHED, STAMP] = ['web', 'web-unfinished', 'web.sha256'].map((name) =>
   join(CLIENT, 'dist', name),
 );
-const NOT_SOURCE = /^(node_modules|dist|test|testing|\..*)$|\.test\.tsx?$/;
-
-function sourceFiles(folder) {
-  return readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => !NOT_SOURCE.test(name))
-    .flatMap((entry) =>
-      entry.isDirectory() ? sourceFiles(join(folder, entry.name)) : join(folder, entry.name),
-    );
-}
-
-function sourceHash() {
-  const hash = createHash('sha256');
-  const files = [
-    join(ROOT, 'package-lock.json'),
-    ...sourceFiles(join(ROOT, 'scripts')),
-    ...sourceFiles(CLIENT),
-    ...sourceFiles(join(ROOT, 'packages')),
-  ];
-  for (const file of files.sort()) hash.update(relative(ROOT, file)).update(readFileSync(file));
-  return hash.digest('hex');
-}
 
 /** For open tabs that no service worker looks after. The list in sw.js keeps this to one build back. */
 function keepLastBuildsScripts() {
@@ -42,7 +21,7 @@ function keepLastBuildsScripts() {
   });
 }
 
-const hash = sourceHash();
+const hash = sourceHash(CLIENT);
 if (!existsSync(BUILT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== hash) {
   console.log('Building the website…');
   runOrExit('npx expo export --platform web --output-dir dist/web-unfinished', {

@@ -27,7 +27,8 @@ create table private.users (
 
 create table private.sessions (
   id uuid primary key default gen_random_uuid(),
-  user_id uuid not null references private.users on delete cascade,
+    -- Null once the account is deleted. The row stays, revoked, to tell its device.
+  user_id uuid references private.users on delete set null,
   -- A hash of what the device holds.
   token text not null unique,
   expires_at timestamptz not null,
@@ -105,7 +106,9 @@ create function private.has_access(s private.sessions) returns boolean language 
 return s.state = 'live' and s.expires_at > now() and s.created_at > now() - interval '90 days';
 
 -- Checks the session, then gives up all privileges for the rest of the transaction.
-create function private.begin_request(token_hash text, meant_for text) returns void language plpgsql as $$
+-- `without_authenticator` says what to do about staff who have none: 'refuse', 'note' it in their account, or nothing.
+create function private.begin_request(token_hash text, meant_for text, without_authenticator text default null)
+returns void language plpgsql as $$
 declare
   found_session record;
 begin
@@ -115,6 +118,14 @@ begin
     perform app.refuse('signed_out');
   elsif not found_session.has_access then
     perform app.refuse(case found_session.state when 'revoked' then 'device_signed_out' else 'signed_out' end);
+  end if;
+  if without_authenticator is not null then
+    if private.lacks_authenticator(found_session.user_id) then
+      if without_authenticator <> 'note' then
+        perform app.refuse('needs_authenticator');
+      end if;
+      perform set_config('app.needs_authenticator', 'true', true);
+    end if;
   end if;
   -- A session keeps its length but slides, seldom, so that polls write nothing.
   if found_session.updated_at < now() - interval '8 hours' then

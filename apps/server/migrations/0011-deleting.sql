@@ -86,6 +86,16 @@ begin
   perform private.erase_student(student);
 end $$;
 
+-- A deleted account's other devices remove its records at their next contact.
+create function private.revoke_sessions() returns trigger language plpgsql as $$
+begin
+  update private.sessions
+  set state = 'revoked', expires_at = now() + interval '1 year', device_name = default, new_authenticator = null
+  where user_id = old.id;
+  return old;
+end $$;
+create trigger revoke_sessions before delete on private.users for each row execute function private.revoke_sessions();
+
 -- Entries and comments on other people's students lose their author, and so show the role alone.
 create function app.delete_account() returns uuid
 language plpgsql security definer set search_path = '' as $$
@@ -105,6 +115,7 @@ begin
   delete from app.invites where email = address;
   delete from private.codes where identifier = 'sign-in-otp-' || address;
   delete from private.rate_limits where substr(key, strpos(key, ':') + 1) in (me::text, address);
+    delete from private.sessions where id = current_setting('app.session_id')::uuid;
   delete from private.users where id = me;
   return me;
 end $$;

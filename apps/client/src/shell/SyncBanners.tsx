@@ -2,16 +2,16 @@ import { countOf } from '@iep/domain';
 import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useAccount, useSyncStatus } from '@/data';
-import { SignInForm } from '@/features/sign-in/SignInForm';
+import { useSyncStatus } from '@/data';
 import { paths } from '@/parts/paths';
 import { useSyncSummary } from '@/parts/sync-labels';
 import { Dialog } from '@/ui/Dialog';
 import { Banner } from './Banner';
+import { SignInAsSameUser } from './Lock';
 
 function SignInAgain({ label }: { label: string }) {
   const [open, setOpen] = useState(false);
-  const { email } = useAccount();
+  
   return (
     <>
       <Banner icon="alert" tone="caution" onPress={() => setOpen(true)}>
@@ -19,7 +19,7 @@ function SignInAgain({ label }: { label: string }) {
       </Banner>
       {open && (
         <Dialog title="Sign in again" onClose={() => setOpen(false)}>
-          <SignInForm email={email} />
+          <SignInAsSameUser />
         </Dialog>
       )}
     </>

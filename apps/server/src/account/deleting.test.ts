@@ -17,7 +17,9 @@ describeServer('deleting an account', (server) => {
     const { body, headers } = await fresh.delete('/account');
     expect(body).toEqual({ id: fresh.id, deleted: true });
     expect(headers.get('Set-Cookie')).toContain('Max-Age=0');
-    expect((await sam.owner.get('/caseload')).outcome).toBe('401 signed_out');
+    expect((await fresh.get('/caseload')).outcome).toBe('401 signed_out');
+    // This answer makes a device remove what it holds.
+    expect((await sam.owner.get('/caseload')).outcome).toBe('401 device_signed_out');
     expect(await caseloadOf(await server.signIn(fresh.email))).toEqual([]);
   });
 

@@ -60,6 +60,10 @@ export async function accountSteps(transaction: Queries): Promise<Step[]> {
         union (select id from replaced_private.users except select id from private.users)`,
     },
     { query: sql`delete from private.sessions where state <> 'revoked'` },
+    {
+      query: sql`insert into private.sessions select * from replaced_private.sessions where user_id is null
+        on conflict do nothing`,
+    },
     { query: sql`delete from app.invites where email in ${DELETED_ADDRESSES}` },
     { query: sql`update private.access_log set address = null where address in ${DELETED_ADDRESSES}` },
     {
