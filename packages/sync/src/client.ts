@@ -41,7 +41,9 @@ export async function openClient(device: Device) {
     if (!signIn || signIn === open?.signIn) return;
     const workspace =
       open?.workspace ??
-      createWorkspace(device, createOwner(device, sessions, signIn, { follow, forgetUser, revoke }));
+      createWorkspace(device, createOwner(device, sessions, signIn, { follow, forgetUser, revoke }), () =>
+        open?.workspace.rereadQueue(),
+      );
     if (!open) await workspace.load();
     else if (open.signIn.id !== signIn.id) {
       workspace.renew(signIn.token);

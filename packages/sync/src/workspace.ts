@@ -30,8 +30,11 @@ export type Workspace = ReturnType<typeof createWorkspace>;
 
 const ignore = () => undefined;
 
-/** One user's cache, queue and drafts, from sign-in to sign-out. */
-export function createWorkspace(device: Device, owner: Owner) {
+/**
+ * One user's cache, queue and drafts, from sign-in to sign-out. A save that was under way can still land after
+ * that, and `showInSuccessor` then tells whichever workspace has taken this one's place.
+ */
+export function createWorkspace(device: Device, owner: Owner, showInSuccessor: () => unknown) {
   const view = createObservable(EMPTY_VIEW);
   let isOpen = true;
   let refreshFailed = false;
@@ -41,7 +44,8 @@ export function createWorkspace(device: Device, owner: Owner) {
     device,
     userId: owner.userId,
 
-    locked: (work) => device.lock(STORE_LOCK, () => work().finally(publish)),
+    locked: (work) =>
+      device.lock(STORE_LOCK, () => work().finally(() => (isOpen ? publish() : showInSuccessor()))),
     whileSignedIn: (work) =>
       store.locked(async () => {
         if (isOpen && (await owner.isSignedIn())) return work();
@@ -53,8 +57,8 @@ export function createWorkspace(device: Device, owner: Owner) {
     owner
       .whileAllowed(() => connection.send(call))
       .catch(async (error: unknown) => {
-        // The screens then offer the paywall, and not the same change again.
-        if (hasCode(error, 'lapsed'))
+        // The screens then offer the paywall or the authenticator's setup, and not the same change again.
+        if (hasCode(error, 'lapsed', 'needs_authenticator'))
           await owner.updateAccount(() => connection.send(routes.account()), 'poll').catch(ignore);
         throw error;
       });
@@ -137,6 +141,8 @@ export function createWorkspace(device: Device, owner: Owner) {
       for (const part of [cache, queue]) await part.takeIn(stored);
       publish();
     },
+    /** The caller holds the store's lock. */
+    rereadQueue: () => queue.load().then(publish, ignore),
     renew: connection.renew,
     rereadLock: screenLock.load,
     close() {

@@ -30,6 +30,18 @@ it('keeps the fix of a refused entry that a late copy of its request has since c
   expect(await school.historyOf(id)).toEqual([3, 8]);
 });
 
+it('shows an entry that was saved just as its author signed out and in again', async () => {
+  const { app, device, sam, email } = await school.aTeacher();
+  const earlier = app.actions();
+  await app.auth.signOut();
+  await school.signIn(app, email);
+  await app.refresh();
+  await device.settled();
+  const id = crypto.randomUUID();
+  await earlier.saveEntry(sam.id, id, sam.trials(4));
+  expect([...app.session.get().workspace.view.get().sync.pendingIds]).toEqual([id]);
+});
+
 it('does not let a form that began with a discarded edit replace another device’s', async () => {
   const { app, device, sam, email } = await school.aTeacher();
   const id = await sam.record(app, 1);
