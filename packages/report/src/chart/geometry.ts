@@ -27,8 +27,10 @@ export const piecesOf = (runs: Position[][]): Piece[] =>
     ),
   );
 
-export function crosses(box: Box, [[x1, y1], [x2, y2]]: Piece): boolean {
-  if (x1 > box.right || x2 < box.left) return false;
+export function crosses(box: Box, piece: Piece): boolean {
+  // Most pieces are turned away here, and taking them apart first would cost more than the test.
+  if (piece[0][0] > box.right || piece[1][0] < box.left) return false;
+  const [[x1, y1], [x2, y2]] = piece;
   const slope = (y2 - y1) / (x2 - x1);
   const from = x1 < box.left ? y1 + slope * (box.left - x1) : y1;
   const to = x2 > box.right ? y1 + slope * (box.right - x1) : y2;

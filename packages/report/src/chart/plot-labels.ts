@@ -48,16 +48,26 @@ function anchorsOf(runs: Position[][]): Position[] {
 
 /** Every place in the room for a name of this size, with its way to the line. */
 function placesFor(width: number, height: number, room: Box, anchors: Position[]) {
-  return spread(room.left + CLEARANCE, room.right - width, GRID.columns).flatMap((left) =>
-    spread(room.top, room.bottom - height, GRID.rows).flatMap((top) => {
-      const box = { left, top, right: left + width, bottom: top + height };
-      const near = anchors.filter(([x]) => x > left - FARTHEST && x < box.right + FARTHEST);
-      const gaps = near.map((anchor) => distance(anchor, nearestIn(box, anchor)));
-      const gap = Math.min(...gaps);
-      const anchor = near[gaps.indexOf(gap)];
-      return anchor && gap <= FARTHEST ? { box, anchor, gap } : [];
-    }),
-  );
+  const places: { box: Box; anchor: Position; gap: number }[] = [];
+  const tops = spread(room.top, room.bottom - height, GRID.rows);
+  for (const left of spread(room.left + CLEARANCE, room.right - width, GRID.columns)) {
+    const right = left + width;
+    const near = anchors.filter(([x]) => x > left - FARTHEST && x < right + FARTHEST);
+    for (const top of tops) {
+      const box = { left, top, right, bottom: top + height };
+      let anchor: Position | undefined;
+      let gap = Infinity;
+      for (const point of near) {
+        if (point[1] < top - FARTHEST || point[1] > box.bottom + FARTHEST) continue;
+        const way = distance(point, nearestIn(box, point));
+        if (way >= gap) continue;
+        anchor = point;
+        gap = way;
+      }
+      if (anchor && gap <= FARTHEST) places.push({ box, anchor, gap });
+    }
+  }
+  return places;
 }
 
 function bestPlace(
@@ -68,27 +78,27 @@ function bestPlace(
 ) {
   const [anchors, own] = [anchorsOf(runs), piecesOf(runs)];
   const touches = (pieces: Piece[], box: Box) => pieces.some((piece) => crosses(box, piece));
-  return [[name], ...(stacked ? [stacked] : [])]
-    .flatMap((rows) =>
-      placesFor(
-        Math.max(...rows.map(lettering.widthOf)),
-        rows.length * lineHeightOf(lettering),
-        room,
-        anchors,
-      ).flatMap(({ box, anchor, gap }) => {
-        const clear = grown(box, CLEARANCE);
-        if (boxes.some((other) => overlap(other, clear)) || touches(own, clear) || touches(lines, clear))
-          return [];
-        const hasLeader = gap > BESIDE || touches(lines, grown(box, BESIDE));
-        const cost =
-          gap +
-          COSTS.leader * Number(hasLeader) +
-          COSTS.stacked * (rows.length - 1) +
-          (COSTS.atStart * (room.right - anchor[0])) / (room.right - room.left);
-        return { box, anchor, rows, hasLeader, cost };
-      }),
-    )
-    .sort((a, b) => a.cost - b.cost)[0];
+  let best: { box: Box; anchor: Position; rows: string[]; hasLeader: boolean } | undefined;
+  let lowest = Infinity;
+  for (const rows of stacked ? [[name], stacked] : [[name]]) {
+    const costOf = (gap: number, anchor: Position, hasLeader: boolean) =>
+      gap +
+      COSTS.leader * Number(hasLeader) +
+      COSTS.stacked * (rows.length - 1) +
+      (COSTS.atStart * (room.right - anchor[0])) / (room.right - room.left);
+    const [width, height] = [Math.max(...rows.map(lettering.widthOf)), rows.length * lineHeightOf(lettering)];
+    for (const { box, anchor, gap } of placesFor(width, height, room, anchors)) {
+      // Looking for what is in the way is the slow part, so a place that cannot win is spared it.
+      if (costOf(gap, anchor, gap > BESIDE) >= lowest) continue;
+      const clear = grown(box, CLEARANCE);
+      if (boxes.some((other) => overlap(other, clear)) || touches(own, clear) || touches(lines, clear))
+        continue;
+      const hasLeader = gap > BESIDE || touches(lines, grown(box, BESIDE));
+      const cost = costOf(gap, anchor, hasLeader);
+      if (cost < lowest) [best, lowest] = [{ box, anchor, rows, hasLeader }, cost];
+    }
+  }
+  return best;
 }
 
 /** Earlier lines choose first. Those with no clear place nearby are `crowded`. */

@@ -16,6 +16,7 @@ export type Run = Omit<Letter, 'offset'> & { letters: string[] };
 
 const bidi = bidiFactory();
 const LETTER = /[^][\p{M}\u200c\u200d]*/gu;
+const KEYBOARD = /^[ -~]$/;
 const RIGHT_TO_LEFT = /[\u0590-\u077f\ufb1d-\ufb4f]/;
 /** Hidden marks that would print words and numbers backward. They are not obeyed. */
 const OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
@@ -51,9 +52,15 @@ export function lettersOf(spans: TextSpan[], faces: Faces, direction: 'ltr' | 'a
   let start = 0;
   for (const { text, bold, italic } of spans) {
     const choices = faces.inStyle({ bold, italic });
+    const [usual] = choices;
     for (const { 0: typed, index } of text.replace(/[^\S\ufeff]/g, ' ').matchAll(LETTER)) {
       const offset = start + index;
       const level = embedding?.levels[offset] ?? 0;
+      // Keyboard text is always in the first face, and needs no search.
+      if (!embedding && usual && KEYBOARD.test(typed) && (letters.at(-1)?.face ?? usual) === usual) {
+        letters.push({ text: typed, face: usual, bold, italic, offset, level });
+        continue;
+      }
       const letter = (level % 2 === 1 && bidi.getMirroredCharacter(typed)) || typed;
       // A space stays in the face before it, so that a phrase in Arabic or Hebrew is one run.
       const before = typed === ' ' && index > 0 ? letters.slice(-1).map(({ face }) => face) : [];

@@ -1,6 +1,7 @@
 import type { TextSpan } from '@iep/domain';
 import { LineBreaker } from 'linebreak';
-import type { Faces } from './faces';
+import type { Face, Faces } from './faces';
+import { isLatin, latinWriter } from './latin-text';
 import { inVisualOrder, lettersOf, plainRun, runsOf, textToSet, type Letter, type Run } from './runs';
 
 export interface Line {
@@ -18,6 +19,8 @@ export interface Typesetter {
 }
 
 function paragraphsOf(spans: TextSpan[]): TextSpan[][] {
+  if (!spans.some(({ text }) => text.includes('\n'))) return [spans];
+
   const paragraphs: TextSpan[][] = [[]];
   for (const span of spans) {
     span.text.split('\n').forEach((text, index) => {
@@ -55,12 +58,21 @@ export function createTypesetter(doc: PDFKit.PDFDocument, faces: Faces): Typeset
   // pdfkit takes a parsed font, which its types do not know yet.
   const select = ({ face }: Run, size: number) => doc.font(face.font as unknown as string, size);
 
+  const writers = new Map<Face, ReturnType<typeof latinWriter> | null>();
+  function writerOf({ face }: Run) {
+    if (!writers.has(face)) writers.set(face, isLatin(face) ? latinWriter(doc, face) : null);
+    return writers.get(face);
+  }
+
+  const widthOfRun = (run: Run, text: string, size: number) =>
+    writerOf(run)?.widthOf(text, size) ?? select(run, size).widthOfString(text, shaping(run));
+
   function lineOf(runs: Run[], size: number, rightToLeft = false): Line {
     const placed = runs.map((run) => ({ run, level: run.level, text: textToSet(run), x: 0 }));
     let width = 0;
-    for (const piece of inVisualOrder(placed)) {
+    for (const piece of placed.length > 1 ? inVisualOrder(placed) : placed) {
       piece.x = width;
-      width += select(piece.run, size).widthOfString(piece.text, shaping(piece.run));
+      width += widthOfRun(piece.run, piece.text, size);
     }
     return { runs: placed, width, size, rightToLeft };
   }
@@ -75,18 +87,21 @@ export function createTypesetter(doc: PDFKit.PDFDocument, faces: Faces): Typeset
   }
 
   function fill(words: Letter[][], size: number, width: number): Letter[][] {
-    const widthOf = (letters: Letter[]) => lineOf(runsOf(letters), size).width;
-    const fits = (word: Letter[], room: number) => widthOf(withoutTrailingSpaces(word)) <= room + 0.01;
+    const widthOf = (letters: Letter[]) =>
+      runsOf(letters).reduce((total, run) => total + widthOfRun(run, textToSet(run), size), 0);
     const lines: Letter[][] = [[]];
     let used = 0;
-    for (const piece of words.flatMap((word) => (fits(word, width) ? [word] : word.map((one) => [one])))) {
-      if (used > 0 && !fits(piece, Math.max(0, width - used))) {
+    function add(piece: Letter[]): void {
+      const needed = widthOf(withoutTrailingSpaces(piece));
+      if (needed > width + 0.01 && piece.length > 1) return piece.forEach((letter) => add([letter]));
+      if (used > 0 && needed > Math.max(0, width - used) + 0.01) {
         lines.push([]);
         used = 0;
       }
       lines.at(-1)?.push(...piece);
       used += widthOf(piece);
     }
+    words.forEach(add);
     return lines;
   }
 
@@ -104,8 +119,13 @@ export function createTypesetter(doc: PDFKit.PDFDocument, faces: Faces): Typeset
       }),
 
     draw({ runs, size }, left, baseline, color) {
-      doc.fillColor(color);
       for (const { run, text, x } of runs) {
+        const writer = writerOf(run);
+        if (writer) {
+          writer.draw(text, size, left + x, baseline, color);
+          continue;
+        }
+        doc.fillColor(color);
         const thickened = run.bold && !run.face.styled;
         if (thickened) doc.strokeColor(color).lineWidth(size / 30);
         select(run, size).text(text, left + x, baseline, {

@@ -72,11 +72,19 @@ export function draftReport(
 ): ReportDraft {
   const goals = goalDrafts(record, { from, to }, language, today);
   // The fullest report there could be, as of the range's end, so that the passing of a day changes nothing.
-  const fullest = reviewed(
-    record,
-    goals.map((draft) => ({ ...draft, narrative: '' })),
-    { ...blankReview({ from, to }, 'en'), includeEntryNotes: true, includeBreakEvidence: true },
-    { preparedOn: to, preparedBy: null },
-  );
-  return { goals, digest: MurmurHash3(JSON.stringify(fullest)).result().toString(36) };
+  const fullest = () =>
+    reviewed(
+      record,
+      goals.map((draft) => ({ ...draft, narrative: '' })),
+      { ...blankReview({ from, to }, 'en'), includeEntryNotes: true, includeBreakEvidence: true },
+      { preparedOn: to, preparedBy: null },
+    );
+  let digest: string | undefined;
+  return {
+    goals,
+    // Costs more than the drafts, and is not needed until a review is confirmed.
+    get digest() {
+      return (digest ??= MurmurHash3(JSON.stringify(fullest())).result().toString(36));
+    },
+  };
 }
