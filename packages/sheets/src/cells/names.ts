@@ -1,6 +1,8 @@
 import { FirstName, LastInitial, searchKey, StudentInput } from '@iep/domain';
+import type { Findings } from '../findings';
 import type { Cell } from '../interpretation';
 import { checked, refuse } from '../problems';
+import { isSurnameFirst } from './name-order';
 import { withoutRemarks } from './name-remarks';
 
 export interface Name {
@@ -55,34 +57,45 @@ function splitBeside(name: string, surname: string): [given: string, surname: st
   return [given.join(' ') || name, surname];
 }
 
+/** Only the last whole word is sure to be no part of the surname. */
+function splitSurnameFirst(name: string): [given: string, surname: string] {
+  const [, surname = '', given = name] = /^(.*) ((?!\p{L}\.?(?: |$))\S+(?: \p{L}\.?)*)$/u.exec(name) ?? [];
+  return [given, surname];
+}
+
 /** "Sam K.", "Sam Kim", "Kim, Sam", or a first name with the surname from a column of its own. */
-export function readName(cell: Cell, separateSurname = ''): Name {
+export function readName(cell: Cell, separateSurname: string, findings: Findings): Name {
   if (cell.text.length + separateSurname.length > LONGEST_NAME || FORMULA_OR_ERROR.test(cell.text))
     refuse(cell, 'Write only the student’s name.');
   const typed = cell.text.normalize('NFC').replace(/\s+/g, ' ');
   const suffix = SUFFIX.exec(typed)?.[0] ?? '';
   const { name, remark } = withoutRemarks(typed.replace(SUFFIX, ''));
+  const words = name.split(' ').filter((word) => !INITIAL.test(word) && /\p{L}/u.test(word));
+  const isUnmarked = !separateSurname && !name.includes(',');
+  const isTurned = isUnmarked && words.length > 1 && isSurnameFirst(cell, words, findings);
   const [given, surname] = separateSurname
     ? splitBeside(name, withoutRemarks(separateSurname.normalize('NFC')).name)
-    : split(name);
+    : (isTurned ? splitSurnameFirst : split)(name);
   const [first = '', ...middle] = given.split(' ');
   // Nothing tells the Garcia of “Maria Garcia Lopez” from the Ann of “Mary Ann Smith”.
-  const isCutShort =
-    !separateSurname &&
-    !name.includes(',') &&
-    !INITIAL.test(surname) &&
-    middle.some((word) => !INITIAL.test(word));
+  const isCutShort = isTurned
+    ? words.filter((word) => !PARTICLE.test(word)).length > 2
+    : isUnmarked && !INITIAL.test(surname) && middle.some((word) => !INITIAL.test(word));
 
   // A roster's middle initial tells namesakes apart, but is no part of a first name.
   const firstName = checked(
     cell,
     FirstName,
-    isCutShort ? first : surname.length > 2 ? given.replace(/(\p{L}{2}) \p{L}\.?$/u, '$1') : given,
+    isCutShort
+      ? first
+      : surname && !INITIAL.test(surname)
+        ? given.replace(/(\p{L}{2}) \p{L}\.?$/u, '$1')
+        : given,
   );
   const letter = /[\p{L}\p{N}]\p{M}*/u.exec(surname)?.[0];
   const lastInitial = letter ? checked(cell, LastInitial, letter) : '';
   const key = keyOf(given, surname, suffix, remark);
-  const withheld = isCutShort ? [...middle, surname].join(' ') : surname;
+  const withheld = isCutShort && !isTurned ? [...middle, surname].join(' ') : surname;
   const shorter = [
     keyOf(given, surname, suffix),
     ...[firstName, first, ...(isCutShort ? [given] : [])].flatMap((start) => [

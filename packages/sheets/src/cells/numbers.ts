@@ -4,6 +4,10 @@ import { checked, refuse } from '../problems';
 
 export const hasDecimalComma = (text: string): boolean => /^\d+,\d\d?\s?%?$/.test(text);
 
+/** `8E+00` as `8`. A larger power may have lost digits, and stays as it is to be refused. */
+export const withoutExponent = (text: string): string =>
+  /^-?\d(?:[.,]\d{1,17})?E[-+]0{0,2}[0-3]$/i.test(text) ? String(Number(text.replace(',', '.'))) : text;
+
 /** Where a sheet may use decimal commas, 1,200 and 1.200 could each be either number. */
 export function readNumber(cell: Cell, digits: string, mayUseDecimalCommas: boolean): number {
   if (mayUseDecimalCommas && /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)) {

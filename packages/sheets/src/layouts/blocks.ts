@@ -27,21 +27,20 @@ export function blocksOf(table: Table, columns: MeantColumn[], student: Cell | u
   const factsIn = (row: Row): Given =>
     Object.fromEntries(Object.entries(labeledIn(tab, row)).filter(([column]) => isOpen(column as Column)));
 
-  function repeatsHeader(row: Row | undefined): boolean {
-    const isRepeated = ({ position, heading }: MeantColumn) =>
-      row?.cells[position]?.length === heading.length && wordKey(row.cells[position]) === wordKey(heading);
-    return (
-      named.every((column) => !row?.cells[column.position] || isRepeated(column)) && named.some(isRepeated)
-    );
-  }
+  const repeats = ({ cells }: Row, { position, heading }: MeantColumn) =>
+    cells[position]?.length === heading.length && wordKey(cells[position]) === wordKey(heading);
+  const repeatsHeader = (row: Row) =>
+    named.every((column) => !row.cells[column.position] || repeats(row, column)) &&
+    named.some((column) => repeats(row, column));
+  const leadsHeader = (index: number) => table.body.slice(index + 1, index + 4).some(repeatsHeader);
 
   function titleIn(row: Row, index: number): Given {
     const position = row.cells.findIndex(Boolean);
-    const leadsHeader = () => table.body.slice(index + 1, index + 4).some(repeatsHeader);
+
     if (position === notesAt) return {};
     const facts = /^\D[^:]*:/.test(row.cells[position] ?? '') ? factsIn(row) : {};
     const isAlone = student && Object.keys(facts).length === 0 && row.cells.filter(Boolean).length === 1;
-    const next = isAlone && leadsHeader() && studentInTitle(tab, row);
+    const next = isAlone && leadsHeader(index) && studentInTitle(tab, row);
     return next ? { student: next } : facts;
   }
 

@@ -6,6 +6,7 @@ import type { Reading } from '../long/entries';
 import { linesOf, type Line } from '../long/lines';
 import { withNames, type NamedLine } from '../long/named-lines';
 import { refuse } from '../problems';
+import { attendanceOfTab } from './attendance';
 import { checkColumns } from './column-checks';
 import { contentsOf, holdsScores, type Contents } from './contents';
 import { guessLayout } from './guess';
@@ -38,6 +39,13 @@ function planOf(tab: Tab, choices: TabChoices, isAlone: boolean) {
   const chosen = contents.map((column) => ({ ...column, meaning: choices.columns?.[column.position] }));
   const likely = choices.layout ?? guessLayout(chosen);
   const columns = withMeanings(contents, likely, choices.columns);
+  if (
+    attendanceOfTab(table, columns) === 'Attendance' &&
+    !columns.some(({ meaning }) => meaning === 'attendance')
+  ) {
+    const marks = columns.find(({ meaning }) => meaning === 'score');
+    if (marks) marks.meaning = 'attendance';
+  }
   const hasNames = columns.some(({ meaning }) => meaning === 'student' || meaning === 'firstName');
   const mayBeOnePerson = !hasNames && likely !== 'skip' && likely !== 'roster';
   const student = mayBeOnePerson ? studentOfTab(tab.name, table.titles, choices.student) : undefined;

@@ -32,6 +32,8 @@ export interface Line extends Statements {
 
 const DETAILS = new Set([...STUDENT_COLUMNS, ...GOAL_COLUMNS]);
 
+const MOST_RECENT = 12;
+
 export const hasUnread = ({ unread }: Statements, fields: (Field | 'name')[]): boolean =>
   unread?.some((field) => fields.includes(field)) ?? false;
 
@@ -71,35 +73,38 @@ export function linesOf(rows: LongRow[], source: Source, settings: TabSettings):
 
   const { stateScore, stateRowScore } = scoreStater((into, cell) => stateCell(into, 'score', cell), findings);
 
-  function stateName(line: Line, { columns, cell: cellOf }: LongRow): void {
-    const isSplit =
-      columns.includes('firstName') && (columns.includes('surname') || !columns.includes('student'));
-    const cell = cellOf(isSplit ? 'firstName' : 'student');
-    const surname = columns.includes('surname') ? cellOf('surname').text : '';
-    function read(): Name | null {
+  const nameBeside =
+    (surname: string) =>
+    (cell: Cell): Name | null => {
       if (cell.text === '' || (!source.isExport && isDitto(cell.text)))
         return surname && !isDitto(surname) ? refuse(cell, 'Enter a first name.') : null;
-      const name = (source.isExport ? readExportedName : readName)(cell, surname);
+      const name = source.isExport ? readExportedName(cell, surname) : readName(cell, surname, findings);
       if (name.isCutShort)
         findings.notice(
           cell,
           `This was shortened to ${quote(studentName(name))} To keep more of a first name, write the surname first, before a comma.`,
         );
       return name;
-    }
-    state(line, 'name', cell, read, surname ? `${cell.text}\n${surname}` : cell.text);
+    };
+
+  function stateName(line: Line, { columns, cell: cellOf }: LongRow): void {
+    const isSplit =
+      columns.includes('firstName') && (columns.includes('surname') || !columns.includes('student'));
+    const cell = cellOf(isSplit ? 'firstName' : 'student');
+    const surname = columns.includes('surname') ? cellOf('surname').text : '';
+    state(line, 'name', cell, nameBeside(surname), surname ? `${cell.text}\n${surname}` : cell.text);
   }
 
-  let above: Line | undefined;
+  /** The latest rows of the student above, which are most likely one for each of their goals. */
+  let recent: Line[] = [];
   return rows.map((row) => {
     const line: Line = { source, cell: row.cell };
     if (!row.isSound) return { ...line, unread: ['name'] };
     stateName(line, row);
     // A goal's rows mostly repeat its details, and sharing them halves the memory that a large sheet needs.
-    const same =
-      above?.name?.value === line.name?.value && above?.goal?.cell.text === row.cell('goal').text
-        ? above
-        : undefined;
+    if (recent[0]?.name?.value !== line.name?.value) recent = [];
+    const { text: goalText } = row.cell('goal');
+    const same = recent.find(({ goal }) => goal?.cell.text === goalText);
     for (const column of row.columns) {
       if (column === 'score') continue;
       const cell = row.cell(column);
@@ -107,13 +112,16 @@ export function linesOf(rows: LongRow[], source: Source, settings: TabSettings):
       if (stated?.cell.text === cell.text) (line as Statements as Record<string, unknown>)[column] = stated;
       else stateCell(line, column, cell);
     }
-    above = line;
+    if (same) recent[recent.indexOf(same)] = line;
+    else if (line.goal) recent = [line, ...recent.slice(0, MOST_RECENT - 1)];
+
     stateRowScore(line, row);
     if (row.parts.length === 0) return line;
     line.parts = row.parts.map(({ score, ...cells }) => {
       const part: Statements = {};
       for (const [column, cell] of Object.entries(cells)) stateCell(part, column as Column, cell);
       if (score) stateScore(part, score, line);
+      if (part.attendance) part.missed = part.attendance;
       return part;
     });
     return line;

@@ -2,7 +2,7 @@ import type { Cell, Layout, Tab } from '../interpretation';
 import type { Column } from './columns';
 
 /** One of the scores that a row of a grid or a form holds, with the heading that gives its date or its goal. */
-export type Part = Partial<Record<'date' | 'goal' | 'score' | 'minutes', Cell>>;
+export type Part = Partial<Record<'date' | 'goal' | 'score' | 'minutes' | 'attendance', Cell>>;
 
 /** A row of any layout, with its cells found by what they mean. Each cell keeps its true place. */
 export interface LongRow {

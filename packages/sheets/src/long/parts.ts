@@ -52,7 +52,9 @@ export function withParts(lines: Line[]): Line[] {
     const { parts, source, cell, recordedBy } = line;
     if (!parts) return line;
     if (source.layout === 'form') return sessionLines(line, parts);
-    return parts.map((part) => merged(part.minutes ? { source, cell, recordedBy } : line, part));
+    return parts.map((part) =>
+      merged((part.minutes ?? part.attendance) ? { source, cell, recordedBy } : line, part),
+    );
   });
   return withMinutesMissed(spread);
 }

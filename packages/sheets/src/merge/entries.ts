@@ -1,4 +1,4 @@
-import { countOf, goalTitle, scoreIn, scoreProblem, type Entry, type Goal } from '@iep/domain';
+import { countOf, goalTitle, scoreProblem, type Entry, type Goal } from '@iep/domain';
 import { authorLabelOf } from './authors';
 import type { GoalPlaces } from './goals';
 import { contentKey, pool } from './likeness';
@@ -31,7 +31,7 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
   const goalsById = new Map<string | null, Goal>(found.goals.map((goal) => [goal.id, goal]));
   const plainNumberProblem = plainNumberChecker(found);
   const unmatched = new Set(stored.entries);
-  const twinOf = twinFinder(merge, goals);
+  const twinOf = stored.entries.length > 0 ? twinFinder(merge, goals) : undefined;
   const goalless = new Map(
     [...homes].map(([id, list]) => [
       id,
@@ -58,7 +58,7 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
     const key = `${entry.objectiveId ?? entry.goalId ?? ''}|${contentKey(entry)}`;
     const occurrence = (occurrences.get(key) ?? 0) + 1;
     occurrences.set(key, occurrence);
-    const twin = twinOf(entry.id, key);
+    const twin = twinOf?.(entry.id, key);
     const goal = goalsById.get(entry.goalId);
     const misfit =
       entry !== read &&
@@ -91,44 +91,43 @@ export function mergeEntries(merge: Merge, homes: Homes, goals: GoalPlaces, part
     entryIds.set(entry.id, ids[index] ?? newId());
     if (!sessionIds.has(entry.sessionId)) sessionIds.set(entry.sessionId, newId());
   });
+  function partIn(iepId: string, id: string | null): string | null {
+    const part = parts.get(id ?? '');
+    return part?.iepId === iepId ? part.id : null;
+  }
   input.entries = added.map(({ entry, place, occurrence }) => {
-    const partId = (id: string | null) => {
-      const part = parts.get(id ?? '');
-      return part?.iepId === place.iepId ? part.id : null;
-    };
-    // Spelled out, since copying whole entries took most of a long file's time.
-    const {
-      measure,
-      sessionDate,
-      recordedAt,
-      sdiMinutes,
-      missedReason,
-      missedMinutes,
-      note,
-      authorRole,
-      voidReason,
-    } = entry;
+    const serviceId = partIn(place.iepId, entry.serviceId);
+    // Spelled out, since spreading took most of a long file's time.
     return {
-      measure,
-      sessionDate,
-      recordedAt,
-      sdiMinutes,
-      missedReason,
-      missedMinutes,
-      note,
-      authorRole,
-      voidReason,
-      occurrence,
       id: entryIds.get(entry.id) ?? newId(),
       sessionId: sessionIds.get(entry.sessionId) ?? newId(),
-      serviceId: partId(entry.serviceId),
+      iepId: place.iepId,
+      goalId: place.goalId,
+      objectiveId: place.objectiveId,
+      measure: entry.measure,
+      sessionDate: entry.sessionDate,
+      recordedAt: entry.recordedAt,
+      value: entry.value,
+      correct: entry.correct,
+      attempts: entry.attempts,
+      marks: entry.marks,
+      steps: entry.steps,
+      count: entry.count,
+      observedMinutes: entry.observedMinutes,
+      promptLevel: entry.promptLevel,
+      sdiMinutes: entry.sdiMinutes,
+      serviceId,
+      missedReason: entry.missedReason,
+      missedMinutes: entry.missedMinutes,
       // The missed session may have been deleted, and this one is a make-up all the same.
-      makesUpId: entry.makesUpId && partId(entry.serviceId) && (entryIds.get(entry.makesUpId) ?? newId()),
-      accommodationIds: entry.accommodationIds.flatMap((id) => partId(id) ?? []),
+      makesUpId: entry.makesUpId && serviceId && (entryIds.get(entry.makesUpId) ?? newId()),
+      accommodationIds: entry.accommodationIds.flatMap((id) => partIn(place.iepId, id) ?? []),
+      note: entry.note,
+      authorRole: entry.authorRole,
       authorLabel: authorLabelOf(found, entry),
+      voidReason: entry.voidReason,
+      occurrence,
       version: 1,
-      ...place,
-      ...scoreIn(entry),
     };
   });
   return { alreadyThere, sameDay: sameDay.size };
