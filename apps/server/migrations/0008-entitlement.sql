@@ -127,6 +127,7 @@ return (
     'email', u.email,
     'displayName', nullif(u.name, ''),
     'hasPassword', exists (select from private.credentials c where c.user_id = u.id and c.password is not null),
+    'needsAuthenticator', current_setting('app.needs_authenticator', true) is not distinct from 'true',
     'entitlement', e.status,
     'plan', e.plan,
     'entitledUntil', app.instant(e.ends_at),

@@ -26,3 +26,16 @@ create index on private.challenges (user_id);
 alter table private.authenticators enable row level security;
 alter table private.recovery_codes enable row level security;
 alter table private.challenges enable row level security;
+
+-- Whether this is staff without an authenticator. An invited parent is not staff, or could never accept.
+create function private.lacks_authenticator(person uuid) returns boolean language plpgsql stable as $$
+begin
+  if exists (select from private.authenticators where user_id = person) then
+    return false;
+  end if;
+  return exists (select from private.first_joins where (user_id, joined) = (person, 'members'))
+    or not exists (select from private.first_joins where (user_id, joined) = (person, 'family'))
+      and not exists (
+        select from private.users u join app.invites i using (email)
+        where u.id = person and i.role = 'family' and i.status = 'pending');
+end $$;

@@ -23,6 +23,7 @@ test.each([
   ['PUBLIC_URL', 'iep.school.example'],
   ['PUBLIC_URL', 'https://school.example/iep'],
   ['MAIL_FROM', 'the office'],
+  ['REQUIRE_AUTHENTICATOR', 'yes'],
 ])('a wrong %s is named, and its value is not repeated', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
   expect(() => readSettings({ [name]: value })).not.toThrow('hunter2');

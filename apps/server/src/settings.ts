@@ -15,6 +15,8 @@ export interface Settings {
   publicUrl?: URL;
   /** Keys emailed codes and authenticators from outside the database. */
   secretKey?: string;
+  /** Whether staff must have an authenticator. */
+  requiresAuthenticator?: boolean;
   providers?: Partial<Record<Provider, { id: string; secret: string; issuer: string }>>;
   /** Requests in five minutes from one sign-in or link. */
   requestLimit?: number;
@@ -85,6 +87,12 @@ const Issuer = (usual: string) =>
 
 const SigningIn = v.object({
   SECRET_KEY: v.optional(v.pipe(v.string(), v.minLength(32, 'must be at least 32 random characters'))),
+  REQUIRE_AUTHENTICATOR: v.optional(
+    v.pipe(
+      v.picklist(['true', 'false'], 'must be true or false'),
+      v.transform((text) => text === 'true'),
+    ),
+  ),
   GOOGLE_CLIENT_ID: v.optional(v.string()),
   GOOGLE_CLIENT_SECRET: v.optional(v.string()),
   GOOGLE_ISSUER: Issuer('https://accounts.google.com'),
@@ -104,7 +112,9 @@ function read<Schema extends v.GenericSchema>(schema: Schema, env: NodeJS.Proces
 export const isLoopback = (host: string): boolean =>
   /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
 
-function readSignInSettings(env: NodeJS.ProcessEnv): Pick<Settings, 'secretKey' | 'providers'> {
+function readSignInSettings(
+  env: NodeJS.ProcessEnv,
+): Pick<Settings, 'secretKey' | 'requiresAuthenticator' | 'providers'> {
   const given = read(SigningIn, env);
   const providers: Settings['providers'] = {};
   for (const provider of PROVIDERS) {
@@ -114,7 +124,7 @@ function readSignInSettings(env: NodeJS.ProcessEnv): Pick<Settings, 'secretKey' 
     else if (id ?? secret)
       throw new StartupError(`Set both ${name}_CLIENT_ID and ${name}_CLIENT_SECRET, or neither.`);
   }
-  return { secretKey: given.SECRET_KEY, providers };
+  return { secretKey: given.SECRET_KEY, requiresAuthenticator: given.REQUIRE_AUTHENTICATOR, providers };
 }
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {

@@ -15,7 +15,7 @@ import { route } from '../http/route';
 import { ACCOUNT } from './routes';
 import { FRESH_SIGN_IN, THIS_SIGN_IN, type ThisSignIn } from './this-sign-in';
 
-export function authenticatorRoutes(owner: Queries, keys: Keys) {
+export function authenticatorRoutes(owner: Queries, keys: Keys, isRequired = false) {
   const holdKey = (queries: Queries, id: string, newAuthenticator: string | null) =>
     queries.updateTable('private.sessions').set({ newAuthenticator }).where('id', '=', id).execute();
 
@@ -44,6 +44,7 @@ export function authenticatorRoutes(owner: Queries, keys: Keys) {
       summary: 'Make a key for an authenticator app, just after signing in',
       body: Fields({}),
       reply: AuthenticatorKeyReply,
+      beforeAuthenticator: true,
       async handle({ asUser }) {
         const { sessionId } = await asUser(FRESH_SIGN_IN);
         const { sealed, ...shown } = await newAuthenticator(keys, (await asUser(ACCOUNT)).email);
@@ -57,6 +58,7 @@ export function authenticatorRoutes(owner: Queries, keys: Keys) {
       summary: 'Turn on the key that this session made, with a code from it',
       body: AuthenticatorCode,
       reply: RecoveryCodesReply,
+      beforeAuthenticator: true,
       async handle({ asUser, body }) {
         const signIn = await asUser(THIS_SIGN_IN);
         const { userId, sessionId } = signIn;
@@ -79,6 +81,7 @@ export function authenticatorRoutes(owner: Queries, keys: Keys) {
       summary: 'Turn off your authenticator, just after signing in',
       empty: 'Turned off.',
       async handle({ asUser }) {
+        if (isRequired) throw refusal('authenticator_stays');
         const signIn = await asUser(FRESH_SIGN_IN);
         if (await hasAuthenticator(owner, signIn.userId))
           await changeFactor(signIn, (queries) => deleteAuthenticator(queries, signIn.userId));

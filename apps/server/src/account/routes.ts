@@ -10,6 +10,7 @@ export const accountRoutes = (cookie: SessionCookie) => [
     method: 'get',
     path: '/api/account',
     summary: 'Read your account',
+    beforeAuthenticator: true,
     reply: AccountSchema,
     handle: ({ asUser }) => asUser(ACCOUNT),
   }),

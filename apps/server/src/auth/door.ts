@@ -50,7 +50,13 @@ export function createDoor(settings: Settings, database: Database, cookie: Sessi
           const admission = await signIn({ http, body });
           if ('challenge' in admission) return admission;
           const { token } = admission;
-          const account = await asUser(database, { tokenHash: hashOf(token), accountId: null }, ACCOUNT);
+          const caller = { tokenHash: hashOf(token), accountId: null };
+          const account = await asUser(
+            database,
+            caller,
+            ACCOUNT,
+            settings.requiresAuthenticator ? 'note' : null,
+          );
           if (wantsToken(http)) return { account, token };
           replyHeaders['Set-Cookie'] = cookie.holding(token);
           return { account };

@@ -105,7 +105,7 @@ export async function authRoutes(
         return null;
       },
     }),
-    ...authenticatorRoutes(owner, signIn.keys),
+    ...authenticatorRoutes(owner, signIn.keys, settings.requiresAuthenticator),
     ...deviceRoutes(owner),
   ];
 }

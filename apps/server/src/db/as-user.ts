@@ -24,9 +24,21 @@ async function after<Result>(database: Database, begin: RawBuilder<unknown>, wor
   return row?.result as Result;
 }
 
+/** What a server that requires authenticators does about staff who have none: refuse, or note it in their account. */
+type WithoutAuthenticator = 'refuse' | 'note' | null;
+
 /** The only way from a user's request to a student's data: checks the session, then works under the policies. */
-export const asUser = <Result>(database: Database, caller: Caller, work: Work<Result>): Promise<Result> =>
-  after(database, sql`select private.begin_request(${caller.tokenHash}, ${caller.accountId})`, work);
+export const asUser = <Result>(
+  database: Database,
+  { tokenHash, accountId }: Caller,
+  work: Work<Result>,
+  withoutAuthenticator: WithoutAuthenticator = null,
+): Promise<Result> =>
+  after(
+    database,
+    sql`select private.begin_request(${tokenHash}, ${accountId}, ${withoutAuthenticator})`,
+    work,
+  );
 
 /** Works as a recording link, a role that can reach no table and call only the link's own functions. */
 export const asLink = <Result>(database: Database, secretHash: string, work: Work<Result>): Promise<Result> =>

@@ -126,6 +126,8 @@ const REASONS = {
     'unavailable',
     'The server can’t check authenticator codes. Use a recovery code.',
   ],
+  needs_authenticator: ['needs_authenticator', 'Set up an authenticator app to continue.'],
+  authenticator_stays: ['forbidden', 'Your school requires an authenticator app, so it can’t be turned off.'],
   no_authenticator: ['conflict', 'Set up an authenticator app first.'],
   no_authenticator_key: ['conflict', 'This setup is no longer open. Close it and start again.'],
   sign_in_expired: ['wrong_credentials', 'This sign-in has expired. Start again.'],

@@ -40,6 +40,8 @@ export interface Route<Path extends string = string, Body = unknown> {
   redirect?: string;
   /** Whether the reply carries an ETag and honors If-None-Match. */
   etag?: true;
+  /** Whether it answers staff who have yet to set up a required authenticator. */
+  beforeAuthenticator?: true;
   handle(request: Request<Path, Body>): unknown;
 }
 

@@ -12,6 +12,7 @@ const EVENTS: Partial<Record<ErrorCode, string>> = {
   device_signed_out: 'not_signed_in',
   link_ended: 'not_signed_in',
   stale_sign_in: 'access_denied',
+  needs_authenticator: 'access_denied',
   forbidden: 'access_denied',
   not_found: 'access_denied',
   invalid: 'input_refused',

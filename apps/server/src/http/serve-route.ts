@@ -46,6 +46,9 @@ export function serveRoute(route: Route, { settings, database, cookie, rate, bod
   const name = `${route.method.toUpperCase()} ${route.path}`;
   const takesLink = isForLinks(route.path);
 
+  const ifRequired = route.beforeAuthenticator ? 'note' : 'refuse';
+  const withoutAuthenticator = settings.requiresAuthenticator ? ifRequired : null;
+
   const unknownCaller = () => refusal(takesLink ? 'link_ended' : 'signed_out');
   const isSignIn = route.path.startsWith('/api/auth/');
   const events = securityEvents(settings, route.path);
@@ -66,7 +69,7 @@ export function serveRoute(route: Route, { settings, database, cookie, rate, bod
       async asUser<Result>(work: Work<Result>) {
         needsCheck = false;
         if (!caller) throw refusal('signed_out');
-        return asUser(database, caller, work);
+        return asUser(database, caller, work, withoutAuthenticator);
       },
       async asLink<Result>(work: Work<Result>) {
         needsCheck = false;

@@ -61,6 +61,8 @@ export const AccountSchema = v.object({
   /** Null until the person has been asked for it, after their first sign-in. */
   displayName: v.nullable(v.string()),
   hasPassword: v.boolean(),
+  /** The server requires one of staff, and answers little else until this account has it. */
+  needsAuthenticator: v.optional(v.boolean(), false),
   entitlement: v.picklist(['trial', 'active', 'lapsed']),
   /** What gives an active entitlement, or last gave a lapsed one; null for the trial. */
   plan: v.nullable(v.picklist(['monthly', 'yearly', 'license'])),

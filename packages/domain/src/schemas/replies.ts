@@ -17,6 +17,7 @@ export const ERROR_STATUSES = {
   device_signed_out: 401,
   link_ended: 401,
   stale_sign_in: 403,
+  needs_authenticator: 403,
   lapsed: 402,
   forbidden: 403,
   not_found: 404,

@@ -55,7 +55,7 @@ export function createConnection(
       // A late 401 says nothing about a newer sign-in.
       if (hasCode(error, 'signed_out')) {
         if (sentWith === signIn) become('expired');
-      } else if (isRefusal(error) || hasCode(error, 'rate_limited')) become('online');
+      } else if (isRefusal(error) || hasCode(error, 'needs_authenticator', 'rate_limited')) become('online');
       else if (state !== 'expired' && !call.aside) become('offline');
       throw error;
     }

@@ -24,4 +24,6 @@ export const isOutage = (error: unknown) => hasCode(error, 'unreachable', 'inter
 
 /** The server judged the request itself, and said no. */
 export const isRefusal = (error: unknown): error is ApiError =>
-  error instanceof ApiError && !isOutage(error) && !hasCode(error, 'signed_out', 'rate_limited');
+  error instanceof ApiError &&
+  !isOutage(error) &&
+  !hasCode(error, 'signed_out', 'needs_authenticator', 'rate_limited');

@@ -7,8 +7,7 @@ import { ListRow } from '@/ui/ListRow';
 import { AuthenticatorSetup } from './AuthenticatorSetup';
 import { FreshDialog } from './FreshDialog';
 import { RecoveryCodes } from './RecoveryCodes';
-
-const OTHER_DEVICES = 'Your other devices will have to sign in again.';
+import { BEFORE_SETUP, OTHER_DEVICES } from './wording';
 
 interface AuthenticatorRowsProps extends Pick<SecurityReply, 'authenticator'> {
   onChange: () => void;
@@ -54,7 +53,7 @@ export function AuthenticatorRows({ authenticator, onChange }: AuthenticatorRows
       {dialog === 'setup' && (
         <FreshDialog
           title="Authenticator app"
-          message={`Have an app such as Google Authenticator or Microsoft Authenticator ready on your phone. Each sign-in will then also ask for its code. ${OTHER_DEVICES}`}
+          message={BEFORE_SETUP}
           confirmLabel="Continue"
           onConfirm={newAuthenticatorKey}
           onClose={close}

@@ -5,8 +5,7 @@ import { ProveAddress } from '@/parts/account/ProveAddress';
 import { Dialog } from '@/ui/Dialog';
 import { Text } from '@/ui/Text';
 
-interface FreshDialogProps<Result> {
-  title: string;
+interface FreshStepsProps<Result> {
   /** What will happen. */
   message: string;
   confirmLabel: string;
@@ -18,22 +17,25 @@ interface FreshDialogProps<Result> {
 }
 
 /** Asks first, and has the person sign in again if the server wants that. */
-export function FreshDialog<Result>(props: FreshDialogProps<Result>) {
-  const { title, message, confirmLabel, danger, onConfirm, onClose, children } = props;
+export function FreshSteps<Result>(props: FreshStepsProps<Result>) {
+  const { message, confirmLabel, danger, onConfirm, onClose, children } = props;
   const [done, setDone] = useState<{ result: Result } | null>(null);
   const task = useTask(() => onConfirm().then((result) => (children ? setDone({ result }) : onClose())));
+  if (done) return children?.(done.result);
+  if (task.failure?.code === 'stale_sign_in')
+    return <ProveAddress submitLabel={confirmLabel} onSignedIn={task.submit} />;
   return (
-    <Dialog title={title} onClose={onClose}>
-      {done ? (
-        children?.(done.result)
-      ) : task.failure?.code === 'stale_sign_in' ? (
-        <ProveAddress submitLabel={confirmLabel} onSignedIn={task.submit} />
-      ) : (
-        <>
-          <Text>{message}</Text>
-          <SubmitButton state={task} label={confirmLabel} kind={danger ? 'danger' : 'primary'} />
-        </>
-      )}
+    <>
+      <Text>{message}</Text>
+      <SubmitButton state={task} label={confirmLabel} kind={danger ? 'danger' : 'primary'} />
+    </>
+  );
+}
+
+export function FreshDialog<Result>({ title, ...steps }: FreshStepsProps<Result> & { title: string }) {
+  return (
+    <Dialog title={title} onClose={steps.onClose}>
+      <FreshSteps {...steps} />
     </Dialog>
   );
 }
