@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DataProvider, useSession } from '@/data';
 import { FamilySignInScreen, FamilyWelcomeScreen } from '@/features/family/doorways';
+import { AuthenticatorGate } from '@/features/security/AuthenticatorGate';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { WelcomeScreen } from '@/features/sign-in/WelcomeScreen';
 import { UpdatePrompt } from '@/features/update/UpdatePrompt';
@@ -50,11 +51,17 @@ function Gate() {
   if (session.status === 'failed')
     return <WholeScreenState icon="alert" title="IEP Tracker can’t start" message={session.message} />;
   if (session.status === 'signed-out') return <SignIn isForFamily={isForFamily} />;
-  if (session.account.displayName === null) return isForFamily ? <FamilyWelcomeScreen /> : <WelcomeScreen />;
+  const welcome = isForFamily ? <FamilyWelcomeScreen /> : <WelcomeScreen />;
   return (
-    <Lock key={session.account.id}>
-      <Workspace justSignedIn={sawSignIn} openInvite={openInvite} onInviteChange={setOpenInvite} />
-    </Lock>
+    <AuthenticatorGate key={session.account.id}>
+      {session.account.displayName === null ? (
+        welcome
+      ) : (
+        <Lock>
+          <Workspace justSignedIn={sawSignIn} openInvite={openInvite} onInviteChange={setOpenInvite} />
+        </Lock>
+      )}
+    </AuthenticatorGate>
   );
 }
 
