@@ -1,6 +1,6 @@
 import type { CodeSignIn, PasswordChange, PasswordReset, PasswordSignIn } from '@iep/domain';
 import { isAPIError } from 'better-auth/api';
-import { hashPassword, verifyPassword } from 'better-auth/crypto';
+
 import type { Queries } from '../db/database';
 import { isDuplicateKey } from '../db/errors';
 import { refusal } from '../http/refusals';
@@ -8,6 +8,7 @@ import type { Proof } from './admission';
 import { createBetterAuth, trialEndFromNow } from './better-auth';
 import { passwordHashOf, storePassword, userWithIdentity } from './credentials';
 import { loadKeys } from './keys';
+import { hashPassword, verifyPassword } from './password-hashes';
 import type { Identified } from './providers';
 import { isWeak } from './weak-passwords';
 

@@ -7,7 +7,7 @@ import { lockPlan } from '../students/plan-edits';
 import { checkPlan } from './check-plan';
 
 /** Keeps each statement's memory small, however long the file. */
-const ENTRIES_AT_ONCE = 5000;
+const ENTRIES_AT_ONCE = 1000;
 
 function planOf({ student, entries, corrections, reports, ...request }: ImportRequest) {
   const { label, source, goalsSeen, seenStudentIds, ...parts } = request;
