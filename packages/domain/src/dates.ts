@@ -8,7 +8,13 @@ export interface DateRange {
 
 const MS_PER_DAY = 86_400_000;
 
-export const dayNumber = (date: CalendarDate): number => Date.parse(date) / MS_PER_DAY;
+let last = { date: '', day: NaN };
+
+/** Entries come in date order, so most calls ask for the date of the one before. */
+export function dayNumber(date: CalendarDate): number {
+  if (date !== last.date) last = { date, day: Date.parse(date) / MS_PER_DAY };
+  return last.day;
+}
 
 export const utcDateOf = (instant: Date): CalendarDate => instant.toISOString().slice(0, 10);
 

@@ -56,7 +56,10 @@ export interface Day {
 function lessonsOn(records: StudentRecord[], userId: string, date: CalendarDate) {
   const lessons = new Map<string, { studentIds: Set<string>; savedAt: Date }>();
   for (const { student, entries } of records) {
-    for (const { sessionDate, authorId, sessionId, recordedAt } of entries) {
+    // From the end, since a year's entries come before today's.
+    let start = entries.length;
+    while ((entries[start - 1]?.sessionDate ?? '') >= date) start--;
+    for (const { sessionDate, authorId, sessionId, recordedAt } of entries.slice(start)) {
       if (sessionDate !== date || authorId !== userId) continue;
       const lesson = lessons.get(sessionId) ?? { studentIds: new Set(), savedAt: new Date(recordedAt) };
       lesson.studentIds.add(student.id);

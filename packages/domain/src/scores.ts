@@ -62,7 +62,8 @@ export function rateScore(measure: Measure, count: number, observedMinutes: numb
   return { ...NO_SCORE, value, count, observedMinutes };
 }
 
-export const hasLevelsByTrial = ({ marks }: Pick<Score, 'marks'>): boolean => /\d/.test(marks ?? '');
+export const hasLevelsByTrial = ({ marks }: Pick<Score, 'marks'>): boolean =>
+  marks !== null && /\d/.test(marks);
 
 /**
  * Whether a score tells how many of its trials were independent. One with none correct has no level to show,

@@ -6,7 +6,7 @@ import { aimOf, type Aim } from '../goals';
 import { MEASURES } from '../measures';
 import type { Goal, SchoolBreak, StudentRecord } from '../schemas/record';
 import { countSchoolDays } from '../services/school-days';
-import { creditedScore } from './help';
+import { creditedScores } from './help';
 import { median } from './median';
 import { ALL_TIME } from './progress';
 import { readingsOf, schoolDaysAfter, type Reading } from './readings';
@@ -147,9 +147,8 @@ export function breakEvidence(
     .filter(isScored)
     .filter(
       ({ goalId, objectiveId, sessionDate }) => ids.has(goalId) && objectiveId === null && sessionDate <= to,
-    )
-    .flatMap((score) => creditedScore(score, aim) ?? []);
-  const readings = readingsOf(scores, aim);
+    );
+  const readings = readingsOf(creditedScores(scores, aim), aim);
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last) return [];
   // Breaks that are still to come, or that came after the goal ended, are no evidence.

@@ -21,6 +21,12 @@ export function creditedScore(score: ScoredEntry, { mastery, direction }: Aim): 
   return { ...score, marks, correct, value: value ?? 0 };
 }
 
+/** Without those that had too much help. */
+export const creditedScores = (scores: ScoredEntry[], aim: Aim): ScoredEntry[] =>
+  aim.mastery.mostHelp === null
+    ? scores
+    : scores.map((score) => creditedScore(score, aim)).filter((score) => score !== null);
+
 export interface Independence {
   /** Over the scores whose help was noted by trial. */
   trials: { independent: number; attempts: number } | null;

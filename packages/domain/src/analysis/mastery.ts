@@ -3,8 +3,8 @@ import type { ScoredEntry } from '../entries';
 import { directionSign } from './direction-sign';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';
-import { creditedScore } from './help';
-import { sum, summarize } from './summary';
+import { creditedScores } from './help';
+import { pooledTrials, sum } from './summary';
 
 export interface Mastery {
   firstMetOn: CalendarDate | null;
@@ -26,7 +26,7 @@ function groupsOf(scores: ScoredEntry[], by: Aim['mastery']['by']): ScoredEntry[
 
 /** Unrounded, so that 35 of 44 is not 80%. */
 function levelOf(group: ScoredEntry[], { measure }: Aim): number {
-  const { pooled } = summarize(group);
+  const pooled = pooledTrials(group);
   if (pooled) return (100 * pooled.correct) / pooled.attempts;
   const perMinutes = measure && MEASURES[measure].perMinutes;
   if (perMinutes && group.every(({ observedMinutes }) => observedMinutes !== null)) {
@@ -44,14 +44,15 @@ export function masteryOf(scores: ScoredEntry[], aim: Aim): Mastery {
   if (target === null) return result;
 
   const reached: boolean[] = [];
+  let lately = 0;
   for (const group of groupsOf(scores, rule.by)) {
-    const credited = group.flatMap((score) => creditedScore(score, aim) ?? []);
+    const credited = creditedScores(group, aim);
     const isWithinHelp = credited.length === group.length;
     reached.push(
       isWithinHelp && directionSign(aim.direction) * (levelOf(credited, aim) - target) >= -TOLERANCE,
     );
-    result.stillMeeting =
-      reached.length >= rule.of && reached.slice(-rule.of).filter(Boolean).length >= rule.n;
+    lately += Number(reached.at(-1)) - Number(reached.at(-1 - rule.of) ?? false);
+    result.stillMeeting = reached.length >= rule.of && lately >= rule.n;
     if (result.stillMeeting) result.firstMetOn ??= group[0]?.sessionDate ?? null;
   }
   return result;

@@ -7,7 +7,7 @@ import { serviceMinutes } from '../services/minutes';
 import { monthOf, weekOf } from '../services/school-days';
 import { servicesOf, termOn } from '../services/services';
 import { activeIep } from '../students';
-import { goalProgress, upTo } from './progress';
+import { progressSoFar } from './progress';
 import { isDataOverdue } from './standing';
 
 export type Need =
@@ -22,7 +22,7 @@ const WEEKS_LOOKED_BACK = 4;
 const LONGEST_SESSION_OF_A_TOTAL = 60;
 
 function goalNeeds(record: StudentRecord, goal: Goal, today: CalendarDate): Need[] {
-  const progress = goalProgress(record, goal, upTo(today));
+  const progress = progressSoFar(record, goal, today);
   const needs: Need[] = [];
   if (isDataOverdue(progress, today)) {
     const waits = [progress, ...progress.objectives]

@@ -4,7 +4,7 @@ import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
 import { forecastOf, type Forecast } from './forecast';
 import { fourPointsOf, type FourPoints } from './four-points';
-import { creditedScore } from './help';
+import { creditedScore, creditedScores } from './help';
 import { loneLowScore } from './low-score';
 import type { Mastery } from './mastery';
 import type { Reading } from './readings';
@@ -96,7 +96,7 @@ function reasonOf(
 /** Whether the student will reach the target by the due date. docs/outlook.md has the method. */
 export function outlookOf(evidence: Evidence): { outlook: Outlook; outlookBasis: OutlookBasis } {
   const { scores, aim, breaks, asOf } = evidence;
-  const credited = scores.flatMap((score) => creditedScore(score, aim) ?? []);
+  const credited = creditedScores(scores, aim);
   const forecast = credited.length < FEWEST_SCORES ? null : forecastOf(credited, aim, breaks);
   const lowScore = forecast && loneLowScore(credited, aim, breaks);
   const reason = reasonOf(evidence, forecast, lowScore);

@@ -1,6 +1,7 @@
 import type { CalendarDate, DateRange } from '../dates';
 import { entriesAgainst, entriesWithin, isScored, totalMinutes, type ScoredEntry } from '../entries';
 import { aimOf, type Aim } from '../goals';
+import { remembered } from '../remembered';
 import type { Entry, Goal, Objective, StudentRecord } from '../schemas/record';
 import { masteryOf, type Mastery } from './mastery';
 import { median } from './median';
@@ -75,3 +76,10 @@ export function goalProgress(record: StudentRecord, goal: Goal, range: DateRange
     totalMinutes: totalMinutes(entriesWithin(entries, range)),
   };
 }
+
+/** Up to today, or with null, up to the last score. Worked out once for all the screens that show it. */
+export const progressSoFar = remembered(
+  (record: StudentRecord, goal: Goal, today: CalendarDate | null): GoalProgress =>
+    goalProgress(record, goal, today ? upTo(today) : ALL_TIME),
+  ({ id }, today) => `${id}/${today}`,
+);

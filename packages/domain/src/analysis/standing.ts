@@ -4,7 +4,7 @@ import type { StudentRecord } from '../schemas/record';
 import { activeIep } from '../students';
 import { DATA_SCHEDULES } from '../vocabulary';
 import type { Outlook } from './outlook';
-import { goalProgress, upTo, type GoalProgress } from './progress';
+import { progressSoFar, type GoalProgress } from './progress';
 import { schoolDaysAfter } from './readings';
 
 // A weekend and a holiday.
@@ -45,7 +45,7 @@ export function standingOf(record: StudentRecord, today: CalendarDate): Standing
   const goals = iep ? goalsOf(record, iep.id).filter((goal) => goal.status === 'active') : [];
   const standing: Standing = { outlooks: {}, dataOverdue: false };
   for (const goal of goals) {
-    const progress = goalProgress(record, goal, upTo(today));
+    const progress = progressSoFar(record, goal, today);
     standing.outlooks[progress.outlook] = (standing.outlooks[progress.outlook] ?? 0) + 1;
     standing.dataOverdue ||= isDataOverdue(progress, today);
   }

@@ -17,17 +17,26 @@ export interface Summary {
 
 export const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
+export function pooledTrials(scores: ScoredEntry[]): Summary['pooled'] {
+  const pooled = { correct: 0, attempts: 0 };
+  for (const { correct, attempts } of scores) {
+    if (attempts === null) return null;
+    pooled.correct += correct ?? 0;
+    pooled.attempts += attempts;
+  }
+  return scores.length > 0 ? pooled : null;
+}
+
 /** `entries` are in the record's order. */
 export function summarize(entries: Entry[]): Summary {
   const scored = entries.filter(isScored);
-  const attempts = sum(scored.map((entry) => entry.attempts ?? 0));
-  const isCounted = scored.length > 0 && scored.every((entry) => entry.attempts !== null);
+
   return {
     count: entries.length,
     scored: scored.length,
     mean: scored.length > 0 ? sum(scored.map((entry) => entry.value)) / scored.length : null,
     latest: scored.at(-1) ?? null,
-    pooled: isCounted ? { correct: sum(scored.map((entry) => entry.correct ?? 0)), attempts } : null,
+    pooled: pooledTrials(scored),
     independence: independenceOf(scored),
     sdiMinutes: totalMinutes(entries),
   };

@@ -1,6 +1,7 @@
 /** The context that a lesson starts with. A score is never suggested. */
 import type { CalendarDate } from '../dates';
 import { goalsOf } from '../goals';
+import { remembered } from '../remembered';
 import type { Entry, Goal, StudentRecord } from '../schemas/record';
 import { servicesOn } from '../services/services';
 import type { Attendee } from './lesson';
@@ -61,18 +62,30 @@ export function serviceOf(
   date: CalendarDate,
 ): string | null {
   if (attendee.serviceId !== undefined) return attendee.serviceId;
-  const services = servicesOn(record, attendee.iepId, date);
-  const own = record.entries.filter(
-    (entry) => entry.authorId === userId && services.some(({ id }) => id === entry.serviceId),
-  );
-  const goalId = attendee.tallies[0]?.goalId;
-  const ofRole = services.filter(({ providerRole }) => providerRole === record.role);
-  const [only] = services.length === 1 ? services.filter(({ providerRole }) => providerRole === null) : [];
-  return (
-    lastRecorded(own, (entry) => entry.goalId === goalId)?.serviceId ??
-    (ofRole.length === 1 ? ofRole[0]?.id : undefined) ??
-    lastRecorded(own, () => true)?.serviceId ??
-    only?.id ??
-    null
-  );
+  return suggestedService(record, attendee.iepId, attendee.tallies[0]?.goalId, userId, date);
 }
+
+const suggestedService = remembered(
+  (
+    record: StudentRecord,
+    iepId: string,
+    goalId: string | null | undefined,
+    userId: string,
+    date: CalendarDate,
+  ) => {
+    const services = servicesOn(record, iepId, date);
+    const own = record.entries.filter(
+      (entry) => entry.authorId === userId && services.some(({ id }) => id === entry.serviceId),
+    );
+
+    const ofRole = services.filter(({ providerRole }) => providerRole === record.role);
+    const [only] = services.length === 1 ? services.filter(({ providerRole }) => providerRole === null) : [];
+    return (
+      lastRecorded(own, (entry) => entry.goalId === goalId)?.serviceId ??
+      (ofRole.length === 1 ? ofRole[0]?.id : undefined) ??
+      lastRecorded(own, () => true)?.serviceId ??
+      only?.id ??
+      null
+    );
+  },
+);
