@@ -69,7 +69,7 @@ export function aimLineOf({ baseline, target, startDate, dueDate }: Aim): [Level
 /** From the goal's start to its due date, widened to take in any score outside them. */
 export function datesOf({ aim, points }: Chart): DateRange {
   const { startDate, dueDate } = aim;
-  const dates = [dueDate, ...points.map(({ date }) => date)];
+  const dates = [dueDate, ...[...points.slice(0, 1), ...points.slice(-1)].map(({ date }) => date)];
   const from = dates.reduce((a, b) => (a < b ? a : b), startDate);
   return { from, to: dates.reduce((a, b) => (a > b ? a : b), addDays(from, 1)) };
 }

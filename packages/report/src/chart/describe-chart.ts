@@ -13,9 +13,9 @@ export function describeChart(chart: Chart): string {
   const { lowest, highest } = extentOf(points.map(({ value }) => value));
   const aimLine = aimLineOf(aim);
 
-  const unaided = points.flatMap(({ date, independent }) =>
-    independent === null ? [] : { date, value: independent },
-  );
+  const unaided = points
+    .filter(({ independent }) => independent !== null)
+    .map(({ date, independent }) => ({ date, value: independent ?? 0 }));
   const ends = unaided.filter((_, index) => index === 0 || index === unaided.length - 1);
   const prompted = points.filter((point) => point.prompted).length;
 

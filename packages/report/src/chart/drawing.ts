@@ -63,11 +63,17 @@ export const PENS = {
   leader: { ink: 'muted', width: 0.6 },
 } satisfies Record<string, Pen>;
 
-export const coordinates = ([x, y]: Position) => `${x.toFixed(1)},${y.toFixed(1)}`;
+/** `toFixed` would take a third of the time that a crowded chart needs. */
+function toTenths(value: number): string {
+  const tenths = Math.round(10 * Math.abs(value));
+  return `${value < 0 ? '-' : ''}${Math.floor(tenths / 10)}.${tenths % 10}`;
+}
+
+export const coordinates = (at: Position) => `${toTenths(at[0])},${toTenths(at[1])}`;
 
 export const lines = (pen: Pen, ...runs: Position[][]): Stroke => ({
   ...pen,
-  path: runs.flatMap((run) => run.map((at, index) => (index === 0 ? 'M' : 'L') + coordinates(at))).join(''),
+  path: runs.map((run) => (run.length > 0 ? `M${run.map(coordinates).join('L')}` : '')).join(''),
 });
 
 /** A very short line with round ends is a dot, so a thousand dots are still one path. */

@@ -15,17 +15,16 @@ export const nearestIn = ({ left, top, right, bottom }: Box, [x, y]: Position): 
   Math.min(Math.max(y, top), bottom),
 ];
 
+/** Many times quicker than `flat`, which tells with a thousand scores. */
+export const pointsOf = (runs: Position[][]): Position[] => ([] as Position[]).concat(...runs);
+
 export const distance = (a: Position, b: Position): number => Math.hypot(a[0] - b[0], a[1] - b[1]);
 
 /** A straight piece of a line, from left to right. A lone point is a piece of no length. */
 export type Piece = [Position, Position];
 
-export const piecesOf = (runs: Position[][]): Piece[] =>
-  runs.flatMap((run) =>
-    run.flatMap((end, index): Piece[] =>
-      index > 0 || run.length === 1 ? [[run[index - 1] ?? end, end]] : [],
-    ),
-  );
+const piecesOf = (run: Position[]): Piece[] =>
+  run.map((end, index): Piece => [run[index - 1] ?? end, end]).slice(run.length > 1 ? 1 : 0);
 
 export function crosses(box: Box, piece: Piece): boolean {
   // Most pieces are turned away here, and taking them apart first would cost more than the test.
@@ -35,6 +34,34 @@ export function crosses(box: Box, piece: Piece): boolean {
   const from = x1 < box.left ? y1 + slope * (box.left - x1) : y1;
   const to = x2 > box.right ? y1 + slope * (box.right - x1) : y2;
   return Math.max(from, to) >= box.top && Math.min(from, to) <= box.bottom;
+}
+
+const BUNDLE = 24;
+
+/** Makes a test of whether a box lies on any of the lines. A thousand scores are ruled out a bundle at a time. */
+export function touching(runs: Position[][]): (box: Box) => boolean {
+  const bundles: (Box & { points: Position[]; pieces?: Piece[] })[] = [];
+  for (const run of runs) {
+    for (let start = 0; start < run.length - (start === 0 ? 0 : 1); start += BUNDLE) {
+      const points = run.slice(start, start + BUNDLE + 1);
+      const [xs, ys] = [points.map((point) => point[0]), points.map((point) => point[1])];
+      bundles.push({
+        points,
+        left: Math.min(...xs),
+        right: Math.max(...xs),
+        top: Math.min(...ys),
+        bottom: Math.max(...ys),
+      });
+    }
+  }
+  return (box) => {
+    const around = grown(box, 1);
+    return bundles.some(
+      (bundle) =>
+        overlap(bundle, around) &&
+        (bundle.pieces ??= piecesOf(bundle.points)).some((piece) => crosses(box, piece)),
+    );
+  };
 }
 
 /** A level line, with gaps where the boxes lie on it. */

@@ -25,8 +25,13 @@ export function markers(
   shape: 'dot' | keyof typeof OUTLINES,
   ink: Ink,
   size: number,
-  all: Marker[],
+  given: Marker[],
 ): Stroke[] {
+  // A day's scores often lie on each other.
+  const all = given.filter(({ at, hollow }, index) => {
+    const before = given[index - 1];
+    return !before || before.hollow !== hollow || before.at[0] !== at[0] || before.at[1] !== at[1];
+  });
   const centers = (hollow: boolean) => all.filter((one) => one.hollow === hollow).map(({ at }) => at);
   if (shape === 'dot')
     return [

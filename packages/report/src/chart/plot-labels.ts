@@ -8,7 +8,7 @@ import {
   type Pen,
   type Position,
 } from './drawing';
-import { crosses, distance, grown, nearestIn, overlap, piecesOf, type Piece } from './geometry';
+import { distance, grown, nearestIn, overlap, pointsOf, touching } from './geometry';
 
 export interface NamedLine {
   name: string;
@@ -35,7 +35,7 @@ const spread = (from: number, to: number, steps: number): number[] =>
 
 /** A few places along a line at which its name may point. */
 function anchorsOf(runs: Position[][]): Position[] {
-  const points = runs.flat();
+  const points = pointsOf(runs);
   const [first, last] = points;
   if (runs.length === 1 && points.length === 2 && first && last)
     return spread(0.1, 1, ANCHORS).map((share) => [
@@ -72,12 +72,12 @@ function placesFor(width: number, height: number, room: Box, anchors: Position[]
 
 function bestPlace(
   { name, stacked, runs, room }: NamedLine,
-  lines: Piece[],
+  touchesOthers: (box: Box) => boolean,
   boxes: Box[],
   lettering: Lettering,
 ) {
-  const [anchors, own] = [anchorsOf(runs), piecesOf(runs)];
-  const touches = (pieces: Piece[], box: Box) => pieces.some((piece) => crosses(box, piece));
+  const [anchors, touchesOwn] = [anchorsOf(runs), touching(runs)];
+
   let best: { box: Box; anchor: Position; rows: string[]; hasLeader: boolean } | undefined;
   let lowest = Infinity;
   for (const rows of stacked ? [[name], stacked] : [[name]]) {
@@ -91,9 +91,8 @@ function bestPlace(
       // Looking for what is in the way is the slow part, so a place that cannot win is spared it.
       if (costOf(gap, anchor, gap > BESIDE) >= lowest) continue;
       const clear = grown(box, CLEARANCE);
-      if (boxes.some((other) => overlap(other, clear)) || touches(own, clear) || touches(lines, clear))
-        continue;
-      const hasLeader = gap > BESIDE || touches(lines, grown(box, BESIDE));
+      if (boxes.some((other) => overlap(other, clear)) || touchesOwn(clear) || touchesOthers(clear)) continue;
+      const hasLeader = gap > BESIDE || touchesOthers(grown(box, BESIDE));
       const cost = costOf(gap, anchor, hasLeader);
       if (cost < lowest) [best, lowest] = [{ box, anchor, rows, hasLeader }, cost];
     }
@@ -105,12 +104,12 @@ function bestPlace(
 export function plotLabels(named: NamedLine[], unnamed: Position[][], lettering: Lettering) {
   const result = { labels: [] as Label[], leaders: [] as Position[][], crowded: [] as NamedLine[] };
   const lineHeight = lineHeightOf(lettering);
-  for (const line of named.filter(({ runs }) => runs.flat().length > 0)) {
+  for (const line of named.filter(({ runs }) => runs.some((run) => run.length > 0))) {
     const others = named.flatMap((other) => (other === line ? [] : other.runs));
-    const lines = piecesOf([...unnamed, ...result.leaders, ...others]);
+
     const place = bestPlace(
       line,
-      lines,
+      touching([...unnamed, ...result.leaders, ...others]),
       result.labels.map(({ box }) => box),
       lettering,
     );

@@ -1,6 +1,7 @@
 import type { CalendarDate, Progress } from '@iep/domain';
 import { changesOf, type Chart, type ChartPoint, type Extent, type Level } from './chart-data';
 import { lines, PENS, type Position, type Stroke } from './drawing';
+import { pointsOf } from './geometry';
 import { markers } from './markers';
 
 type Place = (level: Level) => Position;
@@ -19,8 +20,8 @@ function runsOf(points: ChartPoint[], changeDates: CalendarDate[]): ChartPoint[]
 const LARGEST_MARKER = 7;
 
 function markerSize(positions: Position[]): number {
-  const gaps = positions.slice(1).map(([x], index) => x - (positions[index]?.[0] ?? x));
-  const usualGap = gaps.sort((a, b) => a - b)[Math.floor(gaps.length / 2)] ?? 0;
+  const gaps = Float64Array.from(positions.slice(1), (at, index) => at[0] - (positions[index] ?? at)[0]);
+  const usualGap = gaps.sort()[Math.floor(gaps.length / 2)] ?? 0;
   return positions.length < 8 ? LARGEST_MARKER : Math.min(Math.max(usualGap, 4.5), LARGEST_MARKER);
 }
 
@@ -35,13 +36,13 @@ export function scoreSeries(
 ): Record<'scores' | 'independent', Position[][]> & { strokes: Stroke[] } {
   const { points } = chart;
   const changeDates = changesOf(chart).map(({ date }) => date);
-  const unaided = points.flatMap((point) =>
-    point.independent === null ? [] : { ...point, value: point.independent },
-  );
+  const unaided = points
+    .filter(({ independent }) => independent !== null)
+    .map((point) => ({ ...point, value: point.independent ?? 0 }));
   const joined = (some: ChartPoint[]) => runsOf(some, changeDates).map((run) => run.map(place));
   const marked = (some: ChartPoint[]) => some.map((point) => ({ at: place(point), hollow: point.earlier }));
   const [scores, independent] = [joined(points), joined(unaided)];
-  const size = markerSize(scores.flat());
+  const size = markerSize(pointsOf(scores));
   return {
     scores,
     independent,
