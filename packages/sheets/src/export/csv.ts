@@ -56,10 +56,16 @@ const COLUMNS: Column[] = [
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-export const csvText = (rows: unknown[][]): string => `${BYTE_ORDER_MARK}${Papa.unparse(rows)}\r\n`;
+const linesOf = (rows: unknown[][]): string => (rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : '');
+
+export const csvText = (rows: unknown[][]): string => BYTE_ORDER_MARK + linesOf(rows);
+
+/** The headings, then a student at a time, so that a large caseload's rows are never all in memory. */
+export function* caseloadCsvParts(records: StudentRecord[]): Generator<string> {
+  yield csvText([COLUMNS.map(headingOf)]);
+  for (const record of records)
+    yield linesOf(rowsOf(record).map((row) => COLUMNS.map((column) => row[column] ?? '')));
+}
 
 /** One row an entry, in the layout that `readSheet` reads. */
-export function caseloadCsv(records: StudentRecord[]): string {
-  const rows = records.flatMap(rowsOf).map((row) => COLUMNS.map((column) => row[column] ?? ''));
-  return csvText([COLUMNS.map(headingOf), ...rows]);
-}
+export const caseloadCsv = (records: StudentRecord[]): string => [...caseloadCsvParts(records)].join('');

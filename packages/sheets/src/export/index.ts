@@ -1,3 +1,3 @@
 export { accessLogCsv } from './access-log-csv';
-export { caseloadCsv } from './csv';
+export { caseloadCsv, caseloadCsvParts } from './csv';
 export { caseloadJson } from './json';

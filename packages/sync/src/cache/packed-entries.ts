@@ -9,15 +9,22 @@ const FIELDS = namesOf(EntrySchema.entries);
 const BLANK = Object.fromEntries(FIELDS.map((field) => [field, null]));
 
 /** Lists are alike when they hold the same. No column mixes them with text. */
-const keyOf = (cell: unknown) => (Array.isArray(cell) ? JSON.stringify(cell) : cell);
+const keyOf = (cell: unknown) =>
+  !Array.isArray(cell) ? cell : cell.length === 0 ? '[]' : JSON.stringify(cell);
 
 function packColumn(cells: unknown[]) {
-  const distinct = new Map(cells.map((cell) => [keyOf(cell), cell]));
-  const values = [...distinct.values()];
+  const [first] = cells;
+  if (cells.length > 0 && cells.every((cell) => cell === first)) return { values: [first] };
+  const values: unknown[] = [];
+  const places = new Map<unknown, number>();
+  const picks = cells.map((cell) => {
+    const key = keyOf(cell);
+    let place = places.get(key);
+    if (place === undefined) places.set(key, (place = values.push(cell) - 1));
+    return place;
+  });
   // Picks say nothing where the cells are all alike or all different.
-  if (values.length === 1 || values.length === cells.length) return { values };
-  const places = new Map([...distinct.keys()].map((key, place) => [key, place]));
-  return { values, picks: cells.map((cell) => places.get(keyOf(cell))) };
+  return values.length === 1 || values.length === cells.length ? { values } : { values, picks };
 }
 
 export const packEntries = (entries: Entry[]) => ({
