@@ -1,27 +1,4 @@
-import type { Content } from '@iep/report';
-import { loadFont } from './report-fonts';
-
-/** The PDF library is large, so it is loaded when the first document is made. */
-export async function renderPdf(content: Content): Promise<Uint8Array> {
-  const pdf = await import('@iep/report/pdf');
-  return pdf.renderPdf(content, loadFont);
-}
-
-/** One PDF of them all. Once `signal` is aborted it rejects with an `AbortError`. */
-export async function renderPrintable(
-  contents: Content[],
-  { onProgress, signal }: { onProgress?: (done: number, total: number) => void; signal?: AbortSignal } = {},
-): Promise<Uint8Array> {
-  const pdf = await import('@iep/report/pdf');
-  return pdf.renderPrintable(contents, loadFont, {
-    signal,
-    onProgress(done, total) {
-      onProgress?.(done, total);
-      // Lets the screen show the progress, and take a press of Cancel.
-      return new Promise((resolve) => setTimeout(resolve));
-    },
-  });
-}
+export { renderPdf, renderPrintable } from './pdf-maker';
 
 export async function zipFiles(files: { name: string; bytes: Uint8Array }[]): Promise<Uint8Array> {
   const zip = await import('@iep/report/zip');
