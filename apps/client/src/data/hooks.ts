@@ -1,4 +1,4 @@
-import type { Account, Planner } from '@iep/domain';
+import type { Account, Planner, StudentRecord } from '@iep/domain';
 import type { Billing, Caseload, Entitlement, RecordState, SyncStatus, Workspace } from '@iep/sync';
 import { useSyncExternalStore } from 'react';
 import useSWR from 'swr';
@@ -25,6 +25,10 @@ function useWorkspace<Value>(read: (workspace: Workspace) => Value): Value {
 export const useAccount = (): Account => useSignIn().account;
 
 export const useCaseload = (): Caseload => useWorkspace(({ view }) => view.get().caseload);
+
+/** Draws again only when the text changes, and not with every save. */
+export const useFromRecords = (textOf: (records: StudentRecord[]) => string): string =>
+  useWorkspace(({ view }) => textOf(view.get().caseload.records));
 
 export const usePlanner = (): Planner | null => useWorkspace(({ view }) => view.get().planner);
 

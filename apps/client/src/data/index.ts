@@ -13,6 +13,7 @@ export {
   useDraft,
   useDrafts,
   useEntitlement,
+  useFromRecords,
   usePlanner,
   useRecord,
   useSyncStatus,

@@ -1,38 +1,35 @@
 import {
   distinguishingLabel,
   gradeLabel,
+  remembered,
   searchKey,
   studentName,
   type Student,
   type StudentRecord,
 } from '@iep/domain';
 import { View } from 'react-native';
-import { useCaseload } from '@/data';
+import { useFromRecords } from '@/data';
 import { Text } from '@/ui/Text';
 import { radius, useColors } from '@/ui/theme';
 
-const namesakesByCaseload = new WeakMap<StudentRecord[], Map<string, Student[]>>();
-const nameKey = (student: Student) => searchKey(studentName(student));
+const nameKey = remembered((student: Student) => searchKey(studentName(student)));
 
 /** Indexed once, so that labeling a long list does not compare every pair of students. */
-function namesakesOf(student: Student, records: StudentRecord[]): Student[] {
-  let byName = namesakesByCaseload.get(records);
-  if (!byName) {
-    byName = new Map();
-    for (const { student: each } of records)
-      byName.set(nameKey(each), [...(byName.get(nameKey(each)) ?? []), each]);
-    namesakesByCaseload.set(records, byName);
-  }
-  return byName.get(nameKey(student)) ?? [];
-}
+const namesakesIn = remembered((records: StudentRecord[]) => {
+  const byName = new Map<string, Student[]>();
+  for (const { student } of records)
+    byName.set(nameKey(student), [...(byName.get(nameKey(student)) ?? []), student]);
+  return byName;
+});
 
 /** "Sam K.", or "Sam K. (Grade 3)" when the caseload has another Sam K. */
 export function studentLabel(student: Student, records: StudentRecord[]): string {
-  const distinction = distinguishingLabel(student, namesakesOf(student, records));
+  const distinction = distinguishingLabel(student, namesakesIn(records).get(nameKey(student)) ?? []);
   return studentName(student) + (distinction ? ` (${distinction})` : '');
 }
 
-export const useStudentLabel = (student: Student): string => studentLabel(student, useCaseload().records);
+export const useStudentLabel = (student: Student): string =>
+  useFromRecords((records) => studentLabel(student, records));
 
 export const gradeOf = ({ grade }: Student): string => (grade ? gradeLabel(grade) : 'Grade needs setup');
 

@@ -1,4 +1,4 @@
-import { searchKey, studentName, type StudentRecord } from '@iep/domain';
+import { remembered, searchKey, studentName, type Student, type StudentRecord } from '@iep/domain';
 import { useRef } from 'react';
 import { TextBox, type TextBoxHandle } from '@/ui/form/TextBox';
 import { Icon } from '@/ui/Icon';
@@ -7,19 +7,22 @@ import { useShortcut } from '@/ui/useShortcut';
 
 const alphabet = new Intl.Collator('en-US');
 
+const searchTextOf = remembered((student: Student) =>
+  searchKey([studentName(student), student.school, student.externalId].join(' ')),
+);
+
+export const byName = remembered((records: StudentRecord[]) =>
+  [...records].sort(
+    (a, b) =>
+      alphabet.compare(studentName(a.student), studentName(b.student)) ||
+      alphabet.compare(a.student.createdAt, b.student.createdAt),
+  ),
+);
+
 /** The students that match every word of the query, by name. */
 export function findStudents(records: StudentRecord[], query: string): StudentRecord[] {
   const words = searchKey(query).split(/\s+/).filter(Boolean);
-  return records
-    .filter(({ student }) => {
-      const text = searchKey([studentName(student), student.school, student.externalId].join(' '));
-      return words.every((word) => text.includes(word));
-    })
-    .sort(
-      (a, b) =>
-        alphabet.compare(studentName(a.student), studentName(b.student)) ||
-        alphabet.compare(a.student.createdAt, b.student.createdAt),
-    );
+  return byName(records).filter(({ student }) => words.every((word) => searchTextOf(student).includes(word)));
 }
 
 export const NoStudentsMatch = () => (

@@ -10,6 +10,7 @@ import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { WelcomeScreen } from '@/features/sign-in/WelcomeScreen';
 import { UpdatePrompt } from '@/features/update/UpdatePrompt';
 import { paths } from '@/parts/paths';
+import { Look } from '@/ui/Look';
 import { ToastProvider } from '@/ui/Toast';
 import { WholeScreenState, Loading } from '@/ui/status';
 import { useColors } from '@/ui/theme';
@@ -65,7 +66,7 @@ function Gate() {
   );
 }
 
-export function RootLayout() {
+function Frame() {
   const { ground } = useColors();
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}>
@@ -83,3 +84,9 @@ export function RootLayout() {
     </ThemeProvider>
   );
 }
+
+export const RootLayout = () => (
+  <Look>
+    <Frame />
+  </Look>
+);

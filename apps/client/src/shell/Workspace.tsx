@@ -9,6 +9,7 @@ import { ToastProvider } from '@/ui/Toast';
 import { destinationOf } from './destinations';
 import { FamilyBanner } from './FamilyBanner';
 import { FamilyGuard } from './FamilyGuard';
+import { FiguresAhead } from './FiguresAhead';
 import { Sidebar } from './Sidebar';
 import { SubscriptionBanner } from './SubscriptionBanner';
 import { SyncBanners } from './SyncBanners';
@@ -47,6 +48,7 @@ export function Workspace({ justSignedIn, openInvite, onInviteChange }: Workspac
         <ToastProvider>
           {isStaff && (
             <>
+              <FiguresAhead />
               <SyncBanners />
               <LessonBanner />
               <FamilyBanner />

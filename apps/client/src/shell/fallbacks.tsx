@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { DeadEnd } from '@/parts/DeadEnd';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
+import { Look } from '@/ui/Look';
 import { WholeScreenState } from '@/ui/status';
 import { useColors } from '@/ui/theme';
 
@@ -9,7 +10,7 @@ export const NotFoundScreen = () => (
   <DeadEnd title="Page not found" message="The link may be incomplete or out of date." />
 );
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+function Crash({ retry }: ErrorBoundaryProps) {
   return (
     <Column grow style={{ backgroundColor: useColors().ground }}>
       <WholeScreenState
@@ -22,3 +23,9 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
     </Column>
   );
 }
+
+export const CrashScreen = (props: ErrorBoundaryProps) => (
+  <Look>
+    <Crash {...props} />
+  </Look>
+);

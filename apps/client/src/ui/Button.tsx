@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { themedStyles } from './styles';
@@ -24,7 +25,7 @@ export interface ButtonProps extends Omit<TapProps, 'children'> {
   busy?: boolean;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   icon,
   iconOnly,
@@ -57,7 +58,7 @@ export function Button({
       )}
     </Tap>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   button: {

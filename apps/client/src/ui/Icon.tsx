@@ -72,6 +72,7 @@ import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { memo } from 'react';
 import { useColors, type ColorName } from './theme';
 
 const ICONS = {
@@ -152,7 +153,7 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   color = 'text',
   size = 20,
@@ -163,4 +164,4 @@ export function Icon({
 }) {
   const Drawing = ICONS[name];
   return <Drawing aria-hidden color={useColors()[color]} size={size} style={{ flexShrink: 0 }} />;
-}
+});

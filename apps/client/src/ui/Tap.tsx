@@ -1,6 +1,13 @@
 import { Link, type Href } from 'expo-router';
 import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { tapFeedback } from '@/platform/haptics';
 import { keysOfChoice } from '@/platform/keyboard';
 import { noteActivity } from './activity';
@@ -42,9 +49,9 @@ function Surface({
       }}
       style={(state) => [
         look,
-        'hovered' in state && state.hovered === true && { filter: 'brightness(0.96)' },
-        state.pressed && { opacity: 0.7 },
-        props.disabled && { opacity: 0.45 },
+        'hovered' in state && state.hovered === true && shades.hovered,
+        state.pressed && shades.pressed,
+        props.disabled && shades.disabled,
       ]}
     />
   );
@@ -62,3 +69,9 @@ export function Tap({ href, move, style, onPress, role = 'button', ...props }: T
   const keys = onPress && role !== 'button' && !props.disabled ? keysOfChoice(onPress) : null;
   return <Surface {...props} {...keys} role={role} onPress={() => onPress?.()} look={style} />;
 }
+
+const shades = StyleSheet.create({
+  hovered: { filter: 'brightness(0.96)' },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,6 +1,7 @@
 import { parseRichText, type TextSpan } from '@iep/domain';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { fontFamily, typeScale, useColors, type ColorName } from './theme';
+import { styleEach, useInks } from './styles';
+import { fontFamily, typeScale, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -9,17 +10,20 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
+const VARIANTS = styleEach(typeScale, (type) => ({
+  ...type,
+  fontFamily,
+  fontVariant: ['tabular-nums'],
+  minWidth: 0,
+}));
+
 export function Text({ variant = 'body', color = 'text', level, style, ...props }: TextProps) {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[
-        typeScale[variant],
-        { fontFamily, fontVariant: ['tabular-nums'], color: colors[color], minWidth: 0 },
-        style,
-      ]}
+      style={[VARIANTS[variant], inks[color], style]}
     />
   );
 }

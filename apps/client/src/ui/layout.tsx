@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { themedStyles } from './styles';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { styleEach, themedStyles } from './styles';
 import { Text } from './Text';
 import { radius, space } from './theme';
 
@@ -9,27 +9,42 @@ interface BoxProps extends ViewProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that its siblings leave. */
   grow?: boolean;
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof ALIGNMENTS;
 }
 
-const GROW = { flex: 1, minWidth: 0 };
+const GAPS = styleEach({ ...space, none: 0 }, (gap) => ({ gap }));
+const ALIGNMENTS = styleEach(
+  {
+    center: 'center',
+    stretch: 'stretch',
+    'flex-start': 'flex-start',
+    'flex-end': 'flex-end',
+    baseline: 'baseline',
+  } as const,
+  (alignItems) => ({ alignItems }),
+);
+const flow = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});
 
 export function Column({ gap = 'lg', grow, align, style, ...props }: BoxProps) {
+  return <View {...props} style={[GAPS[gap], align && ALIGNMENTS[align], grow && flow.grow, style]} />;
+}
+
+export function Row({
+  gap = 'sm',
+  grow,
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: BoxProps & { wrap?: boolean }) {
   return (
     <View
       {...props}
-      style={[{ gap: gap === 'none' ? 0 : space[gap], alignItems: align }, grow && GROW, style]}
-    />
-  );
-}
-
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }: BoxProps & { wrap?: boolean }) {
-  return (
-    <Column
-      {...props}
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      style={[GAPS[gap], ALIGNMENTS[align], grow && flow.grow, flow.row, wrap && flow.wrap, style]}
     />
   );
 }

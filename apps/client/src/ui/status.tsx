@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
+import { useFills } from './styles';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
 
@@ -24,25 +25,20 @@ export interface BadgeProps {
 /** A status is always a word with an icon, never color alone. */
 export function Badge({ label, icon, tone }: BadgeProps) {
   const { ink, fill } = TONES[tone];
-  const backgroundColor = useColors()[fill];
   return (
-    <Row
-      gap="xs"
-      style={{
-        backgroundColor,
-        borderRadius: radius.pill,
-        paddingHorizontal: space.sm,
-        paddingVertical: 2,
-        maxWidth: '100%',
-      }}
-    >
+    <Row gap="xs" style={[styles.badge, useFills()[fill]]}>
       <Icon name={icon} color={ink} size={14} />
-      <Text variant="label" color={ink} style={{ flexShrink: 1 }}>
+      <Text variant="label" color={ink} style={styles.badgeLabel}>
         {label}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: radius.pill, paddingHorizontal: space.sm, paddingVertical: 2, maxWidth: '100%' },
+  badgeLabel: { flexShrink: 1 },
+});
 
 interface NoticeProps {
   message: string;

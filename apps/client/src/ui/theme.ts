@@ -1,4 +1,5 @@
-import { Platform, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, type TextStyle } from 'react-native';
 
 const light = {
   ground: '#f4f5f2',
@@ -43,7 +44,9 @@ const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+export const PALETTES = { light, dark };
+export const ColorsContext = createContext(light);
+export const useColors = (): Colors => use(ColorsContext);
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 10, card: 12, pill: 999 } as const;
@@ -65,7 +68,11 @@ export const typeScale = {
 } satisfies Record<string, TextStyle>;
 
 /** From 800 px the app is a desktop application; from 1100 px there is room for two panes. A short window is a zoomed one, or a phone on its side. */
-export function useLayout() {
-  const { width, height } = useWindowDimensions();
-  return { wide: width >= 800, twoPanes: width >= 1100, short: height < 480 };
-}
+export const layoutOf = ({ width, height }: { width: number; height: number }) => ({
+  wide: width >= 800,
+  twoPanes: width >= 1100,
+  short: height < 480,
+});
+
+export const LayoutContext = createContext({ wide: false, twoPanes: false, short: false });
+export const useLayout = () => use(LayoutContext);

@@ -69,10 +69,10 @@ export function CaseloadScreen() {
     );
   }
 
-  const listed = records.filter((record) =>
+  const shown = findStudents(records, query).filter((record) =>
     archived ? record.ieps.some((iep) => iep.status === 'archived') : activeIep(record),
   );
-  const shown = findStudents(listed, query);
+
   return (
     <Screen
       title="Caseload"

@@ -1,5 +1,5 @@
-import { formatDate, formatOutcome, goalProgress, type StudentRecord } from '@iep/domain';
-import { memo, useMemo } from 'react';
+import { formatDate, formatOutcome, progressSoFar, type StudentRecord } from '@iep/domain';
+import { memo } from 'react';
 import { subjectOf } from '@/parts/entry-labels';
 import { ProgressFigures } from '@/parts/ProgressFigures';
 import { GoalChart } from '@/ui/chart/GoalChart';
@@ -17,7 +17,7 @@ interface GoalSoFarProps {
 /** The chosen goal's chart and last entries, beside the form where there is room. */
 export const GoalSoFar = memo(function GoalSoFar({ record, goalId, objectiveId }: GoalSoFarProps) {
   const goal = record.goals.find(({ id }) => id === goalId);
-  const whole = useMemo(() => goal && goalProgress(record, goal), [record, goal]);
+  const whole = goal && progressSoFar(record, goal, null);
   if (!whole) return null;
   const progress = whole.objectives.find(({ objective }) => objective.id === objectiveId) ?? whole;
   const recent = progress.entries.slice(-RECENT_ENTRIES).reverse();

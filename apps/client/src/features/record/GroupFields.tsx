@@ -1,6 +1,7 @@
 import { shownTally, type Attendee, type StudentRecord } from '@iep/domain';
-import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useState, type ComponentProps } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useScores } from '@/parts/lesson/editing';
 import { KeyLegend } from '@/parts/lesson/KeyLegend';
 import { SessionDate } from '@/parts/lesson/SessionDate';
 import { useActiveRow } from '@/parts/lesson/useActiveRow';
@@ -34,6 +35,10 @@ function StudentHeading({ record, onClose }: { record: StudentRecord; onClose: (
   );
 }
 
+const OpenStudent = ({ attendee, ...props }: ComponentProps<typeof StudentFields>) => (
+  <StudentFields {...props} attendee={useScores(props.lesson.sessionId, attendee)} />
+);
+
 /** A row for each student, or all of one student's fields. */
 export function GroupFields({ state, recordOf }: GroupFieldsProps) {
   const { lesson, problem, setProblem } = state;
@@ -60,7 +65,7 @@ export function GroupFields({ state, recordOf }: GroupFieldsProps) {
     return (
       <>
         <StudentHeading record={open.record} onClose={close} />
-        <StudentFields lesson={lesson} {...open} />
+        <OpenStudent lesson={lesson} {...open} />
       </>
     );
   }
@@ -72,17 +77,17 @@ export function GroupFields({ state, recordOf }: GroupFieldsProps) {
     <>
       <Row wrap align="stretch">
         {rows.map(({ attendee, record }) => (
-          <View key={attendee.studentId} style={{ width: wide ? '49.4%' : '100%' }}>
-            <GroupRow
-              attendee={attendee}
-              record={record}
-              sessionDate={lesson.sessionDate}
-              tight={tight}
-              active={attendee.studentId === activeId}
-              onUse={setActiveId}
-              onOpen={setOpenId}
-            />
-          </View>
+          <GroupRow
+            key={attendee.studentId}
+            attendee={attendee}
+            record={record}
+            sessionId={lesson.sessionId}
+            sessionDate={lesson.sessionDate}
+            tight={tight}
+            active={attendee.studentId === activeId}
+            onUse={setActiveId}
+            onOpen={setOpenId}
+          />
         ))}
       </Row>
       <KeyLegend
@@ -96,7 +101,7 @@ export function GroupFields({ state, recordOf }: GroupFieldsProps) {
           ['T', 'Timer'],
         ]}
       />
-      <View style={{ maxWidth: 360 }}>
+      <View style={styles.date}>
         <SessionDate date={lesson.sessionDate} />
       </View>
       <OutsideIepNotice lesson={lesson} records={rows.map(({ record }) => record)} />
@@ -104,3 +109,5 @@ export function GroupFields({ state, recordOf }: GroupFieldsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ date: { maxWidth: 360 } });

@@ -7,30 +7,30 @@ import {
   type Attendee,
   type StudentRecord,
 } from '@iep/domain';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { newId, useAccount } from '@/data';
 import { subjectOf } from '@/parts/entry-labels';
 import { ActiveCard } from '@/parts/lesson/ActiveCard';
 import { ScoreControl } from '@/parts/lesson/controls/ScoreControl';
-import { useEditing } from '@/parts/lesson/editing';
+import { useEditing, useScores } from '@/parts/lesson/editing';
 import { LastMarks, runningScore } from '@/parts/lesson/ScoreSummary';
 import { useStudentLabel } from '@/parts/student-labels';
 import { Button } from '@/ui/Button';
 import { OptionList } from '@/ui/form/Select';
-import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { Badge } from '@/ui/status';
-import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
-import { space, touch } from '@/ui/theme';
+import { space, useLayout } from '@/ui/theme';
 import { useShortcuts } from '@/ui/useShortcut';
+import { RowName } from './RowName';
 import { settingOf } from './setting';
 import { subjectFrom, subjectOptions, subjectValue } from './subjects';
 
 interface GroupRowProps {
   attendee: Attendee;
   record: StudentRecord;
+  sessionId: string;
   sessionDate: string;
   /** Puts two buttons beside the name, where the goal needs no more. */
   tight: boolean;
@@ -40,16 +40,20 @@ interface GroupRowProps {
 }
 
 export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
-  const { attendee, record, sessionDate, tight, active, onUse, onOpen } = props;
+  const { record, sessionId, sessionDate, tight, active, onUse, onOpen } = props;
+  const attendee = useScores(sessionId, props.attendee);
   const { studentId, missedReason, tallies } = attendee;
   const { tap, type } = useEditing<Attendee>({ studentId });
   const [isChoosing, setChoosing] = useState(false);
+  const { wide } = useLayout();
   const name = useStudentLabel(record.student);
   const { goals, service } = settingOf(record, attendee, { sessionDate }, useAccount().id);
   const tally = shownTally(attendee);
   const goal = goals.find(({ id }) => id === tally?.goalId);
   const toggleAbsent = () => tap((now) => ({ missedReason: now.missedReason ? null : 'student_absent' }));
-  useShortcuts({ a: toggleAbsent, g: () => setChoosing(true), d: () => onOpen(studentId) }, active);
+  const choose = useCallback(() => setChoosing(true), []);
+  const open = useCallback(() => onOpen(studentId), [onOpen, studentId]);
+  useShortcuts({ a: toggleAbsent, g: choose, d: open }, active);
   if (!tally) return null;
 
   const kind = tally.measure && MEASURES[tally.measure].kind;
@@ -92,34 +96,17 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
       label={name}
       singledOut={active}
       onUse={() => onUse(studentId)}
-      style={[CARD, (isOneLine || !control) && { paddingVertical: space.xs, paddingBottom: space.xs }]}
+      style={[styles.card, wide ? styles.half : styles.whole, (isOneLine || !control) && styles.shortCard]}
     >
       <Row gap="xs">
-        <Tap aria-label={`${name}, goal: ${subject}`} onPress={() => setChoosing(true)} style={WHO}>
-          <Text variant="strong" numberOfLines={1}>
-            {name}
-            {service && !hasAttendeeData(attendee) && (
-              <Text variant="small" color="muted">{` · ${service.name}`}</Text>
-            )}
-          </Text>
-          {missedReason ? (
-            <Row>
-              <Badge
-                icon="absent"
-                tone="neutral"
-                label={missedReason === 'student_absent' ? 'Absent' : 'Missed'}
-              />
-            </Row>
-          ) : (
-            <Row gap="none">
-              <Text variant="small" color="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
-                {otherGoals > 0 && `${otherGoals + 1} goals · `}
-                {subject}
-              </Text>
-              <Icon name="expand" color="muted" size={16} />
-            </Row>
-          )}
-        </Tap>
+        <RowName
+          name={name}
+          serviceName={hasAttendeeData(attendee) ? undefined : service?.name}
+          subject={subject}
+          otherGoals={otherGoals}
+          missedReason={missedReason}
+          onPress={choose}
+        />
         {status}
         {isOneLine && control ? (
           <Column style={{ width: 128, marginLeft: space.xs }}>{control}</Column>
@@ -129,8 +116,8 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
             icon="more"
             kind="plain"
             label={`More for ${name}`}
-            onPress={() => onOpen(studentId)}
-            style={{ marginRight: -space.sm }}
+            onPress={open}
+            style={styles.more}
           />
         )}
       </Row>
@@ -153,7 +140,7 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
             detail={service?.name}
             onPress={() => {
               setChoosing(false);
-              onOpen(studentId);
+              open();
             }}
           />
           {goal?.instructions && (
@@ -165,11 +152,10 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
   );
 });
 
-const CARD = { gap: 0, paddingTop: 2, paddingBottom: space.sm, paddingHorizontal: space.sm, flexGrow: 1 };
-const WHO = {
-  flex: 1,
-  minWidth: 0,
-  minHeight: touch.target,
-  justifyContent: 'center',
-  paddingLeft: space.xs,
-} as const;
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 2, paddingBottom: space.sm, paddingHorizontal: space.sm },
+  half: { width: '49.4%' },
+  whole: { width: '100%' },
+  shortCard: { paddingVertical: space.xs, paddingBottom: space.xs },
+  more: { marginRight: -space.sm },
+});

@@ -44,6 +44,7 @@ function GroupLesson({ name, path, usualMinutes, records }: GroupProps & { recor
     name,
     records,
     caseload: useCaseload().records,
+    drawsScoresApart: true,
   });
   const { attendees, sessionDate } = state.lesson;
   useViewed(records.map(({ student }) => student.id));

@@ -4,11 +4,13 @@ import {
   isCalendarDate,
   studentName,
   type Attendee,
+  type Lesson,
   type StudentRecord,
 } from '@iep/domain';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { subjectOf } from '@/parts/entry-labels';
+import { useScores } from '@/parts/lesson/editing';
 import { runningScore } from '@/parts/lesson/ScoreSummary';
 import type { LessonState } from '@/parts/lesson/useLesson';
 import { joinDetails } from '@/parts/student-labels';
@@ -25,6 +27,28 @@ interface OldLessonDialogProps {
   isForAnother?: boolean;
 }
 
+function Scores({
+  lesson,
+  attendee,
+  record,
+}: {
+  lesson: Lesson;
+  attendee: Attendee;
+  record?: StudentRecord;
+}) {
+  const who = record && lesson.attendees.length > 1 && studentName(record.student);
+  return useScores(lesson.sessionId, attendee)
+    .tallies.filter(hasTallyData)
+    .map((tally) => {
+      const goal = record?.goals.find(({ id }) => id === tally.goalId);
+      return (
+        <Text key={tally.key}>
+          {joinDetails(who, subjectOf(tally, goal), runningScore(tally, goal?.unit ?? null))}
+        </Text>
+      );
+    });
+}
+
 /** Asks before new taps are added to a lesson from another day, or for something else than was asked. */
 export function OldLessonDialog({
   state: { lesson, editor, isRestored },
@@ -39,14 +63,6 @@ export function OldLessonDialog({
   if (!inFront || !asks || answeredOn === today) return null;
 
   const close = () => setAnsweredOn(today);
-  const lines = lesson.attendees.flatMap((attendee) => {
-    const record = recordOf(attendee);
-    return attendee.tallies.filter(hasTallyData).map((tally) => {
-      const goal = record?.goals.find(({ id }) => id === tally.goalId);
-      const who = record && lesson.attendees.length > 1 && studentName(record.student);
-      return joinDetails(who, subjectOf(tally, goal), runningScore(tally, goal?.unit ?? null));
-    });
-  });
   return (
     <Dialog title="You have an unsaved session" onClose={close}>
       <Column gap="xs">
@@ -56,8 +72,8 @@ export function OldLessonDialog({
             lesson.minutes && `${lesson.minutes} min`,
           )}
         </Text>
-        {lines.map((line, index) => (
-          <Text key={index}>{line}</Text>
+        {lesson.attendees.map((attendee) => (
+          <Scores key={attendee.studentId} lesson={lesson} attendee={attendee} record={recordOf(attendee)} />
         ))}
       </Column>
       <Button kind="primary" label="Finish that one first" onPress={close} />

@@ -36,6 +36,7 @@ interface NewLessonOptions {
   askedGoalId?: string;
   /** The entry of a missed session. */
   makesUpId?: string;
+  drawsScoresApart?: boolean;
 }
 
 /** Deleted entries never come back, so a lesson that is reopened is saved as new ones. */
@@ -56,7 +57,7 @@ function savedMessage([first, ...others]: LessonEntry[], records: StudentRecord[
 }
 
 export function useNewLesson(options: NewLessonOptions) {
-  const { path, parent, name, records, caseload, askedGoalId, makesUpId } = options;
+  const { path, parent, name, records, caseload, askedGoalId, makesUpId, drawsScoresApart } = options;
   const { changeEntries } = useActions();
   const userId = useAccount().id;
   const toast = useToast();
@@ -89,6 +90,7 @@ export function useNewLesson(options: NewLessonOptions) {
 
   const state = useLesson({
     store,
+    drawsScoresApart,
     blank: (today) => blankLesson(newId(), today, starts.map(arrival)),
     resume(kept) {
       // The app may have been killed between saving the entries and removing their draft.

@@ -5,9 +5,10 @@ import {
   type ReportingPeriod,
   type StudentRecord,
 } from '@iep/domain';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { usePlanner } from '@/data';
 import { paths } from '@/parts/paths';
+import { useSliced } from '@/parts/slices';
 import { useToday } from '@/parts/useToday';
 import { Button } from '@/ui/Button';
 import { Disclosure } from '@/ui/Disclosure';
@@ -18,6 +19,7 @@ import { space, useLayout } from '@/ui/theme';
 import { studentsOfPeriod } from './periods';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { useTally } from './tally';
+import { reviewState } from './work/review-state';
 
 interface PeriodRowProps {
   period: ReportingPeriod;
@@ -26,11 +28,15 @@ interface PeriodRowProps {
   isDue: boolean;
 }
 
-function PeriodRow({ period, records, isDue }: PeriodRowProps) {
+function TalliedRow({
+  period,
+  students,
+  isDue,
+}: Omit<PeriodRowProps, 'records'> & { students: StudentRecord[] }) {
   const { wide } = useLayout();
 
   const today = useToday();
-  const students = useMemo(() => studentsOfPeriod(records, period), [records, period]);
+
   const { confirmed, issued, summary, isStarted } = useTally(students, period);
   const isDone = confirmed === students.length;
   const action = !isStarted ? 'Start' : !isDone ? 'Continue' : issued < students.length ? 'Finish' : 'Open';
@@ -70,6 +76,28 @@ function PeriodRow({ period, records, isDue }: PeriodRowProps) {
       </Row>
       {!wide && hasWork && <Column style={{ padding: space.lg, paddingTop: 0 }}>{progress}</Column>}
     </Column>
+  );
+}
+
+/** A confirmed report is drafted again to see that it still holds, which takes a while for a large caseload. */
+function PeriodRow({ period, records, isDue }: PeriodRowProps) {
+  const students = useMemo(() => studentsOfPeriod(records, period), [records, period]);
+  const checked = useSliced(
+    students,
+    useCallback((record: StudentRecord) => reviewState(record, period), [period]),
+  );
+  if (checked) return <TalliedRow period={period} students={students} isDue={isDue} />;
+  return (
+    <ListRow
+      title={period.name}
+      detail={formatDateRange(period)}
+      href={paths.period(period)}
+      trailing={
+        <Text variant="small" color="muted">
+          Counting…
+        </Text>
+      }
+    />
   );
 }
 

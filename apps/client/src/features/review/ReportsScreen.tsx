@@ -7,7 +7,7 @@ import {
   studentName,
   type StudentRecord,
 } from '@iep/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useCaseload } from '@/data';
 import { paths } from '@/parts/paths';
 import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
@@ -23,7 +23,7 @@ import { Text } from '@/ui/Text';
 import { space, useLayout } from '@/ui/theme';
 import { PeriodList } from './PeriodList';
 
-function StudentChoice({ record }: { record: StudentRecord }) {
+const StudentChoice = memo(function StudentChoice({ record }: { record: StudentRecord }) {
   const { student } = record;
   const iepId = currentIep(record)?.id ?? '';
   const entries = record.entries.filter((entry) => entry.iepId === iepId);
@@ -40,7 +40,7 @@ function StudentChoice({ record }: { record: StudentRecord }) {
       )}
     />
   );
-}
+});
 
 export function ReportsScreen() {
   const { status, records } = useCaseload();

@@ -16,7 +16,7 @@ import { DeadEnd } from '@/parts/DeadEnd';
 import { haveSameDates } from '@/parts/issuing';
 import { paths } from '@/parts/paths';
 import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
-import { findStudents } from '@/parts/student-search';
+import { byName } from '@/parts/student-search';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Screen } from '@/ui/Screen';
 
@@ -32,11 +32,8 @@ function wasInForce(iep: Iep, { entries }: StudentRecord, range: DateRange): boo
 
 /** The students whom the user reports on for these dates, by name. */
 export const studentsOfPeriod = (records: StudentRecord[], range: DateRange): StudentRecord[] =>
-  findStudents(
-    records.filter(
-      (record) => canEditStudent(record) && record.ieps.some((iep) => wasInForce(iep, record, range)),
-    ),
-    '',
+  byName(records).filter(
+    (record) => canEditStudent(record) && record.ieps.some((iep) => wasInForce(iep, record, range)),
   );
 
 function useAddressedRange(): DateRange | null {

@@ -2,7 +2,8 @@ import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 import { bringIntoView } from '@/platform/keyboard';
 import { Card } from '@/ui/layout';
-import { useColors, useLayout } from '@/ui/theme';
+import { themedStyles } from '@/ui/styles';
+import { useLayout } from '@/ui/theme';
 
 interface ActiveCardProps {
   label: string;
@@ -14,7 +15,7 @@ interface ActiveCardProps {
 }
 
 export function ActiveCard({ label, singledOut, onUse, style, children }: ActiveCardProps) {
-  const { accent } = useColors();
+  const styles = useStyles();
   const isMarked = useLayout().wide && singledOut;
   const card = useRef<ComponentRef<typeof View>>(null);
   useEffect(() => {
@@ -28,9 +29,13 @@ export function ActiveCard({ label, singledOut, onUse, style, children }: Active
       aria-current={isMarked}
       gap="md"
       onFocus={onUse}
-      style={[style, isMarked && { borderColor: accent, boxShadow: `0 0 0 1px ${accent}` }]}
+      style={[style, isMarked && styles.marked]}
     >
       {children}
     </Card>
   );
 }
+
+const useStyles = themedStyles(({ accent }) => ({
+  marked: { borderColor: accent, boxShadow: `0 0 0 1px ${accent}` },
+}));

@@ -1,10 +1,14 @@
 import { hasLessonData } from '@iep/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ConfirmDialog } from '@/forms/ConfirmDialog';
 import type { LessonState } from './useLesson';
 import { Button } from '@/ui/Button';
 
-export function DiscardButton({ state: { lesson, editor } }: { state: LessonState }) {
+export const DiscardButton = memo(function DiscardButton({
+  state: { lesson, editor },
+}: {
+  state: LessonState;
+}) {
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -23,4 +27,4 @@ export function DiscardButton({ state: { lesson, editor } }: { state: LessonStat
       )}
     </>
   );
-}
+});

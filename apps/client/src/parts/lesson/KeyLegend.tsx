@@ -1,8 +1,10 @@
 import { MEASURES, type TallyGoal } from '@iep/domain';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import { Row } from '@/ui/layout';
+import { themedStyles } from '@/ui/styles';
 import { Text } from '@/ui/Text';
-import { space, useColors, useLayout } from '@/ui/theme';
+import { space, useLayout } from '@/ui/theme';
 import { CONTROLS } from './controls/ScoreControl';
 
 /** The keys that work now, where there is likely to be a keyboard. */
@@ -13,7 +15,7 @@ export function KeyLegend({
   goal: TallyGoal | undefined;
   more: ([string, string] | false)[];
 }) {
-  const { line, surface } = useColors();
+  const styles = useStyles();
   if (!useLayout().wide || Platform.OS !== 'web') return null;
   const kind = goal?.measure && MEASURES[goal.measure].kind;
   const takesLevels = goal?.tracksPrompts && (kind === 'trials' || kind === 'task_analysis');
@@ -24,28 +26,33 @@ export function KeyLegend({
     ...more,
     ['Ctrl+Enter', 'Save'],
   ];
-  const keyLook = {
-    borderWidth: 1,
-    borderColor: line,
-    borderRadius: space.xs,
-    backgroundColor: surface,
-    paddingHorizontal: 6,
-  };
   return (
-    <Row wrap role="group" aria-label="Keys" style={{ columnGap: space.lg }}>
-      {keys.map(
-        (pair) =>
-          pair && (
-            <Row key={pair[0]} gap="xs">
-              <Text variant="label" style={keyLook}>
-                {pair[0]}
-              </Text>
-              <Text variant="small" color="muted">
-                {pair[1]}
-              </Text>
-            </Row>
-          ),
-      )}
+    <Row wrap role="group" aria-label="Keys" style={styles.keys}>
+      {keys.map((pair) => pair && <Key key={pair[0]} name={pair[0]} action={pair[1]} />)}
     </Row>
   );
 }
+
+const Key = memo(function Key({ name, action }: { name?: string; action?: string }) {
+  return (
+    <Row gap="xs">
+      <Text variant="label" style={useStyles().key}>
+        {name}
+      </Text>
+      <Text variant="small" color="muted">
+        {action}
+      </Text>
+    </Row>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  keys: { columnGap: space.lg },
+  key: {
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: space.xs,
+    backgroundColor: colors.surface,
+    paddingHorizontal: 6,
+  },
+}));

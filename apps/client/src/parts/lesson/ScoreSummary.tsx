@@ -10,6 +10,7 @@ import {
   scoreProblem,
   type Tally,
 } from '@iep/domain';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -30,9 +31,12 @@ export function runningScore(tally: Tally, unit: string | null, short = false): 
 
 /** The last few trials. One with help shows its level's first letters. */
 export function LastMarks({ marks, most }: { marks: string; most: number }) {
+  const first = Math.max(0, marks.length - most);
   return (
-    <Row aria-hidden gap="none" style={{ minHeight: 20 }}>
-      {[...marks.slice(-most)].map((mark, index) => {
+    <Row aria-hidden gap="none" style={styles.marks}>
+      {[...marks.slice(first)].map((mark, place) => {
+        // By trial, so that a tap draws one new mark.
+        const index = first + place;
         const level = levelOfMark(mark);
         return level && level !== 'independent' ? (
           <Text key={index} variant="label" color="caution" style={{ paddingHorizontal: 2 }}>
@@ -79,3 +83,5 @@ export function ScoreSummary({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ marks: { minHeight: 20 } });

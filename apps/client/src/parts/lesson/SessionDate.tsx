@@ -1,4 +1,5 @@
 import type { Lesson } from '@iep/domain';
+import { memo } from 'react';
 import { useEditing, useProblem } from './editing';
 import { useToday } from '../useToday';
 import { DatePicker } from '@/ui/form/DatePicker';
@@ -6,7 +7,7 @@ import { Field } from '@/ui/form/Field';
 
 const LABEL = 'Session date';
 
-export function SessionDate({ date }: { date: string }) {
+export const SessionDate = memo(function SessionDate({ date }: { date: string }) {
   const { type } = useEditing<Lesson>({});
   const problem = useProblem({}, 'sessionDate');
   return (
@@ -20,4 +21,4 @@ export function SessionDate({ date }: { date: string }) {
       />
     </Field>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { isSamePlace, type LessonProblem, type Place } from '@iep/domain';
-import { createContext, use, useEffect, useId, useRef, type ReactNode } from 'react';
+import { isSamePlace, type Attendee, type LessonProblem, type Place } from '@iep/domain';
+import { createContext, use, useEffect, useId, useRef, useSyncExternalStore, type ReactNode } from 'react';
 import type { LessonEditor, LessonState } from './useLesson';
 
 const EditorContext = createContext<LessonEditor | null>(null);
@@ -10,6 +10,21 @@ export const LessonProvider = ({ state, children }: { state: LessonState; childr
     <ProblemContext value={state.problem}>{children}</ProblemContext>
   </EditorContext>
 );
+
+const neverChanges = () => () => undefined;
+
+/** The attendee of that session with the latest scores, on a screen that `drawsScoresApart`. */
+export function useScores(sessionId: string, attendee: Attendee): Attendee {
+  const store = use(EditorContext)?.store;
+  const stored = useSyncExternalStore(store?.subscribe ?? neverChanges, () => {
+    const lesson = store?.get();
+    if (lesson?.sessionId !== sessionId) return undefined;
+    return lesson.attendees.find(
+      ({ studentId, iepId }) => studentId === attendee.studentId && iepId === attendee.iepId,
+    );
+  });
+  return stored ?? attendee;
+}
 
 type Patch<Part> = Partial<Part> | ((part: Part) => Partial<Part>);
 

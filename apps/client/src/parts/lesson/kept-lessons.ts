@@ -2,6 +2,7 @@ import type { Lesson } from '@iep/domain';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useDrafts } from '@/data';
 import { paths } from '../paths';
+import { steadyReader } from './steady-reader';
 import type { LessonStore } from './useLesson';
 
 const NEW_LESSON = 'lesson:';
@@ -39,7 +40,14 @@ export const unsavedLessons = (drafts: ReturnType<typeof useDrafts>) =>
 /** The lessons that were started and not saved, apart from the one at `openPath`, whose taps must redraw nothing else. */
 export function useUnsavedLessons(openPath: string): { path: string; lesson: Lesson }[] {
   const drafts = useDrafts();
-  const read = () => unsavedLessons(drafts).filter(({ path }) => path !== openPath);
-  // As text, which is the same value for as long as nothing changes.
-  return JSON.parse(useSyncExternalStore(drafts.subscribe, () => JSON.stringify(read())));
+  const read = useMemo(
+    () =>
+      steadyReader(
+        () => unsavedLessons(drafts).filter(({ path }) => path !== openPath),
+        (last, next) =>
+          last.length === next.length && last.every(({ lesson }, at) => lesson === next[at]?.lesson),
+      ),
+    [drafts, openPath],
+  );
+  return useSyncExternalStore(drafts.subscribe, read);
 }

@@ -3,6 +3,7 @@ import {
   afterTyping,
   afterUndo,
   hasLessonData,
+  haveSameOutline,
   partAt,
   type Lesson,
   type LessonProblem,
@@ -18,6 +19,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 import { today, useToday } from '../useToday';
+import { steadyReader } from './steady-reader';
 
 /** Where a lesson is kept between taps. */
 export interface LessonStore {
@@ -35,6 +37,8 @@ export interface LessonOptions {
   resume?: (kept: Lesson) => Lesson | undefined;
   /** Whether it outlasts its screen. By default, if anything was recorded in it. */
   isWorthKeeping?: (lesson: Lesson) => boolean;
+  /** A tap on a score then redraws only what shows scores, which must read them with `useScores`. */
+  drawsScoresApart?: boolean;
 }
 
 type Change = (place: Place, patchOf: (part: never) => object) => void;
@@ -47,6 +51,7 @@ export interface LessonEditor {
   tap: Change;
   type: Change;
   undo(): void;
+  store: LessonStore;
 }
 
 /** A lesson that holds nothing must not carry yesterday's date into today. */
@@ -59,9 +64,17 @@ export type LessonState = ReturnType<typeof useLesson>;
 
 /** The stored lesson is the only copy, so every screen and tab that shows it agrees, and a restart loses no tap. */
 export function useLesson(options: LessonOptions) {
-  const { store, blank } = options;
+  const { store, blank, drawsScoresApart = false } = options;
   const day = useToday();
-  const kept = resumed(useSyncExternalStore(store.subscribe, store.get), day, options);
+  const read = useMemo(
+    () =>
+      steadyReader(
+        store.get,
+        (last, next) => drawsScoresApart && !!last && !!next && haveSameOutline(last, next),
+      ),
+    [store, drawsScoresApart],
+  );
+  const kept = resumed(useSyncExternalStore(store.subscribe, read), day, options);
   const [problem, setProblem] = useState<LessonProblem | null>(null);
   const [restored] = useState(() => (kept && hasLessonData(kept) ? kept.sessionId : null));
   const latest = useRef(options);
@@ -86,7 +99,7 @@ export function useLesson(options: LessonOptions) {
         if (part) replace(apply(lesson, place, patchOf(part as never)));
       };
     const undo = () => replace(afterUndo(current()));
-    return { current, replace, tap: changing(afterTap), type: changing(afterTyping), undo };
+    return { current, replace, tap: changing(afterTap), type: changing(afterTyping), undo, store };
   }, [store, current]);
 
   // A goal that was chosen and then left must not greet the next visit.

@@ -1,6 +1,6 @@
 import { authorName, formatDate, formatScore, type Plan, type Progress } from '@iep/domain';
 import { chartOf, describeChart, layOutChart, type Chart as ChartData, type Position } from '@iep/report';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 import { Column } from '@/ui/layout';
@@ -69,13 +69,20 @@ interface ChartProps {
 export function Chart({ chart, height, overlay }: ChartProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  // `onLayout` comes some frames later.
+  useLayoutEffect(() => setWidth(frame.current?.offsetWidth ?? 0), []);
   const description = useMemo(() => describeChart(chart), [chart]);
   const drawing = useMemo(
     () => (width > 0 ? layOutChart(chart, { width, height, fontSize: FONT_SIZE }) : null),
     [chart, width, height],
   );
   return (
-    <View style={{ alignSelf: 'stretch' }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      ref={frame}
+      style={{ alignSelf: 'stretch' }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <View>
         <View accessible role="img" aria-label={description} style={{ height: drawing?.height ?? height }}>
           {drawing && (

@@ -1,4 +1,5 @@
 import type { DateRange, Language, Review, StudentRecord } from '@iep/domain';
+import { remembered, schoolYearOf, type CalendarDate } from '@iep/domain';
 import { buildReviewedReport, draftReport, statusWarning, type ReportDraft } from '@iep/report';
 import { today } from '@/parts/useToday';
 import { haveSameDates, type Issuable } from '@/parts/issuing';
@@ -11,21 +12,21 @@ export type ReviewState =
 export const isConfirmed = (state: ReviewState): boolean =>
   state === 'confirmed' || state === 'issued' || state === 'withdrawn';
 
-/** A record is replaced whenever it changes, so one student's change drafts nobody else's report again. */
-const known = new WeakMap<StudentRecord, Map<string, ReportDraft>>();
+const draftOn = remembered(draftReport, ({ from, to }, ...rest) => [from, to, ...rest].join());
 
-export function draftOf(record: StudentRecord, { from, to }: DateRange, language: Language): ReportDraft {
-  const drafts = known.get(record) ?? new Map<string, ReportDraft>();
-  const key = `${from}/${to}/${language}/${today()}`;
-  const draft = drafts.get(key) ?? draftReport(record, { from, to }, language, today());
-  known.set(record, drafts.set(key, draft));
-  return draft;
-}
+export const draftOf = (record: StudentRecord, range: DateRange, language: Language): ReportDraft =>
+  draftOn(record, range, language, today());
 
 export const hasDataChanged = (record: StudentRecord, review: Review | undefined): boolean =>
   review !== undefined &&
   review.confirmedDigest !== null &&
   review.confirmedDigest !== draftOf(record, review, review.language).digest;
+
+/** Those of earlier school years are folded away on the Reports screen. */
+export const checkReviewsAhead = (record: StudentRecord, day: CalendarDate): boolean[] =>
+  record.reviews
+    .filter(({ to }) => schoolYearOf(to) >= schoolYearOf(day))
+    .map((review) => hasDataChanged(record, review));
 
 const markOf = ({ confirmedDigest, version }: Review) => `${confirmedDigest}/${version}`;
 

@@ -13,10 +13,12 @@ import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { useLatest } from '@/ui/useLatest';
 import { useShortcuts } from '@/ui/useShortcut';
 import { FILL, TIGHT, type ControlProps } from './control';
 
 const HELP_LEVELS = PROMPT_LEVELS.slice(1);
+const FILL_TIGHT = [FILL, TIGHT];
 
 interface MarkButtonsProps extends Pick<ControlProps, 'size' | 'active' | 'tally'> {
   labels: { yes: string; no: string };
@@ -69,23 +71,25 @@ export function MarkButtons(props: MarkButtonsProps) {
     active && !disabled,
   );
   const isCrowded = size !== 'full' && withPrompts;
+  const markNo = useLatest(() => onMark(INCORRECT));
+  const markYes = useLatest(() => onMark(yesMark));
   const look = {
     tally: true,
     disabled,
     iconOnly: size === 'tight' || isCrowded,
-    style: [FILL, size === 'tight' && TIGHT],
+    style: size === 'tight' ? FILL_TIGHT : FILL,
   };
   return (
     <Column gap="sm">
       <Row gap={size === 'full' ? 'md' : 'sm'} align="stretch">
-        <Button {...look} icon="close" label={labels.no} onPress={() => onMark(INCORRECT)} />
+        <Button {...look} icon="close" label={labels.no} onPress={markNo} />
         {isCrowded && <LastHelpButton {...props} />}
         <Button
           {...look}
           kind="primary"
           icon={withPrompts && !isCrowded ? undefined : 'check'}
           label={withPrompts ? PROMPT_LABELS.independent : labels.yes}
-          onPress={() => onMark(yesMark)}
+          onPress={markYes}
         />
       </Row>
       {withPrompts && size === 'full' && (

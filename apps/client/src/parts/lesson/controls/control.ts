@@ -1,4 +1,5 @@
 import type { Measure, Place, Tally, TallyGoal } from '@iep/domain';
+import { StyleSheet } from 'react-native';
 
 export interface ControlProps {
   place: Place;
@@ -11,7 +12,8 @@ export interface ControlProps {
   active: boolean;
 }
 
-export const FILL = { flex: 1 };
-
-/** The height of a large group's buttons. */
-export const TIGHT = { minHeight: 56 };
+export const { FILL, TIGHT } = StyleSheet.create({
+  FILL: { flex: 1 },
+  /** The height of a large group's buttons. */
+  TIGHT: { minHeight: 56 },
+});
