@@ -1,8 +1,8 @@
-import type { HttpBindings } from '@hono/node-server';
 import { ACCOUNT_HEADER, SESSION_KIND_HEADER } from '@iep/domain';
 import { createApp } from '../../apps/server/src/app';
 import { sessionCookie } from '../../apps/server/src/auth/session-cookie';
 import { hashOf } from '../../apps/server/src/auth/tokens';
+import type { HttpContext } from '../../apps/server/src/http/route';
 import { readSettings } from '../../apps/server/src/settings';
 import type { Dice } from '../dice';
 import type { SimDatabase } from './database';
@@ -22,7 +22,7 @@ export interface Reply {
 }
 
 const settings = readSettings({});
-const CONNECTION = { incoming: { socket: { remoteAddress: '127.0.0.1' } } } as HttpBindings;
+const CONNECTION = { incoming: { socket: { remoteAddress: '127.0.0.1' } } } as HttpContext['env'];
 
 /** The real server's routes, called in process. */
 export function createServer(database: SimDatabase, school: School, dice: Dice) {

@@ -3,8 +3,6 @@ import type { School } from './school';
 
 const ID = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 
-export type Trace = ReturnType<typeof createTrace>;
-
 /** What happened in a run, in words, and how often each action and fault fired. */
 export function createTrace(scheduler: Scheduler, { people, students }: School) {
   const names = new Map([...people, ...students].map(({ id, name }) => [id, name]));

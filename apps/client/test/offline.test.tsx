@@ -47,10 +47,14 @@ it('destroys the cache and its key at sign-out, and keeps the queue’s', async 
   });
   const vaults = (table) =>
     phone.query(`select distinct vault from ${table} order by 1`).map(([name]) => name.split('/')[0]);
-  expect([vaults('keys'), phone.keychain.items.size]).toEqual([['cache', 'device', 'drafts', 'queue'], 4]);
+  expect([vaults('keys'), phone.keychain.items.size]).toEqual([
+    ['cache', 'device', 'drafts', 'events', 'lock', 'queue'],
+    6,
+  ]);
   await act(auth.signOut);
   expect(app.session.status).toBe('signed-out');
-  expect([vaults('items'), phone.keychain.items.size]).toEqual([['device', 'queue'], 2]);
+  // Unsent views and the lock's settings wait for their author too.
+  expect([vaults('items'), phone.keychain.items.size]).toEqual([['device', 'events', 'lock', 'queue'], 4]);
 });
 
 it('asks for a sign-in when its keys cannot be read, and loses no entry', async () => {

@@ -16,7 +16,12 @@ Settings, as environment variables:
   DATABASE_URL  a Postgres server to use instead
   SMTP_URL      the mail server for sign-in codes and invites (default: print codes here)
   MAIL_FROM     the address that mail is sent from
-  PUBLIC_URL    the https address at which people reach this server`;
+  PUBLIC_URL    the https address at which people reach this server
+  SECRET_KEY    32 or more random characters that protect sign-in secrets in backups
+  REQUEST_LIMIT          requests in five minutes from one sign-in (default: 20000)
+  REQUIRE_AUTHENTICATOR  true makes staff use an authenticator app
+  GOOGLE_CLIENT_ID, GOOGLE_CLIENT_SECRET, MICROSOFT_CLIENT_ID, MICROSOFT_CLIENT_SECRET
+                turn on sign-in with that provider`;
 
 /** In a checkout, first brings it up to date with the source, which takes no time if it already is. */
 function builtWebsite(): string {

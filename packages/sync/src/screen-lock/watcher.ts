@@ -5,8 +5,6 @@ import type { LockStore } from './stored';
 /** Activity is stored this often. Other tabs, and the next launch, lock that much too soon at most. */
 const STORE_EVERY = 15_000;
 
-export type Watcher = ReturnType<typeof createWatcher>;
-
 /** The stored watch, with what this tab has seen since. A lock shows at once, and is stored afterward. */
 export function createWatcher({ clock }: Device, store: LockStore, publish: () => void) {
   let seen = { unlockId: '', latest: -Infinity, activeAt: -Infinity, isLockAsked: false };

@@ -8,7 +8,7 @@ import { invite, offerHandover } from '../../testing/teams';
 import { PASSWORD, type School } from './school';
 
 /** Any other key fills the `{id}` of that name in the path, in place of the student's own. */
-export interface Sample {
+interface Sample {
   body?: object;
   query?: string;
   [idName: string]: unknown;
