@@ -44,6 +44,8 @@ export function importActions(
       const seenStudentIds = [...cache.studentIds()];
       // What would fail every other student too, each after its own wait.
       let obstacle: ApiError | undefined;
+      // Each student's copy comes down while the next student goes up.
+      let showing: Promise<unknown> | undefined;
       for (const { studentId, input } of plans) {
         if (signal?.aborted) break;
         try {
@@ -56,7 +58,8 @@ export function importActions(
           const { id, addedEntries } = await send(routes.importStudent(importId, studentId, request));
           seenStudentIds.push(id);
           results.push({ studentId: id, error: null, addedEntries });
-          await show([id]);
+          await showing;
+          showing = show([id]);
         } catch (error) {
           if (!(error instanceof ApiError)) throw error;
           // The student may have been saved all the same, and a namesake must not be taken for them.
@@ -67,6 +70,7 @@ export function importActions(
         }
         onProgress?.(results.length, plans.length);
       }
+      await showing;
       await showTrialStart();
       return results;
     },
