@@ -105,8 +105,9 @@ export async function checkStored(world: World, cards: Card[]) {
       invariant,
       `${nameOf(change)} is neither stored nor in Needs attention.`,
     );
+    const acknowledgedAs = model.acknowledged.get(change);
     ensure(
-      !model.acknowledged.has(change) || tookEffect(change) || model.createdAfterRefusal.has(change.entryId),
+      !acknowledgedAs || tookEffect(change) || model.createdAfterRefusal.has(acknowledgedAs),
       invariant,
       `${nameOf(change)} was acknowledged, but is not stored.`,
     );

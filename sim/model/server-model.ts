@@ -24,7 +24,8 @@ export function createServerModel(school: School, ledger: Ledger, scheduler: Sch
     lapsed: new Set<Person>(),
     isLinkRevoked: false,
     entries: new Map<string, ModelEntry>(),
-    acknowledged: new Set<Change>(),
+    /** With the id that each went under, which a move to another student changes. */
+    acknowledged: new Map<Change, string>(),
     /** The ids of entries of which any write was ever refused. */
     refused: new Set<string>(),
     /** Those that were then created by a copy of a request that the network had held back. */
@@ -55,7 +56,7 @@ export function createServerModel(school: School, ledger: Ledger, scheduler: Sch
   function noteSave(id: string, change: Change, body: string) {
     const version = Number(/"version":(\d+)/.exec(body)?.[1]);
     const held = model.entries.get(id);
-    model.acknowledged.add(change);
+    model.acknowledged.set(change, id);
     if (!held && model.refused.has(id)) model.createdAfterRefusal.add(id);
     if (version > (held?.version ?? 0))
       model.entries.set(id, { isDeleted: false, isVoided: false, ...held, change, version });
