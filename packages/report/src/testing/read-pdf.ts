@@ -48,7 +48,8 @@ export const pdfPageTexts = (bytes: Uint8Array): Promise<string[]> =>
     const items = await itemsOf(page);
     const pieces = items.map(({ str, transform: [, , , , x, y] }, index) => {
       const before = items[index - 1];
-      const touches = before?.transform[5] === y && Math.abs(before.transform[4] + before.width - x) < 1;
+      const touches =
+        before && before.transform[5] === y && Math.abs(before.transform[4] + before.width - x) < 1;
       return touches ? str : ` ${str}`;
     });
     return pieces.join('').replace(/\s+/g, ' ').trim();
