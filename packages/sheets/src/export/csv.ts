@@ -1,7 +1,7 @@
 import type { StudentRecord } from '@iep/domain';
 import Papa from 'papaparse';
 import { headingOf, type Column } from '../long/columns';
-import { rowsOf } from './rows';
+import { rowsOf, type Layers } from './rows';
 
 const COLUMNS: Column[] = [
   'firstName',
@@ -53,6 +53,19 @@ const COLUMNS: Column[] = [
   'missedKey',
 ];
 
+const PLACES = new Map<string, number>(COLUMNS.map((column, place) => [column, place]));
+
+function cellsOf(layers: Layers): unknown[] {
+  const cells = new Array<unknown>(COLUMNS.length).fill(null);
+  for (const layer of layers) {
+    for (const column in layer) {
+      const place = PLACES.get(column);
+      if (place !== undefined) cells[place] = layer[column as Column];
+    }
+  }
+  return cells;
+}
+
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\ufeff';
 
@@ -63,8 +76,7 @@ export const csvText = (rows: unknown[][]): string => BYTE_ORDER_MARK + linesOf(
 /** The headings, then a student at a time, so that a large caseload's rows are never all in memory. */
 export function* caseloadCsvParts(records: StudentRecord[]): Generator<string> {
   yield csvText([COLUMNS.map(headingOf)]);
-  for (const record of records)
-    yield linesOf(rowsOf(record).map((row) => COLUMNS.map((column) => row[column] ?? '')));
+  for (const record of records) yield linesOf(rowsOf(record).map(cellsOf));
 }
 
 /** One row an entry, in the layout that `readSheet` reads. */
