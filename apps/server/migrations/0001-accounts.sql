@@ -27,7 +27,7 @@ create table private.users (
 
 create table private.sessions (
   id uuid primary key default gen_random_uuid(),
-    -- Null once the account is deleted. The row stays, revoked, to tell its device.
+  -- Null once the account is deleted. The row stays, revoked, to tell its device.
   user_id uuid references private.users on delete set null,
   -- A hash of what the device holds.
   token text not null unique,
