@@ -21,12 +21,12 @@ export const pointsOf = (runs: Position[][]): Position[] => ([] as Position[]).c
 export const distance = (a: Position, b: Position): number => Math.hypot(a[0] - b[0], a[1] - b[1]);
 
 /** A straight piece of a line, from left to right. A lone point is a piece of no length. */
-export type Piece = [Position, Position];
+type Piece = [Position, Position];
 
 const piecesOf = (run: Position[]): Piece[] =>
   run.map((end, index): Piece => [run[index - 1] ?? end, end]).slice(run.length > 1 ? 1 : 0);
 
-export function crosses(box: Box, piece: Piece): boolean {
+function crosses(box: Box, piece: Piece): boolean {
   // Most pieces are turned away here, and taking them apart first would cost more than the test.
   if (piece[0][0] > box.right || piece[1][0] < box.left) return false;
   const [[x1, y1], [x2, y2]] = piece;
