@@ -35,6 +35,7 @@ export * from './schemas/entry-input';
 export * from './schemas/feedback';
 export * from './schemas/fields';
 export * from './schemas/goal-input';
+export * from './schemas/goal-text';
 export * from './schemas/iep-input';
 export * from './schemas/import-input';
 export * from './schemas/import-replies';

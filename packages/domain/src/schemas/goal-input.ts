@@ -23,22 +23,11 @@ import {
   WholeNumber,
   type FieldProblem,
 } from './fields';
+import { GoalText, ObjectiveText } from './goal-text';
 import type { Iep, MasteryRule } from './record';
 
-export const GOAL_TEXT_LIMIT = 2000;
-export const OBJECTIVE_TEXT_LIMIT = 1000;
 export const MOST_OBJECTIVES = 30;
 export const DEFAULT_MASTERY: MasteryRule = { n: 3, of: 3, by: 'entries', mostHelp: null };
-
-export const GoalText = RequiredText(
-  { max: GOAL_TEXT_LIMIT, multiline: true, rich: true },
-  'Write the goal.',
-);
-
-export const ObjectiveText = RequiredText(
-  { max: OBJECTIVE_TEXT_LIMIT, multiline: true, rich: true },
-  'Write the objective.',
-);
 
 export const MasteryInput = v.pipe(
   Fields({

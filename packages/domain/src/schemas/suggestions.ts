@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { MEASURE_NAMES } from '../measures';
 import { DIRECTION_LABELS, namesOf } from '../vocabulary';
 import { Fields, NumberField, Optional, OptionalText } from './fields';
-import { GoalText, ObjectiveText } from './goal-input';
+import { GoalText, ObjectiveText } from './goal-text';
 
 export const SHORTEST_GOAL_FOR_SUGGESTIONS = 20;
 export const SUGGESTIONS_A_DAY = 20;
