@@ -3,6 +3,7 @@ const { createProxyMiddleware } = require('http-proxy-middleware');
 const { trimWebsite } = require('./bundling/website');
 
 const config = getDefaultConfig(__dirname);
+config.transformer.minifierPath = require.resolve('./bundling/minifier');
 trimWebsite(config);
 
 // In development the website and the API still share an origin, as its cookie needs.
