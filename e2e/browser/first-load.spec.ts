@@ -7,7 +7,7 @@ import { expect, test } from './fixtures';
 const CLIENT = join(ROOT, 'apps/client');
 const LATER_SCREENS = '**/every-screen-*.js';
 /** A little above today's size. "The website's first load" in docs/architecture.md says how to get back under. */
-const MOST_BYTES = 320_000;
+const MOST_BYTES = 303_000;
 
 test('the scripts that come with the page stay small', () => {
   const page = readFileSync(join(CLIENT, 'dist/web/index.html'), 'utf8');
