@@ -1,4 +1,4 @@
-import { EntryInput, trialsScore, type Entry } from '@iep/domain';
+import { entryContent, EntryInput, inputOf, trialsScore, type Entry } from '@iep/domain';
 import * as v from 'valibot';
 import { checkScreen } from '../checks/screens';
 import { nameOf, type Change } from '../model/ledger';
@@ -12,7 +12,7 @@ interface Intent {
   author: Change['author'];
   student: Student;
   /** The entry on the screen, when it is not a new one. */
-  shown?: Pick<Entry, 'id' | 'note' | 'version' | 'recordedAt'>;
+  shown?: Entry;
   deletes?: boolean;
 }
 
@@ -48,7 +48,7 @@ export function fillIn(world: World, app: SimApp, intent: Intent) {
       ...(content.attempts && trialsScore(content.correct ?? 0, content.attempts)),
       ...content,
     });
-  return { change, studentId: student.id, entryId, input };
+  return { change, studentId: student.id, entryId, input, beganWith: shown && entryContent(inputOf(shown)) };
 }
 
 /** Notes what the app said of a save. Resolves with whether it said "Saved". */

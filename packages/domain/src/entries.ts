@@ -56,3 +56,13 @@ export const totalMinutes = (entries: Entry[]): number =>
 
 export const futureDateProblem = (sessionDate: CalendarDate, today: CalendarDate): FieldProblem | null =>
   sessionDate > today ? { field: 'sessionDate', message: 'Choose today or an earlier date.' } : null;
+
+/**
+ * What an entry says, as text to compare. A second tap on Save may differ from the first in the fields left out.
+ * Steps have an order; accommodations have none.
+ */
+export const entryContent = ({ version, recordedAt, sessionId, ...content }: EntryInput): string =>
+  JSON.stringify(
+    { ...content, accommodationIds: [...content.accommodationIds].sort() },
+    Object.keys(content).sort(),
+  );

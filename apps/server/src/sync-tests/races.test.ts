@@ -1,5 +1,5 @@
 /** Rare orders of events, of the kinds that the fault simulation tries. */
-import { addDays } from '@iep/domain';
+import { addDays, entryContent } from '@iep/domain';
 import { openClient } from '@iep/sync';
 import { expect, it } from 'vitest';
 import { isEntryWrite } from './testing/networks';
@@ -42,19 +42,25 @@ it('shows an entry that was saved just as its author signed out and in again', a
   expect([...app.session.get().workspace.view.get().sync.pendingIds]).toEqual([id]);
 });
 
-it('does not let a form that began with a discarded edit replace another device’s', async () => {
-  const { app, device, sam, email } = await school.aTeacher();
-  const id = await sam.record(app, 1);
-  await device.settled();
-  const laptop = await school.aDevice(email);
-  await laptop.app.actions().saveEntry(sam.id, id, sam.trials(8, { version: 2 }));
-  await laptop.device.settled();
+it.each(['not yet', 'already'])(
+  'does not let a form that began with a discarded edit replace another device’s, %s fetched',
+  async (fetched) => {
+    const { app, device, sam, email } = await school.aTeacher();
+    const id = await sam.record(app, 1);
+    await device.settled();
+    const laptop = await school.aDevice(email);
+    await laptop.app.actions().saveEntry(sam.id, id, sam.trials(8, { version: 2 }));
+    await laptop.device.settled();
 
-  await app.actions().saveEntry(sam.id, id, sam.trials(5, { version: 3 }));
-  await device.settled();
-  expect(app.view().sync.refused).toMatchObject([{ code: 'conflict', entry: { correct: 5 } }]);
-  expect(await school.scoresOf(sam)).toEqual([8]);
-});
+    if (fetched === 'already') await app.refresh();
+    const beganWith = entryContent({ ...sam.trials(4, { version: 2 }), accommodationIds: [] });
+    const edit = { studentId: sam.id, entryId: id, input: sam.trials(5, { version: 3 }), beganWith };
+    await app.actions().changeEntries([edit]);
+    await device.settled();
+    expect(app.view().sync.refused).toMatchObject([{ code: 'conflict', entry: { correct: 5 } }]);
+    expect(await school.scoresOf(sam)).toEqual([8]);
+  },
+);
 
 it('does not say that an entry was deleted once its student has been purged', async () => {
   const aide = await anAide();

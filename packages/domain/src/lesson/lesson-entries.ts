@@ -17,6 +17,8 @@ export interface LessonEntry {
   studentId: string;
   entryId: string;
   input: EntryInput;
+  /** For an edit, what the entry said when the form opened. */
+  beganWith?: string;
 }
 
 /** What a student's record adds to their part of a lesson. */
@@ -97,6 +99,7 @@ function entriesOf(
   const entryOf = (tally: Tally, fields: Partial<EntryInput>): LessonEntry => ({
     studentId,
     entryId: tally.entryId,
+    beganWith: tally.stored?.content,
     input: checked(
       EntryInput,
       {

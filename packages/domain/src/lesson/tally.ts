@@ -1,4 +1,5 @@
 /** One goal's score while it is being taken. Numbers are text, so that half-typed input is never lost. */
+import { entryContent, inputOf } from '../entries';
 import { MEASURES, type Measure } from '../measures';
 import { correctMark, INCORRECT, levelOfMark, type PromptLevel } from '../prompts';
 import type { Entry, Goal } from '../schemas/record';
@@ -37,7 +38,7 @@ export type Tally = Subject &
     key: number;
     entryId: string;
     /** The entry that it edits, if any. */
-    stored: Pick<Entry, 'version' | 'recordedAt'> | null;
+    stored: (Pick<Entry, 'version' | 'recordedAt'> & { content: string }) | null;
     /** Its share of the session's minutes. Blank takes an even share of what the others leave. */
     minutes: string;
     note: string;
@@ -57,7 +58,7 @@ export const blankTally = (key: number, entryId: string, subject: Subject): Tall
 
 export const tallyOf = (entry: Entry, key: number): Tally => ({
   ...blankTally(key, entry.id, entry),
-  stored: { version: entry.version, recordedAt: entry.recordedAt },
+  stored: { version: entry.version, recordedAt: entry.recordedAt, content: entryContent(inputOf(entry)) },
   value: String(entry.attempts === null && entry.count === null ? (entry.value ?? '') : ''),
   correct: String(entry.correct ?? ''),
   attempts: String(entry.attempts ?? ''),

@@ -1,5 +1,6 @@
 /** What saving or deleting an entry does to the queue. */
 import {
+  entryContent,
   formatOutcome,
   goalTitle,
   inputOf,
@@ -68,14 +69,7 @@ function appendSave(context: EditContext, target: Target, input: EntryInput): Lo
   return append(context, target, context.newWrite('save', entry));
 }
 
-// A second tap on Save may differ from the first in these alone. Steps have an order; accommodations have none.
-const contentOf = ({ version, recordedAt, sessionId, ...content }: EntryInput) =>
-  JSON.stringify(
-    { ...content, accommodationIds: [...content.accommodationIds].sort() },
-    Object.keys(content).sort(),
-  );
-
-export const haveSameContent = (a: EntryInput, b: EntryInput) => contentOf(a) === contentOf(b);
+export const haveSameContent = (a: EntryInput, b: EntryInput) => entryContent(a) === entryContent(b);
 
 /** The form may have been open since before the conflict, so the first save never goes over the other version. */
 function confirmReplacing(
@@ -118,7 +112,12 @@ function replaceRefused(
   return [...appendSave(context, copy, { ...input, version: 1 }), ...removeIfHeld(context, original)];
 }
 
-export function planSave(context: EditContext, target: Target, input: EntryInput): LogChanges {
+export function planSave(
+  context: EditContext,
+  target: Target,
+  input: EntryInput,
+  beganWith?: string,
+): LogChanges {
   const { log } = target;
   const last = log?.unsent.at(-1) ?? log?.acknowledged;
   if (log?.refusal && last) return replaceRefused(context, target, log, last, input);
@@ -132,10 +131,16 @@ export function planSave(context: EditContext, target: Target, input: EntryInput
 
   const sameVersion = log?.unsent.find(({ entry }) => entry.version === input.version)?.entry;
   if ([current, sameVersion].some((entry) => entry && haveSameContent(inputOf(entry), input))) return [];
+  // Without the record, there is no telling whose change this edit would replace.
+  if (!current && beganWith !== undefined && !context.cachedRecord(target.studentId))
+    throw new ApiError('not_found', 'This student’s record is not on this device. Open it, then save again.');
   if (!current) return appendSave(context, target, input);
-  // The server acknowledges a repeated version 1 unread, so a changed one must travel as an edit. A form
-  // that is ahead of the device began with a change since discarded, and must not pass over another device's.
-  const version = Math.max(2, Math.min(input.version, current.version + 1));
+  // A form may have begun with a change that was since discarded, and must not pass over the one that won. Its
+  // number is then ahead of the device's, or was given to that rival, and the server will refuse this one.
+  const missedRival = beganWith !== undefined && beganWith !== entryContent(inputOf(current));
+  const highest = current.version + (missedRival ? 0 : 1);
+  // The server acknowledges a repeated version 1 unread, so a changed one must travel as an edit.
+  const version = Math.max(2, Math.min(input.version, highest));
   return appendSave(context, target, { ...input, version });
 }
 

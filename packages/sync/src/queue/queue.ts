@@ -21,6 +21,8 @@ export interface EntryChange {
   entryId: string;
   /** Null deletes the entry. */
   input: EntryInput | null;
+  /** For an edit, the `entryContent` of what its form first showed. */
+  beganWith?: string;
 }
 
 export type Queue = ReturnType<typeof createQueue>;
@@ -45,13 +47,13 @@ export function createQueue(store: UserStore, cached: CachedRecords) {
     },
   };
 
-  function stepFor({ studentId, entryId, input }: EntryChange): Step {
+  function stepFor({ studentId, entryId, input, beganWith }: EntryChange): Step {
     const entry = input === null ? null : checked(EntryInput, input);
     return {
       entryId,
       plan: (log, newWrite) =>
         entry
-          ? planSave({ ...context, newWrite }, { studentId, entryId, log }, entry)
+          ? planSave({ ...context, newWrite }, { studentId, entryId, log }, entry, beganWith)
           : planDelete({ ...context, newWrite }, { studentId: log?.studentId ?? studentId, entryId, log }),
     };
   }
