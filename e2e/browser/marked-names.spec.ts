@@ -90,6 +90,7 @@ test('no child’s name or text reaches a log, an address, an email or a browser
   await teacher.see(/Reads qzvx words/);
 
   await teacher.page.goto('/help');
+  await teacher.press('An idea');
   await teacher.type('Message', 'A bigger chart for Qzvxanna and Qzvxleo');
   await teacher.press('Send feedback');
   await teacher.see('Also open it as an email');

@@ -20,6 +20,7 @@ async function addSpeech(teacher) {
   await teacher.chooseDate('Starts', MONDAY);
   await teacher.press('Save service');
   await teacher.see('Service saved');
+  await teacher.page.waitForURL(/\/minutes/);
 }
 
 async function showTwoWeeks(person) {

@@ -129,7 +129,7 @@ it('writes one PDF a student, holding that student’s range alone', async () =>
 });
 
 it('keeps namesakes’ files apart and inside the folder, whatever a name holds', async () => {
-  const file = sheet('Student,District ID', 'Sam Kim,A1', 'SAM Kowalski,B2', '../../up,C3');
+  const file = sheet('Student,District ID', 'Sam Kim,A1', '"Kowalski, SAM",B2', '../../up,C3');
   expect(report([file, '--out', 'a/b/out']).status).toBe(0);
   const files = readdirSync(folder, { recursive: true }).filter((path) => path.endsWith('.pdf'));
   expect(new Set(files.map((path) => path.toLowerCase())).size).toBe(3);
