@@ -11,7 +11,7 @@ import { SignInAsSameUser } from './Lock';
 
 function SignInAgain({ label }: { label: string }) {
   const [open, setOpen] = useState(false);
-  
+
   return (
     <>
       <Banner icon="alert" tone="caution" onPress={() => setOpen(true)}>

@@ -73,7 +73,7 @@ export async function spawnServer({ demo, websiteFolder = BUILT_WEBSITE, env }: 
   return {
     url,
     codeFor: inbox.codeFor,
-        mailFor: inbox.mailFor,
+    mailFor: inbox.mailFor,
     allMail: inbox.allMail,
     /** Runs another command, such as `grant`, against this server's store. */
     command(...commandArgs: string[]) {
