@@ -18,7 +18,7 @@ export const PLANTED: Record<string, [file: string, sound: string, faulty: strin
     'if (!isRefusal(error)) throw error;',
     'if (!isRefusal(error)) return (log) => afterAcknowledgment(log, write);',
   ],
-  '429-as-refusal': ['api/error.ts', "'signed_out', 'rate_limited')", "'signed_out')"],
+  '429-as-refusal': ['api/error.ts', ", 'rate_limited')", ')'],
   'refusal-dropped': ['queue/log.ts', 'return { ...log, refusal };', 'return withoutUnsent(log);'],
   'later-edits-dropped': ['queue/log.ts', 'unsent: log.unsent.slice(index + 1)', 'unsent: []'],
   'edits-merged': ['queue/edits.ts', '[...(log && !log.refusal ? log.unsent : []), write]', '[write]'],
