@@ -85,8 +85,7 @@ export async function leaveMarkedWork(teacher: Person) {
   await teacher.press('Save entry');
   await teacher.press('Add goal');
   await teacher.type('Goal', 'Half a qzvx sentence');
-  await teacher.openApp();
-  await teacher.press(CHILD);
+  await teacher.press('Back');
   await teacher.press('Record progress');
   await teacher.press('Correct');
   await teacher.type('Note', 'Unsaved qzvx note');

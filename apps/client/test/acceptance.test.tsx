@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { allowScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
 // Compiled here, since on a cold cache that takes longer than a journey waits for a screen.
 import '@/features/import/source/readers';
@@ -107,6 +108,8 @@ describe('the lock', () => {
   }
 
   it('hides the app in the switcher, spares a lesson, and opens to the phone’s own unlock offline', async () => {
+    // The library remembers that an earlier test's app asked, and would not ask this phone.
+    await allowScreenCaptureAsync();
     const teacher = await teacherOfSam({ newPerson: phonePeople() });
     expect(guard.switcher).toBe(Platform.OS === 'ios' ? 'blurred' : 'blank');
     await teacher.setOnline(false);

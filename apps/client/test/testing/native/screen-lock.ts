@@ -16,4 +16,5 @@ export const ExpoLocalAuthentication = {
 export const ExpoScreenCapture = {
   enableAppSwitcherProtection: async () => void (guard.switcher = 'blurred'),
   preventScreenCapture: async () => void (guard.switcher = 'blank'),
+  allowScreenCapture: async () => void (guard.switcher = 'shown'),
 };
