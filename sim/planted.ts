@@ -16,7 +16,7 @@ export const PLANTED: Record<string, [file: string, sound: string, faulty: strin
   'outage-as-sent': [
     'queue/drain.ts',
     'if (!isRefusal(error)) throw error;',
-    'if (!isRefusal(error)) return (log) => afterAcknowledgment(log, write);',
+    'if (!isRefusal(error)) return (log) => afterAcknowledgment(log, write, {});',
   ],
   '429-as-refusal': ['api/error.ts', ", 'rate_limited')", ')'],
   'refusal-dropped': ['queue/log.ts', 'return { ...log, refusal };', 'return withoutUnsent(log);'],

@@ -1,7 +1,7 @@
 -- Saving, deleting and voiding an entry, each as one statement. The first two run under the policies.
 
 -- Whether this user's write is already stored. It looks past the policies, because a repeat is acknowledged
--- even after its author has left the team. `fields` holds columns of app.entries, `version` among them.
+-- even after its author has left the team. `fields` holds columns of app.entries, which some version must match.
 -- Locking the row is a write, so a repeat's commit waits for a synchronous standby, which may still lack the entry.
 create function app.entry_was_saved(student uuid, entry uuid, fields jsonb) returns boolean
 language plpgsql security definer set search_path = '' as $$
@@ -12,8 +12,7 @@ begin
   if not found or stored.student_id <> student then
     return false;
   end if;
-  return (fields ->> 'version')::integer = 1
-    or jsonb_populate_record(stored, fields) = stored
+  return jsonb_populate_record(stored, fields) = stored
     or exists (
       select from app.history h, jsonb_populate_record(null::app.entries, h.previous) earlier
       where h.student_id = student and h.row_id = entry and h.table_name = 'entries'
@@ -32,13 +31,14 @@ return app.refuse(
   case when exists (select from app.entries where id = entry and student_id = student)
   then 'not_author' else 'not_found' end);
 
-create function app.save_entry(student uuid, entry uuid, fields jsonb) returns void language plpgsql as $$
+-- A stored entry's version 1 is acknowledged whatever it says. Returns true if it said something else.
+create function app.save_entry(student uuid, entry uuid, fields jsonb) returns boolean language plpgsql as $$
 declare
   sent app.entries := jsonb_populate_record(null::app.entries, fields);
 begin
   perform app.lock_record(student);
-  if app.entry_was_saved(student, entry, fields) then
-    return;
+    if app.entry_was_saved(student, entry, case when sent.version = 1 then '{}' else fields end) then
+    return not app.entry_was_saved(student, entry, fields);
   end if;
   if sent.version = 1 then
     insert into app.entries (id, student_id, iep_id, session_id, goal_id, objective_id, measure, session_date,
@@ -61,8 +61,9 @@ begin
     where id = entry and student_id = student;
   end if;
   if not found then
-    perform app.refuse_entry_change(student, entry);
+        perform app.refuse_entry_change(student, entry);
   end if;
+  return false;
 end $$;
 
 create function app.delete_entry(student uuid, entry uuid) returns void language plpgsql as $$

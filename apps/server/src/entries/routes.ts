@@ -13,8 +13,10 @@ export const entryRoutes = [
     async handle({ ids, body, asUser }) {
       // One that is listed twice was still given once.
       const entry = { ...body, accommodationIds: [...new Set(body.accommodationIds)] };
-      await asUser(sql`select app.save_entry(${ids.id}, ${ids.entryId}, ${asColumns(entry)})`);
-      return { id: ids.entryId, version: body.version };
+      const unread = await asUser(
+        sql`select app.save_entry(${ids.id}, ${ids.entryId}, ${asColumns(entry)}) as result`,
+      );
+      return { id: ids.entryId, version: body.version, unread: unread || undefined };
     },
   }),
   route({

@@ -30,6 +30,22 @@ it('keeps the fix of a refused entry that a late copy of its request has since c
   expect(await school.historyOf(id)).toEqual([3, 8]);
 });
 
+it('lists such a fix in Needs attention if its author has lost access again', async () => {
+  const aide = await anAide();
+  const { app, device, sam } = aide;
+  await school.revoke(sam, aide);
+  const id = await sam.record(app, 3);
+  await device.settled();
+  await school.addAide(sam, aide);
+  const { path, ...late } = device.requests.find(isEntryWrite);
+  expect((await device.server(path, late)).status).toBe(200);
+  await school.revoke(sam, aide);
+
+  await app.actions().saveEntry(sam.id, id, sam.trials(8, { version: 2 }));
+  await device.settled();
+  expect(app.view().sync.refused).toMatchObject([{ code: 'not_found', entry: { correct: 8 } }]);
+});
+
 it('shows an entry that was saved just as its author signed out and in again', async () => {
   const { app, device, sam, email } = await school.aTeacher();
   const earlier = app.actions();

@@ -63,7 +63,12 @@ export const ChangesReply = v.object({
 export type ChangesReply = v.InferOutput<typeof ChangesReply>;
 
 /** Acknowledges a write by naming it, which a Wi-Fi sign-in page that answers 200 cannot do. */
-export const SavedReply = v.object({ id: v.string(), version: v.number() });
+export const SavedReply = v.object({
+  id: v.string(),
+  version: v.number(),
+  /** Only for an entry whose version 1 was already stored, and says something else. */
+  unread: v.optional(v.literal(true)),
+});
 export type SavedReply = v.InferOutput<typeof SavedReply>;
 
 /** Acknowledges a change to something that has no version. */

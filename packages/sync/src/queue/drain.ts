@@ -8,11 +8,11 @@ import type { Logbook } from './logbook';
  * Sends unsent writes in order, one tab at a time. Rejects, leaving the rest queued, when the server is out
  * of reach or the sign-in has expired. Resolves with the students for whom something was refused.
  */
-export function drain(
+export function drain<Answer>(
   store: UserStore,
   queue: Logbook,
-  afterAcknowledgment: (log: EntryLog, sent: Write) => EntryLog | null,
-  send: (studentId: string, write: Write) => Promise<unknown>,
+  afterAcknowledgment: (log: EntryLog, sent: Write, answer: Answer) => EntryLog | null,
+  send: (studentId: string, write: Write) => Promise<Answer>,
 ): Promise<Set<string>> {
   // A full disk cannot record answers. Remembering them for this pass lets the other writes go out.
   const acknowledged = new Set<string>();
@@ -31,9 +31,9 @@ export function drain(
 
   async function deliver(studentId: string, write: Write): Promise<(log: EntryLog) => EntryLog | null> {
     try {
-      await send(studentId, write);
+      const answer = await send(studentId, write);
       acknowledged.add(write.id);
-      return (log) => afterAcknowledgment(log, write);
+      return (log) => afterAcknowledgment(log, write, answer);
     } catch (error) {
       if (!isRefusal(error)) throw error;
       refused.add(write.id);

@@ -144,22 +144,6 @@ export function planSave(
   return appendSave(context, target, { ...input, version });
 }
 
-/**
- * A late copy of a refused request can still create the entry. The server then acknowledges the mended
- * version 1 unread, which shows only once the record has been fetched, so it goes again as an edit.
- */
-export function resendIfUnread(
-  log: EntryLog,
-  record: StudentRecord | undefined,
-  newWrite: NewWrite,
-): EntryLog {
-  const sent = log.acknowledged;
-  if (!sent || !isCreation(sent) || log.unsent.length > 0) return log;
-  const stored = record?.entries.find(({ id }) => id === sent.entry.id);
-  if (stored?.version !== 1 || haveSameContent(inputOf(stored), inputOf(sent.entry))) return log;
-  return { ...log, unsent: [newWrite('save', { ...sent.entry, version: 2 })] };
-}
-
 function removeIfHeld(context: EditContext, target: Target): LogChanges {
   const { entryId, log } = target;
   const current = currentEntry(context, target);

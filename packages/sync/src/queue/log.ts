@@ -64,6 +64,16 @@ export function afterAcknowledgment(log: EntryLog, sent: Write): EntryLog {
   return acknowledged ? { ...log, acknowledged, unsent: log.unsent.slice(index + 1), refusal: null } : log;
 }
 
+/**
+ * A late copy of a refused request can still create the entry. The server then acknowledges the mended
+ * version 1 unread, so it goes again as an edit, unless a later one is already waiting.
+ */
+export function afterUnread(log: EntryLog, sent: Write, newId: string): EntryLog {
+  const next = afterAcknowledgment(log, sent);
+  if (next === log || next.unsent.length > 0) return next;
+  return { ...next, unsent: [withVersion({ ...sent, id: newId }, 2)] };
+}
+
 export function afterRefusal(log: EntryLog, sent: Write, refusal: EntryLog['refusal']): EntryLog | null {
   const [first, last] = [log.unsent[0], log.unsent.at(-1)];
   if (!last || first?.id !== sent.id) return log;

@@ -3,8 +3,8 @@ import type { Send } from '../api/api';
 import { routes } from '../api/routes';
 import type { UserStore } from '../store/user-store';
 import { drain } from './drain';
-import { planDelete, planSave, resendIfUnread, type EditContext } from './edits';
-import { afterAcknowledgment, afterRefresh, isPending } from './log';
+import { planDelete, planSave, type EditContext } from './edits';
+import { afterAcknowledgment, afterRefresh, afterUnread, isPending } from './log';
 import { checked, createLogbook, type Step } from './logbook';
 
 /** A save that comes sooner after a warning is the second half of a double tap. */
@@ -62,10 +62,15 @@ export function createQueue(store: UserStore, cached: CachedRecords) {
     ...logbook,
     changeEntries: async (changes: EntryChange[]) => logbook.change(changes.map(stepFor)),
     drain: (send: Send) =>
-      drain(store, logbook, afterAcknowledgment, (studentId, { action, entry }) =>
-        action === 'save'
-          ? send(routes.saveEntry(studentId, entry.id, inputOf(entry)))
-          : send(routes.deleteEntry(studentId, entry.id)),
+      drain<{ id: string; unread?: true }>(
+        store,
+        logbook,
+        (log, sent, reply) =>
+          reply.unread ? afterUnread(log, sent, device.newId()) : afterAcknowledgment(log, sent),
+        (studentId, { action, entry }) =>
+          action === 'save'
+            ? send(routes.saveEntry(studentId, entry.id, inputOf(entry)))
+            : send(routes.deleteEntry(studentId, entry.id)),
       ),
 
     hasPending: (studentId: string) =>
@@ -79,9 +84,9 @@ export function createQueue(store: UserStore, cached: CachedRecords) {
         .flatMap((log) => (log.studentId === studentId && log.acknowledged) || [])
         .map((write): Step => ({
           entryId: write.entry.id,
-          plan(log, newWrite) {
+          plan(log) {
             if (!log || log.acknowledged?.id !== write.id) return [];
-            return [[write.entry.id, afterRefresh(resendIfUnread(log, cached.get(studentId), newWrite))]];
+            return [[write.entry.id, afterRefresh(log)]];
           },
         }));
       return () => logbook.change(steps.filter(({ entryId }) => !logbook.unreadable.has(entryId)));
