@@ -1,6 +1,6 @@
 import { pasteCells } from './importing';
 import type { Person } from './person';
-import { pressAfterReading } from './reviewing';
+import { pressAfterReading, reviewMarch } from './reviewing';
 import { addTrialsGoal, recordTrials, signUp, YEAR } from './steps';
 
 /** Every text about a child in these steps holds this, so a search for it finds any of them. */
@@ -54,14 +54,7 @@ export async function startMarkedCaseload(teacher: Person) {
 
 /** From the child's page, and ends with the issued report open. */
 export async function issueMarkedReport(teacher: Person) {
-  await teacher.press('Back');
-  await teacher.press('Reports');
-  await teacher.press('Add one period');
-  await teacher.type('Name', 'Spring');
-  await teacher.chooseDate('First day', `${YEAR}-03-01`);
-  await teacher.chooseDate('Last day', `${YEAR}-03-31`);
-  await teacher.press('Save period');
-  await teacher.press('Start Spring');
+  await reviewMarch(teacher);
   await teacher.type('Narrative for Reads qzvx words', 'Qzvxanna asks to read first.');
   await pressAfterReading(teacher, 'Confirm and next');
   await teacher.see('Spring · student 2 of 2');

@@ -7,19 +7,23 @@ export async function pressAfterReading(person: Person, name: string) {
   await person.press(name);
 }
 
+/** From a student's page. Adds March as the period Spring, and ends at its first review. */
+export async function reviewMarch(teacher: Person) {
+  await teacher.press('Back');
+  await teacher.press('Reports');
+  await teacher.press('Add one period');
+  await teacher.type('Name', 'Spring');
+  await teacher.chooseDate('First day', `${YEAR}-03-01`);
+  await teacher.chooseDate('Last day', `${YEAR}-03-31`);
+  await teacher.press('Save period');
+  await teacher.press('Start Spring');
+}
+
 export const REVIEWING: Journeys = {
   async 'a period’s report is edited, confirmed and issued'({ newPerson, expect }) {
     const teacher = await teacherOfSam({ newPerson });
     await recordTrials(teacher, 7, { date: `${YEAR}-03-10` });
-    await teacher.press('Back');
-    await teacher.press('Reports');
-    await teacher.press('Add one period');
-    await teacher.type('Name', 'Spring');
-    await teacher.chooseDate('First day', `${YEAR}-03-01`);
-    await teacher.chooseDate('Last day', `${YEAR}-03-31`);
-    await teacher.press('Save period');
-
-    await teacher.press('Start Spring');
+    await reviewMarch(teacher);
     await teacher.see('Spring · student 1 of 1');
     await teacher.type('Narrative for Reads 20 words aloud', 'Sam asks to read first.');
     await pressAfterReading(teacher, 'Confirm and finish');
