@@ -1,7 +1,10 @@
 import { addStudent, addTrialsGoal, signUp } from '../journeys/steps';
 import { expect, LAPTOP, test } from './fixtures';
 import { enterPin, setPin, unlockBySignIn } from './lock-steps';
+import { MIDDAY_ZONE } from './midday-zone';
 import { createGroup } from './planning-steps';
+
+test.use({ timezoneId: MIDDAY_ZONE });
 
 /** Leaves a teacher on Today, with a group whose students each have a trials goal. */
 async function teacherOfGroup(newPerson, names, options) {

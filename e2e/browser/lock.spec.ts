@@ -3,6 +3,9 @@ import { browserPerson } from './browser-person';
 import { deskOf, expectAccessible, inviteFamily, joinAsParent } from './family-steps';
 import { expect, test } from './fixtures';
 import { enterPin, PIN, setPin } from './lock-steps';
+import { MIDDAY_ZONE } from './midday-zone';
+
+test.use({ timezoneId: MIDDAY_ZONE });
 
 const MINUTE = 60_000;
 

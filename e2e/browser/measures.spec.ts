@@ -2,6 +2,9 @@ import { addGoal, LESSONS, recordGoal } from '../journeys/lessons';
 import { teacherOfSam } from '../journeys/steps';
 import { expect, test } from './fixtures';
 import { unlockBySignIn } from './lock-steps';
+import { MIDDAY_ZONE } from './midday-zone';
+
+test.use({ timezoneId: MIDDAY_ZONE });
 
 for (const [title, journey] of Object.entries(LESSONS))
   test(title, ({ newPerson }) => journey({ newPerson, expect }));

@@ -1,6 +1,9 @@
 import { recordTrials, teacherOfSam, YEAR } from '../journeys/steps';
 import { expect, test } from './fixtures';
 import { unlockBySignIn } from './lock-steps';
+import { MIDDAY_ZONE } from './midday-zone';
+
+test.use({ timezoneId: MIDDAY_ZONE });
 
 const MEASURES = [
   { measure: /^Percent/, target: '80', enter: (person) => person.type('Score', '85.5'), shown: '85.5%' },
