@@ -1,6 +1,5 @@
 import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
-import * as v from 'valibot';
 import { accessLogRoutes } from './access-log/routes';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
@@ -14,6 +13,8 @@ import { entryRoutes } from './entries/routes';
 import { familyRoutes } from './family/routes';
 import { feedbackRoutes } from './feedback/routes';
 import { goalRoutes } from './goals/routes';
+import { requestLog } from './health/request-log';
+import { healthRoutes } from './health/routes';
 import { bodies } from './http/body';
 import { genuineCheck } from './http/genuine';
 import { openApiRoute } from './http/openapi';
@@ -39,15 +40,8 @@ import { suggestionRoutes, type Suggestions } from './suggestions/routes';
 import { inviteRoutes } from './teams/invite-routes';
 import { memberRoutes } from './teams/member-routes';
 import { versionRoutes } from './versions/routes';
+import { appLinks } from './website/app-links';
 import { website } from './website/website';
-
-const health = route({
-  method: 'get',
-  path: '/api/health',
-  summary: 'Check that the server is up',
-  reply: v.object({ status: v.literal('ok') }),
-  handle: () => ({ status: 'ok' }),
-});
 
 const unknownRoute = route({
   method: 'get',
@@ -63,6 +57,7 @@ export interface AppOptions {
   suggestions?: Suggestions;
   timeouts?: Timeouts;
   onReportIssued?(): void;
+  isStopping?(): boolean;
 }
 
 export async function createApp({
@@ -72,11 +67,12 @@ export async function createApp({
   suggestions,
   timeouts = TIMEOUTS,
   onReportIssued,
+  isStopping = () => false,
 }: AppOptions) {
   const { owner } = database;
   const cookie = sessionCookie(settings);
   const routes = [
-    health,
+    ...(await healthRoutes(owner, isStopping)),
     ...(await authRoutes(settings, database, cookie)),
     ...accountRoutes(cookie),
     ...billingRoutes(localBilling(owner)),
@@ -110,11 +106,13 @@ export async function createApp({
     securityEvents(settings, '*').refused(http, refused);
     return errorReply(refused);
   });
+  if (settings.logsRequests) app.use(requestLog);
   app.use(sameSiteOnly(settings));
   for (const each of [...routes, openApiRoute(routes, cookie.name)]) {
     app.on(each.method, each.path.replace(/\{(\w+)\}/g, ':$1'), serveRoute(each, serving));
   }
   app.all(unknownRoute.path, serveRoute(unknownRoute, serving));
+  app.route('/.well-known', appLinks(settings.appLinks));
   app.route('/', website(websiteFolder, settings.publicUrl?.protocol === 'https:'));
   return app;
 }

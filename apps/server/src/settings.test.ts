@@ -10,6 +10,9 @@ test('with no settings, or blank ones, the server keeps to this computer', () =>
     port: 8080,
     host: '127.0.0.1',
     providers: {},
+    appLinks: {},
+    logFormat: 'text',
+    logsRequests: false,
     dataDir: expect.stringContaining(process.env.XDG_DATA_HOME ?? homedir()),
   });
 });
@@ -24,6 +27,8 @@ test.each([
   ['PUBLIC_URL', 'https://school.example/iep'],
   ['MAIL_FROM', 'the office'],
   ['REQUIRE_AUTHENTICATOR', 'yes'],
+  ['LOG_FORMAT', 'xml'],
+  ['LOG_REQUESTS', 'all'],
 ])('a wrong %s is named, and its value is not repeated', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
   expect(() => readSettings({ [name]: value })).not.toThrow('hunter2');
@@ -38,11 +43,26 @@ test.each([
   expect(() => readSettings(env)).toThrow(missing);
 });
 
-test('https and mail together are', () => {
+test('every wrong setting is named at once', () => {
+  const env = { PORT: 'eighty', SECRET_KEY: 'hunter2', HOST: '0.0.0.0', GOOGLE_CLIENT_SECRET: 'hunter2' };
+  for (const named of [
+    /^PORT must/m,
+    /^SECRET_KEY must/m,
+    'PUBLIC_URL must',
+    'SMTP_URL must',
+    'GOOGLE_CLIENT_ID',
+  ])
+    expect(() => readSettings(env)).toThrow(named);
+  expect(() => readSettings(env)).not.toThrow('hunter2');
+});
+
+test('https and mail together are enough', () => {
   expect(
     readSettings({ HOST: '0.0.0.0', PUBLIC_URL, SMTP_URL, MAIL_FROM: 'it@school.example' }),
   ).toMatchObject({
     host: '0.0.0.0',
+    logFormat: 'json',
+    logsRequests: true,
     mail: { url: SMTP_URL, from: 'it@school.example' },
   });
 });

@@ -3,7 +3,9 @@ import { resolve } from 'node:path';
 import { PROVIDERS, type Provider } from '@iep/domain';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
+import { LOG_FORMATS, type LogFormat } from './log';
 import { StartupError } from './startup-error';
+import { AppLinkSettings } from './website/app-links';
 
 export interface Settings {
   port: number;
@@ -20,6 +22,10 @@ export interface Settings {
   providers?: Partial<Record<Provider, { id: string; secret: string; issuer: string }>>;
   /** Requests in five minutes from one sign-in or link. */
   requestLimit?: number;
+  /** Plain text if absent. */
+  logFormat?: LogFormat;
+  logsRequests?: boolean;
+  appLinks?: AppLinkSettings;
 }
 
 const UrlOf = (protocols: string[], example: string) =>
@@ -30,6 +36,11 @@ const UrlOf = (protocols: string[], example: string) =>
       `must look like ${example}`,
     ),
   );
+
+const TrueOrFalse = v.pipe(
+  v.picklist(['true', 'false'], 'must be true or false'),
+  v.transform((text) => text === 'true'),
+);
 
 const PORT_RULE = 'must be a number from 0 to 65535';
 const Listening = v.object({
@@ -59,9 +70,32 @@ const Store = v.object({
   ),
 });
 
+const Issuer = (usual: string) =>
+  v.pipe(
+    v.optional(v.string(), usual),
+    v.check((text) => {
+      const url = URL.canParse(text) ? new URL(text) : null;
+      return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url.hostname));
+    }, `must look like ${usual}`),
+  );
+
+const SigningIn = v.object({
+  SECRET_KEY: v.optional(v.pipe(v.string(), v.minLength(32, 'must be at least 32 random characters'))),
+  REQUIRE_AUTHENTICATOR: v.optional(TrueOrFalse),
+  GOOGLE_CLIENT_ID: v.optional(v.string()),
+  GOOGLE_CLIENT_SECRET: v.optional(v.string()),
+  GOOGLE_ISSUER: Issuer('https://accounts.google.com'),
+  MICROSOFT_CLIENT_ID: v.optional(v.string()),
+  MICROSOFT_CLIENT_SECRET: v.optional(v.string()),
+  MICROSOFT_ISSUER: Issuer('https://login.microsoftonline.com/organizations/v2.0'),
+});
+
 const Environment = v.object({
   ...Listening.entries,
   ...Store.entries,
+  ...SigningIn.entries,
+  LOG_FORMAT: v.optional(v.picklist(LOG_FORMATS, 'must be text or json')),
+  LOG_REQUESTS: v.optional(TrueOrFalse),
   SMTP_URL: v.optional(UrlOf(['smtp:', 'smtps:'], 'smtps://user:password@mail.school.org')),
   REQUEST_LIMIT: v.optional(
     v.pipe(v.string(), v.regex(/^[1-9]\d*$/, 'must be a whole number above 0'), v.transform(Number)),
@@ -76,70 +110,59 @@ const Environment = v.object({
   ),
 });
 
-const Issuer = (usual: string) =>
-  v.pipe(
-    v.optional(v.string(), usual),
-    v.check((text) => {
-      const url = URL.canParse(text) ? new URL(text) : null;
-      return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url.hostname));
-    }, `must look like ${usual}`),
-  );
-
-const SigningIn = v.object({
-  SECRET_KEY: v.optional(v.pipe(v.string(), v.minLength(32, 'must be at least 32 random characters'))),
-  REQUIRE_AUTHENTICATOR: v.optional(
-    v.pipe(
-      v.picklist(['true', 'false'], 'must be true or false'),
-      v.transform((text) => text === 'true'),
-    ),
-  ),
-  GOOGLE_CLIENT_ID: v.optional(v.string()),
-  GOOGLE_CLIENT_SECRET: v.optional(v.string()),
-  GOOGLE_ISSUER: Issuer('https://accounts.google.com'),
-  MICROSOFT_CLIENT_ID: v.optional(v.string()),
-  MICROSOFT_CLIENT_SECRET: v.optional(v.string()),
-  MICROSOFT_ISSUER: Issuer('https://login.microsoftonline.com/organizations/v2.0'),
-});
-
-/** Messages name the setting and never repeat its value, which may hold a password. */
-function read<Schema extends v.GenericSchema>(schema: Schema, env: NodeJS.ProcessEnv): v.InferOutput<Schema> {
+/** Names every wrong setting at once, and never repeats a value, which may hold a password. */
+function read<Schema extends v.GenericSchema>(
+  schema: Schema,
+  env: NodeJS.ProcessEnv,
+  mismatches: string[] = [],
+): v.InferOutput<Schema> {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const result = v.safeParse(schema, given, { abortPipeEarly: true });
-  if (result.success) return result.output;
-  throw new StartupError(result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`).join('\n'));
+  if (result.success && mismatches.length === 0) return result.output;
+  const wrong = result.issues?.map((issue) => `${v.getDotPath(issue)} ${issue.message}.`) ?? [];
+  throw new StartupError([...wrong, ...mismatches].join('\n'));
 }
 
 export const isLoopback = (host: string): boolean =>
   /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
 
-function readSignInSettings(
-  env: NodeJS.ProcessEnv,
+const prefixOf = (provider: Provider) => provider.toUpperCase() as Uppercase<Provider>;
+
+/** What settings need of each other. It reads them as given, so that a mistake in one hides no other. */
+function* mismatchesIn(env: NodeJS.ProcessEnv): Generator<string> {
+  const { HOST, PUBLIC_URL = '', SMTP_URL } = env;
+  const url = URL.canParse(PUBLIC_URL) ? new URL(PUBLIC_URL) : null;
+  const hasPublicName = url?.hostname && !isLoopback(url.hostname);
+  if (hasPublicName || (HOST && v.is(Listening.entries.HOST, HOST) && !isLoopback(HOST))) {
+    const cause = `${hasPublicName ? 'PUBLIC_URL' : 'HOST'} opens the server to other computers`;
+    if (url?.protocol !== 'https:')
+      yield `${cause}, so PUBLIC_URL must be the https address of a proxy in front of it.`;
+    if (!SMTP_URL) yield `${cause}, so SMTP_URL must be set to email sign-in codes.`;
+  }
+  for (const name of PROVIDERS.map(prefixOf)) {
+    if (Boolean(env[`${name}_CLIENT_ID`]) !== Boolean(env[`${name}_CLIENT_SECRET`]))
+      yield `Set both ${name}_CLIENT_ID and ${name}_CLIENT_SECRET, or neither.`;
+  }
+}
+
+function signInSettings(
+  given: v.InferOutput<typeof SigningIn>,
 ): Pick<Settings, 'secretKey' | 'requiresAuthenticator' | 'providers'> {
-  const given = read(SigningIn, env);
   const providers: Settings['providers'] = {};
   for (const provider of PROVIDERS) {
-    const name = provider.toUpperCase() as Uppercase<Provider>;
+    const name = prefixOf(provider);
     const [id, secret] = [given[`${name}_CLIENT_ID`], given[`${name}_CLIENT_SECRET`]];
     if (id && secret) providers[provider] = { id, secret, issuer: given[`${name}_ISSUER`] };
-    else if (id ?? secret)
-      throw new StartupError(`Set both ${name}_CLIENT_ID and ${name}_CLIENT_SECRET, or neither.`);
   }
   return { secretKey: given.SECRET_KEY, requiresAuthenticator: given.REQUIRE_AUTHENTICATOR, providers };
 }
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const { PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, REQUEST_LIMIT, PUBLIC_URL } = read(
-    Environment,
-    env,
-  );
+  const given = read(Environment, env, [...mismatchesIn(env)]);
+  const { PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, REQUEST_LIMIT, PUBLIC_URL } = given;
   const hasPublicName = PUBLIC_URL !== undefined && !isLoopback(PUBLIC_URL.hostname);
-  if (hasPublicName || !isLoopback(HOST)) {
-    const cause = `${hasPublicName ? 'PUBLIC_URL' : 'HOST'} opens the server to other computers`;
-    if (PUBLIC_URL?.protocol !== 'https:') {
-      throw new StartupError(`${cause}, so PUBLIC_URL must be the https address of a proxy in front of it.`);
-    }
-    if (!SMTP_URL) throw new StartupError(`${cause}, so SMTP_URL must be set to email sign-in codes.`);
-  }
+  // A server that others use is read by a log collector, and one on this computer by the person who started it.
+  const logFormat = given.LOG_FORMAT ?? (hasPublicName ? 'json' : 'text');
   const from = MAIL_FROM ?? `no-reply@${hasPublicName ? PUBLIC_URL.hostname : 'localhost'}`;
   return {
     port: PORT,
@@ -148,8 +171,11 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     databaseUrl: DATABASE_URL,
     mail: SMTP_URL ? { url: SMTP_URL, from } : undefined,
     publicUrl: PUBLIC_URL,
-    ...readSignInSettings(env),
+    ...signInSettings(given),
     requestLimit: REQUEST_LIMIT,
+    logFormat,
+    logsRequests: given.LOG_REQUESTS ?? logFormat === 'json',
+    appLinks: read(AppLinkSettings, env),
   };
 }
 
