@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Brand } from './Brand';
 import { Card, Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { usePageTitle } from '@/ui/usePageTitle';
 
 interface DoorwayProps {
   title: string;
@@ -17,13 +18,18 @@ interface DoorwayProps {
 
 /** The frame of the screens that come before the caseload. */
 export function Doorway({ title, message, footnote, inMain, children }: DoorwayProps) {
+  // Inside the main part it is a route, which names the page.
+  usePageTitle(inMain ? undefined : title);
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => focusScreen(frame.current), [title]);
+  const paddingBottom = useSafeAreaInsets().bottom + space.lg;
   return (
     <ScrollView
       role={inMain ? undefined : 'main'}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: space.lg }}
+      contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: space.lg, paddingBottom }}
     >
-      <Column gap="xl" style={{ width: '100%', maxWidth: 420, alignSelf: 'center' }}>
+      <Column ref={frame} gap="xl" style={{ width: '100%', maxWidth: 420, alignSelf: 'center' }}>
         <Brand />
         <Column gap="xs">
           <Text variant="title" level={1}>

@@ -1,4 +1,6 @@
 import { usePathname } from 'expo-router';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView } from 'react-native';
 import { useAccount } from '@/data';
 import { Brand } from '@/parts/Brand';
 import { Avatar, initialsOf } from '@/parts/student-labels';
@@ -10,19 +12,21 @@ import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, touch } from '@/ui/theme';
 import { destinationOf, DESTINATIONS, FAMILY_DESTINATION } from './destinations';
+import { SkipButton } from './SkipButton';
 
 export function Sidebar() {
   const styles = useStyles();
   const current = destinationOf(usePathname());
   const { displayName, family } = useAccount();
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
   const name = displayName ?? '';
   const destinations = family ? [...DESTINATIONS, FAMILY_DESTINATION] : DESTINATIONS;
   return (
-    <Column role="navigation" aria-label="Main" gap="xl" style={styles.sidebar}>
+    <Column role="navigation" aria-label="Main" gap="xl" style={[styles.sidebar, { paddingBottom }]}>
       <Column style={styles.inset}>
         <Brand />
       </Column>
-      <Column grow gap="xs">
+      <ScrollView contentContainerStyle={styles.links}>
         {destinations.map(({ label, icon, href }) => (
           <Tap
             key={href}
@@ -40,7 +44,7 @@ export function Sidebar() {
             </Text>
           </Tap>
         ))}
-      </Column>
+      </ScrollView>
       <Row gap="md" style={styles.inset}>
         <Avatar initials={initialsOf(name)} />
         <Column grow gap="none">
@@ -66,6 +70,7 @@ const useStyles = themedStyles((colors) => ({
     borderRightWidth: 1,
   },
   inset: { paddingHorizontal: space.sm },
+  links: { gap: space.xs },
   link: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,6 +79,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
+    outlineOffset: -2,
   },
   current: { backgroundColor: colors.accentSoft },
 }));

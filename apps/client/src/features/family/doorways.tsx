@@ -25,7 +25,6 @@ function FamilyDoorway({
       <Doorway {...doorway}>
         {children}
         <Row wrap style={{ justifyContent: 'center' }}>
-          {' '}
           <LanguageSwitch />
           {beside}
         </Row>

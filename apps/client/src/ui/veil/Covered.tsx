@@ -1,5 +1,6 @@
 import { createContext, use, useId, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useBackButton } from '@/platform/back-button';
 import { useColors } from '../theme';
 import { Veil, VeiledContext } from './Veil';
 
@@ -22,6 +23,8 @@ function CoverSheet({ children }: { children: ReactNode }) {
 /** Shows `cover`, while there is one, in place of everything inside, open dialogs included. */
 export function Covered({ cover, children }: { cover: Cover | null; children: ReactNode }) {
   const [dialogIds, setDialogIds] = useState<string[]>([]);
+  // Back would otherwise close screens, unseen, behind the cover.
+  useBackButton(cover !== null);
   const hostId = dialogIds.at(-1);
   const hosted = useMemo(() => cover && { ...cover, hostId }, [cover, hostId]);
   return (

@@ -1,0 +1,2 @@
+/** The browser's Back belongs to the browser. */
+export function useBackButton(): void {}
