@@ -42,6 +42,7 @@ export const Button = memo(function Button({
       aria-label={iconOnly ? label : undefined}
       aria-busy={busy}
       guarded={tally}
+      instant={tally}
       {...props}
       onPress={busy ? undefined : props.onPress}
       style={[styles.button, styles[kind], iconOnly && styles.square, tally && styles.tally, style]}

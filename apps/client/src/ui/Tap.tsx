@@ -3,6 +3,7 @@ import { useId, type ComponentRef, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -10,6 +11,7 @@ import {
 } from 'react-native';
 import { tapFeedback } from '@/platform/haptics';
 import { keysOfChoice } from '@/platform/keyboard';
+import { takeLift } from '@/platform/lift';
 import { noteActivity } from './activity';
 import { isStrayTap } from './stray-taps';
 import { useIsVeiled } from './veil/Veil';
@@ -27,26 +29,31 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   move?: 'replace' | 'dismissTo';
   /** Ignores the end of a double tap that began on another control. For whatever records data in one tap. */
   guarded?: boolean;
+  /** On the website too, a finger presses it as it lifts, and leaves the focus where it is. */
+  instant?: boolean;
 }
 
 // The style travels as `look` because Link overwrites its child's `style`.
 function Surface({
   look,
   guarded,
+  instant,
   ...props
-}: PressableProps & { look: StyleProp<ViewStyle>; guarded?: boolean }) {
+}: PressableProps & { look: StyleProp<ViewStyle> } & Pick<TapProps, 'guarded' | 'instant'>) {
   const id = useId();
   const isVeiled = useIsVeiled();
+  function press(event: GestureResponderEvent) {
+    // A phone's keyboard can still reach what is veiled.
+    if (isVeiled) return;
+    noteActivity();
+    if (!isStrayTap(id, event?.nativeEvent) || !guarded) props.onPress?.(event);
+  }
   return (
     <Pressable
       {...props}
       onPressIn={tapFeedback}
-      onPress={(event) => {
-        // A phone's keyboard can still reach what is veiled.
-        if (isVeiled) return;
-        noteActivity();
-        if (!isStrayTap(id, event?.nativeEvent) || !guarded) props.onPress?.(event);
-      }}
+      onPressOut={(event) => instant && !props.disabled && takeLift(event) && press(event)}
+      onPress={press}
       style={(state) => [
         look,
         'hovered' in state && state.hovered === true && shades.hovered,

@@ -4,10 +4,16 @@ import { listenForShortcuts } from '@/platform/keyboard';
 import { useIsVeiled } from './veil/Veil';
 
 /** Listens only while its screen is in front, since screens further down the stack stay mounted. */
-export function useShortcuts(actions: Partial<Record<string, () => unknown>>, enabled = true): void {
+export function useShortcuts(
+  actions: Partial<Record<string, () => unknown>>,
+  enabled = true,
+  appliesNow?: () => boolean,
+): void {
   const isVeiled = useIsVeiled();
   const listening = useIsFocused() && enabled && !isVeiled;
-  const actionOf = useEffectEvent((shortcut: string) => actions[shortcut]);
+  const actionOf = useEffectEvent((shortcut: string) =>
+    appliesNow?.() === false ? undefined : actions[shortcut],
+  );
   useEffect(
     () => (listening ? listenForShortcuts((shortcut) => actionOf(shortcut)) : undefined),
     [listening],

@@ -98,12 +98,12 @@ export function LinkLesson({
                 </Notice>
               );
             }
-            const active = tally.key === activeKey;
             return (
               <ActiveCard
                 key={tally.key}
                 label={goal.title}
-                singledOut={active && tallies.length > 1}
+                active={tally.key === activeKey}
+                alone={tallies.length === 1}
                 onUse={() => setActiveKey(tally.key)}
               >
                 <Column gap="xs">
@@ -112,7 +112,7 @@ export function LinkLesson({
                   </Text>
                   {goal.instructions && <Text color="muted">{goal.instructions}</Text>}
                 </Column>
-                <TallyScore place={place} tally={tally} goal={goal} measure={goal.measure} active={active} />
+                <TallyScore place={place} tally={tally} goal={goal} measure={goal.measure} />
                 <LessonField place={place} part={tally} name="note" label="Note" optional multiline />
               </ActiveCard>
             );

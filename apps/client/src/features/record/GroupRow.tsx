@@ -11,53 +11,48 @@ import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { newId, useAccount } from '@/data';
 import { subjectOf } from '@/parts/entry-labels';
-import { ActiveCard } from '@/parts/lesson/ActiveCard';
+import { useCardKeys } from '@/parts/lesson/card';
 import { ScoreControl } from '@/parts/lesson/controls/ScoreControl';
 import { useEditing, useScores } from '@/parts/lesson/editing';
 import { LastMarks, runningScore } from '@/parts/lesson/ScoreSummary';
-import { useStudentLabel } from '@/parts/student-labels';
 import { Button } from '@/ui/Button';
 import { OptionList } from '@/ui/form/Select';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { space, useLayout } from '@/ui/theme';
-import { useShortcuts } from '@/ui/useShortcut';
+import { space } from '@/ui/theme';
 import { RowName } from './RowName';
 import { settingOf } from './setting';
 import { subjectFrom, subjectOptions, subjectValue } from './subjects';
 
-interface GroupRowProps {
+export interface GroupRowProps {
+  name: string;
   attendee: Attendee;
   record: StudentRecord;
   sessionId: string;
   sessionDate: string;
-  /** Puts two buttons beside the name, where the goal needs no more. */
-  tight: boolean;
-  active: boolean;
-  onUse: (studentId: string) => void;
+  /** Puts the buttons beside the name. */
+  isOneLine: boolean;
   onOpen: (studentId: string) => void;
 }
 
+/** What a student's card holds. A tap redraws this alone. */
 export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
-  const { record, sessionId, sessionDate, tight, active, onUse, onOpen } = props;
+  const { name, record, sessionId, sessionDate, isOneLine, onOpen } = props;
   const attendee = useScores(sessionId, props.attendee);
   const { studentId, missedReason, tallies } = attendee;
   const { tap, type } = useEditing<Attendee>({ studentId });
   const [isChoosing, setChoosing] = useState(false);
-  const { wide } = useLayout();
-  const name = useStudentLabel(record.student);
   const { goals, service } = settingOf(record, attendee, { sessionDate }, useAccount().id);
   const tally = shownTally(attendee);
   const goal = goals.find(({ id }) => id === tally?.goalId);
   const toggleAbsent = () => tap((now) => ({ missedReason: now.missedReason ? null : 'student_absent' }));
   const choose = useCallback(() => setChoosing(true), []);
   const open = useCallback(() => onOpen(studentId), [onOpen, studentId]);
-  useShortcuts({ a: toggleAbsent, g: choose, d: open }, active);
+  useCardKeys({ a: toggleAbsent, g: choose, d: open });
   if (!tally) return null;
 
   const kind = tally.measure && MEASURES[tally.measure].kind;
-  const isOneLine = tight && (kind === 'frequency' || (kind === 'trials' && !goal?.tracksPrompts));
   const subject = subjectOf(tally, goal);
   const otherGoals = tallies.filter((other) => other !== tally && hasTallyData(other)).length;
 
@@ -68,7 +63,6 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
       goal={goal}
       measure={tally.measure}
       size={isOneLine ? 'tight' : 'row'}
-      active={active}
     />
   );
   const status = missedReason ? (
@@ -92,12 +86,7 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
   );
 
   return (
-    <ActiveCard
-      label={name}
-      singledOut={active}
-      onUse={() => onUse(studentId)}
-      style={[styles.card, wide ? styles.half : styles.whole, (isOneLine || !control) && styles.shortCard]}
-    >
+    <>
       <Row gap="xs">
         <RowName
           name={name}
@@ -148,14 +137,10 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
           )}
         </OptionList>
       )}
-    </ActiveCard>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 2, paddingBottom: space.sm, paddingHorizontal: space.sm },
-  half: { width: '49.4%' },
-  whole: { width: '100%' },
-  shortCard: { paddingVertical: space.xs, paddingBottom: space.xs },
   more: { marginRight: -space.sm },
 });

@@ -35,7 +35,7 @@ export function TallyCard({ studentId, tally, goals, share, active, onUse }: Tal
   const field = { place, part: tally };
 
   return (
-    <ActiveCard label={subject} singledOut={active && isOneOfSeveral} onUse={onUse}>
+    <ActiveCard label={subject} active={active} alone={!isOneOfSeveral} onUse={onUse}>
       <Column gap="xs">
         <Row gap="none">
           <Column grow>
@@ -62,7 +62,7 @@ export function TallyCard({ studentId, tally, goals, share, active, onUse }: Tal
         {text && <RichText markup={text} variant="small" color="muted" numberOfLines={2} />}
       </Column>
       {goal && tally.measure && (
-        <TallyScore place={place} tally={tally} goal={goal} measure={tally.measure} active={active} />
+        <TallyScore place={place} tally={tally} goal={goal} measure={tally.measure} />
       )}
       {goal?.instructions && (
         <Disclosure label="How to collect data">

@@ -1,5 +1,6 @@
 import { isSamePlace, type Attendee, type LessonProblem, type Place } from '@iep/domain';
 import { createContext, use, useEffect, useId, useRef, useSyncExternalStore, type ReactNode } from 'react';
+import { CardContext } from './card';
 import type { LessonEditor, LessonState } from './useLesson';
 
 const EditorContext = createContext<LessonEditor | null>(null);
@@ -31,9 +32,13 @@ type Patch<Part> = Partial<Part> | ((part: Part) => Partial<Part>);
 /** Changes the lesson, an attendee or a tally. Undo takes back a `tap`, and leaves what is typed alone. */
 export function useEditing<Part>(place: Place) {
   const editor = use(EditorContext);
+  const card = use(CardContext);
   const patchOf = (patch: Patch<Part>) => (part: Part) => (typeof patch === 'function' ? patch(part) : patch);
   return {
-    tap: (patch: Patch<Part>) => editor?.tap(place, patchOf(patch)),
+    tap(patch: Patch<Part>) {
+      card?.noteTap();
+      editor?.tap(place, patchOf(patch));
+    },
     type: (patch: Patch<Part>) => editor?.type(place, patchOf(patch)),
   };
 }

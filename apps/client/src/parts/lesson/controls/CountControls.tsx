@@ -1,17 +1,17 @@
 import { stepped, type Tally } from '@iep/domain';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
-import { useShortcuts } from '@/ui/useShortcut';
+import { useCardKeys } from '../card';
 import { useEditing } from '../editing';
 import { LessonError, LessonField } from '../LessonField';
 import { ScoreSummary } from '../ScoreSummary';
 import { FILL, TIGHT, type ControlProps } from './control';
 import { StopwatchButton } from './StopwatchButton';
 
-export function CountControl({ place, tally, size, active }: ControlProps) {
+export function CountControl({ place, tally, size }: ControlProps) {
   const { tap } = useEditing<Tally>(place);
   const add = (by: number) => () => tap(({ value }) => ({ value: stepped(value, by) }));
-  useShortcuts({ c: add(1), x: add(-1), 0: add(-Infinity) }, active);
+  useCardKeys({ c: add(1), x: add(-1), 0: add(-Infinity) });
   const height = size === 'tight' && TIGHT;
   const buttons = (
     <Row gap={size === 'full' ? 'md' : 'sm'}>
@@ -52,10 +52,10 @@ export function CountControl({ place, tally, size, active }: ControlProps) {
 }
 
 export function RateControl(props: ControlProps) {
-  const { place, tally, size, active } = props;
+  const { place, tally, size } = props;
   const { tap } = useEditing<Tally>(place);
   const add = () => tap(({ count }) => ({ count: stepped(count, 1) }));
-  useShortcuts({ c: add }, active);
+  useCardKeys({ c: add });
   const buttons = (
     <Row gap={size === 'full' ? 'md' : 'sm'}>
       <StopwatchButton {...props} label={tally.observedMinutes === '' ? 'Start' : 'Resume'} style={FILL} />

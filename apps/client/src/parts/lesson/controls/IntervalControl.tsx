@@ -12,8 +12,8 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { radius, space, touch, useColors } from '@/ui/theme';
-import { useShortcuts } from '@/ui/useShortcut';
 import { useNow } from '../../timers';
+import { useCardKeys } from '../card';
 import { useEditing } from '../editing';
 import { ScoreSummary } from '../ScoreSummary';
 import type { ControlProps } from './control';
@@ -59,7 +59,7 @@ function Countdown({ tally, cues, left, question }: CountdownProps) {
 }
 
 export function IntervalControl(props: ControlProps) {
-  const { place, tally, goal, size, active } = props;
+  const { place, tally, goal, size } = props;
   const { tap } = useEditing<Tally>(place);
   const { seconds, count, method } = goal.intervals ?? { seconds: 30, count: 20, method: 'momentary' };
   const left = Math.max(0, count - (Number(tally.attempts) || 0));
@@ -72,7 +72,7 @@ export function IntervalControl(props: ControlProps) {
   }
   const mark = (answer: string) =>
     tap((now) => ({ ...withTrial(now, answer), cues: Number(now.attempts) + 1 < count ? now.cues : null }));
-  useShortcuts({ s: toggleCues }, active && left > 0);
+  useCardKeys({ s: toggleCues }, left > 0);
 
   const observing = (
     <Column gap="sm">

@@ -2,7 +2,7 @@ import { MEASURES, type Tally } from '@iep/domain';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { typeScale } from '@/ui/theme';
-import { useShortcuts } from '@/ui/useShortcut';
+import { useCardKeys } from '../card';
 import { useEditing } from '../editing';
 import { LessonField } from '../LessonField';
 import type { ControlProps } from './control';
@@ -12,11 +12,11 @@ const KEY = { flexGrow: 1, flexBasis: '30%' } as const;
 const LARGE = { fontSize: typeScale.subtitle.fontSize, fontWeight: '600' } as const;
 
 /** A keypad of our own, since the device's would cover Save. */
-export function NumberControl({ place, tally, measure, goal, size, active }: ControlProps) {
+export function NumberControl({ place, tally, measure, goal, size }: ControlProps) {
   const { tap } = useEditing<Tally>(place);
   const press = (key: string) => () => tap(({ value }) => ({ value: value + key }));
   const erase = () => tap(({ value }) => ({ value: value.slice(0, -1) }));
-  useShortcuts({ ...Object.fromEntries(KEYS.map((key) => [key, press(key)])), backspace: erase }, active);
+  useCardKeys({ ...Object.fromEntries(KEYS.map((key) => [key, press(key)])), backspace: erase });
   const { kind, min, max } = MEASURES[measure];
   const suffix = kind === 'percent' ? '%' : kind === 'rating' ? `from ${min} to ${max}` : goal.unit;
   return (

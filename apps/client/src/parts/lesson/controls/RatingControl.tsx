@@ -1,6 +1,6 @@
 import { MEASURES, type Tally } from '@iep/domain';
 import { Choices } from '@/ui/form/Choices';
-import { useShortcuts } from '@/ui/useShortcut';
+import { useCardKeys } from '../card';
 import { useEditing } from '../editing';
 import { LessonError } from '../LessonField';
 import type { ControlProps } from './control';
@@ -8,7 +8,7 @@ import { NumberControl } from './NumberControl';
 
 const MOST_BUTTONS = 11;
 
-function OneTapControl({ place, tally, measure, active }: ControlProps) {
+function OneTapControl({ place, tally, measure }: ControlProps) {
   const { tap } = useEditing<Tally>(place);
   const { min, max, valueNames } = MEASURES[measure];
   const options = Array.from({ length: max - min + 1 }, (_, index) => ({
@@ -16,11 +16,10 @@ function OneTapControl({ place, tally, measure, active }: ControlProps) {
     label: valueNames?.[min + index] ?? String(min + index),
   }));
   const choose = (value: string) => () => tap({ value });
-  useShortcuts(
+  useCardKeys(
     valueNames
       ? { x: choose('0'), c: choose('1') }
       : Object.fromEntries(options.map(({ value }) => [value, choose(value)])),
-    active,
   );
   return (
     <>

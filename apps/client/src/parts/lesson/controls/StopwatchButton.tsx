@@ -1,7 +1,7 @@
 import { clockDoubt, formatElapsed, withWatchStopped, type Tally } from '@iep/domain';
 import { Button, type ButtonProps } from '@/ui/Button';
-import { useShortcuts } from '@/ui/useShortcut';
 import { useNow } from '../../timers';
+import { useCardKeys } from '../card';
 import { useEditing } from '../editing';
 import type { ControlProps } from './control';
 
@@ -18,9 +18,9 @@ function StopButton({ since, ...look }: Partial<ButtonProps> & { since: number }
   );
 }
 
-type StopwatchProps = Pick<ControlProps, 'place' | 'tally' | 'active'> & Pick<ButtonProps, 'label' | 'style'>;
+type StopwatchProps = Pick<ControlProps, 'place' | 'tally'> & Pick<ButtonProps, 'label' | 'style'>;
 
-export function StopwatchButton({ place, tally, active, label, style }: StopwatchProps) {
+export function StopwatchButton({ place, tally, label, style }: StopwatchProps) {
   const { tap } = useEditing<Tally>(place);
   const toggle = () =>
     tap((watched) => {
@@ -29,7 +29,7 @@ export function StopwatchButton({ place, tally, active, label, style }: Stopwatc
       // Left running overnight: the time is dropped, and the boxes wait for the real one.
       return clockDoubt(since, now) ? { watchStartedAt: null } : withWatchStopped(watched, now);
     });
-  useShortcuts({ s: toggle }, active);
+  useCardKeys({ s: toggle });
 
   const look = { tally: true, onPress: toggle, style };
   return tally.watchStartedAt === null ? (

@@ -8,8 +8,6 @@ export interface ControlProps {
   goal: TallyGoal;
   /** A whole card, a row of a group, or a row of a large group. */
   size: 'full' | 'row' | 'tight';
-  /** Whether the keyboard records for this one. */
-  active: boolean;
 }
 
 export const { FILL, TIGHT } = StyleSheet.create({
