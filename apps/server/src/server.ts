@@ -21,13 +21,15 @@ const KEEP_ALIVE_MS = 65_000;
 interface ServerOptions extends Omit<AppOptions, 'database'> {
   /** Runs after the migrations and before the first request. */
   prepare?(database: Database): Promise<void>;
+  /** Starts work that must end before the database closes. */
+  alongside?(database: Database): { stop(): Promise<void> };
 }
 
 export interface RunningServer {
   url: string;
   port: number;
   database: Database;
-  /** Lets requests in progress finish, then closes the database. */
+  /** Takes no more requests, lets those in progress and their emails finish, then closes the database. */
   stop(): Promise<void>;
 }
 
@@ -62,18 +64,25 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(giveUp);
 }
 
-export async function startServer({ prepare, ...options }: ServerOptions): Promise<RunningServer> {
+export async function startServer({ prepare, alongside, ...options }: ServerOptions): Promise<RunningServer> {
   const { settings } = options;
   const database = await openDatabase(settings);
   let reportMail: ReturnType<typeof startReportMail> | undefined;
+  let isStopping = false;
   try {
     await prepare?.(database);
     database.limitQueries?.();
-    const app = await createApp({ ...options, database, onReportIssued: () => reportMail?.wake() });
+    const app = await createApp({
+      ...options,
+      database,
+      onReportIssued: () => reportMail?.wake(),
+      isStopping: () => isStopping,
+    });
     const server = httpServer(options.timeouts ?? TIMEOUTS).on('request', getRequestListener(app.fetch));
     const port = await listen(server, settings);
     const commands = settings.databaseUrl ? null : await listenForCommands(settings.dataDir, database.owner);
     reportMail = startReportMail(settings, database.owner, urlOf(settings, port));
+    const otherWork = alongside?.(database);
     const expiry = setInterval(() => {
       deleteExpired(database.owner).catch((error) => logFailure('Deleting expired sign-ins', error));
     }, HOUR_MS);
@@ -82,8 +91,9 @@ export async function startServer({ prepare, ...options }: ServerOptions): Promi
       port,
       database,
       async stop() {
+        isStopping = true;
         clearInterval(expiry);
-        await Promise.all([drain(server), reportMail?.stop()]);
+        await Promise.all([drain(server).then(reportMail?.stop), otherWork?.stop()]);
         await commands?.stop();
         await database.close();
       },

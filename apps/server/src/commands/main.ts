@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { VERSION } from '../version';
 import { appVersionCommand } from './app-version';
 import { backupCommand } from './backup';
 import { feedbackCommand } from './feedback';
@@ -11,9 +12,21 @@ import { removeAuthenticatorCommand, signOutCommand } from './sign-in';
 /** These mean a fault in the program, where the stack is what its maintainer needs. */
 const FAULTS = [TypeError, ReferenceError, RangeError, SyntaxError];
 
+const HELP = `
+With no command, it serves. Each command has its own --help.
+
+Examples:
+  iep-tracker --demo
+  iep-tracker report data.csv --out reports`;
+
+/** Otherwise a misspelled command would be taken for an argument of `serve`. */
+const namesNoCommand = process.argv[2]?.startsWith('-') ?? true;
+
 const program = new Command('iep-tracker')
   .description('Record progress on IEP goals and service minutes, and turn them into reports for parents.')
-  .addCommand(serveCommand, { isDefault: true })
+  .version(VERSION)
+  .addHelpText('after', HELP)
+  .addCommand(serveCommand, { isDefault: namesNoCommand })
   .addCommand(reportCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)

@@ -12,7 +12,10 @@ function parseEmail(typed: string): string {
 const REMOVE_HELP = `
 For someone who has lost both their authenticator and their recovery codes.
 First make sure who is asking, in person or on a call that you place. They then
-sign in again on each device, and can set up a new authenticator.`;
+sign in again on each device, and can set up a new authenticator.
+
+Example:
+  iep-tracker remove-authenticator name@school.org`;
 
 export const removeAuthenticatorCommand = storeCommand('remove-authenticator', REMOVE_HELP)
   .description('remove an account’s authenticator app and recovery codes')

@@ -7,7 +7,7 @@ whether or not the server is running.`;
 
 /** A command that works in the server's store. */
 export const storeCommand = (name: string, help: string) =>
-  new Command(name).addHelpText('after', `${help}\n${STORE_HELP}`);
+  new Command(name).addHelpText('after', `${STORE_HELP}\n${help}`);
 
 export const namedStore = async () => (await import('../settings')).readStoreSettings(process.env);
 

@@ -5,6 +5,7 @@ import { mailSender } from '../mail';
 import type { Settings } from '../settings';
 
 const CHECK_MS = 30_000;
+const FINISH_MS = 5000;
 
 /** It names no child. The server does not know which language a parent reads. */
 const message = (siteUrl: string, email: string) => ({
@@ -67,11 +68,13 @@ export function startReportMail(settings: Settings, owner: Queries, siteUrl: str
   wake();
   return {
     wake,
-    /** Waits for the email that is on its way, so that a restart does not send it again. */
-    stop(): Promise<void> {
-      isStopped = true;
+    /** Goes on sending for a few seconds, and waits for the last email, so that a restart does not repeat it. */
+    async stop(): Promise<void> {
       clearInterval(checks);
-      return passes;
+      const giveUp = setTimeout(() => (isStopped = true), FINISH_MS);
+      await passes;
+      clearTimeout(giveUp);
+      isStopped = true;
     },
   };
 }

@@ -48,7 +48,7 @@ export interface Route<Path extends string = string, Body = unknown> {
 export const route = <Path extends string, Body = undefined>(declaration: Route<Path, Body>) =>
   declaration as unknown as Route;
 
-const PUBLIC_PATH = /^\/api\/(health$|version$|openapi\.json$|auth\/|webhooks\/)/;
+const PUBLIC_PATH = /^\/api\/(health$|ready$|version$|openapi\.json$|auth\/|webhooks\/)/;
 export const isPublic = (path: string): boolean => PUBLIC_PATH.test(path);
 
 /** These take a recording link's secret and no session, and the others the reverse. */

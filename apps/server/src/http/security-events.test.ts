@@ -23,7 +23,7 @@ describeServer('security events', (server) => {
 
     const route = 'GET /api/students/{id}/changes';
     expect(lines().map((line) => JSON.parse(line))).toMatchObject([
-      { event: 'signed_in', account: stranger.id, client: '127.0.0.1', at: expect.stringMatching(/Z$/) },
+      { event: 'signed_in', account: stranger.id, client: '127.0.0.1', time: expect.stringMatching(/Z$/) },
       { event: 'sign_in_failed', reason: 'wrong_code' },
       { event: 'access_denied', route, ids: { id: sam.id }, claimedAccount: stranger.id },
       { event: 'not_signed_in', route },

@@ -37,7 +37,8 @@ export function securityEvents(settings: Settings, path: string) {
   return {
     refused(http: HttpContext, { code, details }: Refusal, credential?: string): void {
       const event = EVENTS[code];
-      if (event) logEvent(event, () => ({ reason: details.reason ?? code, ...about(http, credential) }));
+      if (event)
+        logEvent(event, () => ({ reason: details.reason ?? code, ...about(http, credential) }), 'warn');
     },
     /** For a sign-in route's result. */
     answered(http: HttpContext, result: unknown): void {

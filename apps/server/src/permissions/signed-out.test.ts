@@ -36,6 +36,7 @@ describeSchool('without a sign-in', (school) => {
     expect(new Set(listed.map(({ subject }) => subject))).toEqual(new Set(open.map(({ name }) => name)));
     expect(open.map(({ path }) => path).filter((path) => !path.startsWith('/auth/'))).toEqual([
       '/health',
+      '/ready',
       '/version',
     ]);
   });

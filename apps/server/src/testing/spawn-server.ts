@@ -15,13 +15,22 @@ const COMMAND = join(SERVER, '../../bin/iep-tracker.js');
 const BUILT_WEBSITE = join(SERVER, '../client/dist/web');
 
 /** Blank, so that the settings of whoever runs the tests cannot point them at real data. */
-const NO_SETTINGS = { HOST: '', DATABASE_URL: '', SMTP_URL: '', MAIL_FROM: '', PUBLIC_URL: '' };
+const NO_SETTINGS = {
+  HOST: '',
+  DATABASE_URL: '',
+  SMTP_URL: '',
+  MAIL_FROM: '',
+  PUBLIC_URL: '',
+  LOG_FORMAT: '',
+};
 
 /** Runs the real command to its end, and returns what it printed. A failure rejects with its message. */
 export async function runCommand(env: Record<string, string>, ...args: string[]): Promise<string> {
   const options = { env: { ...process.env, ...NO_SETTINGS, ...env } };
   return (await promisify(execFile)(process.execPath, [COMMAND, ...args], options)).stdout;
 }
+
+const STARTED = /IEP Tracker is running at (\S+)\n|"event":"started".*"port":(\d+),/;
 
 async function launch(args: string[], env: Record<string, string>) {
   const child = spawn(process.execPath, [COMMAND, ...args], {
@@ -33,8 +42,9 @@ async function launch(args: string[], env: Record<string, string>) {
   const url = await new Promise<string>((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
       stream.setEncoding('utf8').on('data', (text) => {
-        const ready = /IEP Tracker is running at (\S+)\n/.exec((output += text));
-        if (ready?.[1]) resolve(ready[1]);
+        output += text;
+        const [, inText, inJson] = STARTED.exec(output) ?? [];
+        if (inText ?? inJson) resolve(inText ?? `http://localhost:${inJson}`);
       });
     }
     exited.then(([code]) => reject(new Error(`The server exited with ${code}:\n${output}`)), reject);
