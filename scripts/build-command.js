@@ -1,7 +1,7 @@
 /** Bundles the `iep-tracker` command, which then starts in a fraction of the time and memory that its source takes. */
 import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
+import { dirname, join, relative, sep } from 'node:path';
 import { ROOT } from './run.js';
 import { sourceHash } from './source-hash.js';
 
@@ -10,16 +10,18 @@ const DIST = join(SERVER, 'dist');
 const HOUR_MS = 3_600_000;
 
 /** Each module still finds migrations and fonts from where its source lies. */
-const keepSourceUrls = {
+const keepSourceUrls = (folder) => ({
   name: 'keep-source-urls',
   setup: (bundler) =>
     bundler.onLoad({ filter: /\.ts$/ }, async ({ path }) => {
-      const url = `new URL(${JSON.stringify(relative(DIST, path).replaceAll(sep, '/'))}, import.meta.url)`;
+      const url = `new URL(${JSON.stringify(relative(folder, path).replaceAll(sep, '/'))}, import.meta.url)`;
       return { loader: 'ts', contents: (await readFile(path, 'utf8')).replaceAll('import.meta.url', url) };
     }),
-};
+});
 
-async function bundle(file) {
+/** The command as the contents of one file, which must be saved at this path. */
+export async function bundleCommand(file) {
+  const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
   const esbuild = await import('esbuild');
   // One file, so that a running server needs nothing more from a folder that an update rewrites.
   const { outputFiles } = await esbuild.build({
@@ -30,10 +32,10 @@ async function bundle(file) {
     platform: 'node',
     format: 'esm',
     write: false,
-    // These read files of their own.
-    external: ['@electric-sql/pglite', 'pdfkit', 'fontkit', 'linebreak'],
+    // These read files of their own, so they are installed beside the package.
+    external: Object.keys(dependencies),
     banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
-    plugins: [keepSourceUrls],
+    plugins: [keepSourceUrls(dirname(file))],
   });
   await esbuild.stop();
   return outputFiles[0].contents;
@@ -52,7 +54,7 @@ export async function builtCommand() {
   if (existsSync(file)) return file;
   const unfinished = `${file}.${process.pid}`;
   mkdirSync(DIST, { recursive: true });
-  writeFileSync(unfinished, await bundle(file));
+  writeFileSync(unfinished, await bundleCommand(file));
   renameSync(unfinished, file);
   removeOldBundles();
   return file;
