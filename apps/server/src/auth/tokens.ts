@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { ACCOUNT_HEADER, LINK_HEADER } from '@iep/domain';
 import { getCookie } from 'hono/cookie';
 import type { Caller } from '../db/as-user';
@@ -10,7 +10,7 @@ const BEARER = /^Bearer\b\s*(.*)/i;
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
 /** Only this is stored, so a copy of the database signs nobody in. */
-export const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
+export const hashOf = (token: string): string => hash('sha256', token, 'base64url');
 
 /** Whoever's token or cookie came with a request. Enough to sign out, and for nothing else. */
 export function callerOf(http: HttpContext, cookie: SessionCookie): Caller | null {

@@ -4,7 +4,7 @@ import { route } from '../http/route';
 import { CASELOAD_QUERY } from './caseload-query';
 import { cursorArguments } from './cursor';
 
-const CASELOAD = sql.raw<{ result: CaseloadReply }>(CASELOAD_QUERY);
+const CASELOAD = sql.raw<{ result: string }>(CASELOAD_QUERY);
 
 export const caseloadRoutes = [
   route({
@@ -12,6 +12,7 @@ export const caseloadRoutes = [
     path: '/api/caseload',
     summary: 'List your students, each with the cursor of their record, and your planner’s cursor',
     reply: CaseloadReply,
+    verbatim: true,
     etag: true,
     handle: ({ asUser }) => asUser(CASELOAD),
   }),

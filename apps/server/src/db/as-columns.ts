@@ -4,13 +4,18 @@ import { sql } from 'kysely';
 const columns = new Map<string, string>();
 
 function columnOf(field: string): string {
-  const column = columns.get(field) ?? field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+  const known = columns.get(field);
+  if (known) return known;
+  const column = field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
   columns.set(field, column);
   return column;
 }
 
-export const columnsOf = (form: object) =>
-  Object.fromEntries(Object.entries(form).map(([field, value]) => [columnOf(field), value]));
+export function columnsOf(form: object) {
+  const row: Record<string, unknown> = {};
+  for (const [field, value] of Object.entries(form)) row[columnOf(field)] = value;
+  return row;
+}
 
 /** A form as one jsonb argument, whose keys are the names of columns. */
 export const asColumns = (form: object) => sql`${JSON.stringify(columnsOf(form))}::text::jsonb`;

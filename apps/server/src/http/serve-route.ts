@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { Id } from '@iep/domain';
 import { sql } from 'kysely';
 import * as v from 'valibot';
@@ -26,7 +26,7 @@ function send(route: Route, http: HttpContext, result: unknown, headers: ReplyHe
   // Parsing drops whatever the schema does not name.
   const json = route.verbatim ? String(result) : JSON.stringify(v.parse(route.reply, result));
   if (route.etag) {
-    headers.ETag = `"${createHash('sha256').update(json).digest('base64url')}"`;
+    headers.ETag = `"${hash('sha256', json, 'base64url')}"`;
     if (http.req.header('If-None-Match')?.includes(headers.ETag)) return emptyReply(304, headers);
   }
   return jsonReply(json, headers, http.req.header('Accept-Encoding'));
