@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusScreen } from '@/platform/focus';
 import { Brand } from './Brand';
 import { Card, Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';

@@ -1,8 +1,24 @@
-/** A modifier works anywhere, Enter only in a one-line box, and any other key only outside of boxes. */
+const SINGLE_KEYS_OFF = 'single-keys-off';
+
+export const areSingleKeysAllowed = (): boolean => !localStorage.getItem(SINGLE_KEYS_OFF);
+
+export const allowSingleKeys = (allowed: boolean): void =>
+  allowed ? localStorage.removeItem(SINGLE_KEYS_OFF) : localStorage.setItem(SINGLE_KEYS_OFF, 'yes');
+
+let wasKeyLast = false;
+for (const type of ['keydown', 'pointerdown'])
+  addEventListener(type, () => (wasKeyLast = type === 'keydown'), { capture: true, passive: true });
+
+/** Whether the person steps from control to control, and so takes longer to reach one. */
+export const isStepping = async (): Promise<boolean> => wasKeyLast;
+
+/** Escape and modifiers work anywhere, Enter only in a one-line box, and any other key only outside of boxes. */
 function appliesAt(shortcut: string, target: Element): boolean {
   if (target.closest('[aria-modal]')) return false;
-  if (shortcut.startsWith('mod+')) return true;
-  if (shortcut.startsWith('arrow') && target.matches('[role=radio]')) return false;
+  // A box has an undo of its own.
+  if (shortcut === 'escape' || (shortcut.startsWith('mod+') && shortcut !== 'mod+z')) return true;
+  if (shortcut.length === 1 && !areSingleKeysAllowed()) return false;
+  if (shortcut.startsWith('arrow') && target.matches('[role=radio], [role=slider]')) return false;
   return shortcut === 'enter' ? target.matches('input:not([type=date])') : !target.matches('input, textarea');
 }
 
@@ -49,11 +65,4 @@ export function bringIntoView(element: unknown): void {
   requestAnimationFrame(() =>
     element.scrollIntoView({ block: element.offsetHeight > innerHeight / 2 ? 'start' : 'nearest' }),
   );
-}
-
-/** The link that opened a screen is hidden with the screen before, which would drop the focus to the page. */
-export function takeIdleFocus(element: unknown): void {
-  const active = document.activeElement;
-  const isIdle = active === document.body || active?.getClientRects().length === 0;
-  if (isIdle && element instanceof HTMLElement) element.focus({ preventScroll: true });
 }

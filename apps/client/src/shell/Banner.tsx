@@ -33,5 +33,11 @@ export function Banner({ icon, tone, children, ...tap }: BannerProps) {
       {leadsOn && <Icon name="forward" color={ink} size={18} />}
     </Row>
   );
-  return leadsOn ? <Tap {...tap}>{strip}</Tap> : strip;
+  return leadsOn ? (
+    <Tap {...tap} style={{ outlineOffset: -2 }}>
+      {strip}
+    </Tap>
+  ) : (
+    strip
+  );
 }

@@ -7,7 +7,9 @@ import { LanguageSwitch } from '@/features/family/LanguageSwitch';
 import { LockGate } from '@/features/lock/LockGate';
 import { SignInForm } from '@/features/sign-in/SignInForm';
 import { useFamilySpace } from '@/parts/family-space';
+import { LOCK_WORDS } from '@/parts/lock/words';
 import { paths } from '@/parts/paths';
+import { IdleWarning } from './IdleWarning';
 
 export const SignInAsSameUser = () => <SignInForm email={useAccount().email} isEmailFixed />;
 
@@ -17,13 +19,15 @@ export function Lock({ children }: { children: ReactNode }) {
   const words = useWords();
   const pathname = usePathname();
   const isForFamily = useFamilySpace().isFamilyOnly || pathname.startsWith(paths.family);
+  const language = isForFamily ? words.language : 'en';
   return (
     <LockGate
-      language={isForFamily ? words.language : 'en'}
+      language={language}
       signIn={isForFamily ? <ProveAddress submitLabel={words.signIn} /> : <SignInAsSameUser />}
       languageSwitch={isForFamily && <LanguageSwitch />}
     >
       {children}
+      <IdleWarning message={LOCK_WORDS[language].soon} />
     </LockGate>
   );
 }

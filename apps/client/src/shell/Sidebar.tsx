@@ -22,7 +22,14 @@ export function Sidebar() {
   const name = displayName ?? '';
   const destinations = family ? [...DESTINATIONS, FAMILY_DESTINATION] : DESTINATIONS;
   return (
-    <Column role="navigation" aria-label="Main" gap="xl" style={[styles.sidebar, { paddingBottom }]}>
+    <Column
+      role="navigation"
+      aria-label="Main"
+      {...{ lang: 'en' }}
+      gap="xl"
+      style={[styles.sidebar, { paddingBottom }]}
+    >
+      <SkipButton />
       <Column style={styles.inset}>
         <Brand />
       </Column>

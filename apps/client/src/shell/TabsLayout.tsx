@@ -8,12 +8,13 @@ import { Icon } from '@/ui/Icon';
 import { themedStyles } from '@/ui/styles';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
-import { radius, space, useLayout } from '@/ui/theme';
+import { radius, space, touch, useLayout } from '@/ui/theme';
 import { DESTINATIONS } from './destinations';
 import { SignInAsSameUser } from './Lock';
 
 function TabBar({ currentRoute }: { currentRoute?: string }) {
   const styles = useStyles();
+  const { short } = useLayout();
   return (
     <View
       role="navigation"
@@ -23,7 +24,12 @@ function TabBar({ currentRoute }: { currentRoute?: string }) {
       {DESTINATIONS.map(({ label, icon, href, route }) => {
         const current = route === currentRoute;
         return (
-          <Tap key={href} href={href} aria-current={current ? 'page' : undefined} style={styles.tab}>
+          <Tap
+            key={href}
+            href={href}
+            aria-current={current ? 'page' : undefined}
+            style={[styles.tab, short && styles.shortTab]}
+          >
             <View style={[styles.pill, current && styles.currentPill]}>
               <Icon name={icon} color={current ? 'accent' : 'muted'} size={22} />
             </View>
@@ -73,6 +79,15 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
   },
   tab: { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs, outlineOffset: -2 },
+  shortTab: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    minHeight: touch.target,
+    paddingTop: space.xs,
+  },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.pill },
   currentPill: { backgroundColor: colors.accentSoft },
 }));

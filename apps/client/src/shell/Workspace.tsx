@@ -10,6 +10,7 @@ import { destinationOf } from './destinations';
 import { FamilyBanner } from './FamilyBanner';
 import { FamilyGuard } from './FamilyGuard';
 import { FiguresAhead } from './FiguresAhead';
+import { RouteTitle } from './RouteTitle';
 import { Sidebar } from './Sidebar';
 import { SubscriptionBanner } from './SubscriptionBanner';
 import { SyncBanners } from './SyncBanners';
@@ -43,17 +44,18 @@ export function Workspace({ justSignedIn, openInvite, onInviteChange }: Workspac
   const isStaff = !useFamilySpace().isFamilyOnly && !isAtInvite;
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
+      <RouteTitle />
       {wide && isStaff && <Sidebar />}
       <View role="main" style={{ flex: 1 }}>
         <ToastProvider>
           {isStaff && (
-            <>
+            <View {...{ lang: 'en' }}>
               <FiguresAhead />
               <SyncBanners />
               <LessonBanner />
               <FamilyBanner />
               <SubscriptionBanner />
-            </>
+            </View>
           )}
           <Stack
             screenOptions={{ headerShown: false }}

@@ -12,7 +12,7 @@ export const NotFoundScreen = () => (
 
 function Crash({ retry }: ErrorBoundaryProps) {
   return (
-    <Column grow style={{ backgroundColor: useColors().ground }}>
+    <Column grow role="main" style={{ backgroundColor: useColors().ground }}>
       <WholeScreenState
         icon="alert"
         title="Something went wrong"

@@ -47,8 +47,21 @@ export function Dialog({ title, onClose, flush, children }: DialogProps) {
     >
       <Veil when={isVeiled}>
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered, clear]}>
-          <Pressable ref={tidyDialog} aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View style={[styles.sheet, wide && styles.dialog, short && styles.tall, { paddingBottom: bottom + space.sm }]}>
+          <Pressable
+            ref={tidyDialog}
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            style={[
+              styles.sheet,
+              wide && styles.dialog,
+              short && styles.tall,
+              { paddingBottom: bottom + space.sm },
+            ]}
+          >
             <Row style={styles.header}>
               <Text variant="heading" level={2} style={{ flex: 1 }}>
                 {title}

@@ -2,9 +2,11 @@ import { useFocusEffect, type Href } from 'expo-router';
 import { useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { takeIdleFocus } from '@/platform/keyboard';
+import { focusScreen } from '@/platform/focus';
 import { Button } from './Button';
 import { Column, Row } from './layout';
+import { useFrameLabels } from './Spoken';
+import { HasHeadingContext } from './status';
 import { themedStyles } from './styles';
 import { Text } from './Text';
 import { space, useLayout } from './theme';
@@ -27,7 +29,8 @@ export function useGutter(width: Width = 'page'): ViewStyle {
 
 function BackButton({ parent }: { parent: Href }) {
   const style = { marginLeft: -space.md, marginRight: -space.xs };
-  return <Button label="Back" icon="back" iconOnly kind="plain" onPress={useGoBack(parent)} style={style} />;
+  const label = useFrameLabels().back;
+  return <Button label={label} icon="back" iconOnly kind="plain" onPress={useGoBack(parent)} style={style} />;
 }
 
 interface ScreenProps {
@@ -66,12 +69,13 @@ export function Screen({
   const { wide, twoPanes, short } = useLayout();
   const insets = useSafeAreaInsets();
   const frame = useRef<ComponentRef<typeof View>>(null);
-  useFocusEffect(useCallback(() => takeIdleFocus(frame.current), []));
+  const lastUsed = useRef<unknown>(null);
+  useFocusEffect(useCallback(() => focusScreen(frame.current, lastUsed.current), []));
   const inline = twoPanes || short;
   const footerPadding = short ? space.xs : space.md;
   return (
     <View style={styles.panes}>
-      <View ref={frame} tabIndex={-1} style={styles.screen}>
+      <View ref={frame} onFocus={({ target }) => (lastUsed.current = target)} style={styles.screen}>
         <Row style={[gutter, styles.header, wide && styles.wideHeader, short && styles.shortHeader]}>
           {parent && <BackButton parent={parent} />}
           <Column grow gap="none">
@@ -102,7 +106,9 @@ export function Screen({
             {detail}
           </Text>
         ) : null}
-        <View style={{ flex: 1 }}>{children}</View>
+        <View style={{ flex: 1 }}>
+          <HasHeadingContext value>{children}</HasHeadingContext>
+        </View>
         {footer && (
           <View
             style={[
@@ -145,7 +151,7 @@ export function ScreenBody({ width, focusable, children }: ScreenBodyProps) {
 const useStyles = themedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   aside: { flex: 1, backgroundColor: colors.sunken },
-  screen: { flex: 1, backgroundColor: colors.ground, outlineWidth: 0, outlineStyle: 'solid' },
+  screen: { flex: 1, backgroundColor: colors.ground },
   header: { minHeight: 72, paddingVertical: space.sm },
   // Its target reaches into the padding on either side.
   byline: { marginTop: -space.md, marginBottom: -space.xs, zIndex: 1 },

@@ -1,12 +1,14 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isStepping, listenForShortcuts } from '@/platform/keyboard';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { themedStyles } from './styles';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { radius, space, touch } from './theme';
+import { radius, space, touch, useLayout } from './theme';
+import { useIsVeiled } from './veil/Veil';
 
 interface Toast {
   message: string;
@@ -37,47 +39,86 @@ export const messageOf = (error: unknown): string =>
 // Clear of a tab bar or a screen's primary button.
 const CLEARANCE = 84;
 
-export function ToastProvider({ children }: { children: ReactNode }) {
+const SECONDS = { news: 4, important: 8, stepping: 30 };
+
+/** It waits while Undo is pointed at or focused, and longer for someone who has to step to it. */
+function ToastView({ toast, onChange }: { toast: Toast; onChange: (next: Toast | null) => void }) {
   const styles = useStyles();
+  const { wide } = useLayout();
+  const isVeiled = useIsVeiled();
+  const [isHeld, setHeld] = useState(false);
 
-  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
-  const [toast, setToast] = useState<Toast | null>(null);
-
+  useEffect(() => AccessibilityInfo.announceForAccessibility(toast.message), [toast]);
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(() => setToast(null), toast.undo || toast.failed ? 8000 : 4000);
-    return () => clearTimeout(timeout);
-  }, [toast]);
+    if (isHeld) return undefined;
+    const isImportant = toast.undo ?? toast.failed;
+    const leaveAfter = (seconds: number) => setTimeout(() => onChange(null), seconds * 1000);
+    let isShown = true;
+    let timeout = leaveAfter(isImportant ? SECONDS.important : SECONDS.news);
+    void isStepping().then((steps) => {
+      if (!isShown || !steps || !isImportant) return;
+      clearTimeout(timeout);
+      timeout = leaveAfter(SECONDS.stepping);
+    });
+    return () => {
+      isShown = false;
+      clearTimeout(timeout);
+    };
+  }, [toast, isHeld, onChange]);
 
   async function undo() {
-    setToast(null);
+    onChange(null);
     try {
-      await toast?.undo?.();
+      await toast.undo?.();
     } catch (error) {
-      setToast(failureToast(error));
+      onChange(failureToast(error));
     }
   }
 
+  const actionOf = useEffectEvent(
+    (shortcut: string) => ({ 'mod+z': toast.undo && undo, escape: () => onChange(null) })[shortcut],
+  );
+  useEffect(() => (isVeiled ? undefined : listenForShortcuts((shortcut) => actionOf(shortcut))), [isVeiled]);
+
+  const [hold, release] = [() => setHeld(true), () => setHeld(false)];
+  return (
+    <Row gap="md" style={styles.toast}>
+      <Icon name={toast.failed ? 'alert' : 'check'} color="ground" />
+      <Text color="ground" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.undo && (
+        <Tap
+          onPress={undo}
+          onFocus={hold}
+          onBlur={release}
+          onHoverIn={hold}
+          onHoverOut={release}
+          style={styles.undo}
+        >
+          <Text variant="strong" color="ground" style={{ textDecorationLine: 'underline' }}>
+            Undo
+          </Text>
+        </Tap>
+      )}
+      {toast.undo && wide && Platform.OS === 'web' && (
+        <Text variant="small" color="ground">
+          Ctrl+Z
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+  const [toast, setToast] = useState<Toast | null>(null);
   return (
     <ToastContext value={setToast}>
       {children}
       <View role="status" style={[styles.place, { bottom }]}>
-        {toast && (
-          <Row gap="md" style={styles.toast}>
-            <Icon name={toast.failed ? 'alert' : 'check'} color="ground" />
-            <Text color="ground" style={styles.message}>
-              {toast.message}
-            </Text>
-            {toast.undo && (
-              <Tap onPress={undo} style={styles.undo}>
-                <Text variant="strong" color="ground" style={{ textDecorationLine: 'underline' }}>
-                  Undo
-                </Text>
-              </Tap>
-            )}
-          </Row>
-        )}
+        {toast && <ToastView key={toast.message} toast={toast} onChange={setToast} />}
       </View>
     </ToastContext>
   );
@@ -96,8 +137,17 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.text,
+    borderWidth: 1,
+    borderColor: colors.text,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
   message: { flexShrink: 1, paddingVertical: space.md },
-  undo: { minHeight: touch.target, minWidth: touch.target, justifyContent: 'center', alignItems: 'flex-end' },
+  undo: {
+    minHeight: touch.target,
+    minWidth: touch.target,
+    justifyContent: 'center',
+    alignItems: 'center',
+    outlineColor: colors.ground,
+    outlineOffset: -4,
+  },
 }));

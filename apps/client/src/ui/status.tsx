@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { useFills } from './styles';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export const TONES = {
   neutral: { ink: 'muted', fill: 'sunken' },
@@ -52,6 +53,7 @@ export function Notice({ message, tone = 'neutral', icon, children }: NoticeProp
   const { ink, fill } = TONES[tone];
   const backgroundColor = useColors()[fill];
   const isWarning = tone === 'danger' || tone === 'caution';
+  useAnnouncement(tone === 'danger' && message);
   return (
     <Row
       wrap
@@ -85,6 +87,9 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Whether a screen's heading stands above. Where none does, an empty state's title is the page's heading. */
+export const HasHeadingContext = createContext(false);
+
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const backgroundColor = useColors().accentSoft;
   return (
@@ -93,7 +98,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
         <Icon name={icon} color="accent" size={32} />
       </View>
       <Column gap="xs" style={{ maxWidth: 380 }}>
-        <Text variant="heading" level={2} style={{ textAlign: 'center' }}>
+        <Text variant="heading" level={use(HasHeadingContext) ? 2 : 1} style={{ textAlign: 'center' }}>
           {title}
         </Text>
         <Text color="muted" style={{ textAlign: 'center' }}>

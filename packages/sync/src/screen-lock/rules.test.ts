@@ -1,7 +1,7 @@
 import { blankLesson } from '@iep/domain';
 import { expect, it } from 'vitest';
 import { pinProblem } from './pin';
-import { isProven, isRunning, locked, unlocked, watchAt, withActivity } from './rules';
+import { isAboutToLock, isProven, isRunning, locked, unlocked, watchAt, withActivity } from './rules';
 
 const MINUTE = 60_000;
 const START = Date.UTC(2026, 2, 2, 9);
@@ -19,6 +19,12 @@ it.each([
   [2, 14, 'locked'],
 ])('%s minutes after the last activity, with the clock once at %s, the app is %s', (now, latest, stage) => {
   expect(watchAt(awake, 15, after(now), after(latest)).stage).toBe(stage);
+});
+
+it('warns for the last minute, and only while awake', () => {
+  expect([13.99, 14].map((minutes) => isAboutToLock(awake, 15, after(minutes)))).toEqual([false, true]);
+  expect(isAboutToLock(withActivity(awake, after(14.5)), 15, after(14.9))).toBe(false);
+  expect(isAboutToLock(locked(awake), 15, after(14))).toBe(false);
 });
 
 it('is put off by activity only while awake, and never wakes by itself', () => {

@@ -9,6 +9,8 @@ export const DEFAULT_IDLE_MINUTES: IdleMinutes = 15;
 const MINUTE = 60_000;
 /** How long a sign-in, or a PIN given for the purpose, lets the lock be changed. */
 const PROOF_LASTS = 10 * MINUTE;
+/** How long before the idle time ends a warning shows. */
+const WARNING = MINUTE;
 /** A clock that keeps itself right steps back by less than this. */
 const CLOCK_CORRECTION = 10_000;
 
@@ -50,6 +52,9 @@ export function watchAt(watch: Watch, idleMinutes: number, now: number, latestSe
   const hasRunOut = watch.stage === 'awake' && idle >= idleMinutes * MINUTE;
   return hasRunOut ? { ...watch, stage: 'idle', provenAt: null } : watch;
 }
+
+export const isAboutToLock = ({ stage, activeAt }: Watch, idleMinutes: number, now: number): boolean =>
+  stage === 'awake' && now - activeAt >= idleMinutes * MINUTE - WARNING;
 
 export const isProven = ({ stage, provenAt }: Watch, now: number): boolean =>
   stage === 'awake' && provenAt !== null && Math.abs(now - provenAt) < PROOF_LASTS;

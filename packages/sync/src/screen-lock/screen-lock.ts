@@ -2,12 +2,13 @@ import { ApiError } from '../api/error';
 import type { Device } from '../device';
 import { createObservable, type Observable } from '../observable';
 import { MOST_WRONG_TRIES, pinProblem } from './pin';
-import { isProven, unlocked, type IdleMinutes, type Watch } from './rules';
+import { isAboutToLock, isProven, unlocked, type IdleMinutes, type Watch } from './rules';
 import { createLockStore, type Setup } from './stored';
 import { createWatcher } from './watcher';
 
 export interface LockStatus extends Pick<Watch, 'stage' | 'openLessons'> {
   idleMinutes: IdleMinutes;
+  isAboutToLock: boolean;
   /** What this kind of device unlocks with, besides a sign-in. */
   key: 'pin' | 'passcode';
   isKeySet: boolean;
@@ -36,6 +37,7 @@ export function createScreenLock(device: Device, userId: string) {
       stage: watch.stage,
       openLessons: watch.openLessons,
       idleMinutes,
+      isAboutToLock: isAboutToLock(watch, idleMinutes, clock.now()),
       key: passcode ? 'passcode' : 'pin',
       isKeySet: passcode ? hasPasscode : pin !== null,
       triesLeft: MOST_WRONG_TRIES - wrongTries,

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useLink } from '@/data';
 import { Doorway } from '@/parts/Doorway';
+import { ShortcutSwitch } from '@/ui/ShortcutSwitch';
 import { Loading, WholeScreenState } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
@@ -61,6 +62,7 @@ function OpenedLink({ secret }: { secret: string }) {
           name={recorder ?? ''}
           onSave={(name) => link.setRecorder(name).then(() => setRenaming(false))}
         />
+        <ShortcutSwitch />
       </Doorway>
     );
   }

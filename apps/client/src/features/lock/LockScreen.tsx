@@ -1,7 +1,6 @@
 import type { Language } from '@iep/domain';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { auth, useAccount } from '@/data';
 import { useTask } from '@/forms/useTask';
 import { useUnsentCount } from '@/parts/account/SignOutDialog';
@@ -11,6 +10,7 @@ import { ProofForm } from '@/parts/lock/ProofForm';
 import { LOCK_WORDS, type LockWords } from '@/parts/lock/words';
 import { Button } from '@/ui/Button';
 import { Divider, Row } from '@/ui/layout';
+import { Spoken } from '@/ui/Spoken';
 import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 
@@ -54,7 +54,7 @@ export function LockScreen({
   const name = displayName ?? email;
   const [isLeaving, setLeaving] = useState(false);
   return (
-    <View {...{ lang: language }} accessibilityLanguage={language} style={{ flex: 1 }}>
+    <Spoken language={language}>
       <Doorway title={words.locked} message={words.signedInAs(name)}>
         {isLeaving ? (
           <SignOutStep words={words} name={name} onCancel={() => setLeaving(false)} />
@@ -78,6 +78,6 @@ export function LockScreen({
           </>
         )}
       </Doorway>
-    </View>
+    </Spoken>
   );
 }

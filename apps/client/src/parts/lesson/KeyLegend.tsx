@@ -11,7 +11,7 @@ type MoreKeys = ([string, string] | false)[];
 
 /** The keys that work now, where there is likely to be a keyboard. */
 export function KeyLegend({ goal, more }: { goal: TallyGoal | undefined; more: MoreKeys }) {
-  if (!useLayout().wide || Platform.OS !== 'web') return null;
+  if (!useLayout().wide || !areSingleKeysAllowed()) return null;
   return <Keys measure={goal?.measure} tracksPrompts={goal?.tracksPrompts} more={more} />;
 }
 

@@ -3,6 +3,7 @@ import { LONGEST_PIN, SHORTEST_PIN } from '@iep/sync';
 
 const ENGLISH = {
   locked: 'Locked',
+  soon: 'This locks within a minute. Tap or press a key to keep it open.',
   signedInAs: (name: string) => `${name} is signed in. Everything is as you left it.`,
   unlock: 'Unlock',
   unlockPrompt: 'Unlock IEP Tracker',
@@ -50,6 +51,7 @@ export type LockWords = typeof ENGLISH;
 
 const SPANISH: LockWords = {
   locked: 'Bloqueado',
+  soon: 'Se bloqueará en un minuto. Toque la pantalla o pulse una tecla para seguir.',
   signedInAs: (name) => `La sesión de ${name} sigue abierta. Todo está como lo dejó.`,
   unlock: 'Desbloquear',
   unlockPrompt: 'Desbloquear IEP Tracker',

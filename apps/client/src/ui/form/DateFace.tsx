@@ -18,7 +18,7 @@ export interface DatePickerProps {
 export function DateFace({ value, placeholder = 'Choose' }: Pick<DatePickerProps, 'value' | 'placeholder'>) {
   return (
     <>
-      <Text aria-hidden numberOfLines={1} color={value ? 'text' : 'muted'} style={{ flex: 1 }}>
+      <Text aria-hidden color={value ? 'text' : 'muted'} style={{ flex: 1 }}>
         {value ? formatDate(value) : placeholder}
       </Text>
       <Icon name="calendar" color="muted" size={18} />

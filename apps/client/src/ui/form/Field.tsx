@@ -39,7 +39,7 @@ export function FieldError({ id, message }: { id?: string; message?: string }) {
 export function Field({ label, hint, optional, messageId, error, children }: FieldProps) {
   return (
     <Column gap="xs">
-      <Text aria-hidden variant="label">
+      <Text aria-hidden={!optional} variant="label">
         {label}
         {optional && (
           <Text variant="small" color="muted">
@@ -70,8 +70,9 @@ export const useControlStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  // An outline, since forced colors drop shadows. Around an error's red it stands off, so that both show.
+  focused: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.accent, outlineOffset: -1 },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}`, outlineOffset: 2 },
   input: {
     flex: 1,
     minWidth: 0,

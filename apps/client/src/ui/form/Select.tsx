@@ -7,6 +7,7 @@ import { Divider } from '../layout';
 import { ListRow } from '../ListRow';
 import { Tap, type TapHandle } from '../Tap';
 import { Text } from '../Text';
+import { space } from '../theme';
 import type { Option } from './Choices';
 import { Field, useControlStyles, type FieldLabels } from './Field';
 import { useField, type FieldName } from './useField';
@@ -20,6 +21,8 @@ interface SelectProps extends SelectLook {
   value: string;
   onChange: (value: string) => void;
   invalid?: boolean;
+  /** Of the hint or the error. */
+  messageId?: string;
   focusRef?: Ref<TapHandle>;
 }
 
@@ -59,7 +62,7 @@ export function OptionList({ label, options, value, onChange, onClose, children 
 }
 
 /** One of many options, chosen from a list that opens. */
-export function Select({ label, options, value, onChange, invalid, focusRef }: SelectProps) {
+export function Select({ label, options, value, onChange, invalid, messageId, focusRef }: SelectProps) {
   const styles = useControlStyles();
   const [open, setOpen] = useState(false);
   const shown = options.find((option) => option.value === value)?.label;
@@ -68,10 +71,11 @@ export function Select({ label, options, value, onChange, invalid, focusRef }: S
       <Tap
         ref={focusRef}
         aria-label={`${label}: ${shown ?? 'not chosen'}`}
+        {...{ 'aria-haspopup': 'dialog', 'aria-describedby': messageId }}
         onPress={() => setOpen(true)}
         style={[styles.box, invalid && styles.invalid]}
       >
-        <Text numberOfLines={1} color={shown ? 'text' : 'muted'} style={{ flex: 1 }}>
+        <Text color={shown ? 'text' : 'muted'} style={{ flex: 1, paddingVertical: space.xs }}>
           {shown ?? 'Choose'}
         </Text>
         <Icon name="expand" color="muted" />
@@ -100,6 +104,7 @@ export function SelectField<Values extends FieldValues>(props: FieldName<Values>
         value={value}
         onChange={setValue}
         invalid={Boolean(error)}
+        messageId={messageId}
         focusRef={focusRef}
       />
     </Field>

@@ -43,6 +43,7 @@ export function PdfScroller({ bytes, zoom, textColor, loadPdfjs }: PdfScrollerPr
     <div
       ref={setScroller}
       className="pdf-scroller"
+      lang="en"
       role="region"
       aria-label="Report pages"
       tabIndex={0}

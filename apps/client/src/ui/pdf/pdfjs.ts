@@ -31,7 +31,9 @@ export async function drawPage(page: PDFPageProxy, width: number, signal: AbortS
 /** Invisible text over the picture, to select, search and read aloud. It scales with its page. */
 export async function layOutText(page: PDFPageProxy) {
   const container = document.createElement('div');
-  const textContentSource = page.streamTextContent();
+  const textContentSource = await page.getTextContent();
+  // A report's language need not be that of the screen around it.
+  container.lang = textContentSource.lang ?? '';
   await new TextLayer({ textContentSource, container, viewport: page.getViewport({ scale: 1 }) }).render();
   container.className = 'pdf-text';
   return container;
