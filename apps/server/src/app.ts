@@ -71,11 +71,15 @@ export async function createApp({
 }: AppOptions) {
   const { owner } = database;
   const cookie = sessionCookie(settings);
+  // Stripe's SDK is loaded only by a server that uses it.
+  const billing = settings.stripe
+    ? await (await import('./billing/stripe/provider')).stripeBilling(settings.stripe, owner)
+    : localBilling(owner);
   const routes = [
     ...(await healthRoutes(owner, isStopping)),
     ...(await authRoutes(settings, database, cookie)),
-    ...accountRoutes(cookie),
-    ...billingRoutes(localBilling(owner)),
+    ...accountRoutes(cookie, billing),
+    ...billingRoutes(settings, billing),
     ...caseloadRoutes,
     ...studentRoutes,
     ...iepRoutes,

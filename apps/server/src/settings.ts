@@ -4,6 +4,7 @@ import { PROVIDERS, type Provider } from '@iep/domain';
 import envPaths from 'env-paths';
 import * as v from 'valibot';
 import { LOG_FORMATS, type LogFormat } from './log';
+import { StripeEnvironment, stripeSettingsOf, type StripeSettings } from './billing/stripe/settings';
 import { StartupError } from './startup-error';
 import { AppLinkSettings } from './website/app-links';
 
@@ -22,6 +23,8 @@ export interface Settings {
   providers?: Partial<Record<Provider, { id: string; secret: string; issuer: string }>>;
   /** Requests in five minutes from one sign-in or link. */
   requestLimit?: number;
+  /** Without it, subscribing takes no money. */
+  stripe?: StripeSettings;
   /** Plain text if absent. */
   logFormat?: LogFormat;
   logsRequests?: boolean;
@@ -173,6 +176,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     publicUrl: PUBLIC_URL,
     ...signInSettings(given),
     requestLimit: REQUEST_LIMIT,
+    stripe: stripeSettingsOf(read(StripeEnvironment, env)),
     logFormat,
     logsRequests: given.LOG_REQUESTS ?? logFormat === 'json',
     appLinks: read(AppLinkSettings, env),

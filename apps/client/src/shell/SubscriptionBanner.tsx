@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useAccount, useEntitlement } from '@/data';
-import { daysLeft, describeEntitlement } from '@/parts/entitlement-labels';
+import { daysLeft, describeEntitlement, renewalOf } from '@/parts/entitlement-labels';
 import { paths } from '@/parts/paths';
 import { Banner } from './Banner';
 
@@ -10,7 +10,8 @@ const WARNING_DAYS = 7;
 export function SubscriptionBanner() {
   const account = useAccount();
   const lapsed = useEntitlement() === 'lapsed';
-  if (usePathname() !== paths.caseload || (!lapsed && daysLeft(account) > WARNING_DAYS)) return null;
+  const endsSoon = daysLeft(account) <= WARNING_DAYS && !renewalOf(account);
+  if (usePathname() !== paths.caseload || !(lapsed || endsSoon)) return null;
   return (
     <Banner icon="subscription" tone={lapsed ? 'caution' : 'accent'} href={paths.subscription}>
       {lapsed && 'Read-only · '}

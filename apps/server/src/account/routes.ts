@@ -1,11 +1,12 @@
 import { AccountSchema, DeletedReply, ProfileInput, type Account } from '@iep/domain';
 import { sql } from 'kysely';
 import type { SessionCookie } from '../auth/session-cookie';
+import type { Billing } from '../billing/billing';
 import { route } from '../http/route';
 
 export const ACCOUNT = sql<{ result: Account }>`select app.account() as result`;
 
-export const accountRoutes = (cookie: SessionCookie) => [
+export const accountRoutes = (cookie: SessionCookie, billing: Billing) => [
   route({
     method: 'get',
     path: '/api/account',
@@ -31,6 +32,9 @@ export const accountRoutes = (cookie: SessionCookie) => [
     summary: 'Delete your account and the students that you own, just after signing in',
     reply: DeletedReply,
     async handle({ asUser, replyHeaders }) {
+      // Charges stop first, since afterwards nobody could sign in to stop them.
+      await asUser(sql`select app.require_fresh_sign_in()`);
+      await billing.stopCharging(await asUser(ACCOUNT));
       const id = await asUser(sql<{ result: string }>`select app.delete_account() as result`);
       replyHeaders['Set-Cookie'] = cookie.cleared;
       return { id, deleted: true };

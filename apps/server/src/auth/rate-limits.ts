@@ -17,6 +17,7 @@ const LIMITS = {
   invitesFromAccount: { most: 50, minutes: DAY },
   invitesFromClient: { most: 500, minutes: DAY },
   invitesToAddress: { most: 20, minutes: DAY },
+  billing: { most: 60, minutes: 15 },
   feedback: { most: 20, minutes: DAY },
   suggestions: { most: SUGGESTIONS_A_DAY, minutes: DAY },
 };

@@ -61,6 +61,7 @@ export interface Tables {
   'private.codes': { expiresAt: Timestamp };
   'private.rateLimits': { key: string; used: number; resetsAt: Timestamp };
   'private.grants': { grantee: string; endsAt: Timestamp };
+  'private.stripeCustomers': { userId: string; customerId: string; lastAsked: Generated<number> };
   'private.feedback': FeedbackInput & { userId: string; id: string; createdAt: Timestamp };
   'private.appVersions': VersionReply & { platform: AppPlatform };
   'app.students': Omit<Student, 'note' | 'createdAt'> & { createdAt: Timestamp };

@@ -97,6 +97,7 @@ export function bodies(stallMs: number) {
         if (!result.success) throw invalid(problemOf(result.issues[0]));
         return result.output;
       },
+      readText,
       release: () => void (taken -= mine),
     };
   };

@@ -30,13 +30,14 @@ describeSchool('without a sign-in', (school) => {
     return outcomes;
   }
 
-  test('only health, the version and sign-in are open, in the document and in the matrix', async () => {
+  test('only health, the version, sign-in and Stripe’s events are open, in the document and in the matrix', async () => {
     const open = (await operationsOf(school.server)).filter(({ security }) => security.length === 0);
     const listed = ROUTES.filter(({ expected }) => expected['Signed out'] !== '401');
     expect(new Set(listed.map(({ subject }) => subject))).toEqual(new Set(open.map(({ name }) => name)));
     expect(open.map(({ path }) => path).filter((path) => !path.startsWith('/auth/'))).toEqual([
       '/health',
       '/ready',
+      '/webhooks/stripe',
       '/version',
     ]);
   });

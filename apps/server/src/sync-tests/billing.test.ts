@@ -31,7 +31,7 @@ it.each([
   await school.endTrial(email, 10);
   await sam.record(app, 7);
   await device.settled();
-  expect(await app.workspace().billing.restore()).toBe('lapsed');
+  expect((await app.workspace().billing.restore()).account.entitlement).toBe('lapsed');
   expect(app.view().sync.refused.map(({ code }) => code)).toEqual(['future_date', 'lapsed']);
 
   await entitle(teacher);

@@ -22,6 +22,7 @@ const NO_SETTINGS = {
   MAIL_FROM: '',
   PUBLIC_URL: '',
   LOG_FORMAT: '',
+  ...{ STRIPE_SECRET_KEY: '', STRIPE_WEBHOOK_SECRET: '', STRIPE_MONTHLY_PRICE: '', STRIPE_YEARLY_PRICE: '' },
 };
 
 /** Runs the real command to its end, and returns what it printed. A failure rejects with its message. */

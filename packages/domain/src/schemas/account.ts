@@ -68,6 +68,8 @@ export const AccountSchema = v.object({
   plan: v.nullable(v.picklist(['monthly', 'yearly', 'license'])),
   /** When the entitlement ends, or ended. */
   entitledUntil: v.string(),
+  /** When a subscription is next charged. The entitlement runs a little past that, so that the payment can arrive. */
+  renewsAt: v.nullish(v.string()),
   trialEndsAt: v.string(),
   /** `only` has joined as family and never had a student or a team. Such an account is shown no trial or paywall. */
   family: v.nullable(v.picklist(['only', 'also'])),

@@ -1,18 +1,22 @@
-import type { Account, PlanName } from '@iep/domain';
+import type { Account, BillingReply, CheckoutInput, PlanName } from '@iep/domain';
 import type { Send } from '../api/api';
-import { routes, type Call } from '../api/routes';
+import { routes } from '../api/routes';
 import type { Device } from '../device';
 import type { Queue } from '../queue/queue';
 import type { Owner } from '../session/owner';
 
 export interface Billing {
-  takesMoney: boolean;
+  /** Where the server takes no money. */
   purchase(plan: PlanName): Promise<void>;
-  restore(): Promise<Account['entitlement']>;
+  /** The address of the page that takes the payment. */
+  checkout(order: CheckoutInput): Promise<string>;
+  /** The address of the page that changes or cancels a subscription. */
+  portal(): Promise<string>;
+  /** Has the server ask its payment provider afresh, and says what can be bought. */
+  restore(): Promise<BillingReply>;
   checkEntitlements(): Promise<Account['entitlement']>;
 }
 
-/** The local version, in which our own server records the plan and its end. */
 export function createBilling(
   device: Device,
   owner: Owner,
@@ -23,8 +27,8 @@ export function createBilling(
   // Trying again after a lost reply must repeat the purchase, and not make a second one.
   const unanswered = new Map<PlanName, string>();
 
-  async function learn(call: Call<Account>, kind: 'poll' | 'edit') {
-    const { entitlement } = await owner.updateAccount(() => send(call), kind);
+  async function learn(fetchAccount: () => Promise<Account>, kind: 'poll' | 'edit') {
+    const { entitlement } = await owner.updateAccount(fetchAccount, kind);
     const waiting = entitlement === 'lapsed' ? [] : queue.refusedAs('lapsed');
     // If the disk is full, they are tried after the next check.
     for (const entryId of waiting) await queue.retry(entryId).catch(() => undefined);
@@ -32,17 +36,21 @@ export function createBilling(
     return entitlement;
   }
 
-  const checkEntitlements = () => learn(routes.account(), 'poll');
-
   return {
-    takesMoney: false,
     async purchase(plan) {
       const id = unanswered.get(plan) ?? device.newId();
       unanswered.set(plan, id);
-      await learn(routes.purchase(id, { plan }), 'edit');
+      await learn(() => send(routes.purchase(id, { plan })), 'edit');
       unanswered.delete(plan);
     },
-    restore: checkEntitlements,
-    checkEntitlements,
+    checkout: async (order) => (await send(routes.checkout(order))).url,
+    portal: async () => (await send(routes.portal())).url,
+    async restore() {
+      const reply = await send(routes.billing());
+      // As an edit, since a poll that finished meanwhile may have read the account before the provider answered.
+      await learn(() => Promise.resolve(reply.account), 'edit');
+      return reply;
+    },
+    checkEntitlements: () => learn(() => send(routes.account()), 'poll'),
   };
 }

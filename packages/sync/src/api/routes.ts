@@ -5,6 +5,7 @@ import {
   AuthenticatorKeyReply,
   CaseloadReply,
   ChangesReply,
+  BillingReply,
   CodeReply,
   CorrectionsReply,
   DeletedReply,
@@ -19,6 +20,7 @@ import {
   PlannerReply,
   ProvidersReply,
   ProviderStartReply,
+  PaymentPageReply,
   RecoveryCodesReply,
   ReportFileReply,
   SavedReply,
@@ -57,6 +59,7 @@ import {
   type ProfileInput,
   type ProviderSignIn,
   type ProviderStart,
+  type CheckoutInput,
   type PurchaseInput,
   type ReportingInput,
   type ReviewInput,
@@ -113,6 +116,9 @@ const deleted = (id: string) =>
 /** The server may wait for its mail server, or for Google or Microsoft, before it answers. */
 const MAIL_TIMEOUT = 30_000;
 
+/** The server waits for Stripe. */
+const PAYMENT_TIMEOUT = 40_000;
+
 /** A report may be several megabytes. */
 const FILE_TIMEOUT = 120_000;
 
@@ -136,7 +142,7 @@ export const routes = {
 
   account: () => call('GET', 'account', AccountSchema),
   saveProfile: (body: ProfileInput) => call('PUT', 'account', AccountSchema, { body }),
-  deleteAccount: (id: string) => call('DELETE', 'account', deleted(id)),
+  deleteAccount: (id: string) => call('DELETE', 'account', deleted(id), { timeout: PAYMENT_TIMEOUT }),
   security: () => call('GET', 'account/security', SecurityReply),
   signOutDevice: (id: string) => call('DELETE', `account/devices/${id}`, v.null()),
   signOutOtherDevices: () => call('DELETE', 'account/devices', v.null()),
@@ -147,6 +153,10 @@ export const routes = {
   newRecoveryCodes: () => call('POST', 'account/recovery-codes', RecoveryCodesReply, { body: {} }),
   purchase: (id: string, body: PurchaseInput) =>
     call('PUT', `billing/purchases/${id}`, AccountSchema, { body }),
+  billing: () => call('GET', 'billing', BillingReply, { aside: true, timeout: PAYMENT_TIMEOUT }),
+  checkout: (body: CheckoutInput) =>
+    call('POST', 'billing/checkout', PaymentPageReply, { body, aside: true, timeout: PAYMENT_TIMEOUT }),
+  portal: () => call('POST', 'billing/portal', PaymentPageReply, { aside: true, timeout: PAYMENT_TIMEOUT }),
   sendFeedback: (id: string, body: FeedbackInput) => call('PUT', `feedback/${id}`, DoneReply, { body }),
   version: (platform: AppPlatform) =>
     call('GET', `version?platform=${platform}`, VersionReply, { aside: true }),

@@ -1,6 +1,6 @@
 import { canEditStudent, countOf } from '@iep/domain';
 import { useState } from 'react';
-import { useActions, useCaseload } from '@/data';
+import { useAccount, useActions, useCaseload } from '@/data';
 import { ConfirmDialog } from '@/forms/ConfirmDialog';
 import { ExportButtons } from '@/parts/ExportButtons';
 import { paths } from '@/parts/paths';
@@ -17,6 +17,7 @@ import { UnsentNotice } from '@/parts/account/SignOutDialog';
 export function DeleteAccountScreen() {
   const { records } = useCaseload();
   const { deleteAccount, refresh } = useActions();
+  const { renewsAt } = useAccount();
   const isCurrent = useIsCurrent();
   const [step, setStep] = useState<'prove' | 'confirm' | null>(null);
   const close = () => setStep(null);
@@ -33,6 +34,9 @@ export function DeleteAccountScreen() {
           {loss} Entries that you made for other people’s students stay, labeled with your role and not your
           name.
         </Text>
+        {Boolean(renewsAt) && (
+          <Notice message="Your subscription ends with your account. You won’t be charged again, and time left is not refunded." />
+        )}
         {owned.length > 0 && (
           <Card title="Hand over first" gap="md">
             <Text color="muted">

@@ -1,23 +1,17 @@
-import { countOf, PLANS, PurchaseInput } from '@iep/domain';
+import { hasLicense } from '@iep/domain';
+import useSWR from 'swr';
 import { useAccount, useBilling } from '@/data';
-import { FormScreen } from '@/forms/FormScreen';
 import { SubmitButton } from '@/forms/SubmitButton';
-import { useSchemaForm } from '@/forms/useSchemaForm';
 import { useTask } from '@/forms/useTask';
-import { describeEntitlement } from '@/parts/entitlement-labels';
 import { paths } from '@/parts/paths';
-import { ChoiceField } from '@/ui/form/Choices';
-import { Card } from '@/ui/layout';
+import { openPaymentPage } from '@/platform/payment-page';
+import { Button } from '@/ui/Button';
+import { Screen, ScreenBody } from '@/ui/Screen';
+import { Loading, Notice } from '@/ui/status';
+import { messageOf, useToast } from '@/ui/Toast';
 import { useGoBack } from '@/ui/useLeaving';
-import { Notice } from '@/ui/status';
-import { Text } from '@/ui/Text';
-import { useToast } from '@/ui/Toast';
-
-const PLAN_OPTIONS = Object.entries(PLANS).map(([value, { label, months }]) => ({
-  value,
-  label,
-  detail: `Adds ${countOf(months, 'month')}`,
-}));
+import { PlanForm } from './PlanForm';
+import { StandingCard } from './StandingCard';
 
 export function PaywallScreen() {
   const account = useAccount();
@@ -28,36 +22,63 @@ export function PaywallScreen() {
     toast({ message });
     goBack();
   };
-  const purchase = useSchemaForm({
-    schema: PurchaseInput,
-    initial: { plan: 'yearly' },
-    save: ({ plan }) => billing.purchase(plan).then(() => finish('You’re subscribed')),
-  });
+  // Opening the screen asks the provider, so that someone back from paying waits for no event.
+  const { data, error, mutate } = useSWR(['billing', account.id], () => billing.restore());
+  const reload = () => void mutate();
+  const payments = data?.payments;
+
   const restore = useTask(async () => {
-    if ((await billing.restore()) !== 'active')
+    const reply = await billing.restore();
+    await mutate(reply, { revalidate: false });
+    if (reply.account.entitlement !== 'active')
       throw new Error(`No current subscription was found for ${account.email}.`);
     finish('Subscription restored');
   });
+  const manage = useTask(async () => openPaymentPage?.(await billing.portal()));
 
-  return (
-    <FormScreen
-      title="Subscription"
-      parent={paths.caseload}
-      state={purchase}
-      saveLabel={account.entitlement === 'active' ? 'Add time' : 'Subscribe'}
-    >
-      <Card title={describeEntitlement(account)} gap="xs">
-        <Text color="muted">
-          {account.entitlement === 'lapsed'
-            ? 'Your records are safe. You can still view them, make reports and export them. Subscribe to add or change anything.'
-            : 'Every feature is included. If a subscription ends, your records stay available to view, report on and export.'}
-        </Text>
-      </Card>
-      <ChoiceField control={purchase.control} name="plan" label="Plan" size="tile" options={PLAN_OPTIONS} />
-      {!billing.takesMoney && (
-        <Notice message="This server takes no payment. Subscribing records your plan, and you are not charged." />
+  const standing = <StandingCard payments={payments} />;
+  const isSubscribed = Boolean(payments?.subscription);
+  const isCovered = hasLicense(account);
+  const lesserActions = data && !isSubscribed && (
+    <>
+      {openPaymentPage && payments?.hasInvoices && (
+        <SubmitButton state={manage} kind="plain" label="See past invoices" />
       )}
-      <SubmitButton state={restore} kind="plain" label="Restore a subscription" />
-    </FormScreen>
+      {!isCovered && (
+        <SubmitButton
+          state={restore}
+          kind={payments && !openPaymentPage ? 'secondary' : 'plain'}
+          label="Restore a subscription"
+        />
+      )}
+    </>
+  );
+
+  if (data && !isCovered && !isSubscribed && (!payments || openPaymentPage)) {
+    return (
+      <PlanForm payments={data.payments} above={standing} onRefused={reload} onAdded={finish}>
+        {lesserActions}
+      </PlanForm>
+    );
+  }
+  return (
+    <Screen title="Subscription" parent={paths.caseload} width="form">
+      <ScreenBody width="form">
+        {standing}
+        {error && (
+          <Notice icon="offline" message={messageOf(error)}>
+            <Button label="Try again" onPress={reload} />
+          </Notice>
+        )}
+        {!data && !error && <Loading label="Checking your subscription" />}
+        {openPaymentPage && isSubscribed && (
+          <SubmitButton
+            state={manage}
+            label={payments?.subscription === 'unpaid' ? 'Update payment method' : 'Manage subscription'}
+          />
+        )}
+        {lesserActions}
+      </ScreenBody>
+    </Screen>
   );
 }

@@ -77,6 +77,11 @@ export async function accountSteps(transaction: Queries): Promise<Step[]> {
           and not exists (select from private.users where email = replaced.email and id <> replaced.id)
         on conflict (id) do update set (${listOf(userColumns)}) = (${listOf(userColumns, 'excluded.')})`,
     },
+    // Stripe moves the end of a purchase, and its later word stands.
+    {
+      query: sql`delete from private.purchases where user_id in (select id from kept_accounts)
+        and (user_id, id) in (select user_id, purchase_id from replaced_private.stripe_customers)`,
+    },
     ...tables
       .filter(({ name }) => !ONLY_GROW.includes(name))
       .map(({ name }) => ({

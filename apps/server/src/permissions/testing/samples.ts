@@ -76,6 +76,7 @@ export const SAMPLES: Record<string, MakeSample> = {
     return { body: {} };
   },
   'PUT /account': () => ({ body: { displayName: 'Dana' } }),
+  'POST /billing/checkout without Stripe': () => ({ body: { plan: 'yearly', cents: 5900 } }),
   'PUT /billing/purchases/{purchaseId}': () => ({ purchaseId: newId(), body: { plan: 'yearly' } }),
   'PUT /feedback/{feedbackId}': () => ({
     feedbackId: newId(),

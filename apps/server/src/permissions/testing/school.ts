@@ -74,6 +74,7 @@ async function openSchool(server: TestServer) {
   await server.sql`insert into private.report_notices (user_id, due_at) values (${family.id}, 'infinity')`;
   await server.sql`delete from private.report_notices where due_at < 'infinity'`;
   await server.sql`insert into private.grants (grantee, ends_at) values ('elsewhere.example', now())`;
+  await server.sql`insert into private.stripe_customers (user_id, customer_id) values (${stranger.id}, 'cus_1')`;
   await server.sql`insert into private.app_versions (platform) values ('ios')`;
   await server.sql`insert into private.deleted_students (id) values (${randomUUID()})`;
   await server.sql`insert into private.removals (kind, key) values ('account', ${randomUUID()})`;

@@ -1,0 +1,1 @@
+export const openPaymentPage: ((url: string) => void) | null = (url) => location.assign(url);
