@@ -27,6 +27,9 @@ Settings, as environment variables:
   GOOGLE_CLIENT_ID, GOOGLE_CLIENT_SECRET
   MICROSOFT_CLIENT_ID, MICROSOFT_CLIENT_SECRET
                  turn on sign-in with that provider
+  STRIPE_SECRET_KEY, STRIPE_WEBHOOK_SECRET
+  STRIPE_MONTHLY_PRICE, STRIPE_YEARLY_PRICE
+                 together, take payment through Stripe
 
 Examples:
   iep-tracker serve --demo
