@@ -27,7 +27,7 @@ export const RowName = memo(function RowName({
   onPress,
 }: RowNameProps) {
   return (
-    <Tap aria-label={`${name}, goal: ${subject}`} onPress={onPress} style={WHO}>
+    <Tap accessibilityHint="Change the goal" onPress={onPress} style={WHO}>
       <Text variant="strong" numberOfLines={1}>
         {name}
         {serviceName !== undefined && <Text variant="small" color="muted">{` · ${serviceName}`}</Text>}
