@@ -1,5 +1,6 @@
 import { ACCOUNT_HEADER, SESSION_KIND_HEADER } from '@iep/domain';
 import { createApp } from '../../apps/server/src/app';
+import { localBilling } from '../../apps/server/src/billing/billing';
 import { sessionCookie } from '../../apps/server/src/auth/session-cookie';
 import { hashOf } from '../../apps/server/src/auth/tokens';
 import type { HttpContext } from '../../apps/server/src/http/route';
@@ -29,7 +30,12 @@ export function createServer(database: SimDatabase, school: School, dice: Dice) 
   let app: Awaited<ReturnType<typeof createApp>> | undefined;
 
   async function call({ method, path, headers, body }: SentRequest): Promise<Reply> {
-    app ??= await createApp({ settings, database, websiteFolder: 'no-website' });
+    app ??= await createApp({
+      settings,
+      database,
+      billing: localBilling(database.owner),
+      websiteFolder: 'no-website',
+    });
     const init = { method, body, headers: { ...headers, Host: 'localhost' } };
     const reply = await app.fetch(new Request(`http://localhost${path}`, init), CONNECTION);
     return { status: reply.status, headers: reply.headers, text: await reply.text() };

@@ -4,7 +4,7 @@ import { accessLogRoutes } from './access-log/routes';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { sessionCookie } from './auth/session-cookie';
-import { localBilling } from './billing/billing';
+import type { Billing } from './billing/billing';
 import { billingRoutes } from './billing/routes';
 import { caseloadRoutes } from './caseload/routes';
 import { correctionsRoute } from './corrections/routes';
@@ -53,6 +53,7 @@ const unknownRoute = route({
 export interface AppOptions {
   settings: Settings;
   database: Database;
+  billing: Billing;
   websiteFolder: string;
   suggestions?: Suggestions;
   timeouts?: Timeouts;
@@ -63,6 +64,7 @@ export interface AppOptions {
 export async function createApp({
   settings,
   database,
+  billing,
   websiteFolder,
   suggestions,
   timeouts = TIMEOUTS,
@@ -71,10 +73,6 @@ export async function createApp({
 }: AppOptions) {
   const { owner } = database;
   const cookie = sessionCookie(settings);
-  // Stripe's SDK is loaded only by a server that uses it.
-  const billing = settings.stripe
-    ? await (await import('./billing/stripe/provider')).stripeBilling(settings.stripe, owner)
-    : localBilling(owner);
   const routes = [
     ...(await healthRoutes(owner, isStopping)),
     ...(await authRoutes(settings, database, cookie)),

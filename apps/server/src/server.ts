@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp, type AppOptions } from './app';
 import { deleteExpired } from './auth/expiry';
+import { openBilling } from './billing/open';
 import type { Database } from './db/database';
 import { openDatabase } from './db/open';
 import { startReportMail } from './family/report-mail';
@@ -18,7 +19,7 @@ const GRACE_MS = 10_000;
 /** Longer than the app's poll and most proxies' idle time, so that a connection is not closed as it is reused. */
 const KEEP_ALIVE_MS = 65_000;
 
-interface ServerOptions extends Omit<AppOptions, 'database'> {
+interface ServerOptions extends Omit<AppOptions, 'database' | 'billing'> {
   /** Runs after the migrations and before the first request. */
   prepare?(database: Database): Promise<void>;
   /** Starts work that must end before the database closes. */
@@ -72,9 +73,11 @@ export async function startServer({ prepare, alongside, ...options }: ServerOpti
   try {
     await prepare?.(database);
     database.limitQueries?.();
+    const billing = await openBilling(settings, database.owner);
     const app = await createApp({
       ...options,
       database,
+      billing,
       onReportIssued: () => reportMail?.wake(),
       isStopping: () => isStopping,
     });
@@ -83,6 +86,7 @@ export async function startServer({ prepare, alongside, ...options }: ServerOpti
     const commands = settings.databaseUrl ? null : await listenForCommands(settings.dataDir, database.owner);
     reportMail = startReportMail(settings, database.owner, urlOf(settings, port));
     const otherWork = alongside?.(database);
+    const renewals = billing.watch?.();
     const expiry = setInterval(() => {
       deleteExpired(database.owner).catch((error) => logFailure('Deleting expired sign-ins', error));
     }, HOUR_MS);
@@ -93,7 +97,7 @@ export async function startServer({ prepare, alongside, ...options }: ServerOpti
       async stop() {
         isStopping = true;
         clearInterval(expiry);
-        await Promise.all([drain(server).then(reportMail?.stop), otherWork?.stop()]);
+        await Promise.all([drain(server).then(reportMail?.stop), otherWork?.stop(), renewals?.stop()]);
         await commands?.stop();
         await database.close();
       },

@@ -24,6 +24,8 @@ export interface Billing {
   receiveEvent(request: HonoRequest): Promise<void>;
   /** Throws unless this account will never be charged again. */
   stopCharging(account: Account): Promise<void>;
+  /** Starts what the provider does between requests. */
+  watch?(): { stop(): Promise<void> };
 }
 
 const takeNoPayment = () => Promise.reject(refusal('no_payments'));

@@ -6,6 +6,7 @@ import { useTask } from '@/forms/useTask';
 import { paths } from '@/parts/paths';
 import { openPaymentPage } from '@/platform/payment-page';
 import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Loading, Notice } from '@/ui/status';
 import { messageOf, useToast } from '@/ui/Toast';
@@ -40,7 +41,7 @@ export function PaywallScreen() {
   const isSubscribed = Boolean(payments?.subscription);
   const isCovered = hasLicense(account);
   const lesserActions = data && !isSubscribed && (
-    <>
+    <Column gap="xs">
       {openPaymentPage && payments?.hasInvoices && (
         <SubmitButton state={manage} kind="plain" label="See past invoices" />
       )}
@@ -51,7 +52,7 @@ export function PaywallScreen() {
           label="Restore a subscription"
         />
       )}
-    </>
+    </Column>
   );
 
   if (data && !isCovered && !isSubscribed && (!payments || openPaymentPage)) {

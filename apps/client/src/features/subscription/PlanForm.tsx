@@ -25,8 +25,11 @@ const priceOf = ({ prices }: Payments, plan: PlanName) =>
 
 function detailOf(payments: Payments | null, plan: PlanName): string {
   if (!payments) return `Adds ${countOf(PLANS[plan].months, 'month')}`;
-  const saving = payments.prices.monthly * PLANS[plan].months - payments.prices[plan];
-  return priceOf(payments, plan) + (saving > 0 ? `\nSaves ${dollars(saving)}` : '');
+  const yearOfMonths = payments.prices.monthly * PLANS.yearly.months;
+  const saving = yearOfMonths - payments.prices.yearly;
+  if (saving <= 0) return priceOf(payments, plan);
+  const comparison = plan === 'yearly' ? `Saves ${dollars(saving)}` : `${dollars(yearOfMonths)} a year`;
+  return `${priceOf(payments, plan)}\n${comparison}`;
 }
 
 function termsOf(payments: Payments | null, plan: PlanName): string {

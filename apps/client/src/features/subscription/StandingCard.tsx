@@ -17,7 +17,7 @@ const STATES: Record<Subscription, { badge: BadgeProps; meaning: string; onWebsi
   ending: {
     badge: { label: 'Canceled', icon: 'clock', tone: 'neutral' },
     meaning: 'It won’t renew. Afterwards your records stay available to view, report on and export.',
-    onWebsite: 'You can still choose to keep it.',
+    onWebsite: 'You can turn renewal back on until then.',
   },
   unpaid: {
     badge: { label: 'Payment failed', icon: 'alert', tone: 'caution' },

@@ -8,6 +8,7 @@ import { connectToStripe, explainFailure, nullIfMissing } from './client';
 import { customerLinks, isCustomer } from './customers';
 import { eventReader } from './events';
 import { limitFreeTime } from './free-time';
+import { watchOverdue } from './overdue';
 import { priceList } from './prices';
 import { NOTHING_HELD, refreshCustomer } from './refresh';
 import type { StripeSettings } from './settings';
@@ -82,6 +83,7 @@ export async function stripeBilling(settings: StripeSettings, owner: Queries): P
     async receiveEvent(request) {
       await heldBy(await customerInEvent(request)).catch(explainFailure);
     },
+    watch: () => watchOverdue(owner, (customer) => heldBy(customer).catch(explainFailure)),
     stopCharging: (account) =>
       stopCharging(account)
         .catch(explainFailure)

@@ -96,6 +96,24 @@ describeOnPostgres('a server with Stripe', () => {
     );
   });
 
+  test('learns of a renewal whose event never came', async () => {
+    const store = await newStore();
+    const person = await serving(store, async (server) => {
+      const { aSubscriber, deliverAll } = shopAt(server, stripe);
+      const person = await aSubscriber();
+      stripe.startPeriod(person.customer, 'active', 35);
+      await deliverAll();
+      expect(await accessOf(person)).toMatch(/^lapsed/);
+      return person;
+    });
+    stripe.startPeriod(person.customer, 'active', 5);
+    await serving(store, (server) =>
+      expect
+        .poll(() => accessOf(at(server, person)), { timeout: 60_000 })
+        .toBe('active monthly 28 renews 25'),
+    );
+  });
+
   test('finds subscriptions again that are newer than the only backup, to honor or to stop', async () => {
     const [lost, store] = [await newStore(), await newStore()];
     const { file, stayer, leaver } = await serving(lost, async (server) => {
