@@ -73,7 +73,14 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
   },
   square: { paddingHorizontal: 0 },
-  tally: { minHeight: touch.tally, paddingHorizontal: space.sm },
+  // Where it is narrow the icon goes above, so that the word is not broken.
+  tally: {
+    minHeight: touch.tally,
+    paddingHorizontal: space.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+  },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderColor: colors.outline, borderWidth: 1 },

@@ -11,6 +11,8 @@ import { Text } from '@/ui/Text';
 import { radius, space, touch, useColors } from '@/ui/theme';
 import { useShortcuts } from '@/ui/useShortcut';
 
+/** For three digits and the unit. */
+const BOX_ROOM = { minWidth: 88 };
 const SNUG = { paddingHorizontal: 10 };
 
 /** Counts a running timer in, as Save will, so that nobody adds its minutes a second time. */
@@ -44,8 +46,8 @@ export function MinutesBar({ lesson, usualMinutes, withTimer }: MinutesBarProps)
   return (
     <Column gap="xs">
       <FieldError id={messageId} message={error} />
-      <Row>
-        <Column grow>
+      <Row wrap>
+        <Column grow style={BOX_ROOM}>
           <MinutesBox
             lesson={lesson}
             aria-label="SDI minutes"

@@ -59,6 +59,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
-  narrow: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs },
+  narrow: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 0 },
   current: { borderBottomColor: colors.accent },
 }));

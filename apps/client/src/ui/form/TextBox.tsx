@@ -62,7 +62,7 @@ export function TextBox({
       />
       {after}
       {suffix ? (
-        <Text color="muted" numberOfLines={1} style={{ maxWidth: '60%' }}>
+        <Text color="muted" style={{ maxWidth: '60%' }}>
           {suffix}
         </Text>
       ) : null}

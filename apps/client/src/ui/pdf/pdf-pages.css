@@ -58,3 +58,8 @@
 .pdf-text ::selection {
   background: rgb(11 107 107 / 25%);
 }
+
+/* pdf.js measures text on a canvas of its own, outside the page's landmarks. */
+body > canvas {
+  display: none;
+}
