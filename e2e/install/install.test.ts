@@ -44,11 +44,11 @@ describe.each([
   test('it serves the website and the API, and restores its own backup', async () => {
     const server = await installed.serve([]);
     const page = await (await fetch(server.url)).text();
-    const script = await fetch(server.url + /<script[^>]* src="([^"]+)"/.exec(page)[1], {
+    const script = await fetch(server.url + /<script src="([^"]+\/entry-[^"]+)"/.exec(page)[1], {
       headers: { 'Accept-Encoding': 'br' },
     });
     expect(script.headers.get('Content-Encoding')).toBe('br');
-    expect(await script.text()).toContain('/auth/sign-in/code');
+    expect((await script.text()).includes('auth/sign-in/code')).toBe(true);
     const offlineCopy = await (await fetch(`${server.url}/sw.js`)).text();
     const paths = offlineCopy.match(/(?<=")\/(_expo|assets)\/[^"]+/g);
     expect(paths.join()).toContain('.ttf');

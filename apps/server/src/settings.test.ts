@@ -44,15 +44,12 @@ test.each([
 });
 
 test('every wrong setting is named at once', () => {
-  const env = { PORT: 'eighty', SECRET_KEY: 'hunter2', HOST: '0.0.0.0', GOOGLE_CLIENT_SECRET: 'hunter2' };
-  for (const named of [
-    /^PORT must/m,
-    /^SECRET_KEY must/m,
-    'PUBLIC_URL must',
-    'SMTP_URL must',
-    'GOOGLE_CLIENT_ID',
-  ])
-    expect(() => readSettings(env)).toThrow(named);
+  const wrong = ['PORT', 'SECRET_KEY', 'STRIPE_SECRET_KEY', 'IOS_APP_ID'];
+  const env = { HOST: '0.0.0.0', GOOGLE_CLIENT_SECRET: 'hunter2' };
+  for (const name of wrong) env[name] = 'hunter2';
+  for (const name of [...wrong, 'PUBLIC_URL', 'SMTP_URL'])
+    expect(() => readSettings(env)).toThrow(new RegExp(`\\b${name} must`));
+  expect(() => readSettings(env)).toThrow('Set both GOOGLE_CLIENT_ID');
   expect(() => readSettings(env)).not.toThrow('hunter2');
 });
 

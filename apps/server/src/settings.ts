@@ -126,6 +126,24 @@ function read<Schema extends v.GenericSchema>(
   throw new StartupError([...wrong, ...mismatches].join('\n'));
 }
 
+/** Runs every reader, so that the mistakes of one do not hide another's. */
+function readTogether<Results extends unknown[]>(
+  ...readers: { [At in keyof Results]: () => Results[At] }
+): Results {
+  const problems: string[] = [];
+  const results = readers.map((reader) => {
+    try {
+      return reader();
+    } catch (error) {
+      if (!(error instanceof StartupError)) throw error;
+      problems.push(error.message);
+      return undefined;
+    }
+  });
+  if (problems.length > 0) throw new StartupError(problems.join('\n'));
+  return results as Results;
+}
+
 export const isLoopback = (host: string): boolean =>
   /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
 
@@ -161,7 +179,11 @@ function signInSettings(
 }
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const given = read(Environment, env, [...mismatchesIn(env)]);
+  const [given, stripe, appLinks] = readTogether(
+    () => read(Environment, env, [...mismatchesIn(env)]),
+    () => stripeSettingsOf(read(StripeEnvironment, env)),
+    () => read(AppLinkSettings, env),
+  );
   const { PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, REQUEST_LIMIT, PUBLIC_URL } = given;
   const hasPublicName = PUBLIC_URL !== undefined && !isLoopback(PUBLIC_URL.hostname);
   // A server that others use is read by a log collector, and one on this computer by the person who started it.
@@ -176,10 +198,10 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     publicUrl: PUBLIC_URL,
     ...signInSettings(given),
     requestLimit: REQUEST_LIMIT,
-    stripe: stripeSettingsOf(read(StripeEnvironment, env)),
     logFormat,
     logsRequests: given.LOG_REQUESTS ?? logFormat === 'json',
-    appLinks: read(AppLinkSettings, env),
+    stripe,
+    appLinks,
   };
 }
 

@@ -30,6 +30,8 @@ Settings, as environment variables:
   STRIPE_SECRET_KEY, STRIPE_WEBHOOK_SECRET
   STRIPE_MONTHLY_PRICE, STRIPE_YEARLY_PRICE
                  together, take payment through Stripe
+  IOS_APP_ID, ANDROID_APP_ID, ANDROID_CERT_SHA256
+                 let the phone apps open this site's links
 
 Examples:
   iep-tracker serve --demo

@@ -59,6 +59,7 @@ describeOnPostgres('a server whose Postgres fails', () => {
       lesson.save,
       lesson.edit,
       () => owner.get('/caseload'),
+      () => server.visitor.get('/ready'),
       () => server.visitor.post('/auth/code', { email: owner.email }),
     ])
       expectOutage(await ask(), /can’t reach its database/);

@@ -3,19 +3,14 @@ import type { Queries } from '../db/database';
 import { appliedMigrations, knownMigrations } from '../db/migrate';
 import { Refusal, refusal } from '../http/refusals';
 import { route } from '../http/route';
+import { inTime } from '../in-time';
 
 /** Less than a health check usually waits, so that it gets the cause and not a timeout. */
 const PATIENCE_MS = 3000;
 const Ok = v.object({ status: v.literal('ok') });
 
 const notReady = (message: string) => new Refusal('unavailable', message, { retryAfterSeconds: 1 });
-
-function inTime<Result>(work: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const late = setTimeout(() => reject(refusal('database_slow')), PATIENCE_MS);
-    work.then(resolve, reject).finally(() => clearTimeout(late));
-  });
-}
+const tooSlow = () => refusal('database_slow');
 
 export async function healthRoutes(owner: Queries, isStopping: () => boolean) {
   const known = (await knownMigrations()).join();
@@ -38,7 +33,7 @@ export async function healthRoutes(owner: Queries, isStopping: () => boolean) {
       reply: Ok,
       async handle() {
         if (isStopping()) throw notReady('The server is stopping.');
-        if ((await inTime(applied()))?.join() !== known)
+        if ((await inTime(applied(), PATIENCE_MS, tooSlow))?.join() !== known)
           throw notReady('The database belongs to another version of the server.');
         return { status: 'ok' };
       },
