@@ -5,13 +5,13 @@ import { newId } from '@/platform/ids';
 import { hasNetwork } from '@/platform/network';
 import { parting } from '@/platform/parting';
 import { unlocking } from '@/platform/screen-lock';
-import { fetchFromServer, sessionKind } from '@/platform/server';
+import { fetchFrom, openServer, sessionKind } from '@/platform/server';
 import { openStorage } from '@/platform/storage';
 import { lock, tabs } from '@/platform/tabs';
 
-export const openDevice = async (): Promise<Device> => ({
+const deviceFor = async (server: string): Promise<Device> => ({
   app: { platform: APP_PLATFORM, version: APP_VERSION },
-  storage: await openStorage(),
+  storage: await openStorage(server),
   lock,
   tabs,
   parting,
@@ -24,8 +24,10 @@ export const openDevice = async (): Promise<Device> => ({
     },
   },
   newId,
-  fetch: fetchFromServer,
+  fetch: fetchFrom(server),
   hasNetwork,
   sessionKind,
   clearSharedFiles: async () => clearSharedFiles(),
 });
+
+export const openDevice = (): Promise<Device> => openServer().then(deviceFor);

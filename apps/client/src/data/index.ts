@@ -1,7 +1,7 @@
 export { ApiError, type OpenLink, type RefusedEntry } from '@iep/sync';
 export { APP_VERSION } from '@/platform/app-version';
 export { newId } from '@/platform/ids';
-export { SITE_URL } from '@/platform/server';
+export { siteUrl } from '@/platform/server';
 export { useExport, useMadeFile, useViewed, type FileSubject } from './access-log';
 export { DataProvider } from './DataProvider';
 export { exportCaseload } from './export';

@@ -16,7 +16,7 @@ interface AppState {
   lastSignIn?: Extract<ClientSession, { status: 'signed-in' }>;
 }
 
-const NO_STORAGE =
+export const NO_STORAGE =
   'IEP Tracker can’t use this device’s storage. Free up some space or allow it to store data, then open it again.';
 
 const STARTING: AppState = { session: { status: 'starting' } };
@@ -62,6 +62,22 @@ export function useSignIn() {
   const { lastSignIn } = useAppState();
   if (!lastSignIn) throw new Error('This hook needs a signed-in session.');
   return lastSignIn;
+}
+
+/** How long a change of server waits for the last one to take what is unsent. */
+const LAST_CHANCE = 5000;
+
+export async function leaveServer(): Promise<void> {
+  const { client } = app.get();
+  if (!client) return;
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, LAST_CHANCE);
+    void client
+      .refresh()
+      .then(resolve)
+      .then(() => clearTimeout(timer));
+  });
+  await client.auth.signOut();
 }
 
 function currentAuth() {

@@ -33,6 +33,7 @@ export const paths = {
     `${student(studentId)}/reviewed-report?from=${from}&to=${to}`,
   settings: '/settings',
   security: '/security',
+  connect: '/connect',
   attention: '/attention',
   subscription: '/subscription',
   import: '/import',

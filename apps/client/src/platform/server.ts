@@ -1,9 +1,18 @@
 import type { Device } from '@iep/sync';
 import { Platform } from 'react-native';
 import { APP_VERSION } from './app-version';
+import { knownServers } from './known-servers';
+
+let opened = '';
 
 /** The server also serves the website. */
-export const SITE_URL = new URL(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8080').origin;
+export const siteUrl = (): string => opened;
+
+export async function openServer(): Promise<string> {
+  const [server] = await knownServers();
+  if (!server) throw new Error('No server has been chosen.');
+  return (opened = server);
+}
 
 export const sessionKind: Device['sessionKind'] = 'token';
 
@@ -11,9 +20,13 @@ const DEVICE = Platform.OS === 'ios' ? (Platform.isPad ? 'iPad' : 'iPhone') : 'A
 /** Names this device in its user's list of them. */
 const USER_AGENT = `IEP-Tracker/${APP_VERSION} (${DEVICE})`;
 
-export const fetchFromServer: Device['fetch'] = (path, request) =>
-  fetch(SITE_URL + path, {
-    ...request,
-    headers: { ...request.headers, 'User-Agent': USER_AGENT },
-    credentials: 'omit',
-  });
+/** Tied to one server for good, so that neither a late retry nor a redirect can reach another. */
+export const fetchFrom =
+  (server: string): Device['fetch'] =>
+  (path, request) =>
+    fetch(server + path, {
+      ...request,
+      headers: { ...request.headers, 'User-Agent': USER_AGENT },
+      credentials: 'omit',
+      redirect: 'manual',
+    });

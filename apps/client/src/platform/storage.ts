@@ -1,6 +1,7 @@
-import { createLocalLock, type Storage } from '@iep/sync';
+import type { Storage } from '@iep/sync';
 import { aesDecryptAsync, aesEncryptAsync, AESSealedData } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { lock } from './tabs';
 import { createVaultKeys } from './vault-keys';
 
 const SET_UP = `
@@ -19,11 +20,22 @@ const SET_UP = `
 
 const bytesOf = (text: string) => new TextEncoder().encode(text);
 
-export async function openStorage(): Promise<Storage> {
-  const database = await openDatabaseAsync('iep-tracker.db');
-  await database.execAsync(SET_UP);
+/** Each server has a database of its own, so nothing that is stored for one can be read for another. */
+async function openDatabaseOf(server: string) {
+  const database = await openDatabaseAsync(`${server.replace(/[:/]+/g, '_')}.db`);
+  await lock('database', () => database.execAsync(SET_UP));
+  return database;
+}
+
+/** Whether anyone, or any recording link, has entries here that the server has yet to take. */
+export async function holdsUnsentEntries(server: string): Promise<boolean> {
+  const database = await openDatabaseOf(server);
+  return (await database.getFirstAsync("select 1 from items where vault like 'queue/%' limit 1")) !== null;
+}
+
+export async function openStorage(server: string): Promise<Storage> {
+  const database = await openDatabaseOf(server);
   const keys = createVaultKeys(database);
-  const lock = createLocalLock();
   /** Vaults share one connection, where a statement joins whatever transaction is open. */
   const inTurn = (work: () => Promise<unknown>) => lock('database', async () => void (await work()));
 

@@ -65,7 +65,7 @@ export function phonePeople() {
 }
 
 /** Drives the running app as `Person` in the journeys describes. */
-function person(email) {
+export function person(email) {
   return {
     email,
     lastEmail: () => mailFor(email),

@@ -1,15 +1,21 @@
 /** The phone that the tests run on. Each test starts with a new one; unmounting the app keeps what it stored. */
+import { camera } from './native/camera';
 import { network } from './native/network';
 import { guard } from './native/screen-lock';
 import { keychain } from './native/secure-store';
 import { databases } from './native/sqlite';
 
-const query = (sql) => [...databases.values()].flatMap((database) => database.exec(sql)[0]?.values ?? []);
+const query = (sql) =>
+  [...databases]
+    .filter(([path]) => !path.endsWith('/servers.db'))
+    .flatMap(([, database]) => database.exec(sql)[0]?.values ?? []);
 
 export const phone = {
   keychain,
   query,
   setConnected: network.setConnected,
+  /** Puts one server out of reach, or none. */
+  cutOffFrom: (server) => void (network.outOfReach = server),
   /** Every stored byte outside the keychain. */
   storedText: () =>
     query('select * from items')
@@ -31,6 +37,8 @@ export const phone = {
     keychain.items.clear();
     keychain.unreadable.clear();
     network.isConnected = true;
+    network.outOfReach = null;
+    camera.isAllowed = true;
     guard.reset();
   },
 };

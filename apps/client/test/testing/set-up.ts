@@ -1,5 +1,6 @@
 /** Replaces only the native half of each module, so that Expo's JavaScript and the app's own both run. */
 import { configure } from '@testing-library/react-native';
+import { ExpoCamera } from './native/camera';
 import { ExpoCrypto, ExpoCryptoAES } from './native/crypto';
 import { ExpoNetwork, network } from './native/network';
 import { ExpoLocalAuthentication, ExpoScreenCapture } from './native/screen-lock';
@@ -11,6 +12,7 @@ const nativeModule = (module) => ({ __esModule: true, default: module });
 const inPackage = (name, file) => require.resolve(name).replace(/[^/\\]+$/, file);
 
 for (const [name, file, module] of [
+  ['expo-camera', 'ExpoCameraManager.js', ExpoCamera],
   ['expo-crypto', 'ExpoCrypto.js', ExpoCrypto],
   ['expo-crypto', 'aes/ExpoCryptoAES.js', ExpoCryptoAES],
   ['expo-local-authentication', 'ExpoLocalAuthentication.js', ExpoLocalAuthentication],
@@ -28,7 +30,8 @@ jest.doMock(inPackage('expo-sqlite', 'SQLiteDevToolsClient.js'), () => ({
 
 globalThis.AbortController = fromNode.AbortController;
 globalThis.fetch = async (url, request) => {
-  if (!network.isConnected) throw new TypeError('Network request failed');
+  if (!network.isConnected || new URL(url).origin === network.outOfReach)
+    throw new TypeError('Network request failed');
   return fromNode.fetch(url, request);
 };
 

@@ -1,11 +1,12 @@
 import { countOf } from '@iep/domain';
 import { useState } from 'react';
-import { APP_VERSION, SITE_URL, useAccount, useActions, useCaseload, useSyncStatus } from '@/data';
+import { APP_VERSION, useAccount, useActions, useCaseload, useSyncStatus } from '@/data';
 import { NameForm } from '@/parts/account/NameForm';
 import { describeEntitlement } from '@/parts/entitlement-labels';
 import { ExportButtons } from '@/parts/ExportButtons';
 import { LockSettings } from '@/parts/lock/LockSettings';
 import { paths } from '@/parts/paths';
+import { ServerRow } from '@/parts/ServerRow';
 import { formatTime, useIsCurrent, useSyncSummary } from '@/parts/sync-labels';
 
 import { useTask } from '@/forms/useTask';
@@ -14,6 +15,7 @@ import { Dialog } from '@/ui/Dialog';
 import { RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen, ScreenBody } from '@/ui/Screen';
+import { ShortcutSwitch } from '@/ui/ShortcutSwitch';
 import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 
@@ -87,9 +89,10 @@ export function SettingsScreen() {
         <RowGroup>
           <SyncRow />
           <ListRow
-            icon="web"
-            title="On the web and on your phone"
-            detail={`Sign in at ${SITE_URL} or in the app with this email to see the same records.`}
+            icon="phone"
+            title="Connect a phone"
+            detail="See the same records in the app and on the web"
+            href={paths.connect}
           />
           <ListRow
             icon="calendar"
@@ -109,11 +112,13 @@ export function SettingsScreen() {
           <ListRow icon="upload" title="Import" href={paths.import} />
           <ListRow opens icon="save" title="Export everything" onPress={() => setDialog('export')} />
         </RowGroup>
+        <ServerRow />
         <RowGroup>
           <ListRow icon="unclear" title="Help and feedback" href={paths.help} />
           <ListRow icon="signOut" title="Sign out" onPress={() => setDialog('sign-out')} />
           <ListRow danger icon="delete" title="Delete account" href={paths.deleteAccount} />
         </RowGroup>
+        <ShortcutSwitch />
         <Text variant="small" color="muted" style={{ textAlign: 'center' }}>
           IEP Tracker {APP_VERSION}
         </Text>

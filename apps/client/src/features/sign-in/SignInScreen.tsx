@@ -3,11 +3,13 @@ import { usePathname } from 'expo-router';
 import { OpenInApp } from '@/parts/OpenInApp';
 import { paths } from '@/parts/paths';
 import { Doorway } from '@/parts/Doorway';
+import { ServerRow } from '@/parts/ServerRow';
 import { SignInForm } from './SignInForm';
 import { WithProviders } from './WithProviders';
 
 export function SignInScreen() {
-  const isInvited = usePathname().startsWith(`${paths.join}/`);
+  const pathname = usePathname();
+  const isInvited = pathname.startsWith(`${paths.join}/`);
   return (
     <Doorway
       title="Sign in"
@@ -18,10 +20,12 @@ export function SignInScreen() {
       }
       footnote={`New here? Signing in with a code creates your account and starts a free ${TRIAL_DAYS}-day trial.`}
     >
+      {pathname === paths.connect && <OpenInApp kind="soft" />}
       <WithProviders>
         <SignInForm />
       </WithProviders>
       {isInvited && <OpenInApp />}
+      <ServerRow />
     </Doorway>
   );
 }

@@ -1,5 +1,5 @@
 import { formatDateOfInstant, formatInviteCode, inviteMessage, type Invite } from '@iep/domain';
-import { SITE_URL, useAccount } from '@/data';
+import { siteUrl, useAccount } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useTask } from '@/forms/useTask';
 import { canShareText, copyText, shareText } from '@/platform/share-text';
@@ -12,7 +12,7 @@ import { useState } from 'react';
 export function InviteCode({ invite }: { invite: Pick<Invite, 'code' | 'email' | 'role' | 'expiresAt'> }) {
   const { displayName, email } = useAccount();
   const [copied, setCopied] = useState(false);
-  const message = inviteMessage({ ...invite, from: displayName ?? email, siteUrl: SITE_URL });
+  const message = inviteMessage({ ...invite, from: displayName ?? email, siteUrl: siteUrl() });
   const share = useTask(() => shareText(message));
   const copy = useTask(() => copyText(message).then(() => setCopied(true)));
   return (

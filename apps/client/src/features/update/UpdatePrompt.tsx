@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { APP_VERSION, useUpdate } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
 import { useTask } from '@/forms/useTask';
+import { ServerRow } from '@/parts/ServerRow';
+import { useBackButton } from '@/platform/back-button';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Column } from '@/ui/layout';
@@ -13,6 +15,7 @@ import { Text } from '@/ui/Text';
 export function UpdatePrompt({ children }: { children: ReactNode }) {
   const { kind, latest, canUpdate, update, dismiss } = useUpdate();
   const task = useTask(update);
+  useBackButton(kind === 'required');
   const how =
     Platform.OS === 'web'
       ? ' If this comes back after updating, tell whoever runs this server: it does not have the new version yet.'
@@ -27,6 +30,9 @@ export function UpdatePrompt({ children }: { children: ReactNode }) {
         message={`Version ${APP_VERSION} can no longer be used.${how} Your unsent entries are safe, and are still being sent.`}
       >
         <SubmitButton state={task} label={canUpdate ? 'Update now' : 'Check again'} />
+        <Column style={{ width: '100%', maxWidth: 420 }}>
+          <ServerRow />
+        </Column>
       </WholeScreenState>
     </Column>
   );

@@ -10,7 +10,7 @@ import {
 } from '@iep/domain';
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { newId, SITE_URL, useActions } from '@/data';
+import { newId, siteUrl, useActions } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useDraftedForm } from '@/forms/useDraftedForm';
 import { DeadEnd } from '@/parts/DeadEnd';
@@ -60,7 +60,7 @@ function LinkForm({ record, iep, goals }: RecordProps & { iep: Iep; goals: Goal[
       ids.current.set(key, id);
       const { secret, expiresAt } = await createLink(student.id, id, input);
       const view = linkView(student, goals, { ...input, expiresAt });
-      setMade({ label: input.label, address: linkAddress(SITE_URL, secret), view });
+      setMade({ label: input.label, address: linkAddress(siteUrl(), secret), view });
     },
   });
   const { control } = state;

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '@/data/servers/incoming-link';

@@ -1,0 +1,1 @@
+export { ConnectPhoneScreen as default } from '@/features/settings/ConnectPhoneScreen';

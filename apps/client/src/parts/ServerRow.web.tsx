@@ -1,0 +1,2 @@
+/** The browser's address bar names the server. */
+export const ServerRow = () => null;
