@@ -15,10 +15,13 @@ import { ToastProvider } from '@/ui/Toast';
 import { WholeScreenState, Loading } from '@/ui/status';
 import { useColors } from '@/ui/theme';
 import { Lock } from './Lock';
+import { ServerGate } from './ServerGate';
+import { RouteTitle } from './RouteTitle';
 import { Workspace } from './Workspace';
 
 const WithoutAccount = () => (
   <View role="main" style={{ flex: 1 }}>
+    <RouteTitle />
     <ToastProvider>
       <Slot />
     </ToastProvider>
@@ -50,7 +53,11 @@ function Gate() {
   if (pathname === paths.link) return <WithoutAccount />;
   if (session.status === 'starting') return <Loading label="Opening IEP Tracker" />;
   if (session.status === 'failed')
-    return <WholeScreenState icon="alert" title="IEP Tracker can’t start" message={session.message} />;
+    return (
+      <View role="main" style={{ flex: 1 }}>
+        <WholeScreenState icon="alert" title="IEP Tracker can’t start" message={session.message} />
+      </View>
+    );
   if (session.status === 'signed-out') return <SignIn isForFamily={isForFamily} />;
   const welcome = isForFamily ? <FamilyWelcomeScreen /> : <WelcomeScreen />;
   return (
@@ -74,11 +81,13 @@ function Frame() {
       {/* Around everything, since it measures itself against its parent and banners come and go. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: ground }}>
         <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
-          <DataProvider>
-            <UpdatePrompt>
-              <Gate />
-            </UpdatePrompt>
-          </DataProvider>
+          <ServerGate>
+            <DataProvider>
+              <UpdatePrompt>
+                <Gate />
+              </UpdatePrompt>
+            </DataProvider>
+          </ServerGate>
         </SafeAreaView>
       </KeyboardAvoidingView>
     </ThemeProvider>
