@@ -1,7 +1,7 @@
 import { parseRichText, type TextSpan } from '@iep/domain';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { styleEach, useInks } from './styles';
-import { fontFamily, typeScale, type ColorName } from './theme';
+import { fontFamily, LARGEST_TEXT_SCALE, typeScale, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -21,6 +21,7 @@ export function Text({ variant = 'body', color = 'text', level, style, ...props 
   const inks = useInks();
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
       style={[VARIANTS[variant], inks[color], style]}

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, type ScaledSize, type TextStyle } from 'react-native';
 
 const light = {
   ground: '#f4f5f2',
@@ -67,10 +67,14 @@ export const typeScale = {
   small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
 } satisfies Record<string, TextStyle>;
 
+/** iOS goes past three times, where a screen's fixed header and footer would leave no room between them. */
+export const LARGEST_TEXT_SCALE = 2;
+
 /** From 800 px the app is a desktop application; from 1100 px there is room for two panes. A short window is a zoomed one, or a phone on its side. */
-export const layoutOf = ({ width, height }: { width: number; height: number }) => ({
-  wide: width >= 800,
-  twoPanes: width >= 1100,
+export const layoutOf = ({ width, height, fontScale }: ScaledSize) => ({
+  // A tablet's large text leaves less room, as a browser's zoom does.
+  wide: width / Math.max(1, fontScale) >= 800,
+  twoPanes: width / Math.max(1, fontScale) >= 1100,
   short: height < 480,
 });
 

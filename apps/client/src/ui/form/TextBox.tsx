@@ -2,7 +2,7 @@ import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { noteActivity } from '../activity';
 import { Text } from '../Text';
-import { space, typeScale, useColors } from '../theme';
+import { LARGEST_TEXT_SCALE, space, typeScale, useColors } from '../theme';
 import { useIsVeiled } from '../veil/Veil';
 import { useControlStyles } from './Field';
 
@@ -43,6 +43,7 @@ export function TextBox({
         // Browsers would otherwise remember children's names for the next person at this computer.
         autoComplete="off"
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         multiline={lines > 1}
         {...props}
         onChangeText={(text) => {
