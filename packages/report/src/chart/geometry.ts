@@ -20,6 +20,27 @@ export const pointsOf = (runs: Position[][]): Position[] => ([] as Position[]).c
 
 export const distance = (a: Position, b: Position): number => Math.hypot(a[0] - b[0], a[1] - b[1]);
 
+/**
+ * Of the points in each column of that width, only the first, highest, lowest and last, in their order. The line
+ * through them covers the same pixels, so a line's cost is bounded by its columns. With no width, a column is one x.
+ */
+export function thinned(run: Position[], columnWidth = 0): Position[] {
+  const columnOf = (at: Position) => (columnWidth > 0 ? Math.floor(at[0] / columnWidth) : at[0]);
+  const kept: Position[] = [];
+  for (let start = 0, end = 0; start < run.length; start = end) {
+    const first = run[start] as Position;
+    let [highest, lowest] = [start, start];
+    for (let at = run[end]; at && (end === start || columnOf(at) === columnOf(first)); at = run[++end]) {
+      if (at[1] < (run[highest] as Position)[1]) highest = end;
+      if (at[1] > (run[lowest] as Position)[1]) lowest = end;
+    }
+    for (let index = start; index < end; index++)
+      if (index === start || index === highest || index === lowest || index === end - 1)
+        kept.push(run[index] as Position);
+  }
+  return kept;
+}
+
 /** A straight piece of a line, from left to right. A lone point is a piece of no length. */
 type Piece = [Position, Position];
 

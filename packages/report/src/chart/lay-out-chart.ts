@@ -13,7 +13,7 @@ import {
   type Lettering,
   type Position,
 } from './drawing';
-import { grown, lineAround, pointsOf } from './geometry';
+import { grown, lineAround } from './geometry';
 import { legend } from './legend';
 import { levelLabels, levelsOf } from './level-labels';
 import { plotLabels, type NamedLine } from './plot-labels';
@@ -141,6 +141,6 @@ export function layOutChart(chart: Chart, frame: ChartFrame): Drawing {
     strokes: visible(strokes),
     labels,
     notes: changeNames.notes,
-    points: pointsOf(series.scores),
+    points: series.points,
   };
 }

@@ -1,9 +1,12 @@
 import { aimLineOf, datesOf, extentOf, valuesOf, type Chart, type Level } from './chart-data';
 import { dateScale } from './date-axis';
 import { dots, lines, PENS, visible, type Position, type Stroke } from './drawing';
+import { thinned } from './geometry';
 import { linearScale } from './scale';
 
 const DOT = 5;
+/** A pixel of a sharp screen. */
+const COLUMN = 0.5;
 
 /** The scores against the aim line, with a dot on the latest and no labels. */
 export function layOutSparkline(chart: Chart, width: number, height: number): Stroke[] {
@@ -14,7 +17,7 @@ export function layOutSparkline(chart: Chart, width: number, height: number): St
   const positions = chart.points.map(place);
   return visible([
     lines({ ...PENS.aim, width: 1, dash: [2, 3] }, aimLineOf(chart.aim)?.map(place) ?? []),
-    lines(PENS.scores, positions),
+    lines(PENS.scores, thinned(positions, COLUMN)),
     dots('accent', DOT, positions.slice(-1)),
   ]);
 }

@@ -20,6 +20,19 @@ export interface Marker {
   hollow: boolean;
 }
 
+/** A day's scores often lie on each other. The look back is bounded, so that time grows with the scores alone. */
+const LOOK_BACK = 32;
+
+function isRepeat(all: Marker[], index: number): boolean {
+  const { at, hollow } = all[index] as Marker;
+  for (let before = index - 1; before >= index - LOOK_BACK; before--) {
+    const other = before < 0 ? undefined : all[before];
+    if (other?.at[0] !== at[0]) return false;
+    if (other.at[1] === at[1] && other.hollow === hollow) return true;
+  }
+  return false;
+}
+
 /** Kinds of point differ in shape, so that they can be told apart without color. */
 export function markers(
   shape: 'dot' | keyof typeof OUTLINES,
@@ -27,11 +40,7 @@ export function markers(
   size: number,
   given: Marker[],
 ): Stroke[] {
-  // A day's scores often lie on each other.
-  const all = given.filter(({ at, hollow }, index) => {
-    const before = given[index - 1];
-    return !before || before.hollow !== hollow || before.at[0] !== at[0] || before.at[1] !== at[1];
-  });
+  const all = given.filter((_, index) => !isRepeat(given, index));
   const centers = (hollow: boolean) => all.filter((one) => one.hollow === hollow).map(({ at }) => at);
   if (shape === 'dot')
     return [

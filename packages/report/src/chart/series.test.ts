@@ -5,6 +5,7 @@ import { chartOf } from './chart-data';
 import { describeChart } from './describe-chart';
 import { PENS } from './drawing';
 import { layOutChart } from './lay-out-chart';
+import { layOutSparkline } from './lay-out-sparkline';
 
 function chartFor(fields, weeks) {
   const goal = aGoal({ measure: 'number', ...fields });
@@ -108,4 +109,30 @@ test('a crowded plot names its lines under the chart, and never on the scores', 
   expect(names).toHaveLength(3);
   expect(Math.min(...names.map(({ box }) => box.top))).toBeGreaterThan(Math.max(...points.map(([, y]) => y)));
   expect(height).toBeGreaterThan(240);
+});
+
+test('a day with many scores is drawn once over, and every score can still be chosen and is told', () => {
+  const values = [50, 70, 20, 50, 90, 70, 20, 60];
+  const [chart, days] = [chartFor({}, [40, 45, 55]), ['2025-09-15', '2025-09-22']];
+  const points = days.flatMap((date) => values.map((value) => ({ ...chart.points[0], date, value })));
+  const drawing = draw({ ...chart, points });
+  const valueAt = ([, y]) => points[drawing.points.findIndex((at) => Math.abs(at[1] - y) < 0.1)].value;
+  const [line, dots] = drawing.strokes.filter(({ ink }) => ink === 'accent');
+  expect(runsOf(drawing, line)[0].map(valueAt)).toEqual([50, 20, 90, 60, 50, 20, 90, 60]);
+  expect(dots.path.match(/M/g)).toHaveLength(2 * new Set(values).size);
+  expect(drawing.points).toHaveLength(16);
+  expect(describeChart({ ...chart, points })).toContain('16 scores');
+});
+
+test('a sparkline keeps its one high and one low score among thousands', () => {
+  const chart = chartFor({ baseline: null, target: null }, [50]);
+  const points = Array.from({ length: 3000 }, (_, index) => ({
+    ...chart.points[0],
+    date: addDays('2025-09-15', Math.floor(index / 10)),
+    value: { 1004: 0, 2005: 100 }[index] ?? 40 + (index % 20),
+  }));
+  const [run] = runsOf({ strokes: layOutSparkline({ ...chart, points }, 88, 44) }, PENS.scores);
+  const heights = run.map(([, y]) => y);
+  expect([Math.min(...heights), Math.max(...heights)]).toEqual([2.5, 41.5]);
+  expect(run.length).toBeLessThanOrEqual(4 * 2 * 88);
 });

@@ -1,26 +1,33 @@
 import type { CalendarDate, Progress } from '@iep/domain';
-import { changesOf, type Chart, type ChartPoint, type Extent, type Level } from './chart-data';
+import { changesOf, type Chart, type Extent, type Level } from './chart-data';
 import { lines, PENS, type Position, type Stroke } from './drawing';
-import { pointsOf } from './geometry';
-import { markers } from './markers';
+import { thinned } from './geometry';
+import { markers, type Marker } from './markers';
 
 type Place = (level: Level) => Position;
 
+/** A score where it is drawn. */
+interface Placed extends Marker {
+  date: CalendarDate;
+}
+
 /** Scores under one way of teaching are not joined to those under the next. */
-function runsOf(points: ChartPoint[], changeDates: CalendarDate[]): ChartPoint[][] {
-  const runs: ChartPoint[][] = [];
-  points.forEach((point, index) => {
-    const before = points[index - 1];
-    if (!before || changeDates.some((date) => before.date < date && date <= point.date)) runs.push([]);
-    runs.at(-1)?.push(point);
+function runsOf(points: Placed[], changeDates: CalendarDate[]): Position[][] {
+  const runs: Position[][] = [];
+  points.forEach(({ date, at }, index) => {
+    const before = points[index - 1]?.date;
+    if (!before || (before !== date && changeDates.some((change) => before < change && change <= date)))
+      runs.push([]);
+    runs.at(-1)?.push(at);
   });
-  return runs;
+  // Only within a day, which changes nothing however far a PDF is enlarged.
+  return runs.map((run) => thinned(run));
 }
 
 const LARGEST_MARKER = 7;
 
 function markerSize(positions: Position[]): number {
-  const gaps = Float64Array.from(positions.slice(1), (at, index) => at[0] - (positions[index] ?? at)[0]);
+  const gaps = new Float64Array(positions.slice(1).map((at, index) => at[0] - (positions[index] ?? at)[0]));
   const usualGap = gaps.sort()[Math.floor(gaps.length / 2)] ?? 0;
   return positions.length < 8 ? LARGEST_MARKER : Math.min(Math.max(usualGap, 4.5), LARGEST_MARKER);
 }
@@ -33,25 +40,44 @@ export const showsHelp = ({ points }: Chart): boolean =>
 export function scoreSeries(
   chart: Chart,
   place: Place,
-): Record<'scores' | 'independent', Position[][]> & { strokes: Stroke[] } {
-  const { points } = chart;
+): Record<'scores' | 'independent', Position[][]> & { points: Position[]; strokes: Stroke[] } {
   const changeDates = changesOf(chart).map(({ date }) => date);
-  const unaided = points
+  const all = chart.points.map((point) => ({
+    date: point.date,
+    at: place(point),
+    hollow: point.earlier,
+    prompted: point.prompted,
+  }));
+  const unaided = chart.points
     .filter(({ independent }) => independent !== null)
-    .map((point) => ({ ...point, value: point.independent ?? 0 }));
-  const joined = (some: ChartPoint[]) => runsOf(some, changeDates).map((run) => run.map(place));
-  const marked = (some: ChartPoint[]) => some.map((point) => ({ at: place(point), hollow: point.earlier }));
-  const [scores, independent] = [joined(points), joined(unaided)];
-  const size = markerSize(pointsOf(scores));
+    .map(({ date, independent, earlier }) => ({
+      date,
+      at: place({ date, value: independent ?? 0 }),
+      hollow: earlier,
+    }));
+  const [scores, independent] = [runsOf(all, changeDates), runsOf(unaided, changeDates)];
+  const points = all.map(({ at }) => at);
+  const size = markerSize(points);
   return {
+    points,
     scores,
     independent,
     strokes: [
       lines(PENS.independent, ...independent),
-      ...markers('square', PENS.independent.ink, size * 1.2, marked(unaided)),
+      ...markers('square', PENS.independent.ink, size * 1.2, unaided),
       lines({ ...PENS.scores, width: (PENS.scores.width * size) / LARGEST_MARKER }, ...scores),
-      ...markers('dot', 'accent', size, marked(points.filter(({ prompted }) => !prompted))),
-      ...markers('triangle', 'accent', size, marked(points.filter(({ prompted }) => prompted))),
+      ...markers(
+        'dot',
+        'accent',
+        size,
+        all.filter(({ prompted }) => !prompted),
+      ),
+      ...markers(
+        'triangle',
+        'accent',
+        size,
+        all.filter(({ prompted }) => prompted),
+      ),
     ],
   };
 }
