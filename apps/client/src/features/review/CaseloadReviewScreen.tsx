@@ -1,6 +1,6 @@
 import type { StudentRecord } from '@iep/domain';
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useRecord } from '@/data';
 import { paths } from '@/parts/paths';
 import { Button } from '@/ui/Button';
@@ -10,6 +10,7 @@ import { withPeriod, type PeriodProps } from './periods';
 import { ReviewFrame } from './ReviewFrame';
 import { isConfirmed, reviewState } from './work/review-state';
 import { useUnsavedLookup } from './work/unsaved';
+import { useDraftAhead } from './work/useDraftAhead';
 import { useReview } from './work/useReview';
 
 interface StepProps extends PeriodProps {
@@ -31,6 +32,7 @@ function Step({ record, needsReview, onJump, ...period }: StepProps) {
   const goTo = (next?: StudentRecord) =>
     next ? onJump(next.student.id) : router.dismissTo(paths.period(range));
   const confirmed = isConfirmed(review.state);
+  useDraftAhead(later[0], range);
   return (
     <ReviewFrame
       review={review}
@@ -70,12 +72,15 @@ function CaseloadReview(period: PeriodProps) {
   const [studentId, setStudentId] = useState(
     () => addressed ?? (students.find(needsReview) ?? students[0])?.student.id,
   );
-  // The address follows, so that a reload keeps the place.
-  useEffect(() => router.setParams({ student: studentId }), [router, studentId]);
+  function jump(student: string) {
+    setStudentId(student);
+    // The address follows, so that a reload keeps the place. Without one, it finds the first student again.
+    router.setParams({ student });
+  }
 
   const record = students.find(({ student }) => student.id === studentId);
   if (!record) return <Redirect href={paths.period(range)} />;
-  return <Step {...period} record={record} needsReview={needsReview} onJump={setStudentId} />;
+  return <Step {...period} record={record} needsReview={needsReview} onJump={jump} />;
 }
 
 export const CaseloadReviewScreen = withPeriod(CaseloadReview);

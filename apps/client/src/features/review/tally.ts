@@ -2,6 +2,7 @@ import type { DateRange, StudentRecord } from '@iep/domain';
 import { standingReports } from '@/parts/issuing';
 import { isConfirmed, reviewState, type ReviewState } from './work/review-state';
 import { useUnsavedLookup } from './work/unsaved';
+import { useDraftAhead } from './work/useDraftAhead';
 
 export interface StudentState {
   record: StudentRecord;
@@ -15,6 +16,7 @@ export function useTally(students: StudentRecord[], range: DateRange) {
     record,
     state: reviewState(record, range, unsavedOf(record, range)),
   }));
+  useDraftAhead(states.find(({ state }) => !isConfirmed(state))?.record, range);
   const confirmed = states.filter(({ state }) => isConfirmed(state)).length;
   const issued = students.filter((record) => standingReports(record, range).length > 0).length;
   return {
