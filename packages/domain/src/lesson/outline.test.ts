@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { afterTap, afterTyping, afterUndo, blankAttendee, blankLesson } from './lesson';
-import { haveSameOutline } from './outline';
+import { differInScoresAlone, haveSameOutline } from './outline';
 import { blankTally, withMarks } from './tally';
 
 const attendee = (id) =>
@@ -25,4 +25,13 @@ test.each([
   ['a student leaving', begun, { ...begun, attendees: begun.attendees.slice(0, 1) }],
 ])('%s changes it', (_, before, after) => {
   expect(haveSameOutline(before, after)).toBe(false);
+});
+
+test('a row differs in more than scores when a goal gets its first score, or loses its last', () => {
+  const avaIn = (lesson) => lesson.attendees[0];
+  const isAlike = (before, after) => differInScoresAlone(avaIn(before), avaIn(after));
+  expect(isAlike(begun, afterTap(begun, AVA, withMarks('+-')))).toBe(true);
+  expect(isAlike(blank, begun)).toBe(false);
+  expect(isAlike(begun, afterUndo(begun))).toBe(false);
+  expect(isAlike(begun, afterTyping(begun, AVA, { note: 'Tired' }))).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { hasLessonData, type Attendee, type Lesson } from './lesson';
-import type { Tally } from './tally';
+import { hasTallyData, type Tally } from './tally';
 
 const agreeBesides = <Part extends object>(a: Part, b: Part, ...left: (keyof Part)[]): boolean =>
   (Object.keys({ ...a, ...b }) as (keyof Part)[]).every(
@@ -14,6 +14,10 @@ const talliesAgree = (a: Tally, b: Tally) =>
 
 const attendeesAgree = (a: Attendee, b: Attendee) =>
   agreeBesides(a, b, 'tallies') && pairUp(a.tallies, b.tallies, talliesAgree);
+
+/** Whether an attendee's scores have changed and nothing else, not even which goals have one. */
+export const differInScoresAlone = (a: Attendee, b: Attendee): boolean =>
+  attendeesAgree(a, b) && pairUp(a.tallies, b.tallies, (x, y) => hasTallyData(x) === hasTallyData(y));
 
 /** Whether two states of a lesson differ in their scores alone, so that only a student's own row has to be redrawn. */
 export const haveSameOutline = (a: Lesson, b: Lesson): boolean =>

@@ -5,6 +5,7 @@ import { ActiveCard } from '@/parts/lesson/ActiveCard';
 import { KeyLegend } from '@/parts/lesson/KeyLegend';
 import { useActiveRow } from '@/parts/lesson/useActiveRow';
 import { useStudentLabel } from '@/parts/student-labels';
+import { nextTurn } from '@/platform/next-turn';
 import { Row } from '@/ui/layout';
 import { space, useLayout } from '@/ui/theme';
 import { GroupRow, type GroupRowProps } from './GroupRow';
@@ -21,6 +22,8 @@ const GROUP_KEYS: [string, string][] = [
   ['T', 'Timer'],
 ];
 
+const afterPaint = (work: () => void) => requestAnimationFrame(() => void nextTurn().then(work));
+
 interface Seat {
   attendee: Attendee;
   record: StudentRecord;
@@ -29,7 +32,7 @@ interface Seat {
 const shownGoal = ({ attendee, record }: Seat) =>
   record.goals.find(({ id }) => id === shownTally(attendee)?.goalId);
 
-interface GroupCardProps extends Omit<GroupRowProps, 'name' | 'isOneLine'> {
+interface GroupCardProps extends Omit<GroupRowProps, 'name' | 'hasPlainButtons' | 'isOneLine'> {
   /** Puts two buttons beside the name, where the goal needs no more. */
   tight: boolean;
   active: boolean;
@@ -42,16 +45,20 @@ const GroupCard = memo(function GroupCard({ tight, active, onUse, ...row }: Grou
   const [tally, goal] = [shownTally(row.attendee), shownGoal(row)];
   if (!tally) return null;
   const kind = tally.measure && MEASURES[tally.measure].kind;
-  const isOneLine = tight && (kind === 'frequency' || (kind === 'trials' && !goal?.tracksPrompts));
+  const hasPlainButtons = kind === 'frequency' || (kind === 'trials' && !goal?.tracksPrompts);
+  const isOneLine = tight && hasPlainButtons;
   const isShort = isOneLine || row.attendee.missedReason !== null || !goal || !kind;
+  const activate = () => onUse(row.attendee.studentId);
   return (
     <ActiveCard
       label={name}
       active={active}
-      onUse={() => onUse(row.attendee.studentId)}
+      onUse={activate}
+      // The score comes first, and the mark around the card a frame later.
+      onTap={() => afterPaint(activate)}
       style={[styles.card, wide ? styles.half : styles.whole, isShort && styles.shortCard]}
     >
-      <GroupRow {...row} name={name} isOneLine={isOneLine} />
+      <GroupRow {...row} name={name} hasPlainButtons={hasPlainButtons} isOneLine={isOneLine} />
     </ActiveCard>
   );
 });

@@ -1,7 +1,7 @@
 import {
+  differInScoresAlone,
   hasAttendeeData,
   hasTallyData,
-  MEASURES,
   shownTally,
   withGoalShown,
   type Attendee,
@@ -14,14 +14,14 @@ import { subjectOf } from '@/parts/entry-labels';
 import { useCardKeys } from '@/parts/lesson/card';
 import { ScoreControl } from '@/parts/lesson/controls/ScoreControl';
 import { useEditing, useScores } from '@/parts/lesson/editing';
-import { LastMarks, runningScore } from '@/parts/lesson/ScoreSummary';
+import { runningScore } from '@/parts/lesson/ScoreSummary';
 import { Button } from '@/ui/Button';
 import { OptionList } from '@/ui/form/Select';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { RowName } from './RowName';
+import { RowScore } from './RowScore';
 import { settingOf } from './setting';
 import { subjectFrom, subjectOptions, subjectValue } from './subjects';
 
@@ -31,18 +31,24 @@ export interface GroupRowProps {
   record: StudentRecord;
   sessionId: string;
   sessionDate: string;
+  /** Its control is buttons that look the same whatever the score. */
+  hasPlainButtons: boolean;
   /** Puts the buttons beside the name. */
   isOneLine: boolean;
   onOpen: (studentId: string) => void;
 }
 
-/** What a student's card holds. A tap redraws this alone. */
+/** What a student's card holds. */
 export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
-  const { name, record, sessionId, sessionDate, isOneLine, onOpen } = props;
-  const attendee = useScores(sessionId, props.attendee);
+  const { name, record, sessionId, sessionDate, hasPlainButtons, isOneLine, onOpen } = props;
+  const [isChoosing, setChoosing] = useState(false);
+  const attendee = useScores(
+    sessionId,
+    props.attendee,
+    hasPlainButtons && !isChoosing ? differInScoresAlone : undefined,
+  );
   const { studentId, missedReason, tallies } = attendee;
   const { tap, type } = useEditing<Attendee>({ studentId });
-  const [isChoosing, setChoosing] = useState(false);
   const { goals, service } = settingOf(record, attendee, { sessionDate }, useAccount().id);
   const tally = shownTally(attendee);
   const goal = goals.find(({ id }) => id === tally?.goalId);
@@ -52,7 +58,6 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
   useCardKeys({ a: toggleAbsent, g: choose, d: open });
   if (!tally) return null;
 
-  const kind = tally.measure && MEASURES[tally.measure].kind;
   const subject = subjectOf(tally, goal);
   const otherGoals = tallies.filter((other) => other !== tally && hasTallyData(other)).length;
 
@@ -69,10 +74,7 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
     <Button kind="plain" label="Mark present" onPress={toggleAbsent} />
   ) : hasAttendeeData(attendee) ? (
     <Column gap="none" align="flex-end">
-      <Text aria-live="polite" variant="strong">
-        {runningScore(tally, goal?.unit ?? null, isOneLine || kind !== 'trials')}
-      </Text>
-      {tally.marks !== '' && <LastMarks marks={tally.marks} most={isOneLine ? 3 : 5} />}
+      <RowScore sessionId={sessionId} attendee={attendee} unit={goal?.unit ?? null} isOneLine={isOneLine} />
     </Column>
   ) : (
     <Button

@@ -12,19 +12,21 @@ interface ActiveCardProps {
   active: boolean;
   /** A card with no others around it needs no mark. */
   alone?: boolean;
-  /** Called when a control inside takes the focus, or records a tap. */
+  /** Called when a control inside takes the focus. */
   onUse: () => void;
+  /** Called when one records a tap while the card is not active, since a finger moves no focus. */
+  onTap?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ActiveCard({ label, active, alone, onUse, style, children }: ActiveCardProps) {
+export function ActiveCard({ label, active, alone, onUse, onTap = onUse, style, children }: ActiveCardProps) {
   const styles = useStyles();
   const isMarked = useLayout().wide && active && !alone;
   const frame = useRef<ComponentRef<typeof View>>(null);
-  const latest = useRef({ active, onUse });
+  const latest = useRef({ active, onTap });
   useLayoutEffect(() => {
-    latest.current = { active, onUse };
+    latest.current = { active, onTap };
   });
   const wasTapped = useRef(false);
   const [card] = useState(() => ({
@@ -32,7 +34,7 @@ export function ActiveCard({ label, active, alone, onUse, style, children }: Act
     noteTap() {
       if (latest.current.active) return;
       wasTapped.current = true;
-      latest.current.onUse();
+      latest.current.onTap();
     },
   }));
   useEffect(() => {

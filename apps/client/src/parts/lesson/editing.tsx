@@ -1,6 +1,16 @@
 import { isSamePlace, type Attendee, type LessonProblem, type Place } from '@iep/domain';
-import { createContext, use, useEffect, useId, useRef, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { CardContext } from './card';
+import { steadyReader } from './steady-reader';
 import type { LessonEditor, LessonState } from './useLesson';
 
 const EditorContext = createContext<LessonEditor | null>(null);
@@ -14,17 +24,30 @@ export const LessonProvider = ({ state, children }: { state: LessonState; childr
 
 const neverChanges = () => () => undefined;
 
-/** The attendee of that session with the latest scores, on a screen that `drawsScoresApart`. */
-export function useScores(sessionId: string, attendee: Attendee): Attendee {
+/**
+ * The attendee of that session with the latest scores, on a screen that `drawsScoresApart`.
+ * With `looksAlike`, only with those that change what the caller shows.
+ */
+export function useScores(
+  sessionId: string,
+  attendee: Attendee,
+  looksAlike?: (last: Attendee, next: Attendee) => boolean,
+): Attendee {
   const store = use(EditorContext)?.store;
-  const stored = useSyncExternalStore(store?.subscribe ?? neverChanges, () => {
-    const lesson = store?.get();
-    if (lesson?.sessionId !== sessionId) return undefined;
-    return lesson.attendees.find(
-      ({ studentId, iepId }) => studentId === attendee.studentId && iepId === attendee.iepId,
-    );
-  });
-  return stored ?? attendee;
+  const { studentId, iepId } = attendee;
+  const read = useMemo(
+    () =>
+      steadyReader(
+        () => {
+          const lesson = store?.get();
+          if (lesson?.sessionId !== sessionId) return undefined;
+          return lesson.attendees.find((each) => each.studentId === studentId && each.iepId === iepId);
+        },
+        (last, next) => Boolean(last && next && looksAlike?.(last, next)),
+      ),
+    [store, sessionId, studentId, iepId, looksAlike],
+  );
+  return useSyncExternalStore(store?.subscribe ?? neverChanges, read) ?? attendee;
 }
 
 type Patch<Part> = Partial<Part> | ((part: Part) => Partial<Part>);
