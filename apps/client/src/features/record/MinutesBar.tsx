@@ -12,7 +12,8 @@ import { radius, space, touch, useColors } from '@/ui/theme';
 import { useShortcuts } from '@/ui/useShortcut';
 
 /** For three digits and the unit. */
-const BOX_ROOM = { minWidth: 88 };
+const BOX_ROOM = { minWidth: 92 };
+const DIGITS_ROOM = { minWidth: 30 };
 const SNUG = { paddingHorizontal: 10 };
 
 /** Counts a running timer in, as Save will, so that nobody adds its minutes a second time. */
@@ -55,10 +56,11 @@ export function MinutesBar({ lesson, usualMinutes, withTimer }: MinutesBarProps)
             ref={focusRef}
             inputMode="numeric"
             placeholder="0"
+            style={DIGITS_ROOM}
             invalid={Boolean(error)}
             onChangeText={(minutes) => type({ minutes, minutesQuestion: null, timerStartedAt: null })}
             after={
-              <Text variant="small" color="muted">
+              <Text variant="small" color="muted" style={{ flexShrink: 1 }}>
                 {steps.length > 2 ? 'min' : 'SDI min'}
               </Text>
             }
