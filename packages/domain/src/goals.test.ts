@@ -13,6 +13,17 @@ it('takes a title from the text, without markup or half a word', () => {
   ).toBe('Add fractions');
 });
 
+it.each([
+  ['read them aloud with 80% accuracy in 4 of 5 sessions', 'Read them aloud with 80% accuracy…'],
+  ['read 90 words correct per minute on 3 consecutive probes', 'Read 90 words correct per minute…'],
+  [
+    'add and subtract whole numbers with sums to 100 independently',
+    'Add and subtract whole numbers with sums to 100…',
+  ],
+])('does not end a title in half a criterion: %s', (action, title) => {
+  expect(goalTitle(aGoal({ text: `Given a list, Sam will ${action}.` }))).toBe(title);
+});
+
 it('aims over the IEP’s dates unless the goal or objective has its own', () => {
   expect(aimOf(aRecord(), aGoal())).toMatchObject({ startDate: '2025-09-08', dueDate: '2026-09-07' });
   const goal = aGoal({ startDate: '2026-01-05', dueDate: '2026-06-01' });

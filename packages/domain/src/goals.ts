@@ -6,6 +6,9 @@ import { plainText } from './text/rich-text';
 import type { Direction } from './vocabulary';
 
 const TITLE_LENGTH = 48;
+/** What a cut leaves of a phrase, such as the "in 4 of" of "in 4 of 5 sessions". */
+const DANGLING =
+  /[,;:]? (?:(?:across|in|on|over)(?: \d+)(?: out)?(?: of(?: \d+)?)?|(?:across|and|as|at|by|for|from|in|of|on|or|to|with)(?: an?| the)?)$/;
 
 /** The goal's own short title, or else the opening words of its text. Long goals all open alike, so those start at what the student will do. */
 export function goalTitle({ title, text }: Pick<Goal, 'title' | 'text'>): string {
@@ -16,7 +19,7 @@ export function goalTitle({ title, text }: Pick<Goal, 'title' | 'text'>): string
   const characters = [...(action ? `${action[1]?.toUpperCase()}${action[2]}` : whole)];
   if (characters.length <= TITLE_LENGTH) return characters.join('');
   const opening = characters.slice(0, TITLE_LENGTH).join('');
-  return `${opening.replace(/[,;:]? \S*$/, '')}…`;
+  return `${opening.replace(/[,;:]? \S*$/, '').replace(DANGLING, '')}…`;
 }
 
 export const needsSetup = (goal: Goal): boolean => goal.measure === null || goal.target === null;
