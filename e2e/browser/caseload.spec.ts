@@ -44,8 +44,9 @@ test('search ignores accents, and two students of one name are told apart', asyn
   await teacher.type('Search students', 'jose');
   await teacher.see('1 student');
   await teacher.type('Search students', '');
-  await teacher.press('Record for Sam K. (Grade 5)');
-  await expect(teacher.page.getByRole('heading', { level: 1 })).toHaveText('Sam K. (Grade 5)');
+  await teacher.press('Add goal for Sam K. (Grade 5)');
+  await teacher.see('Save goal');
+  await teacher.see('Sam K. (Grade 5)');
 });
 
 test('on a laptop the sidebar, the Back button and the keyboard work', async ({ newPerson }) => {

@@ -104,6 +104,7 @@ test('saving over a newer version keeps what this form did not change', async ({
   const teacher = await teacherOfSam({ newPerson });
   await teacher.press(/^Reads 20 words/);
   await teacher.press('Edit goal');
+  await teacher.press('More options');
   await teacher.type('Short title', 'Decoding');
   await teacher.press('Back');
   await teacher.press('More');

@@ -43,7 +43,7 @@ test('a goal with entries is retired, and one without can be deleted', async ({ 
   await teacher.notSee('Delete goal');
   await teacher.press('Close');
   await confirmFromMenu(teacher, 'Mark as mastered');
-  await teacher.see('This goal is retired.');
+  await teacher.see('This goal is mastered.');
   await confirmFromMenu(teacher, 'Make active again');
 
   await teacher.press('Back');

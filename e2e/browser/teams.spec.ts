@@ -20,7 +20,8 @@ test('one emailed link, opened before signing in, joins several students and nam
   await teacher.press('More');
   await teacher.press('Invite to the team');
   await teacher.type('Email', aide.email);
-  await teacher.press('Choose all');
+  await teacher.press('Include more students');
+  await teacher.press('Select all');
   await teacher.press('Send invite');
   await teacher.see('Choose a role.');
   await teacher.press('Aide');

@@ -36,6 +36,7 @@ async function addMarkedStudents(teacher: Person) {
   await teacher.type('Last initial', 'K');
   await teacher.press('3');
   await teacher.type('School', 'Qzvx Elementary');
+  await teacher.press('More options');
   await teacher.type('District ID', 'qzvx-1001');
   await teacher.type('Note', 'Takes qzvx at noon');
   await teacher.chooseDate('IEP starts', `${YEAR}-01-15`);

@@ -4,6 +4,7 @@ import { AppState, Platform } from 'react-native';
 // Compiled here, since on a cold cache that takes longer than a journey waits for a screen.
 import '@/features/import/source/readers';
 import { ACCEPTANCE_CHECKS } from '../../../e2e/journeys';
+import { FIRST_RUN } from '../../../e2e/journeys/first-run';
 import { IMPORTING } from '../../../e2e/journeys/importing';
 import { LESSONS } from '../../../e2e/journeys/lessons';
 import {
@@ -22,7 +23,7 @@ import { phone } from './testing/phone';
 import { phonePeople } from './testing/phone-person';
 
 // Tests of whole screens belong in this one file: check 12 briefly blocks every app of its platform.
-it.each(Object.entries({ ...ACCEPTANCE_CHECKS, ...LESSONS, ...REVIEWING, ...IMPORTING }))(
+it.each(Object.entries({ ...ACCEPTANCE_CHECKS, ...FIRST_RUN, ...LESSONS, ...REVIEWING, ...IMPORTING }))(
   '%s',
   (_title, journey) =>
     journey({

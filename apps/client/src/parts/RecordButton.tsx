@@ -5,11 +5,12 @@ import { paths } from './paths';
 interface RecordButtonProps {
   studentId: string;
   goalId?: string;
+  kind?: 'primary' | 'secondary';
   /** Disables the button, and says why. */
   blockedBecause?: string | false;
 }
 
-export function RecordButton({ studentId, goalId, blockedBecause }: RecordButtonProps) {
+export function RecordButton({ studentId, goalId, kind = 'primary', blockedBecause }: RecordButtonProps) {
   return (
     <>
       {blockedBecause && (
@@ -18,7 +19,7 @@ export function RecordButton({ studentId, goalId, blockedBecause }: RecordButton
         </Text>
       )}
       <Button
-        kind="primary"
+        kind={kind}
         label="Record progress"
         disabled={Boolean(blockedBecause)}
         href={paths.record(studentId, goalId)}

@@ -4,6 +4,7 @@ import {
   needsSetup,
   OUTLOOK_LABELS,
   type GoalProgress,
+  type GoalStatus,
   type Outlook,
 } from '@iep/domain';
 import { Badge, type BadgeProps } from '@/ui/status';
@@ -25,19 +26,21 @@ export function OutlookBadge({ outlook, count }: { outlook: Outlook; count?: num
 
 export const OverdueBadge = () => <Badge icon="clock" tone="caution" label="Data overdue" />;
 
+export function RetiredBadge({ status }: { status: Exclude<GoalStatus, 'active'> }) {
+  const mastered = status === 'mastered';
+  return (
+    <Badge
+      icon={mastered ? 'check' : 'archive'}
+      tone={mastered ? 'good' : 'neutral'}
+      label={GOAL_STATUS_LABELS[status]}
+    />
+  );
+}
+
 export function GoalBadges({ progress, archived }: { progress: GoalProgress; archived: boolean }) {
   const today = useToday();
   const { goal, outlook, objectives } = progress;
-  if (goal.status !== 'active') {
-    const mastered = goal.status === 'mastered';
-    return (
-      <Badge
-        icon={mastered ? 'check' : 'archive'}
-        tone={mastered ? 'good' : 'neutral'}
-        label={GOAL_STATUS_LABELS[goal.status]}
-      />
-    );
-  }
+  if (goal.status !== 'active') return <RetiredBadge status={goal.status} />;
   if (needsSetup(goal)) return <Badge icon="alert" tone="caution" label="Needs setup" />;
   if (archived) return outlook === 'met' && <OutlookBadge outlook="met" />;
   const objectivesOnly = outlook === 'no_data' && objectives.some(({ scores }) => scores.length > 0);

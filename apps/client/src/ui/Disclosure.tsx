@@ -9,12 +9,19 @@ interface DisclosureProps {
   label: string;
   /** Opens it, as when a field inside has an error. */
   reveal?: boolean;
+  /** Opens it once a field inside holds a value. Unlike `reveal`, it can be folded again. */
+  filled?: boolean;
   children: ReactNode;
 }
 
 /** Keeps what few people need folded away. */
-export function Disclosure({ label, reveal = false, children }: DisclosureProps) {
-  const [open, setOpen] = useState(reveal);
+export function Disclosure({ label, reveal = false, filled = false, children }: DisclosureProps) {
+  const [open, setOpen] = useState(reveal || filled);
+  const [wasFilled, setWasFilled] = useState(filled);
+  if (filled !== wasFilled) {
+    setWasFilled(filled);
+    if (filled) setOpen(true);
+  }
   if (reveal && !open) setOpen(true);
   return (
     <Column gap="sm">

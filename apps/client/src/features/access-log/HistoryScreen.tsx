@@ -71,7 +71,8 @@ function History({ record }: RecordProps) {
         header={
           <Column gap="md" style={{ marginBottom: space.lg }}>
             <Text variant="small" color="muted">
-              Who opened, changed or passed on this record. Only you see this, and nobody can edit it.
+              Who opened, changed or passed on this record. In the app, only you can see this and nobody can
+              change it.
             </Text>
             {people.length > 0 && <LogFilters filters={filters} people={people} onChange={log.filter} />}
           </Column>

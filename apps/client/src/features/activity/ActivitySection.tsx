@@ -2,6 +2,8 @@ import { countOf, totalMinutes, type Entry } from '@iep/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSyncStatus } from '@/data';
+import { awaitsGoal } from '@/parts/first-steps';
+import { paths } from '@/parts/paths';
 import { usePaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
@@ -12,6 +14,7 @@ import { EmptyState } from '@/ui/status';
 import { TableCaptions } from '@/ui/table';
 import { Text } from '@/ui/Text';
 import { space, touch, useLayout } from '@/ui/theme';
+import { useLatest } from '@/ui/useLatest';
 import { ActivityFilters, NO_FILTERS, passes } from './ActivityFilters';
 import { ACTIVITY_COLUMNS, EntryRow } from './EntryRow';
 import { VoidDialog } from './VoidDialog';
@@ -24,6 +27,7 @@ function Activity({ record }: RecordProps) {
   const [filtersOpen, setFiltersOpen] = useState(false);
   const [voiding, setVoiding] = useState<Entry | null>(null);
   const paid = usePaywall();
+  const askToVoid = useLatest((chosen: Entry) => paid(() => setVoiding(chosen))());
   const isFiltered = Object.values(filters).some(Boolean);
   const entries = record.entries.filter((entry) => passes(entry, filters)).reverse();
 
@@ -34,7 +38,11 @@ function Activity({ record }: RecordProps) {
           icon="activity"
           title="No entries yet"
           message="Scores and minutes that anyone on the team records will appear here."
-        />
+        >
+          {awaitsGoal(record) && (
+            <Button kind="primary" icon="add" label="Add goal" href={paths.newGoal(record.student.id)} />
+          )}
+        </EmptyState>
       </ScreenBody>
     );
   }
@@ -49,7 +57,7 @@ function Activity({ record }: RecordProps) {
             record={record}
             entry={entry}
             pending={pendingIds.has(entry.id)}
-            onVoid={(chosen) => paid(() => setVoiding(chosen))()}
+            onVoid={askToVoid}
           />
         )}
         captions={twoPanes ? <TableCaptions columns={ACTIVITY_COLUMNS} /> : null}

@@ -19,7 +19,7 @@ import { useLayout } from '@/ui/theme';
 import { withCalendar, type CalendarProps } from './withCalendar';
 
 const PURPOSE =
-  'No service minutes are scheduled on these days, for any student you manage. Add the summer too, where an IEP runs through it.';
+  'On these days no data is due and no service minutes are scheduled, for any student you manage. Add the summer too, where an IEP runs through it.';
 
 /** The heading above says which year. */
 function describe(days: SchoolBreak): string {

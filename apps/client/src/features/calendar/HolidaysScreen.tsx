@@ -84,7 +84,7 @@ function Holidays({ breaks, change }: CalendarProps) {
             </Text>
             <Button
               kind="plain"
-              label={hasAll ? 'Clear all' : 'Select all'}
+              label={hasAll ? 'Select none' : 'Select all'}
               onPress={() => check(offered, !hasAll)}
             />
           </Row>

@@ -1,7 +1,9 @@
 import { activeIep, countOf } from '@iep/domain';
 import { useState } from 'react';
 import { useCaseload, useSyncStatus } from '@/data';
+import { firstStepOf } from '@/parts/first-steps';
 import { HandoverOffers } from '@/parts/HandoverOffers';
+import { NextStep } from '@/parts/NextStep';
 import { paths } from '@/parts/paths';
 import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
 import { joinDetails } from '@/parts/student-labels';
@@ -15,10 +17,12 @@ import { Screen } from '@/ui/Screen';
 import { EmptyState, WholeScreenState } from '@/ui/status';
 import { TableCaptions } from '@/ui/table';
 import { Text } from '@/ui/Text';
-import { useLayout } from '@/ui/theme';
+import { space, useLayout } from '@/ui/theme';
 import { CASELOAD_COLUMNS, StudentRow } from './StudentRow';
 
-const addButton = <Button kind="primary" icon="add" label="Add student" href={paths.newStudent} />;
+const AddButton = ({ kind }: { kind: 'primary' | 'secondary' }) => (
+  <Button kind={kind} icon="add" label="Add student" href={paths.newStudent} />
+);
 
 const joinButton = <Button kind="plain" label="Join a team with a code" href={paths.join} />;
 
@@ -58,7 +62,7 @@ export function CaseloadScreen() {
             title="No students yet"
             message="Add a student and a goal, or bring in the spreadsheets that you already keep."
           >
-            {addButton}
+            <AddButton kind="primary" />
             {importButton}
             {joinButton}
           </WholeScreenState>
@@ -69,6 +73,9 @@ export function CaseloadScreen() {
     );
   }
 
+  const step = firstStepOf(records);
+  // Until the first entry, the main action is in that student's row.
+  const leading = step?.kind === 'report' ? undefined : step?.record;
   const shown = findStudents(records, query).filter((record) =>
     archived ? record.ieps.some((iep) => iep.status === 'archived') : activeIep(record),
   );
@@ -79,17 +86,24 @@ export function CaseloadScreen() {
       actions={
         <>
           {wide && <Button icon="upload" label="Import" href={paths.import} />}
-          {addButton}
+          <AddButton kind={leading ? 'secondary' : 'primary'} />
         </>
       }
     >
       <CardList
         items={shown}
         keyOf={(record) => record.student.id}
-        renderItem={(record) => <StudentRow record={record} today={today} amongArchived={archived} />}
+        renderItem={(record) => (
+          <StudentRow record={record} today={today} amongArchived={archived} isNext={record === leading} />
+        )}
         captions={twoPanes ? <TableCaptions columns={CASELOAD_COLUMNS} /> : null}
         footer={
           <>
+            {step && !archived && query === '' && (
+              <Column style={{ alignSelf: 'stretch', marginVertical: space.sm }}>
+                <NextStep />
+              </Column>
+            )}
             {!wide && <Button kind="plain" label="Import a spreadsheet" href={paths.import} />}
             {joinButton}
           </>
@@ -102,7 +116,7 @@ export function CaseloadScreen() {
               <StudentSearch query={query} onChange={setQuery} />
             </Column>
             <Row>
-              <Text variant="small" color="muted" style={{ flex: 1 }}>
+              <Text aria-live="polite" variant="small" color="muted" style={{ flex: 1 }}>
                 {joinDetails(
                   countOf(shown.length, 'student'),
                   pending > 0 && `${countOf(pending, 'entry', 'entries')} pending`,

@@ -7,15 +7,15 @@ import { Badge } from '@/ui/status';
 const JUDGED: Outlook[] = ['behind', 'on_track', 'met'];
 const UNJUDGED: Outlook[] = ['unclear', 'too_early', 'no_data'];
 
-/** What most needs the teacher first. */
+/** What most needs the teacher first. `brief` keeps every warning, or else one badge. */
 export function StandingBadges({
   record,
   today,
-  most,
+  brief,
 }: {
   record: StudentRecord;
   today: CalendarDate;
-  most: number;
+  brief: boolean;
 }) {
   const { outlooks, dataOverdue } = useMemo(() => standingOf(record, today), [record, today]);
   const judged = JUDGED.filter((outlook) => outlooks[outlook]);
@@ -24,6 +24,7 @@ export function StandingBadges({
     ...(dataOverdue ? [<OverdueBadge key="overdue" />] : []),
     ...judged.map((outlook) => <OutlookBadge key={outlook} outlook={outlook} count={outlooks[outlook]} />),
   ];
+  const warnings = Number(dataOverdue) + Number(judged.includes('behind'));
   const withoutGoals = activeIep(record) ? (
     <Badge icon="goal" tone="neutral" label="No goals yet" />
   ) : (
@@ -32,7 +33,7 @@ export function StandingBadges({
   return (
     <Row wrap gap="xs">
       {badges.length > 0 ? (
-        badges.slice(0, most)
+        badges.slice(0, brief ? Math.max(warnings, 1) : undefined)
       ) : unjudged ? (
         <OutlookBadge outlook={unjudged} />
       ) : (

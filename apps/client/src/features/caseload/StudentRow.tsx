@@ -8,6 +8,7 @@ import {
   type StudentRecord,
 } from '@iep/domain';
 import { memo } from 'react';
+import { awaitsGoal } from '@/parts/first-steps';
 import { paths } from '@/parts/paths';
 import { Avatar, gradeOf, initialsOf, joinDetails, useStudentLabel } from '@/parts/student-labels';
 import { Button } from '@/ui/Button';
@@ -25,7 +26,7 @@ export const CASELOAD_COLUMNS = {
   goals: { caption: 'Goals', size: { flex: 4 } },
   lastEntry: { caption: 'Last entry', size: { width: 112 } },
   iepEnds: { caption: 'IEP ends', size: { width: 112 } },
-  record: { caption: '', size: { width: 88 } },
+  record: { caption: '', size: { width: 100 } },
 };
 
 const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -34,10 +35,13 @@ export const StudentRow = memo(function StudentRow({
   record,
   today,
   amongArchived,
+  isNext,
 }: {
   record: StudentRecord;
   today: CalendarDate;
   amongArchived: boolean;
+  /** Whether a new user's next step is with this student. */
+  isNext: boolean;
 }) {
   const styles = useStyles();
   const { twoPanes: asTable, wide } = useLayout();
@@ -46,13 +50,16 @@ export const StudentRow = memo(function StudentRow({
   const lastDate = entries.at(-1)?.sessionDate;
   const lastEntry = lastDate && formatRecentDate(lastDate, today);
   const iep = currentIep(record);
+  const action = awaitsGoal(record)
+    ? { label: 'Add goal', href: paths.newGoal(student.id) }
+    : { label: 'Record', href: paths.record(student.id) };
   const badges =
     amongArchived && canRecord(record) ? (
       <Row>
         <Badge icon="archive" tone="neutral" label="Earlier IEP archived" />
       </Row>
     ) : (
-      <StandingBadges record={record} today={today} most={wide ? 4 : 1} />
+      <StandingBadges record={record} today={today} brief={!wide} />
     );
   const identity = (detail: string) => (
     <Row gap="md" grow={!asTable}>
@@ -86,10 +93,9 @@ export const StudentRow = memo(function StudentRow({
       <Column style={asTable ? styles.tableAction : styles.action}>
         {canRecord(record) && (
           <Button
-            kind="soft"
-            label="Record"
-            aria-label={`Record for ${name}`}
-            href={paths.record(student.id)}
+            {...action}
+            kind={isNext ? 'primary' : 'soft'}
+            aria-label={`${action.label} for ${name}`}
             style={styles.record}
           />
         )}

@@ -17,7 +17,6 @@ import { behindPaywall } from '@/parts/subscription';
 import { withGoal } from '@/parts/withGoal';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { RichTextField } from '@/ui/form/RichTextField';
-import { TextField } from '@/ui/form/TextField';
 import { Card } from '@/ui/layout';
 import { useGoBack } from '@/ui/useLeaving';
 import { useToast } from '@/ui/Toast';
@@ -85,18 +84,11 @@ function GoalForm({ record, goal, iep }: EditorProps & { iep: Iep }) {
           control={control}
           name="text"
           label="Goal"
-          placeholder="Type or paste the goal as the IEP words it"
+          placeholder="Type or paste it from the IEP"
           limit={GOAL_TEXT_LIMIT}
           lines={4}
         />
         <WordingHelp form={form} student={record.student} recorded={recorded} />
-        <TextField
-          control={control}
-          name="title"
-          label="Short title"
-          optional
-          placeholder="Such as Decoding"
-        />
       </Card>
       <Card>
         <MeasureFields form={form} recorded={recorded} />

@@ -64,7 +64,7 @@ export function MeasureFields({ form, recorded }: { form: GoalFormApi; recorded?
       {recorded?.unit && unit.trim() !== recorded.unit && (
         <Checkbox
           label="It is the same unit, worded differently"
-          detail="Past scores will show the new wording. To measure something else, retire this goal and add another."
+          detail="Past scores will show the new wording. To measure something else, discontinue this goal and add another."
           checked={sameUnit}
           onChange={(checked) => form.setValue('sameUnit', checked)}
         />

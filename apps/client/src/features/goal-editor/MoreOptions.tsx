@@ -1,4 +1,5 @@
 import { AREA_LABELS, DATA_SCHEDULES, DIRECTION_LABELS, MEASURES, PROMPT_LABELS } from '@iep/domain';
+import { useState } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { Disclosure } from '@/ui/Disclosure';
 import { Checkbox } from '@/ui/form/Checkbox';
@@ -7,9 +8,19 @@ import { DateField } from '@/ui/form/DateField';
 import { SelectField } from '@/ui/form/Select';
 import { TextField } from '@/ui/form/TextField';
 import { Card, SideBySide } from '@/ui/layout';
-import type { GoalControl } from './goal-values';
+import { goalValues, type GoalControl } from './goal-values';
 
-const FOLDED_FIELDS = ['area', 'mastery', 'instructions', 'dataSchedule', 'startDate', 'dueDate'] as const;
+const FOLDED_FIELDS = [
+  'title',
+  'area',
+  'mastery',
+  'direction',
+  'startDate',
+  'dueDate',
+  'dataSchedule',
+  'tracksPrompts',
+  'instructions',
+] as const;
 const SCHEDULE_OPTIONS = Object.entries(DATA_SCHEDULES).map(([value, { label }]) => ({ value, label }));
 
 const HELP_OPTIONS = optionsOf({ '': 'Any help', ...PROMPT_LABELS, independent: 'None (independent)' });
@@ -19,8 +30,20 @@ export function MoreOptions({ control }: { control: GoalControl }) {
   const [measure, by, mostHelp] = useWatch({ control, name: ['measure', 'mastery.by', 'mastery.mostHelp'] });
   const { field: tracksPrompts } = useController({ control, name: 'tracksPrompts' });
   const isSummed = measure !== '' && MEASURES[measure].perDay === 'sum';
+  const [blank] = useState(() => JSON.stringify(FOLDED_FIELDS.map((name) => goalValues('')[name])));
+  const filled = JSON.stringify(useWatch({ control, name: FOLDED_FIELDS })) !== blank;
   return (
-    <Disclosure label="More options" reveal={FOLDED_FIELDS.some((name) => errors[name])}>
+    <Disclosure label="More options" filled={filled} reveal={FOLDED_FIELDS.some((name) => errors[name])}>
+      <Card>
+        <TextField
+          control={control}
+          name="title"
+          label="Short title"
+          optional
+          placeholder="Such as Decoding"
+          hint="Names the goal in lists and reports."
+        />
+      </Card>
       <Card title="When it counts as met">
         <SideBySide minWidth={136}>
           <TextField control={control} name="mastery.n" label="Target reached in" inputMode="numeric" />

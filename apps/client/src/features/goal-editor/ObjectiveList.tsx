@@ -97,7 +97,7 @@ export function ObjectiveList({ form, student, recordedIds }: ObjectiveListProps
                 control={control}
                 name={`objectives.${index}.status`}
                 label="Status"
-                hint="An objective with entries is retired, not removed."
+                hint="An objective with entries can be discontinued, but not removed."
                 options={optionsOf(GOAL_STATUS_LABELS)}
               />
             )}

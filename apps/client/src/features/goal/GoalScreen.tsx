@@ -3,6 +3,7 @@ import {
   AREA_LABELS,
   canEditGoals,
   DIRECTION_LABELS,
+  goalsOf,
   goalTitle,
   outlookReason,
 } from '@iep/domain';
@@ -35,14 +36,19 @@ function GoalDetail({ record, goal }: GoalProps) {
   const isJudged = isRunning && progress.scores.length > 0;
   const blockedBecause =
     (archived && 'This IEP is archived.') ||
-    (goal.status !== 'active' && 'This goal is retired.') ||
+    (goal.status !== 'active' && `This goal is ${goal.status}.`) ||
     (!goal.measure && 'Choose a measure first.');
+  // On a phone, a title taken from the text would crowd the header to repeat what is right below it.
+  const title =
+    wide || goal.title
+      ? goalTitle(goal)
+      : `Goal ${goalsOf(record, goal.iepId).findIndex(({ id }) => id === goal.id) + 1}`;
   const recordButton = (
     <RecordButton studentId={studentId} goalId={goal.id} blockedBecause={blockedBecause} />
   );
   return (
     <Screen
-      title={goalTitle(goal)}
+      title={title}
       subtitle={useStudentLabel(record.student)}
       parent={paths.student(studentId)}
       footer={!wide && recordButton}

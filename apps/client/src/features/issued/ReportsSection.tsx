@@ -1,5 +1,6 @@
 import { canEditStudent, countOf, type Plan } from '@iep/domain';
 import { useState } from 'react';
+import { SectionHeading } from '@/parts/SectionHeading';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
 import { Column, Row, RowGroup } from '@/ui/layout';
@@ -9,10 +10,11 @@ import { useLayout } from '@/ui/theme';
 import { CommentList } from './comments/CommentList';
 import { NewReportDialog } from './NewReportDialog';
 import { ReportRow } from './ReportRow';
-import { SectionHeading } from './SectionHeading';
 
 function describeReaders(plan: Plan): string {
   if (!canEditStudent(plan)) return 'Invited family can read them.';
+  if (plan.family.length === 0 && plan.invites.some(({ role }) => role === 'family'))
+    return 'Family can read them once they accept your invite.';
   return plan.family.length === 0
     ? 'To let a parent read them here, invite them from Team.'
     : `${countOf(plan.family.length, 'family member')} can read them, unless superseded or withdrawn.`;

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useLockStatus, useScreenLock } from '@/data';
+import { useCaseload, useLockStatus, useScreenLock } from '@/data';
 import { PinDialog } from '@/parts/lock/PinDialog';
 import { LOCK_WORDS } from '@/parts/lock/words';
 import { Button } from '@/ui/Button';
@@ -15,12 +15,15 @@ const words = LOCK_WORDS.en;
 export function UnlockOffer({ signIn }: { signIn: ReactNode }) {
   const { dismissOffer } = useScreenLock();
   const { key, isKeySet, isOfferDismissed } = useLockStatus();
+  const { status, records } = useCaseload();
+  // A new account's first screen has one thing to ask.
+  const isEmpty = status === 'ready' && records.length === 0;
   const attempt = useAttempt();
   const backgroundColor = useColors().sunken;
   const [isSetting, setSetting] = useState(false);
   return (
     <>
-      {!isKeySet && !isOfferDismissed && (
+      {!isKeySet && !isOfferDismissed && !isEmpty && (
         <Row gap="none" style={{ backgroundColor, paddingLeft: space.lg, paddingRight: space.xs }}>
           <Icon name="private" color="muted" size={18} />
           <Text variant="small" style={{ flex: 1, paddingLeft: space.sm, paddingVertical: space.xs }}>

@@ -64,21 +64,24 @@ function Minutes({ record }: RecordProps) {
   const iep = currentIep(record);
   if (!iep) return null;
   const hasServices = record.services.length > 0;
+  const hasMinutes = hasServices || record.entries.length > 0;
   const Panes = twoPanes ? Row : Column;
   return (
     <ScreenBody>
-      <Column gap="sm">
-        <PeriodChooser
-          record={record}
-          period={period}
-          action={
-            <Button icon="print" label="Service log" href={paths.serviceLog(record.student.id, period)} />
-          }
-        />
-        <Text variant="small" color="muted">
-          {formatDateRange(period)}
-        </Text>
-      </Column>
+      {hasMinutes && (
+        <Column gap="sm">
+          <PeriodChooser
+            record={record}
+            period={period}
+            action={
+              <Button icon="print" label="Service log" href={paths.serviceLog(record.student.id, period)} />
+            }
+          />
+          <Text variant="small" color="muted">
+            {formatDateRange(period)}
+          </Text>
+        </Column>
+      )}
       {hasServices && <CalendarReminder record={record} iep={iep} />}
       <Panes gap="xl" align="stretch">
         <Column style={twoPanes && { flex: 5 }}>
@@ -86,7 +89,7 @@ function Minutes({ record }: RecordProps) {
         </Column>
         <Column gap="xl" style={twoPanes && { flex: 4 }}>
           <MakeUpList record={record} />
-          <GoalMinutes record={record} summary={summary} />
+          {hasMinutes && <GoalMinutes record={record} summary={summary} />}
           <AccommodationList record={record} iep={iep} counts={summary.accommodations} />
           {hasServices && <HowCounted record={record} />}
         </Column>

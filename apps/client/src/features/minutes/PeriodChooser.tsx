@@ -11,7 +11,7 @@ import { Column, Row, SideBySide } from '@/ui/layout';
 import { useLayout } from '@/ui/theme';
 import { checkPeriod, presetPeriods } from './periods';
 
-const CUSTOM = 'Custom dates';
+const CUSTOM = 'Other dates';
 
 function CustomDates({ period, onChange }: { period: DateRange; onChange: (period: DateRange) => void }) {
   const { control, getValues, setError, clearErrors } = useForm({ defaultValues: period });

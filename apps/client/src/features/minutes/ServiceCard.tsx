@@ -56,7 +56,7 @@ export function NoServiceCard({ figures }: { figures: ServiceMinutes }) {
           No service
         </Text>
         <Text variant="small" color="muted">
-          Recorded without a service, so counted toward none.
+          Recorded without a service, so counted toward none. An entry’s author can choose one in Activity.
         </Text>
       </Column>
       <LedgerLine label="Delivered" minutes={figures.delivered} />

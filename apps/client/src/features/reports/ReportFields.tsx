@@ -103,8 +103,8 @@ export function ReportFields({ record, control, setValue }: ReportFieldsProps) {
         </Column>
       </Card>
       <TextField control={control} name="notes" label="Notes for the family" optional lines={3} />
-      <LanguageChoice value={language} onChange={(chosen) => setValue('language', chosen)} />
-      <Disclosure label="More options" reveal={Boolean(errors.fullName)}>
+      <Disclosure label="More options" filled={language !== 'en'} reveal={Boolean(errors.fullName)}>
+        <LanguageChoice value={language} onChange={(chosen) => setValue('language', chosen)} />
         <TextField
           control={control}
           name="fullName"

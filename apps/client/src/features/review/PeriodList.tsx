@@ -8,6 +8,7 @@ import {
 import { useCallback, useMemo } from 'react';
 import { usePlanner } from '@/data';
 import { paths } from '@/parts/paths';
+import { SectionHeading } from '@/parts/SectionHeading';
 import { useSliced } from '@/parts/slices';
 import { useToday } from '@/parts/useToday';
 import { Button } from '@/ui/Button';
@@ -108,8 +109,8 @@ const NoPeriods = () => (
       for each goal.
     </Text>
     <Row wrap>
-      <Button kind="primary" label="Add a school year" href={paths.newYearOfPeriods} />
-      <Button label="Add one period" href={paths.newPeriod} />
+      <Button kind="soft" label="Add a school year" href={paths.newYearOfPeriods} />
+      <Button kind="plain" label="Add one period" href={paths.newPeriod} />
     </Row>
   </Card>
 );
@@ -137,9 +138,7 @@ export function PeriodList({ records }: { records: StudentRecord[] }) {
   );
   return (
     <Column gap="sm">
-      <Text variant="heading" level={2}>
-        Whole caseload
-      </Text>
+      <SectionHeading title="Whole caseload" />
       {rows(periods.filter((period) => !isPast(period)))}
       {periods.some(isPast) && (
         <Disclosure label="Earlier years">{rows(periods.filter(isPast).reverse())}</Disclosure>

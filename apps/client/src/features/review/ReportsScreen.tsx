@@ -9,8 +9,10 @@ import {
 } from '@iep/domain';
 import { memo, useState } from 'react';
 import { useCaseload } from '@/data';
+import { NextStep } from '@/parts/NextStep';
 import { paths } from '@/parts/paths';
 import { RecordsUnavailable } from '@/parts/RecordsUnavailable';
+import { SectionHeading } from '@/parts/SectionHeading';
 import { Avatar, gradeOf, initialsOf, joinDetails, useStudentLabel } from '@/parts/student-labels';
 import { findStudents, NoStudentsMatch, StudentSearch } from '@/parts/student-search';
 import { Button } from '@/ui/Button';
@@ -19,7 +21,6 @@ import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { WholeScreenState } from '@/ui/status';
-import { Text } from '@/ui/Text';
 import { space, useLayout } from '@/ui/theme';
 import { PeriodList } from './PeriodList';
 
@@ -74,15 +75,9 @@ export function ReportsScreen() {
           empty={<NoStudentsMatch />}
           header={
             <Column style={{ marginBottom: space.lg }}>
+              <NextStep when={({ kind }) => kind !== 'report'} />
               {managesStudents && <PeriodList records={records} />}
-              <Column gap="none" style={managesStudents && { marginTop: space.sm }}>
-                <Text variant="heading" level={2}>
-                  One student
-                </Text>
-                <Text variant="small" color="muted">
-                  Choose a student to report on.
-                </Text>
-              </Column>
+              <SectionHeading title="One student" about="Choose a student to report on." />
               <StudentSearch query={query} onChange={setQuery} />
             </Column>
           }

@@ -17,9 +17,10 @@ import { behindPaywall } from '@/parts/subscription';
 import { withRecord } from '@/parts/withRecord';
 import { ChoiceField } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
-import { Card, Column, Row, SideBySide } from '@/ui/layout';
+import { Card, Column, Row } from '@/ui/layout';
 import { useGoBack } from '@/ui/useLeaving';
 import { useToast } from '@/ui/Toast';
+import { MoreOptions } from './MoreOptions';
 import { NamesakeNotice } from './NamesakeNotice';
 import { studentValues } from './student-values';
 
@@ -84,29 +85,12 @@ function StudentForm({ record }: { record?: StudentRecord }) {
         </Row>
         <NamesakeNotice control={control} />
         <ChoiceField control={control} name="grade" label="Grade" size="key" options={GRADE_OPTIONS} />
-        <SideBySide minWidth={220}>
-          <TextField control={control} name="school" label="School" optional autoCapitalize="words" />
-          <TextField
-            control={control}
-            name="externalId"
-            label="District ID"
-            optional
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        </SideBySide>
         {(!record || activeIep(record)) && (
           <IepDateFields control={control} start="iep.startDate" end="iep.endDate" />
         )}
-        <TextField
-          control={control}
-          name="note"
-          label="Note"
-          optional
-          hint="Only the case manager can see this."
-          lines={2}
-        />
+        <TextField control={control} name="school" label="School" optional autoCapitalize="words" />
       </Card>
+      <MoreOptions control={control} />
     </FormScreen>
   );
 }

@@ -10,6 +10,8 @@ import {
 } from '@iep/domain';
 import { View } from 'react-native';
 import { useActions } from '@/data';
+import { awaitsGoal } from '@/parts/first-steps';
+import { NextStep } from '@/parts/NextStep';
 import { paths } from '@/parts/paths';
 import { usePaywall } from '@/parts/subscription';
 import { useToday } from '@/parts/useToday';
@@ -51,7 +53,12 @@ function Goals({ record }: RecordProps) {
   const { student } = record;
   const canAdd = canEditGoals(record, iep.id);
   const addButton = canAdd && (
-    <Button kind="soft" icon="add" label="Add goal" href={paths.newGoal(student.id)} />
+    <Button
+      kind={awaitsGoal(record) ? 'primary' : 'soft'}
+      icon="add"
+      label="Add goal"
+      href={paths.newGoal(student.id)}
+    />
   );
   return (
     <ScreenBody>
@@ -78,6 +85,7 @@ function Goals({ record }: RecordProps) {
           {addButton && <View style={wide && { alignSelf: 'flex-start' }}>{addButton}</View>}
         </>
       )}
+      <NextStep when={(step) => step.kind === 'report' && step.record.student.id === student.id} />
       {student.note !== null && (
         <Card gap="xs">
           <Text variant="label" color="muted">

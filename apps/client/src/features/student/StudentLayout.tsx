@@ -7,6 +7,7 @@ import {
   iepRange,
 } from '@iep/domain';
 import { Slot } from 'expo-router';
+import { awaitsGoal } from '@/parts/first-steps';
 import { paths } from '@/parts/paths';
 import { RecordButton } from '@/parts/RecordButton';
 import { gradeOf, joinDetails, useStudentLabel } from '@/parts/student-labels';
@@ -24,7 +25,11 @@ function StudentFrame({ record }: RecordProps) {
   const isTight = !wide && name.length > 12;
   const iep = currentIep(record);
   const recordButton = (
-    <RecordButton studentId={student.id} blockedBecause={!canRecord(record) && 'This IEP is archived.'} />
+    <RecordButton
+      studentId={student.id}
+      kind={awaitsGoal(record) ? 'secondary' : 'primary'}
+      blockedBecause={!canRecord(record) && 'This IEP is archived.'}
+    />
   );
   return (
     <Screen

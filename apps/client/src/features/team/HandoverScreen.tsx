@@ -59,7 +59,7 @@ export function HandoverScreen() {
     return (
       <DeadEnd
         title="No one to hand over to"
-        message="Invite the new case manager to a student’s team first."
+        message="Open a student’s Team and invite the new case manager. Once they have joined, come back here."
         parent={parent}
       />
     );

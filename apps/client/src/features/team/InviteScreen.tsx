@@ -1,4 +1,5 @@
-import { activeIep, canEditStudent, INVITED_ROLES, InviteInput, ROLE_LABELS } from '@iep/domain';
+import { activeIep, canEditStudent, countOf, INVITED_ROLES, InviteInput, ROLE_LABELS } from '@iep/domain';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useCaseload } from '@/data';
 import { FormScreen } from '@/forms/FormScreen';
 import { useSchemaForm } from '@/forms/useSchemaForm';
@@ -7,7 +8,7 @@ import { paths } from '@/parts/paths';
 import { useStudentLabel } from '@/parts/student-labels';
 import { behindPaywall } from '@/parts/subscription';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
-
+import { Disclosure } from '@/ui/Disclosure';
 import { ChoiceField } from '@/ui/form/Choices';
 import { TextField } from '@/ui/form/TextField';
 import { Card } from '@/ui/layout';
@@ -29,12 +30,18 @@ function InviteForm({ record }: RecordProps) {
     initial: { email: '', role: '', studentIds: [record.student.id] },
     save: send,
   });
+  const chosen = useWatch({ control: state.control, name: 'studentIds' });
+  const { errors } = useFormState({ control: state.control });
+  const isOnlyThisStudent = chosen.length === 1 && chosen[0] === record.student.id;
+  const candidates = records.filter(
+    (each) => canEditStudent(each) && (activeIep(each) ?? each.student.id === record.student.id),
+  );
   const parent = paths.team(record.student.id);
   if (made) return <InviteMade invite={made} parent={parent} />;
   return (
     <FormScreen
       title="Invite to the team"
-      subtitle={name}
+      subtitle={isOnlyThisStudent ? name : countOf(chosen.length, 'student')}
       parent={parent}
       state={state}
       saveLabel="Send invite"
@@ -58,13 +65,11 @@ function InviteForm({ record }: RecordProps) {
           hint="Team members see goals and entries, and record their own. They can’t change goals. For a parent, go back and choose Invite family."
         />
       </Card>
-      <StudentChecklist
-        control={state.control}
-        name="studentIds"
-        records={records.filter(
-          (each) => canEditStudent(each) && (activeIep(each) ?? each.student.id === record.student.id),
-        )}
-      />
+      {(candidates.length > 1 || errors.studentIds) && (
+        <Disclosure label="Include more students" reveal={Boolean(errors.studentIds)}>
+          <StudentChecklist control={state.control} name="studentIds" records={candidates} />
+        </Disclosure>
+      )}
     </FormScreen>
   );
 }

@@ -41,7 +41,7 @@ export function StudentChecklist<Values extends FieldValues>({
         {students.length > 1 && (
           <Button
             kind="plain"
-            label={allChosen ? 'Choose none' : 'Choose all'}
+            label={allChosen ? 'Select none' : 'Select all'}
             onPress={() => setValue(allChosen ? [] : students.map(({ id }) => id))}
           />
         )}

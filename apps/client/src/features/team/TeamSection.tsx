@@ -1,6 +1,7 @@
 import { canEditStudent, currentMembers } from '@iep/domain';
 import { HandoverOffers } from '@/parts/HandoverOffers';
 import { paths } from '@/parts/paths';
+import { SectionHeading } from '@/parts/SectionHeading';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
 import { Column, RowGroup } from '@/ui/layout';
@@ -20,6 +21,12 @@ function Team({ record }: RecordProps) {
   return (
     <ScreenBody>
       <HandoverOffers records={[record]} />
+      {canEditStudent(record) && (
+        <SectionHeading
+          title="Team members"
+          about="Therapists, teachers and aides see this student’s goals and entries, and record their own."
+        />
+      )}
       <RowGroup>
         {currentMembers(record).map((member) => (
           <MemberRow key={member.userId} record={record} member={member} />

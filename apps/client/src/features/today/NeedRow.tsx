@@ -1,12 +1,9 @@
 import { countOf, formatMonthDay, goalTitle, type Need } from '@iep/domain';
 import { memo } from 'react';
 import { paths } from '@/parts/paths';
-import { useStudentLabel } from '@/parts/student-labels';
+import { joinDetails, useStudentLabel } from '@/parts/student-labels';
 import { Icon, type IconName } from '@/ui/Icon';
-import { themedStyles } from '@/ui/styles';
-import { Tap } from '@/ui/Tap';
-import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { ListRow } from '@/ui/ListRow';
 import type { StudentNeed } from './useCaseloadNeeds';
 
 function iepEnd(daysLeft: number): string {
@@ -14,64 +11,61 @@ function iepEnd(daysLeft: number): string {
   return `ends ${['today', 'tomorrow'][daysLeft] ?? `in ${daysLeft} days`}`;
 }
 
-/** What follows the student's name, and where to act on it. */
-function describe(need: Need, studentId: string): { icon: IconName; words: string; href: string } {
+interface Description {
+  icon: IconName;
+  /** Follows the student's name. */
+  words: string;
+  detail: string;
+  /** Where to act on it. */
+  href: string;
+}
+
+function describe(need: Need, studentId: string): Description {
   switch (need.kind) {
-    case 'data_overdue': {
-      const title = `“${goalTitle(need.goal)}”`;
+    case 'data_overdue':
       return {
         icon: 'clock',
-        words:
-          need.days === null
-            ? ` has no data yet on ${title}`
-            : ` has had no data on ${title} for ${need.days} days`,
+        words: ' has data overdue',
+        detail: joinDetails(
+          goalTitle(need.goal),
+          need.days === null ? 'no score yet' : `last score ${need.days} days ago`,
+        ),
         href: paths.record(studentId, need.goal.id),
       };
-    }
     case 'behind':
       return {
         icon: 'falling',
-        words: ` is behind on “${goalTitle(need.goal)}”`,
+        words: ' is behind on a goal',
+        detail: goalTitle(need.goal),
         href: paths.goal(studentId, need.goal.id),
       };
     case 'minutes_short': {
       const { minutes, service, range } = need;
-      const dates = `${formatMonthDay(range.from)} to ${formatMonthDay(range.to)}`;
       return {
         icon: 'timer',
-        words: ` is ${countOf(minutes, 'minute')} short on ${service.name} from ${dates}`,
+        words: ` is ${countOf(minutes, 'minute')} short on ${service.name}`,
+        detail: `${formatMonthDay(range.from)} to ${formatMonthDay(range.to)}`,
         href: paths.minutes(studentId, range),
       };
     }
     case 'iep_ending':
-      return { icon: 'calendar', words: `’s IEP ${iepEnd(need.daysLeft)}`, href: paths.nextIep(studentId) };
+      return {
+        icon: 'calendar',
+        words: `’s IEP ${iepEnd(need.daysLeft)}`,
+        detail: 'Start the next one after the annual review',
+        href: paths.nextIep(studentId),
+      };
   }
 }
 
 export const NeedRow = memo(function NeedRow({ item: { record, need } }: { item: StudentNeed }) {
-  const styles = useStyles();
-  const { icon, words, href } = describe(need, record.student.id);
+  const { icon, words, detail, href } = describe(need, record.student.id);
   return (
-    <Tap href={href} style={styles.row}>
-      <Icon name={icon} color="caution" />
-      <Text style={{ flex: 1 }}>
-        <Text variant="strong">{useStudentLabel(record.student)}</Text>
-        {words}
-      </Text>
-      <Icon name="forward" color="muted" />
-    </Tap>
+    <ListRow
+      leading={<Icon name={icon} color="caution" />}
+      title={useStudentLabel(record.student) + words}
+      detail={detail}
+      href={href}
+    />
   );
 });
-
-const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 56,
-    padding: space.md,
-    paddingLeft: space.lg,
-    backgroundColor: colors.surface,
-    outlineOffset: -2,
-  },
-}));

@@ -1,12 +1,14 @@
-import type { CalendarDate } from '@iep/domain';
+import { canEditStudent, type CalendarDate } from '@iep/domain';
 import { useState, type ReactNode } from 'react';
+import { paths } from '@/parts/paths';
+import { SectionHeading } from '@/parts/SectionHeading';
 import { Button } from '@/ui/Button';
 import { CardList } from '@/ui/CardList';
 import { Column, RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { Loading } from '@/ui/status';
+import { Loading, Notice } from '@/ui/status';
+import { space } from '@/ui/theme';
 import { NeedRow } from './NeedRow';
-import { SectionTitle } from './SectionTitle';
 import { firstOfEachKind, useCaseloadNeeds } from './useCaseloadNeeds';
 
 const LISTED_OF_A_KIND = 3;
@@ -27,6 +29,12 @@ export function NeedsList({ today, children }: { today: CalendarDate; children?:
   const needs = found ?? [];
   const [showsAll, setShowsAll] = useState(false);
   const first = firstOfEachKind(needs, LISTED_OF_A_KIND);
+  const mayBeDaysOff = first.some(
+    ({ record, need }) =>
+      canEditStudent(record) &&
+      record.breaks.length === 0 &&
+      (need.kind === 'data_overdue' || need.kind === 'minutes_short'),
+  );
   const toggle = (
     <Button
       kind="plain"
@@ -44,7 +52,18 @@ export function NeedsList({ today, children }: { today: CalendarDate; children?:
       header={
         <Column gap="xl">
           {children}
-          <SectionTitle>Needs you</SectionTitle>
+          <Column gap="sm" style={{ marginBottom: space.sm }}>
+            <SectionHeading title="Needs you" />
+            {mayBeDaysOff && (
+              <Notice
+                tone="accent"
+                icon="calendar"
+                message="Your calendar has no breaks, so days off count as missed data and minutes."
+              >
+                <Button kind="plain" label="Add breaks" href={paths.calendar} />
+              </Notice>
+            )}
+          </Column>
         </Column>
       }
     />

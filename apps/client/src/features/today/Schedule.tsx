@@ -11,13 +11,14 @@ import {
 } from '@iep/domain';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useAccount, useCaseload, usePlanner, useSyncStatus } from '@/data';
+import { NextStep } from '@/parts/NextStep';
 import { paths } from '@/parts/paths';
+import { SectionHeading } from '@/parts/SectionHeading';
 import { everyMinute } from '@/parts/useToday';
 import { formatWeekdays } from '@/parts/weekdays';
 import { Column, RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { GroupRow } from './GroupRow';
-import { SectionTitle } from './SectionTitle';
 
 const weeklyLabel = ({ meetings }: Group): string =>
   weeklyTimesOf(meetings)
@@ -82,13 +83,14 @@ export function Schedule({ today }: { today: CalendarDate }) {
   );
   return (
     <Column>
-      <Column gap="none">
-        <SectionTitle>Sessions</SectionTitle>
+      <NextStep when={({ kind }) => kind !== 'report'} />
+      <Column gap="sm">
+        <SectionHeading title="Sessions" />
         <Sessions day={day} today={today} />
       </Column>
       {day && day.otherGroups.length > 0 && (
-        <Column gap="none">
-          <SectionTitle>{day.meetings.length > 0 ? 'Other groups' : 'Your groups'}</SectionTitle>
+        <Column gap="sm">
+          <SectionHeading title={day.meetings.length > 0 ? 'Other groups' : 'Your groups'} />
           <RowGroup>
             {day.otherGroups.map((group) => (
               <GroupRow key={group.id} group={group} when={weeklyLabel(group)} />

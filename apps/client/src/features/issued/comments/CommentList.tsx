@@ -1,6 +1,7 @@
 import { formatDateRange, type DateRange } from '@iep/domain';
 import { useMemo, useState } from 'react';
 import { useAccount } from '@/data';
+import { SectionHeading } from '@/parts/SectionHeading';
 import { useToday } from '@/parts/useToday';
 import type { RecordProps } from '@/parts/withRecord';
 import { LabeledSelect } from '@/ui/form/Select';
@@ -9,7 +10,6 @@ import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { begunPeriods, isIssued, periodInHand } from '../periods';
-import { SectionHeading } from '../SectionHeading';
 import { commentSheet, isInNoPeriod } from './comment-sheet';
 import { GoalComments } from './GoalComments';
 

@@ -44,7 +44,7 @@ export function IssueAllDialog({ waiting, onClose }: IssueAllDialogProps) {
   const isRunning = batch !== null && 'done' in batch;
 
   return (
-    <Dialog title={batch ? 'Issue all' : `Issue ${reports}?`} onClose={isRunning ? cancel : onClose}>
+    <Dialog title={batch ? 'Issue reports' : `Issue ${reports}?`} onClose={isRunning ? cancel : onClose}>
       {!batch && (
         <>
           <Text>

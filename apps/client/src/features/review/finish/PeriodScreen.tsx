@@ -87,8 +87,8 @@ function Period({ name, range, students }: PeriodProps) {
       {waiting.length > 0 && (
         <Button
           guarded
-          kind="primary"
-          label="Issue all"
+          kind={unconfirmed > 0 ? 'secondary' : 'primary'}
+          label={unconfirmed > 0 ? 'Issue confirmed' : 'Issue all'}
           onPress={paywall(() => setIssuing(true))}
           style={wide ? { minWidth: 200 } : { width: '100%' }}
         />
@@ -112,7 +112,7 @@ function Period({ name, range, students }: PeriodProps) {
             Only confirmed reports go into files or are issued.
           </Text>
           <Button
-            kind={waiting.length > 0 ? 'soft' : 'primary'}
+            kind="primary"
             label={isStarted ? 'Continue reviewing' : 'Start reviewing'}
             href={paths.reviewCaseload(range)}
             style={grow}

@@ -1,12 +1,13 @@
 import { formatDate, goalTitle, outlookReason, ROLE_LABELS, type GoalComment, type Plan } from '@iep/domain';
 import type { GoalDraft } from '@iep/report';
 import { memo } from 'react';
-import { OutlookBadge } from '@/parts/badges';
+import { OutlookBadge, RetiredBadge } from '@/parts/badges';
 import { joinDetails } from '@/parts/student-labels';
 import { GoalChart } from '@/ui/chart/GoalChart';
 import { Checkbox } from '@/ui/form/Checkbox';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 import { changeSinceTyping, goalChoice, withGoalChoice, type GoalChoice } from '../work/choices';
 import { isConfirmed } from '../work/review-state';
 import type { ReviewWork } from '../work/useReview';
@@ -58,20 +59,23 @@ export function GoalReview({ review, drafted }: { review: ReviewWork; drafted: G
     review.change(withGoalChoice(choices, { ...choice, ...change }));
   return (
     <Card gap="md" role="group" aria-label={goalTitle(goal)}>
-      <Row gap="md" align="flex-start">
-        <Column grow gap="xs" align="flex-start">
-          <Text variant="heading" level={2} color={choice.leftOut ? 'muted' : 'text'}>
-            {goalTitle(goal)}
-          </Text>
-          <OutlookBadge outlook={progress.outlook} />
-        </Column>
-        <Checkbox
-          small
-          label="Leave out"
-          checked={choice.leftOut}
-          onChange={(leftOut) => choose({ leftOut })}
-        />
-      </Row>
+      <Column gap="none" style={{ marginBottom: -space.md }}>
+        <Text variant="heading" level={2} color={choice.leftOut ? 'muted' : 'text'}>
+          {goalTitle(goal)}
+        </Text>
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Row wrap gap="xs">
+            {goal.status !== 'active' && <RetiredBadge status={goal.status} />}
+            <OutlookBadge outlook={progress.outlook} />
+          </Row>
+          <Checkbox
+            small
+            label="Leave out"
+            checked={choice.leftOut}
+            onChange={(leftOut) => choose({ leftOut })}
+          />
+        </Row>
+      </Column>
       {!choice.leftOut && (
         <>
           <Text variant="small" color="muted">

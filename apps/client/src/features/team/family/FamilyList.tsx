@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useActions } from '@/data';
 import { ConfirmDialog } from '@/forms/ConfirmDialog';
 import { paths } from '@/parts/paths';
+import { SectionHeading } from '@/parts/SectionHeading';
 import { Avatar, initialsOf } from '@/parts/student-labels';
 import type { RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
 import { Column, RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { Text } from '@/ui/Text';
 import { space, useLayout } from '@/ui/theme';
 import { useToast } from '@/ui/Toast';
 import { InviteRow } from '../InviteRow';
@@ -58,14 +58,10 @@ export function FamilyList({ record }: RecordProps) {
   const invites = record.invites.filter(({ role }) => role === 'family');
   return (
     <Column gap="md" style={{ marginTop: space.sm }}>
-      <Column gap="none">
-        <Text variant="heading" level={2}>
-          Family
-        </Text>
-        <Text variant="small" color="muted">
-          A parent or guardian reads this student’s issued reports and nothing else, at no charge.
-        </Text>
-      </Column>
+      <SectionHeading
+        title="Family"
+        about="A parent or guardian reads this student’s issued reports and nothing else, at no charge."
+      />
       {record.family.length + invites.length > 0 && (
         <RowGroup>
           {record.family.map((parent) => (

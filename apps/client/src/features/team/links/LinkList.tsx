@@ -1,9 +1,9 @@
 import { canRecord } from '@iep/domain';
 import { paths } from '@/parts/paths';
+import { SectionHeading } from '@/parts/SectionHeading';
 import type { RecordProps } from '@/parts/withRecord';
 import { Button } from '@/ui/Button';
 import { Column, RowGroup } from '@/ui/layout';
-import { Text } from '@/ui/Text';
 import { space, useLayout } from '@/ui/theme';
 import { LinkRow } from './LinkRow';
 
@@ -12,15 +12,10 @@ export function LinkList({ record }: RecordProps) {
   if (!canRecord(record) && record.links.length === 0) return null;
   return (
     <Column gap="md" style={{ marginTop: space.sm }}>
-      <Column gap="none">
-        <Text variant="heading" level={2}>
-          Recording links
-        </Text>
-        <Text variant="small" color="muted">
-          A classroom teacher or aide adds data on goals that you choose. They need no account, and can read
-          no entries.
-        </Text>
-      </Column>
+      <SectionHeading
+        title="Recording links"
+        about="A classroom teacher or aide records on goals that you choose. They need no account, and can read no entries."
+      />
       {record.links.length > 0 && (
         <RowGroup>
           {record.links.map((link) => (
