@@ -12,8 +12,6 @@ export async function isCustomer(stripe: Stripe, id: string): Promise<boolean> {
   return customer !== null && !customer.deleted;
 }
 
-export type Customers = ReturnType<typeof customerLinks>;
-
 export function customerLinks(stripe: Stripe, owner: Queries) {
   /** The same for an address in every backup of this store. Stripe can be asked for it without learning the address. */
   async function tagOf({ email }: Account): Promise<string> {
