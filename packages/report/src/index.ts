@@ -6,12 +6,13 @@ export { layOutChart } from './chart/lay-out-chart';
 export { layOutSparkline } from './chart/lay-out-sparkline';
 export { fileNamer, reportFileName, serviceLogFileName } from './file-name';
 export type { ReportContext } from './letterhead';
-export { buildReport, type ReportModel } from './model';
+export { buildReport } from './build-report';
+export type { ReportModel } from './model';
 export type { Block, Cell, Content, Table } from './content/blocks';
 export { reportContent } from './content/report-content';
 export { linkSheetContent } from './content/link-sheet';
 export { frozenModel, thawModel } from './content/frozen';
-export type { GoalDraft } from './review/draft';
+export { coveredGoals, type GoalDraft } from './review/draft';
 export {
   blankReview,
   buildReviewedReport,
@@ -22,9 +23,8 @@ export {
 export { statusLabel } from './review/status';
 export { statusWarning } from './review/status-warning';
 export { STATUS_MARK, STATUS_MARK_PATHS } from './status-marks';
-export { planPackage } from './records/package-plan';
+export { planPackage } from './records-package/package-plan';
 export { qrPath } from './qr-path';
 export { serviceLogContent } from './service-log/content';
 export { buildServiceLog, type ServiceLogModel } from './service-log/model';
 export { SINGLE_FACES } from './font-ranges';
-export { coveredGoals } from './review/draft';

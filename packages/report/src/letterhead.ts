@@ -1,5 +1,6 @@
 import {
   iepRange,
+  overlaps,
   studentName,
   type CalendarDate,
   type DateRange,
@@ -50,7 +51,7 @@ export function letterheadOf(
     districtId: student.externalId,
     range: { from, to },
     ieps: ieps
-      .filter((iep) => (iep.startDate <= to && iep.endDate >= from) || iepIds.includes(iep.id))
+      .filter((iep) => overlaps(iepRange(iep), { from, to }) || iepIds.includes(iep.id))
       .map((iep) => ({ id: iep.id, ...iepRange(iep), assumed: iep.datesAssumed })),
     preparedOn: context.preparedOn,
     preparedBy: context.preparedBy,

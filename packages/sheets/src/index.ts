@@ -1,8 +1,7 @@
-export { groupBy } from './grouping';
 export { interpret } from './interpret';
 export * from './interpretation';
 export { MOST_BYTES } from './limits';
-export { meaningLabel } from './long/columns';
+export { meaningLabel } from './columns';
 export { openSheets } from './open/open-sheets';
 export { describeProblem, SheetError } from './problems';
 export { readSheet } from './read-sheet';

@@ -2,9 +2,9 @@ import { localDateOf } from '@iep/domain';
 import { Findings } from './findings';
 import type { Choices, Context, Interpretation, SheetProblem, Workbook } from './interpretation';
 import { readTabs } from './layouts/tabs';
-import { recordOf } from './long/records';
-import { studentsOf } from './long/students';
 import { refuse } from './problems';
+import { recordOf } from './students/records';
+import { studentsOf } from './students/students';
 
 const MOST_PROBLEMS = 500;
 

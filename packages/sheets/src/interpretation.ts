@@ -6,8 +6,11 @@
  *
  * Only `records` may leave the device. All the rest quotes the sheet, surnames and unused columns included.
  */
-import type { StudentRecord } from '@iep/domain';
-import type { Column } from './long/columns';
+import type { PackageExtras, StudentRecord } from '@iep/domain';
+import type { Column } from './columns';
+
+/** A student as a file gives them. Only a records package has the extras. */
+export type FoundRecord = StudentRecord & Partial<PackageExtras>;
 
 export interface Workbook {
   tabs: Tab[];

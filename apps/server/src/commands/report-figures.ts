@@ -1,6 +1,7 @@
 import {
   entriesWithin,
   goalProgress,
+  groupBy,
   localDateOf,
   minutesSummary,
   totalMinutes,
@@ -8,7 +9,6 @@ import {
   type Progress,
   type StudentRecord,
 } from '@iep/domain';
-import { groupBy } from '@iep/sheets';
 
 const progressFigures = ({ aim, summary, trend, mastery, outlook }: Progress) => ({
   baseline: aim.baseline,

@@ -1,7 +1,8 @@
 import { parseRichText } from '@iep/domain';
 import type { Judgment, ReportGoal, ReportModel, ReportProgress } from '../model';
 import type { Words } from '../words';
-import { bold, heading, joined, paragraph, plain, type Block } from './blocks';
+import { heading, joined, paragraph, plain, type Block } from './blocks';
+import { commentParagraph } from './comments';
 import { scoresTable } from './entry-tables';
 import { figureNotes, figurePanels } from './figures';
 import { iepLabel } from './headed-content';
@@ -51,9 +52,7 @@ function partBlocks(
 const judgmentBlocks = ({ status, label, narrative, comments }: Judgment, words: Words): Block[] => [
   { kind: 'status', status, label },
   ...paragraph(plain(narrative)),
-  ...comments.flatMap(({ name, role, date, text }) =>
-    paragraph([...bold(joined(', ', [name, role])), ...plain(` · ${words.format.date(date)}\n${text}`)]),
-  ),
+  ...comments.flatMap((comment) => commentParagraph(comment, words)),
 ];
 
 export function goalSection(model: ReportModel, goal: ReportGoal, number: number, words: Words): Block[] {

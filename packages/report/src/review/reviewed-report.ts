@@ -1,7 +1,9 @@
 import type { DateRange, Language, Review, StudentRecord } from '@iep/domain';
 import MurmurHash3 from 'imurmurhash';
+import { assembleReport } from '../build-report';
+import { reportComment } from '../content/comments';
 import type { ReportContext } from '../letterhead';
-import { assembleReport, type ReportModel } from '../model';
+import type { ReportModel } from '../model';
 import { wordsIn } from '../words';
 import { goalDrafts, type GoalDraft } from './draft';
 import { statusLabel } from './status';
@@ -45,12 +47,7 @@ function reviewed(
       narrative: choice?.narrative ?? draft.narrative,
       comments: comments
         .filter(({ id }) => !leftOutCommentIds.includes(id))
-        .map(({ date, text, authorId, authorLabel, authorRole }) => ({
-          date,
-          text,
-          name: authorLabel ?? record.members.find(({ userId }) => userId === authorId)?.displayName ?? null,
-          role: wordsIn(language).roles[authorRole],
-        })),
+        .map((comment) => reportComment(record, comment, wordsIn(language))),
     };
     return { progress, judgment };
   });

@@ -1,7 +1,7 @@
 import { addDays, trialsScore, type Goal, type ReportOptions, type StudentRecord } from '@iep/domain';
 import { anEntry } from '@iep/domain/testing';
+import { buildReport } from '../build-report';
 import type { ReportContext } from '../letterhead';
-import { buildReport } from '../model';
 import { renderReportOnNode } from '../node';
 import { pdfText } from './read-pdf';
 

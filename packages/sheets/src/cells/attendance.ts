@@ -15,7 +15,7 @@ const REASONS: [RegExp, MissedReason][] = [
   [/^(?:session )?(?:cancel|missed|not held|not seen|rescheduled)/i, 'other'],
 ];
 
-/** Why a session was missed, from a status such as “Cancelled - snow day”. */
+/** Why a session was missed, from a status such as “Canceled - snow day”. */
 export const absenceIn = (text: string): MissedReason | undefined =>
   missedReasonOf(text) ?? REASONS.find(([pattern]) => pattern.test(text))?.[1];
 

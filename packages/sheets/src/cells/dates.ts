@@ -8,7 +8,7 @@ import type { YearOf } from './years';
 const LONGEST_DATE = 80;
 /** Two-digit years are read as the ones nearest to this. */
 const REFERENCE = new Date(2040, 0, 1);
-const SPREADSHEET_DAY_ZERO = '1899-12-30';
+export const SPREADSHEET_DAY_ZERO = '1899-12-30';
 /** Has every day that any year has. */
 const LEAP_YEAR = 2024;
 

@@ -20,6 +20,8 @@ export type Mark =
   | { kind: 'percent' | 'yes_no' | 'duration'; value: number }
   | { kind: 'number'; value: number; unit: string | null };
 
+export const isShare = ({ kind }: Mark): boolean => kind === 'trials' || kind === 'percent';
+
 export const missedReasonOf = spelledAs<MissedReason>({
   student_absent: 'absent, abs, ab, student absent, sick, out sick',
   student_refused: 'refused, refusal, student refused',

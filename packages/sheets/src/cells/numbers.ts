@@ -4,6 +4,9 @@ import { checked, refuse } from '../problems';
 
 export const hasDecimalComma = (text: string): boolean => /^\d+,\d\d?\s?%?$/.test(text);
 
+/** Decimals multiply inexactly in binary, and 4.1 minutes must be 246 seconds. */
+export const withoutBinaryError = (value: number): number => Number(value.toFixed(6));
+
 /** `8E+00` as `8`. A larger power may have lost digits, and stays as it is to be refused. */
 export const withoutExponent = (text: string): string =>
   /^-?\d(?:[.,]\d{1,17})?E[-+]0{0,2}[0-3]$/i.test(text) ? String(Number(text.replace(',', '.'))) : text;
@@ -26,7 +29,7 @@ const HOURS =
 
 function minutesIn({ text }: Cell) {
   const [, hours, minutes = 0] = HOURS.exec(text) ?? [];
-  if (hours) return Number((60 * Number(hours.replace(',', '.')) + Number(minutes)).toFixed(6));
+  if (hours) return withoutBinaryError(60 * Number(hours.replace(',', '.')) + Number(minutes));
   return parseNumber(text.replace(/(?:m|mins?|minutes?)\.?$/i, ''));
 }
 

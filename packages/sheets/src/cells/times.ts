@@ -1,9 +1,9 @@
 import type { Cell } from '../interpretation';
 
-import { readNumber } from './numbers';
+import { readNumber, withoutBinaryError } from './numbers';
 import { spelledAs } from './words';
 
-const SECONDS = { hours: 3600, minutes: 60, seconds: 1 };
+export const SECONDS = { hours: 3600, minutes: 60, seconds: 1 };
 
 const unitNamed = spelledAs<keyof typeof SECONDS>({
   hours: 'h, hr, hrs, hour, hours',
@@ -17,9 +17,8 @@ export function secondsPer(unit: string | null): number | null {
   return name ? SECONDS[name] : null;
 }
 
-/** Without the error of multiplying decimals in binary: 4.1 minutes is 246 seconds. */
 export const inSeconds = (amount: number, secondsEach: number): number =>
-  secondsEach === 1 ? amount : Number((amount * secondsEach).toFixed(6));
+  secondsEach === 1 ? amount : withoutBinaryError(amount * secondsEach);
 
 const CLOCK = /^(?:(\d{1,2}):(?=[0-5]\d:))?(\d{0,4}):([0-5]\d(?:[.,]\d+)?)$/;
 const partIn = (unit: string) => `(?:(\\d+(?:[.,]\\d+)?) ?(?:${unit})\\.?,? ?(?:and )?)?`;
@@ -36,5 +35,5 @@ export function readTime(cell: Cell, text: string, mayUseDecimalCommas: boolean)
   const [hours = 0, minutes = 0, seconds = 0] = parts.map((part) =>
     part ? readNumber(cell, part, mayUseDecimalCommas) : 0,
   );
-  return Number((hours * SECONDS.hours + minutes * SECONDS.minutes + seconds).toFixed(6));
+  return withoutBinaryError(hours * SECONDS.hours + minutes * SECONDS.minutes + seconds);
 }

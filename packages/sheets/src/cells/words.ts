@@ -23,6 +23,8 @@ export const meansNothing = (text: string): boolean =>
 /** What people write in place of repeating the student or goal above. */
 export const isDitto = (text: string): boolean => /^(?:["'“”〃^]+|ditto|same(?: as above)?)$/i.test(text);
 
+export const isPercentUnit = (unit: string): boolean => /^(?:%|percent)/i.test(unit);
+
 /** "min" and "minutes" are one unit, as are "wcpm" and "words correct per minute". */
 export function isSameUnit(a: string, b: string): boolean {
   const abbreviates = (short: string, long: string) =>

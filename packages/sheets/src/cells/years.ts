@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@iep/domain';
+import { schoolYearOf, type CalendarDate } from '@iep/domain';
 import type { Ask } from '../findings';
 import type { Cell } from '../interpretation';
 
@@ -9,7 +9,7 @@ export type YearOf = (cell: Cell, month: number) => number;
 
 export function yearAsker(today: CalendarDate, ask: Ask): YearOf {
   const thisYear = Number(today.slice(0, 4));
-  const lastFall = Number(today.slice(5, 7)) >= AUGUST ? thisYear : thisYear - 1;
+  const lastFall = schoolYearOf(today);
   const options = Object.fromEntries([
     ...[lastFall, lastFall - 1].map((fall) => [`from ${fall}`, `August ${fall} to July ${fall + 1}`]),
     ...[thisYear, thisYear - 1, thisYear - 2].map((year) => [`in ${year}`, `All in ${year}`]),

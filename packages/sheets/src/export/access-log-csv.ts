@@ -1,10 +1,9 @@
 import { ACCESS_KIND_LABELS, type AccessEvent } from '@iep/domain';
 import { guardText } from '../cells/guarded-text';
+import { CHANGE_HEADINGS, changeRows, timeCell } from './change-rows';
 import { csvText } from './csv';
 
-const HEADINGS = ['When (UTC)', 'Received (UTC)', 'Who', 'Role', 'Kind', 'What', 'Field', 'Before', 'After'];
-
-const timeCell = (instant: string) => instant.slice(0, 19).replace('T', ' ');
+const HEADINGS = ['When (UTC)', 'Received (UTC)', 'Who', 'Role', 'Kind', 'What', ...CHANGE_HEADINGS];
 
 /** One row for each event, or for each field that it changed. */
 export function accessLogCsv(events: AccessEvent[]): string {
@@ -17,8 +16,7 @@ export function accessLogCsv(events: AccessEvent[]): string {
       ACCESS_KIND_LABELS[kind],
       guardText(summary),
     ];
-    const fields = changes.map(({ field, before, after }) => [field, before, after].map(guardText));
-    return (fields.length > 0 ? fields : [[null, null, null]]).map((cells) => [...about, ...cells]);
+    return changeRows(about, changes);
   });
   return csvText([HEADINGS, ...rows]);
 }

@@ -1,6 +1,6 @@
 import type { StudentRecord } from '@iep/domain';
 import Papa from 'papaparse';
-import { headingOf, type Column } from '../long/columns';
+import { headingOf, type Column } from '../columns';
 import { rowsOf, type Layers } from './rows';
 
 const COLUMNS: Column[] = [

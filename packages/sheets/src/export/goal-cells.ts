@@ -4,6 +4,7 @@ import {
   formatSeconds,
   GOAL_STATUS_LABELS,
   independentTrials,
+  isPercentage,
   MEASURES,
   MISSED_REASON_LABELS,
   PROMPT_LABELS,
@@ -16,7 +17,7 @@ import { measureLabel } from '../cells/choices';
 import { guardText } from '../cells/guarded-text';
 import { ANY_HELP, writeTrials } from '../cells/help';
 import { writeInstructionChanges, writeIntervals, writeLines } from '../cells/lists';
-import type { Column } from '../long/columns';
+import type { Column } from '../columns';
 
 export type Row = Partial<Record<Column, string | number | null>>;
 
@@ -25,12 +26,12 @@ const EXACT = new Intl.NumberFormat('en-US', { useGrouping: false, maximumSignif
 
 function valueCell(measure: Measure | null, value: number | null): string | null {
   if (value === null) return null;
-  const { kind, valueNames, hasTrials, inSeconds, perMinutes } = MEASURES[measure ?? 'number'];
+  const { valueNames, inSeconds, perMinutes } = MEASURES[measure ?? 'number'];
   const digits = valueNames?.[value] ?? EXACT.format(value);
   // Not 2:30, of which a spreadsheet makes a time of day.
   if (inSeconds) return value === Number(value.toFixed(6)) ? formatSeconds(value) : `${digits} sec`;
   if (perMinutes) return `${digits} per ${perMinutes === 1 ? 'minute' : 'hour'}`;
-  return hasTrials || kind === 'percent' ? `${digits}%` : digits;
+  return isPercentage(measure) ? `${digits}%` : digits;
 }
 
 function scoreCell({ measure, missedReason, correct, attempts, count, observedMinutes, value }: Entry) {

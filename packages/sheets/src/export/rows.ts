@@ -1,7 +1,14 @@
-import { authorName, goalsOf, type Goal, type Iep, type Objective, type StudentRecord } from '@iep/domain';
+import {
+  authorName,
+  goalsOf,
+  groupBy,
+  type Goal,
+  type Iep,
+  type Objective,
+  type StudentRecord,
+} from '@iep/domain';
 import { guardText } from '../cells/guarded-text';
 import { writeBreaks } from '../cells/lists';
-import { groupBy } from '../grouping';
 import { aimCells, goalCells, scoreCells, setupCells, type Row } from './goal-cells';
 import { serviceRowsOf } from './service-rows';
 

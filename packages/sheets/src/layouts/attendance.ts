@@ -1,5 +1,5 @@
 /** A tab or a row that says who came, whose Y and N would otherwise pass for a goal's scores. */
-import { columnOf } from '../long/columns';
+import { columnOf } from '../columns';
 import type { Table } from './header';
 import type { MeantColumn } from './meanings';
 

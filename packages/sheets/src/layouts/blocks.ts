@@ -1,6 +1,6 @@
 import { wordKey } from '../cells/words';
+import { STUDENT_COLUMNS, type Column } from '../columns';
 import type { Cell, Row } from '../interpretation';
-import { STUDENT_COLUMNS, type Column } from '../long/columns';
 import type { Table } from './header';
 import { isShared, type MeantColumn } from './meanings';
 import { labeledIn, studentInTitle, type Given } from './titles';

@@ -1,8 +1,8 @@
+import { groupBy } from '@iep/domain';
 import { isDate } from '../cells/dates';
+import { meaningLabel } from '../columns';
 import type { Findings } from '../findings';
-import { groupBy } from '../grouping';
 import type { Layout } from '../interpretation';
-import { meaningLabel } from '../long/columns';
 import { quote, refuse } from '../problems';
 import { holdsScores, looksLikeScore } from './contents';
 import { readsLikeGoal } from './guess';

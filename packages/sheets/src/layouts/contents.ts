@@ -2,8 +2,8 @@ import { absenceIn } from '../cells/attendance';
 import { looksLikeDate } from '../cells/dates';
 import { missedReasonOf } from '../cells/marks';
 import { meansNothing } from '../cells/words';
+import { columnOf } from '../columns';
 import type { Row } from '../interpretation';
-import { columnOf } from '../long/columns';
 import type { Table } from './header';
 
 const MOST_SAMPLES = 30;

@@ -1,7 +1,7 @@
 import { isDate } from '../cells/dates';
 import { wordKey } from '../cells/words';
+import { columnOf, scoreKindOf, type Column } from '../columns';
 import type { Layout, Meaning } from '../interpretation';
-import { columnOf, scoreKindOf, type Column } from '../long/columns';
 import { asideOf } from './asides';
 import { holdsScores, type Contents } from './contents';
 

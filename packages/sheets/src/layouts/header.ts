@@ -1,6 +1,6 @@
 import { isDate } from '../cells/dates';
+import { columnOf } from '../columns';
 import type { Cell, Row, Tab } from '../interpretation';
-import { columnOf } from '../long/columns';
 
 export const MOST_TITLE_ROWS = 50;
 const MOST_HEADINGS_TRIED = 200;

@@ -1,5 +1,5 @@
 import { spelledAs } from '../cells/words';
-import { columnOf } from '../long/columns';
+import { columnOf } from '../columns';
 
 const MOST_LABEL_WORDS = 4;
 const LONGEST_LABEL = 40;

@@ -1,7 +1,6 @@
+import { groupBy } from '@iep/domain';
 import { isDate } from '../cells/dates';
 import { wordKey } from '../cells/words';
-import { groupBy } from '../grouping';
-import type { Layout, Meaning } from '../interpretation';
 import {
   columnOf,
   ENTRY_COLUMNS,
@@ -10,7 +9,8 @@ import {
   rankOf,
   scoreKindOf,
   STUDENT_COLUMNS,
-} from '../long/columns';
+} from '../columns';
+import type { Layout, Meaning } from '../interpretation';
 import { isSessionLength } from './asides';
 import { looksLikeScore, type Contents } from './contents';
 import { isGoalHeading } from './guess';

@@ -1,17 +1,17 @@
 import { isDate } from '../cells/dates';
 import type { Choices, Layout, Tab, TabChoices, TabReading, Workbook } from '../interpretation';
 import { checkScores } from '../limits';
-import { dateOrdersOf } from '../long/date-orders';
-import type { Reading } from '../long/entries';
-import { linesOf, type Line } from '../long/lines';
-import { withNames, type NamedLine } from '../long/named-lines';
+import { dateOrdersOf } from '../lines/date-orders';
+import { linesOf, type Line } from '../lines/lines';
+import { withNames, type NamedLine } from '../lines/named-lines';
 import { refuse } from '../problems';
+import type { Reading } from '../reading';
 import { attendanceOfTab } from './attendance';
 import { checkColumns } from './column-checks';
 import { contentsOf, holdsScores, type Contents } from './contents';
 import { guessLayout } from './guess';
 import { findHeader, headingAt, type Table } from './header';
-import { longRowsOf } from './long-rows';
+import { mappedRowsOf } from './mapped-rows';
 import { isSpread, MEANINGS, withMeanings } from './meanings';
 import { studentRows } from './roster';
 import { studentOfTab } from './titles';
@@ -83,7 +83,7 @@ export function readTabs({ tabs }: Workbook, choices: Choices, { findings, today
       )
         findings.notice(student, 'This was taken to be the student that the tab is about.');
       const body = layout === 'roster' ? studentRows(table, columns, findings) : table.body;
-      const rows = longRowsOf({ ...table, body }, columns, student, findings);
+      const rows = mappedRowsOf({ ...table, body }, columns, student, findings);
       const { orders, shown } = dateOrdersOf(rows, chosen.dateOrder, findings);
       dates = shown;
       const source = {

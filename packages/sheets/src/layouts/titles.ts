@@ -1,6 +1,6 @@
 /** What a tab says once, in its name or above its headings, in place of a column. */
+import { columnOf, GOAL_COLUMNS, STUDENT_COLUMNS, type Column } from '../columns';
 import type { Cell, Row } from '../interpretation';
-import { columnOf, GOAL_COLUMNS, STUDENT_COLUMNS, type Column } from '../long/columns';
 import { splitAtLabels } from './labels';
 
 export type Given = Partial<Record<Column, Cell>>;

@@ -1,5 +1,4 @@
-import { goalTitle, type Entry, type Goal } from '@iep/domain';
-import { groupBy } from '../grouping';
+import { goalTitle, groupBy, type Entry, type Goal } from '@iep/domain';
 import { areTelling, isRetyped, shareEntries, sharedScores, wordingKey } from './likeness';
 import type { Home, Homes, Merge } from './merge';
 

@@ -1,4 +1,4 @@
-import { formatDate, goalDatesProblem, type Iep } from '@iep/domain';
+import { daysBetween, earliest, formatDate, goalDatesProblem, type Iep } from '@iep/domain';
 import type { Home, Homes, Merge } from './merge';
 
 type Dates = Pick<Iep, 'startDate' | 'endDate'>;
@@ -10,15 +10,14 @@ const homeOf = ({ id, startDate, endDate, status }: Iep): Home => ({
   isClosed: status === 'archived',
 });
 
-const lengthOf = ({ startDate, endDate }: Dates) => Date.parse(endDate) - Date.parse(startDate);
-const earlier = (a: string, b: string) => (a < b ? a : b);
+const lengthOf = ({ startDate, endDate }: Dates) => daysBetween(startDate, endDate);
 const later = (a: string, b: string) => (a < b ? b : a);
 
 /** Two years in a row may overlap by days, and one year typed twice may differ by days. */
 function areOneYear(a: Dates, b: Dates): boolean {
   const shared = lengthOf({
     startDate: later(a.startDate, b.startDate),
-    endDate: earlier(a.endDate, b.endDate),
+    endDate: earliest(a.endDate, b.endDate),
   });
   return 2 * shared > Math.min(lengthOf(a), lengthOf(b));
 }
@@ -39,7 +38,10 @@ function homesWithoutDates(merge: Merge, iep: Iep): Home[] {
   const [only, another] = stored.ieps;
   if (!only || another || found.entries.length === 0) return stored.ieps.map(homeOf);
   const lastDate = found.entries.at(-1)?.sessionDate ?? only.endDate;
-  const grown = { startDate: earlier(only.startDate, iep.startDate), endDate: later(only.endDate, lastDate) };
+  const grown = {
+    startDate: earliest(only.startDate, iep.startDate),
+    endDate: later(only.endDate, lastDate),
+  };
   return [redate(merge, only, stored.entries.length === 0 ? iep : grown, true)];
 }
 

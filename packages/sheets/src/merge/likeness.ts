@@ -1,5 +1,5 @@
 /** When two things from different places are the same thing, since a sheet has no ids. */
-import { plainText, searchKey, type Entry } from '@iep/domain';
+import { groupBy, plainText, searchKey, type Entry } from '@iep/domain';
 
 /** Sets aside style, case, spacing and punctuation, but keeps "1.5" from "15" and "< 3" from "> 3". */
 export const wordingKey = (text: string): string =>
@@ -69,12 +69,6 @@ export function isRetyped(one: string, other: string): boolean {
 
 /** Hands out each stored thing once, to the first that asks with its key. */
 export function pool<Thing>(things: Thing[], keyOf: (thing: Thing) => string) {
-  const waiting = new Map<string, Thing[]>();
-  for (const thing of [...things].reverse()) {
-    const key = keyOf(thing);
-    const alike = waiting.get(key);
-    if (alike) alike.push(thing);
-    else waiting.set(key, [thing]);
-  }
+  const waiting = groupBy([...things].reverse(), keyOf);
   return (key: string): Thing | undefined => waiting.get(key)?.pop();
 }

@@ -1,5 +1,4 @@
-import { GRADES, searchKey, studentName, type Student, type StudentRecord } from '@iep/domain';
-import { groupBy } from '../grouping';
+import { GRADES, groupBy, searchKey, studentName, type Student, type StudentRecord } from '@iep/domain';
 import { areTelling, contentKey, wordingKey } from './likeness';
 
 export interface StudentMatch {

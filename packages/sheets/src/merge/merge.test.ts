@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { trialsScore } from '@iep/domain';
 import { aGoal, anEntry, anId, anIep, aRecord, aStudent } from '@iep/domain/testing';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { recordsOf } from '../testing/sheets';
 import { matchStudents, planImport } from '.';
 
@@ -92,4 +92,13 @@ test('a note that was reworded in the sheet adds no second score', () => {
     adds: { entries: 0 },
     alreadyThere: 1,
   });
+});
+
+test('a report with no file is named by the day that it was issued, on the teacher’s clock', () => {
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const report = { id: anId(), from: '2026-01-01', to: '2026-02-28', issuedAt: '2026-03-03T01:30:00.000Z' };
+  expect(plan(sam({}, { reports: [report] }), null).problems).toEqual([
+    expect.stringContaining('issued on Mar 2, 2026'),
+  ]);
 });

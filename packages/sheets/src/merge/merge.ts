@@ -1,10 +1,9 @@
-import type { Iep, ImportInput, PackageExtras, StudentRecord } from '@iep/domain';
-
-export type Found = StudentRecord & Partial<PackageExtras>;
+import type { Iep, ImportInput, StudentRecord } from '@iep/domain';
+import type { FoundRecord } from '../interpretation';
 
 /** What the steps of planning one student's import share. Each step adds to `input`. */
 export interface Merge {
-  found: Found;
+  found: FoundRecord;
   /** Empty for a new student. */
   stored: Omit<StudentRecord, 'student'>;
   input: ImportInput;

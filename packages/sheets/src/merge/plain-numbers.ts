@@ -1,6 +1,6 @@
 /** A number with no sign or unit says nothing of its scale, so it joins a measure only where it is clear. */
-import { MEASURES, type Entry, type Goal, type Measure, type Scale } from '@iep/domain';
-import { MOST_LIKELY_TRIALS } from '../long/wording';
+import { isPercentage, MEASURES, type Entry, type Goal, type Measure, type Scale } from '@iep/domain';
+import { MOST_LIKELY_TRIALS } from '../goals/wording';
 
 export const isPlain = ({ measure, unit }: Scale): boolean =>
   measure === null || (measure === 'number' && unit === null);
@@ -13,9 +13,8 @@ export const levelsOf = (aims: Pick<Goal, 'baseline' | 'target'>[]): number[] =>
 
 /** Whether these could be read two ways: 0.8 as 80%, 7 as 7 of 10, or 5 as minutes or seconds. */
 export function areUnclear(values: number[], measure: Measure | null): boolean {
-  const { kind, hasTrials, inSeconds } = MEASURES[measure ?? 'number'];
   if (values.every((value) => value === 0)) return false;
-  if (!hasTrials && kind !== 'percent') return Boolean(inSeconds);
+  if (!isPercentage(measure)) return Boolean(MEASURES[measure ?? 'number'].inSeconds);
   return (
     values.some((value) => value > 0 && value < 1) || values.every((value) => value <= MOST_LIKELY_TRIALS)
   );

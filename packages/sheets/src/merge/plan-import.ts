@@ -1,11 +1,13 @@
 import type { ImportInput, StudentRecord } from '@iep/domain';
+import type { FoundRecord } from '../interpretation';
+import { mergeComments } from './comments';
 import { mergeEntries } from './entries';
 import { fingerprintOf } from './fingerprint';
 import { mergeGoals } from './goals';
 import { mergeIeps } from './ieps';
-import type { Found, Merge } from './merge';
+import type { Merge } from './merge';
 import { fitOneRequest } from './one-request';
-import { mergeComments, mergeReports } from './reports';
+import { mergeReports } from './reports';
 import { mergeServicePlan } from './services';
 
 export interface ImportPlan {
@@ -33,7 +35,7 @@ const nothing = () => ({
 
 /** What of a file's student is not in the stored record yet, with fresh ids. It overwrites nothing. */
 export function planImport(
-  found: Found,
+  found: FoundRecord,
   existing: StudentRecord | null,
   newId: () => string,
   { addsSameDay = false } = {},

@@ -1,4 +1,4 @@
-import { MEASURES, type Entry, type Goal, type Measure, type Scale } from '@iep/domain';
+import { isPercentage, MEASURES, type Entry, type Goal, type Measure, type Scale } from '@iep/domain';
 import { isSameUnit } from '../cells/words';
 
 /** Whether scores read from a file mean the same on a stored goal. A sheet's measure is often inferred from its cells. */
@@ -7,7 +7,7 @@ export function fitsScale(found: Scale, stored: Scale): boolean {
   if (found.unit && stored.unit && !isSameUnit(found.unit, stored.unit)) return false;
   if (found.measure === stored.measure) return true;
   const [from, to] = [MEASURES[found.measure], MEASURES[stored.measure]];
-  if (from.hasTrials) return Boolean(to.hasTrials) || to.kind === 'percent';
+  if (from.hasTrials) return isPercentage(stored.measure);
   if (from.inSeconds) return Boolean(to.inSeconds);
   const isBareNumber = found.measure === 'number' && found.unit === null;
   return isBareNumber && !to.hasTrials && !to.inSeconds && !to.perMinutes;

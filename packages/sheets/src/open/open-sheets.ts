@@ -1,16 +1,10 @@
 import type { Workbook } from '../interpretation';
 import { checkBytes, checkRows } from '../limits';
 import { refuse } from '../problems';
+import { isCompoundFile, isZip } from './file-kinds';
 import { readTable } from './table';
 
-const ZIP = [0x50, 0x4b, 0x03, 0x04];
-/** Both an .xls file and a workbook with a password are of this kind. */
-const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
-
-const startsWith = (bytes: Uint8Array, signature: number[]) =>
-  signature.every((byte, at) => bytes[at] === byte);
-
-function countOf<Item>(items: { indexOf(item: Item, from?: number): number }, item: Item): number {
+function occurrences<Item>(items: { indexOf(item: Item, from?: number): number }, item: Item): number {
   let count = 0;
   for (let at = items.indexOf(item); at >= 0; at = items.indexOf(item, at + 1)) count++;
   return count;
@@ -23,11 +17,11 @@ function countOf<Item>(items: { indexOf(item: Item, from?: number): number }, it
 export async function openSheets(source: Uint8Array | string): Promise<Workbook> {
   checkBytes(source.length);
   if (typeof source === 'string') {
-    checkRows(Math.max(countOf(source, '\n'), countOf(source, '\r')));
+    checkRows(Math.max(occurrences(source, '\n'), occurrences(source, '\r')));
     return { tabs: [readTable(source, '\t')] };
   }
-  if (startsWith(source, ZIP)) return (await import('./xlsx')).readXlsx(source);
-  if (startsWith(source, COMPOUND_FILE)) {
+  if (isZip(source)) return (await import('./xlsx')).readXlsx(source);
+  if (isCompoundFile(source)) {
     const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
     refuse(
       null,
@@ -37,7 +31,7 @@ export async function openSheets(source: Uint8Array | string): Promise<Workbook>
     );
   }
   // Line ends are counted as bytes, so that a refusal does not wait for them to be decoded.
-  checkRows(Math.max(countOf(source, 10), countOf(source, 13)));
+  checkRows(Math.max(occurrences(source, 10), occurrences(source, 13)));
   const { decodeText } = await import('./text');
   return { tabs: [readTable(decodeText(source), ',')] };
 }

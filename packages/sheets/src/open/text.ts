@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 // Its main build needs Node, so package.json gives phones its browser build.
 import { chardet } from 'jschardet';
 import { refuse } from '../problems';
+import { NOT_A_SPREADSHEET } from './file-kinds';
 
 /**
  * What spreadsheets save in US English, by the detector's name and the decoder's. A sheet has too few accents
@@ -22,6 +23,6 @@ export function decodeText(bytes: Uint8Array): string {
     includeEncodings: Object.keys(ENCODINGS),
     maxBytes: bytes.length || 1,
   });
-  if (!encoding) refuse(null, 'This is not a spreadsheet. Choose an .xlsx, CSV or TSV file.');
+  if (!encoding) refuse(null, NOT_A_SPREADSHEET);
   return legacyHookDecode(bytes, ENCODINGS[encoding.toLowerCase()]);
 }

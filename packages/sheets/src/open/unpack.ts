@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 import { checkUnpackedBytes } from '../limits';
 import { refuse } from '../problems';
+import { NOT_A_SPREADSHEET } from './file-kinds';
 import { unzipWanted } from './unzip';
 
 const OTHER_KINDS: [RegExp, string][] = [
@@ -23,7 +24,7 @@ function checkContents(zip: Uint8Array): void {
   checkUnpackedBytes(declaredBytes);
   if (names.some((name) => /^xl.workbook\w*\.xml$/i.test(name))) return;
   const [, advice] = OTHER_KINDS.find(([pattern]) => names.some((name) => pattern.test(name))) ?? [];
-  refuse(null, advice ?? 'This is not a spreadsheet. Choose an .xlsx, CSV or TSV file.');
+  refuse(null, advice ?? NOT_A_SPREADSHEET);
 }
 
 /** A workbook's XML parts by name. */

@@ -1,18 +1,9 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { Unzip, UnzipInflate } from 'fflate';
 import { checkUnpackedBytes } from '../limits';
 
 /** Each step can unpack to a thousand times this before the total is looked at again. */
 const STEP_BYTES = 8 * 1024;
-
-function joined(chunks: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let at = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, at);
-    at += chunk.length;
-  }
-  return whole;
-}
 
 /** The wanted files by name. The sizes that a ZIP declares may be false, so bytes are counted as they come. */
 export function unzipWanted(
@@ -28,7 +19,7 @@ export function unzipWanted(
       if (error) throw error;
       checkUnpackedBytes((unpacked += chunk.length));
       chunks.push(chunk);
-      if (isLast) files[file.name] = joined(chunks.splice(0));
+      if (isLast) files[file.name] = concatBytes(...chunks.splice(0));
     };
     file.start();
   });

@@ -1,5 +1,6 @@
 import { SSF, type CellObject } from '@e965/xlsx';
 import { addDays } from '@iep/domain';
+import { SPREADSHEET_DAY_ZERO } from '../cells/dates';
 
 const ERRORS: Record<number, string> = { 0x07: '#DIV/0!', 0x2a: '#N/A' };
 /** December 31, 9999. */
@@ -34,7 +35,8 @@ export function cellWriter(countsFrom1904: boolean): (cell: CellObject | undefin
     if (cell.t === 'e') return ERRORS[Number(cell.v)] ?? '#ERROR!';
     if (typeof cell.v !== 'number') return String(cell.v);
     const format = String(cell.z ?? '');
-    const write = writers.get(format) ?? writerFor(format, countsFrom1904 ? '1904-01-01' : '1899-12-30');
+    const write =
+      writers.get(format) ?? writerFor(format, countsFrom1904 ? '1904-01-01' : SPREADSHEET_DAY_ZERO);
     writers.set(format, write);
     return write(cell.v);
   };

@@ -1,8 +1,7 @@
-import { formatNumber, MEASURES } from '@iep/domain';
+import { formatNumber, isPercentage, MEASURES } from '@iep/domain';
 import { NUMBER, OCCASION_WORDS, pattern, type Mention } from '@iep/domain/wording';
 import { agreeing, joinedAtArticle, mended } from './grammar';
 import { levelPhrase, shareOf, type Scoring } from './level-phrase';
-import { isShare } from './levels';
 import { GAIN, statedLevel } from './stated-level';
 import { perTime, spokenTime } from './times';
 
@@ -33,7 +32,7 @@ function restated(stated: Mention, level: number, scoring: Scoring): string {
   const before = leadingUpTo(stated, level, scoring);
   const written = formatNumber(level);
   if (MEASURES[scoring.request.measure].inSeconds) return before + spokenTime(level) + after;
-  if (!isShare(scoring.request.measure)) {
+  if (!isPercentage(scoring.request.measure)) {
     const rest = level === 1 ? after.replace(/ (for|of|about) each(?=$|,)/, ' $1 it') : after;
     return joinedAtArticle(before, written + agreeing(level, rest));
   }

@@ -1,5 +1,6 @@
 import {
   directionSign,
+  isPercentage,
   MEASURES,
   type Direction,
   type Measure,
@@ -38,7 +39,6 @@ function defaultTarget(measure: Measure, direction: Direction): number {
   return Math.round(min + (max - min) * (direction === 'increase' ? 0.7 : 0.3));
 }
 
-export const isShare = (measure: Measure) => MEASURES[measure].hasTrials ?? measure === 'percent';
 const AVOIDS = /^(?:not|refrain|avoid)\b|\b(?:no|zero) (?:instances|incidents)\b/i;
 
 function directionIn(goal: GoalWords, request: SuggestionRequest, stated: Mention | null): Direction {
@@ -60,7 +60,7 @@ function directionIn(goal: GoalWords, request: SuggestionRequest, stated: Mentio
 function defaultBaseline(measure: Measure, target: number, direction: Direction): number {
   const sign = directionSign(direction);
   const { kind, bounded, min, max } = MEASURES[measure];
-  if (isShare(measure)) return sign > 0 ? Math.max(target - 40, target / 5) : target + 40;
+  if (isPercentage(measure)) return sign > 0 ? Math.max(target - 40, target / 5) : target + 40;
   if (bounded) return target - sign * Math.max(2, (max - min) / 2);
   if (sign < 0 && target > 0 && (kind === 'rate' || kind === 'latency')) return 3 * target;
   if (sign < 0 && MEASURES[measure].inSeconds) return Math.max(60, 2 * target);

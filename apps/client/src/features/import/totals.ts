@@ -1,3 +1,4 @@
+import { sum } from '@iep/domain';
 import type { ImportPlan } from '@iep/sheets/merge';
 
 /** Corrections do not count, since a package lists them all however often it is imported. */
@@ -5,12 +6,12 @@ export const addsSomething = ({ input: { student, corrections, ...rest } }: Impo
   student !== null || Object.values(rest).some((part) => Array.isArray(part) && part.length > 0);
 
 export function totalsOf(plans: ImportPlan[]) {
-  const sum = (count: (plan: ImportPlan) => number) => plans.reduce((total, plan) => total + count(plan), 0);
+  const total = (count: (plan: ImportPlan) => number) => sum(plans.map(count));
   return {
-    students: sum(({ adds }) => Number(adds.student)),
-    existingStudents: sum((plan) => Number(!plan.adds.student && addsSomething(plan))),
-    goals: sum(({ adds }) => adds.goals),
-    entries: sum(({ adds }) => adds.entries),
-    alreadyThere: sum(({ alreadyThere }) => alreadyThere),
+    students: total(({ adds }) => Number(adds.student)),
+    existingStudents: total((plan) => Number(!plan.adds.student && addsSomething(plan))),
+    goals: total(({ adds }) => adds.goals),
+    entries: total(({ adds }) => adds.entries),
+    alreadyThere: total(({ alreadyThere }) => alreadyThere),
   };
 }

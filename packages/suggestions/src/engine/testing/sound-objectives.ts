@@ -1,6 +1,7 @@
 import {
   directionSign,
   formatNumber,
+  isPercentage,
   levelProblem,
   MEASURES,
   SuggestionReply,
@@ -10,7 +11,6 @@ import {
 import * as v from 'valibot';
 import { expect } from 'vitest';
 import { suggestObjectives } from '..';
-import { isShare } from '../levels';
 
 const SPOKEN_TIME = /(?=\d)(?:(\d+) hours? ?)?(?:(\d+) minutes? ?)?(?:([\d.]+) seconds?)?/g;
 
@@ -23,7 +23,7 @@ function statesLevel(text: string, level: number, { measure }: SuggestionRequest
     );
   }
   const numbers: string[] = text.match(/\d+(?:[,.]\d+)*%?/g) ?? [];
-  if (!isShare(measure)) return numbers.includes(formatNumber(level));
+  if (!isPercentage(measure)) return numbers.includes(formatNumber(level));
   const ratios = [...text.matchAll(/(\d+) of (\d+)/g)].map(([, part, whole]) =>
     trialsPercent(Number(part), Number(whole)),
   );

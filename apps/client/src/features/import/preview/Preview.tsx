@@ -13,13 +13,13 @@ import { ImportRun } from '../run/ImportRun';
 import type { Opened } from '../source/useOpening';
 import { TotalFigures } from '../TotalFigures';
 import { addsSomething, totalsOf } from '../totals';
-import { ArrivalList } from './ArrivalList';
+import { FoundStudentList } from './FoundStudentList';
 import { obstacleOf } from './obstacle';
 import { Notes, Problems } from './Problems';
 import { Questions } from './Questions';
 import { Tabs } from './Tabs';
 import { useReading } from './useReading';
-import { useSelection, type PlannedArrival } from './useSelection';
+import { useSelection, type PlannedStudent } from './useSelection';
 
 export function Preview({ onClose, ...opened }: Opened & { onClose: () => void }) {
   const { name, label, readers } = opened.source;
@@ -29,7 +29,7 @@ export function Preview({ onClose, ...opened }: Opened & { onClose: () => void }
   const { reading, isStale, answers, answer, changeTab } = useReading(opened);
   const { records } = useCaseload();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [started, setStarted] = useState<{ plans: PlannedArrival[]; records: StudentRecord[] } | null>(null);
+  const [started, setStarted] = useState<{ plans: PlannedStudent[]; records: StudentRecord[] } | null>(null);
   // The caseload grows with each student imported, which is no reason to plan them all again.
   const selection = useSelection(reading, started?.records ?? records, readers);
 
@@ -53,8 +53,8 @@ export function Preview({ onClose, ...opened }: Opened & { onClose: () => void }
 
   const { plans } = selection;
   const start = () => setStarted({ plans, records });
-  const refusals = plans.flatMap(({ arrival, problems }) =>
-    problems.map((problem) => `${arrival.writtenName}: ${problem}`),
+  const refusals = plans.flatMap(({ foundStudent, problems }) =>
+    problems.map((problem) => `${foundStudent.writtenName}: ${problem}`),
   );
   const problemCount = reading.problemCount + refusals.length;
   const problems = countOf(problemCount, 'problem');
@@ -109,14 +109,14 @@ export function Preview({ onClose, ...opened }: Opened & { onClose: () => void }
         </Footer>
       }
     >
-      <ArrivalList selection={selection}>
+      <FoundStudentList selection={selection}>
         <Card title="Will be added" gap="sm">
           <TotalFigures {...totalsOf(plans)} />
         </Card>
         <Questions questions={reading.questions} answers={answers} onAnswer={answer} selection={selection} />
         <Problems reading={reading} refusals={refusals} readers={readers} />
         {!twoPanes && howItWasRead}
-      </ArrivalList>
+      </FoundStudentList>
       {isConfirming && (
         <ConfirmDialog
           title={`Leave out ${problems}?`}

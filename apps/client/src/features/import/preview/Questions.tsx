@@ -8,7 +8,7 @@ import { Column, Row, RowGroup } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Heading } from '../Heading';
-import { NEW_STUDENT, type Arrival } from './arrivals';
+import { NEW_STUDENT, type FoundStudent } from './found-students';
 import type { Selection } from './useSelection';
 
 const SKIP = 'skip';
@@ -60,18 +60,18 @@ export function Questions({ questions, answers, onAnswer, selection }: Questions
     onChange: (value) => onAnswer(id, value),
   });
 
-  const askAboutMatch = (arrival: Arrival): Ask => ({
-    id: `match ${arrival.key}`,
-    text: `Is ${arrival.writtenName} already on your caseload?`,
+  const askAboutMatch = (foundStudent: FoundStudent): Ask => ({
+    id: `match ${foundStudent.key}`,
+    text: `Is ${foundStudent.writtenName} already on your caseload?`,
     place: joinDetails(
-      arrival.record.student.grade && `${gradeOf(arrival.record.student)} in the file`,
-      arrival.record.student.school,
-      arrival.mayBeElsewhere &&
+      foundStudent.record.student.grade && `${gradeOf(foundStudent.record.student)} in the file`,
+      foundStudent.record.student.school,
+      foundStudent.mayBeElsewhere &&
         'A colleague manages a student like this one. Only they can import to that student.',
     ),
     options: [
       ...records
-        .filter(({ student }) => arrival.candidates.includes(student.id))
+        .filter(({ student }) => foundStudent.candidates.includes(student.id))
         .map(({ student }) => ({
           value: student.id,
           label: `Yes, ${studentLabel(student, records)}`,
@@ -80,13 +80,15 @@ export function Questions({ questions, answers, onAnswer, selection }: Questions
       { value: NEW_STUDENT, label: 'No, a new student' },
       { value: SKIP, label: 'Skip' },
     ],
-    value: selection.isSelected(arrival) ? selection.matchOf(arrival) : SKIP,
+    value: selection.isSelected(foundStudent) ? selection.matchOf(foundStudent) : SKIP,
     onChange: (value) =>
-      value === SKIP ? selection.select([arrival], false) : selection.setMatch(arrival, value),
+      value === SKIP ? selection.select([foundStudent], false) : selection.setMatch(foundStudent, value),
   });
 
-  const uncertain = selection.arrivals.filter(
-    (arrival) => arrival.proposedMatch === null && (arrival.startsSelected || selection.isSelected(arrival)),
+  const uncertain = selection.foundStudents.filter(
+    (foundStudent) =>
+      foundStudent.proposedMatch === null &&
+      (foundStudent.startsSelected || selection.isSelected(foundStudent)),
   );
   const asks = [...questions.map(askAboutCell), ...uncertain.map(askAboutMatch)];
   if (asks.length === 0) return null;

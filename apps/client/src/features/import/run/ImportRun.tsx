@@ -6,7 +6,7 @@ import { Card, RowGroup, SideBySide } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { Notice } from '@/ui/status';
-import type { PlannedArrival } from '../preview/useSelection';
+import type { PlannedStudent } from '../preview/useSelection';
 import { Progress } from '../Progress';
 import { TotalFigures } from '../TotalFigures';
 import { BreaksOffer } from './BreaksOffer';
@@ -18,7 +18,7 @@ const MOST_FAILURES_SHOWN = 30;
 interface ImportRunProps {
   name: string;
   label: string;
-  plans: PlannedArrival[];
+  plans: PlannedStudent[];
   onPreview: () => void;
   onClose: () => void;
 }
@@ -102,7 +102,7 @@ export function ImportRun({ name, label, plans, onPreview, onClose }: ImportRunP
             <TotalFigures {...totals} />
           </Card>
         )}
-        <BreaksOffer found={arrived.flatMap(({ arrival }) => arrival.record.breaks)} />
+        <BreaksOffer found={arrived.flatMap(({ foundStudent }) => foundStudent.record.breaks)} />
         <RowGroup>
           <ListRow opens icon="upload" title="Import another file" onPress={onClose} />
           {!isWhole && <ListRow opens icon="sheet" title="Back to the preview" onPress={onPreview} />}

@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { newId, useActions } from '@/data';
 import { useBatch } from '@/forms/useBatch';
-import type { PlannedArrival } from '../preview/useSelection';
+import type { PlannedStudent } from '../preview/useSelection';
 import { addsSomething, totalsOf } from '../totals';
 
 /** Starts importing at once. `start` goes on with the students who failed or were not reached. */
-export function useImportRun(label: string, plans: PlannedArrival[]) {
+export function useImportRun(label: string, plans: PlannedStudent[]) {
   const { importStudents } = useActions();
   const [importId] = useState(newId);
   const [outcomes, setOutcomes] = useState(new Map<string, { error: string | null; addedEntries: number }>());
   const adding = plans.filter(addsSomething);
-  const hasArrived = ({ studentId }: PlannedArrival) => outcomes.get(studentId)?.error === null;
+  const hasArrived = ({ studentId }: PlannedStudent) => outcomes.get(studentId)?.error === null;
   const waiting = adding.filter((plan) => !hasArrived(plan));
 
   const { batch, start, cancel } = useBatch(async (controls) => {
@@ -35,9 +35,9 @@ export function useImportRun(label: string, plans: PlannedArrival[]) {
     cancel,
     arrived,
     waiting,
-    failures: waiting.flatMap(({ studentId, arrival }) => {
+    failures: waiting.flatMap(({ studentId, foundStudent }) => {
       const error = outcomes.get(studentId)?.error;
-      return error ? { studentId, name: arrival.writtenName, error } : [];
+      return error ? { studentId, name: foundStudent.writtenName, error } : [];
     }),
     totals: { ...planned, entries, alreadyThere: planned.alreadyThere + planned.entries - entries },
   };

@@ -1,10 +1,9 @@
-import { studentName, type PackageExtras, type StudentRecord } from '@iep/domain';
-import type { Choices, Interpretation, Workbook } from '@iep/sheets';
+import { studentName } from '@iep/domain';
+import type { Choices, FoundRecord, Interpretation, Workbook } from '@iep/sheets';
 import { newId } from '@/data';
 import type { PickedFile } from '@/platform/pick-file';
 
 export type Readers = typeof import('./readers');
-export type FoundRecord = StudentRecord & Partial<PackageExtras>;
 
 /** An opened file, or pasted cells. It lives in memory only, for as long as the screen is open. */
 export interface Source {
