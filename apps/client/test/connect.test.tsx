@@ -91,7 +91,8 @@ it('keeps one server’s token, records and unsent entries from another, and sen
   await app.unmount();
   await launchApp();
   await atSouth.press('Settings');
-  await atSouth.press(/^Unsent entries for/);
+  await atSouth.press(/^Server/);
+  await atSouth.press(/Unsent entries are waiting for it$/);
   await atSouth.press('Sign out and connect');
   await atNorth.see('Use a password');
   await signIn(atNorth);

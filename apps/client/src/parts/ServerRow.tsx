@@ -1,6 +1,5 @@
 import { serverChoice, useServerChoice } from '@/data/servers/choice';
 import { hostOf } from '@/platform/server-address';
-import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 
@@ -10,12 +9,11 @@ export function ServerRow() {
   return (
     <RowGroup>
       <ListRow
+        opens
         icon="school"
         title="Server"
         detail={hostOf(current)}
-        trailing={
-          <Button kind="plain" label="Change" aria-label="Change server" onPress={() => serverChoice.ask()} />
-        }
+        onPress={() => serverChoice.ask()}
       />
       {earlier
         .filter(({ hasUnsent }) => hasUnsent)
