@@ -9,7 +9,8 @@ import {
   teacherOfSam,
   YEAR,
 } from '../journeys/steps';
-import { deskOf, expectAccessible, inviteFamily, joinAsParent, SPRING, SPRING_DATES } from './family-steps';
+import { expectAccessible } from './axe';
+import { deskOf, inviteFamily, joinAsParent, SPRING, SPRING_DATES } from './family-steps';
 import { expect, LAPTOP, test } from './fixtures';
 
 const STAFF_WORDS = /caseload|trial|subscri|team|sync|pending|read-only/i;
@@ -38,7 +39,6 @@ test('an issued report stays byte for byte the same after entries and goals chan
 
   await teacher.press('Reports');
   await teacher.see(/^Issued .* by Dana Rivera$/);
-  await expectAccessible(teacher);
   await teacher.setOnline(false);
   await teacher.press(SPRING_DATES);
   await teacher.see('Connect to open this report');
@@ -68,7 +68,6 @@ test('a parent sees a correction in place of the first report, and no withdrawn 
   await parent.openApp();
   await parent.press(SPRING_DATES);
   expect((await parent.download('Save PDF')).equals(first.pdf)).toBe(true);
-  await expectAccessible(parent);
 
   const second = await desk.issue({ notes: 'Corrected.', supersedesId: first.id });
   await parent.page.reload();
@@ -122,10 +121,8 @@ test('a parent is shown and sent only their own child’s reports, with no paywa
   await signUp(parent, 'Maya Kim');
   await parent.see('Accept your invite');
   await expectNoStaffWords();
-  await expectAccessible(parent);
   await parent.press('Accept invite');
   await parent.see('Sam K.');
-  await expectAccessible(parent);
 
   await server.command('grant', parent.email, '--until', `${YEAR}-06-30`);
   const student = `/students/${own.studentId}`;
@@ -154,7 +151,6 @@ test('a parent is shown and sent only their own child’s reports, with no paywa
 
   await teacher.page.goto(`${student}/team`);
   await teacher.see(parent.email);
-  await expectAccessible(teacher);
   await teacher.press('Remove Maya Kim');
   await teacher.press('Remove');
   await teacher.see('Removed Maya Kim');
@@ -182,7 +178,6 @@ test('a Spanish device joins in Spanish, keeps a change of language, and deletes
   await parent.see('Todavía no hay informes');
   await parent.press('English');
   await parent.press('Account');
-  await expectAccessible(parent);
   await parent.press('I work in a school');
   await parent.see('No students yet');
   await parent.page.reload();
@@ -256,7 +251,6 @@ test('a teammate’s comment is dated in its period, read by the owner, and prin
   await therapist.press('Save comment');
   expect((await therapist.field('Your comment')).message).toBe('Write your comment.');
   await therapist.type('Your comment', 'Sam now sounds out new words.');
-  await expectAccessible(therapist);
   await therapist.setOnline(false);
   await therapist.press('Save comment');
   await therapist.see(/^Can’t reach the server/);

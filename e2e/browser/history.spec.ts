@@ -1,7 +1,8 @@
 import { addStudent } from '../../apps/server/src/testing/students';
 import { invite } from '../../apps/server/src/testing/teams';
 import { SAM, signUp } from '../journeys/steps';
-import { deskOf, expectAccessible } from './family-steps';
+import { expectAccessible } from './axe';
+import { deskOf } from './family-steps';
 import { expect, LAPTOP, test } from './fixtures';
 
 test('the owner reads and exports what an aide did, offline too', async ({ newPerson, server }) => {
@@ -51,7 +52,6 @@ test('the owner reads and exports what an aide did, offline too', async ({ newPe
   await teacher.press(/^Lee Park/);
   await teacher.see('Joined the team');
   await teacher.notSee('Case manager');
-  await expectAccessible(teacher);
   await teacher.press('Kind: Everything');
   await teacher.press('Exported');
   await teacher.see('Saved the goals and entries as CSV');

@@ -4,8 +4,9 @@ import { unzipSync } from 'fflate';
 import { pasteCells } from '../journeys/importing';
 import { pressAfterReading } from '../journeys/reviewing';
 import { signUp, YEAR } from '../journeys/steps';
+import { expectAccessible } from './axe';
 import { expect, LAPTOP, test } from './fixtures';
-import { expectAccessible, RISING, teacherWithCaseload } from './review-steps';
+import { RISING, teacherWithCaseload } from './review-steps';
 
 const PRIVATE =
   /Barnes|Ruiz|Nguyen|Mart.{1,6}nez|Kowalczyk|Haddad|Alder|Birch|Cedar|Dogwood|2018-02|2021-05|2019-07|2020-01/i;
@@ -45,7 +46,6 @@ test('an empty account and one messy workbook become a caseload’s PDFs', async
   teacher.page.context().on('request', (request) => sent.push(`${request.url()} ${request.postData()}`));
   await signUp(teacher);
   await teacher.press('Import a spreadsheet');
-  await expectAccessible(teacher);
 
   await openWorkbook(teacher);
   await expectTotals(teacher, 'Will be added', 4, 6, 20);

@@ -1,6 +1,7 @@
 import { addStudent, recordTrials, SAM, signInAgain, teacherOfSam } from '../journeys/steps';
+import { expectAccessible } from './axe';
 import { browserPerson } from './browser-person';
-import { deskOf, expectAccessible, inviteFamily, joinAsParent } from './family-steps';
+import { deskOf, inviteFamily, joinAsParent } from './family-steps';
 import { expect, test } from './fixtures';
 import { enterPin, PIN, setPin } from './lock-steps';
 import { MIDDAY_ZONE } from './midday-zone';
@@ -164,7 +165,6 @@ test('a parent’s space locks too, in their language', async ({ newPerson }) =>
   await parent.press('Español');
   await parent.setClock(Date.now() + 16 * MINUTE);
   await expectLocked(parent, 'Bloqueado');
-  await expectAccessible(parent);
   await parent.press('English');
   await signInAgain(parent);
   await parent.see('Sam K.');

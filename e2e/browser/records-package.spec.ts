@@ -6,7 +6,8 @@ import { addService } from '../../apps/server/src/testing/services';
 import { addStudent } from '../../apps/server/src/testing/students';
 import { pressAfterReading } from '../journeys/reviewing';
 import { SAM, signUp } from '../journeys/steps';
-import { deskOf, expectAccessible } from './family-steps';
+import { expectAccessible } from './axe';
+import { deskOf } from './family-steps';
 import { expect, test } from './fixtures';
 
 const range = { from: '2025-03-01', to: '2025-03-31' };

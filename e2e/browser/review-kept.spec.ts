@@ -2,16 +2,9 @@ import { pdfText } from '@iep/report/testing';
 import { unzipSync } from 'fflate';
 import { pressAfterReading } from '../journeys/reviewing';
 import { signIn, YEAR } from '../journeys/steps';
+import { expectAccessible } from './axe';
 import { expect, test } from './fixtures';
-import {
-  confirmStudent,
-  expectAccessible,
-  FLAT,
-  NARRATIVE,
-  RISING,
-  startSpring,
-  teacherWithCaseload,
-} from './review-steps';
+import { confirmStudent, FLAT, NARRATIVE, RISING, startSpring, teacherWithCaseload } from './review-steps';
 
 test('work is kept across a reload and a sign-out, and a conflict is told', async ({ newPerson, server }) => {
   const { teacher, students, put, planOf } = await teacherWithCaseload(

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { addDays } from '@iep/domain';
 import { signIn } from '../../apps/server/src/testing/api-client';
 import { pressAfterReading } from '../journeys/reviewing';
@@ -64,11 +63,4 @@ export async function startSpring(teacher, button = 'Start Spring') {
 export async function confirmStudent(teacher, place, total) {
   await teacher.see(`Spring · student ${place} of ${total}`);
   await pressAfterReading(teacher, place < total ? 'Confirm and next' : 'Confirm and finish');
-}
-
-export async function expectAccessible({ page }) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-    .analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
 }

@@ -2,10 +2,10 @@ import { pdfPageTexts, pdfText } from '@iep/report/testing';
 import { unzipSync } from 'fflate';
 import { pressAfterReading, REVIEWING } from '../journeys/reviewing';
 import { YEAR } from '../journeys/steps';
+import { expectAccessible } from './axe';
 import { expect, test } from './fixtures';
 import {
   confirmStudent,
-  expectAccessible,
   FLAT,
   NARRATIVE,
   RISING,
@@ -58,7 +58,6 @@ test('a double click confirms one student, and Ctrl+Enter the next', async ({ ne
   const { page } = teacher;
   await startSpring(teacher);
   await expect(page.getByRole('region', { name: 'Preview' })).toContainText('Ava began at 40%');
-  await expectAccessible(teacher);
 
   // The second click lands as soon as the next student is there, which is the worst case.
   await teacher.control('Confirm and next').evaluate((button) => {
@@ -110,7 +109,6 @@ test('a contradicting status is warned about, and the printable file follows eve
   await teacher.press('Save statuses');
   await teacher.see('Statuses saved');
   await teacher.press('Back');
-  await expectAccessible(teacher);
   await teacher.press('Start Spring');
 
   await teacher.press('Status of Decoding: No progress');

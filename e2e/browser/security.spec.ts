@@ -1,12 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { codeFrom } from '../../apps/server/src/auth/testing/authenticators';
 import { startOpenIdProvider } from '../../apps/server/src/auth/testing/openid-provider';
 import { spawnServer } from '../../apps/server/src/testing/spawn-server';
 import { addStudent, signIn, signUp } from '../journeys/steps';
+import { expectAccessible } from './axe';
 import { expect, test } from './fixtures';
-
-const problemsOn = async ({ page }) =>
-  (await new AxeBuilder({ page }).analyze()).violations.map(({ id }) => id);
 
 test('an authenticator guards both sign-ins, and a lost device is signed out', async ({ newPerson }) => {
   const teacher = await newPerson();
@@ -17,7 +14,7 @@ test('an authenticator guards both sign-ins, and a lost device is signed out', a
   await teacher.press(/^Set up an authenticator app/);
   await teacher.press('Continue');
   const key = (await teacher.page.getByText(/^([A-Z2-7]{4}\s*){8}$/).innerText()).replace(/\s/g, '');
-  expect(await problemsOn(teacher)).toEqual([]);
+  await expectAccessible(teacher);
   await teacher.type('6-digit code from the app', codeFrom(key));
   await teacher.press('Turn on');
   const [download] = await Promise.all([teacher.page.waitForEvent('download'), teacher.press('Save file')]);

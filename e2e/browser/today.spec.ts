@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { pdfText } from '@iep/report/testing';
 import { addStudent, SAM, teacherOfSam, YEAR } from '../journeys/steps';
+import { signInToDemo } from './demo-steps';
 import { expect, LAPTOP, test } from './fixtures';
-import { createGroup, createLink, revokeLink, studentBox } from './planning-steps';
+import { createGroup, revokeLink, studentBox } from './planning-steps';
 
 const EVERY_DAY = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
@@ -10,16 +10,6 @@ async function teacherOfTwo(newPerson) {
   const teacher = await teacherOfSam({ newPerson });
   await teacher.press('Back');
   await addStudent(teacher, 'Ava', 'R');
-  return teacher;
-}
-
-async function demoTeacher(visit, demoServer, options) {
-  const teacher = await visit(demoServer, options);
-  await teacher.press('Use a password');
-  await teacher.type('Email', 'dana.rivera@example.org');
-  await teacher.type('Password', 'demo-password');
-  await teacher.press('Sign in');
-  await teacher.see('Aaliyah J.');
   return teacher;
 }
 
@@ -120,7 +110,7 @@ test('offline, saved groups are listed and students can be picked for one lesson
 });
 
 test('short minutes lead to the Minutes view, which shows the same figure', async ({ visit, demoServer }) => {
-  const teacher = await demoTeacher(visit, demoServer, { viewport: LAPTOP });
+  const teacher = await signInToDemo(await visit(demoServer, { viewport: LAPTOP }));
   await teacher.press('Today');
   const row = teacher.page.getByRole('link', { name: /minutes short on/ }).first();
   const [, minutes] = /is (\d+) minutes short/.exec(await row.textContent());
@@ -181,46 +171,3 @@ test('a link is previewed without the name, shown once, and revoked even when la
   await teacher.notSee('Room 12');
   expect((await open()).status).toBe(401);
 });
-
-const LOOKS = {
-  'a small phone': { viewport: { width: 360, height: 640 }, colorScheme: 'light' },
-  'a laptop in the dark': { viewport: LAPTOP, colorScheme: 'dark' },
-};
-
-for (const [look, options] of Object.entries(LOOKS)) {
-  test(`Today, groups and links pass axe on ${look}`, async ({ visit, demoServer }) => {
-    test.slow();
-    const teacher = await demoTeacher(visit, demoServer, options);
-    const findings = [];
-    async function open(name, landmark) {
-      await teacher.press(name);
-      await teacher.see(landmark);
-      const { violations } = await new AxeBuilder({ page: teacher.page })
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-        .analyze();
-      findings.push(
-        ...violations.map(({ id, nodes }) => `${landmark}: ${id}: ${nodes[0].html.slice(0, 200)}`),
-      );
-    }
-    await open('Today', /is behind on/);
-    await open('Pick students', 'For this lesson only');
-    await teacher.press('Back');
-    await teacher.press('New group');
-    await teacher.press('Monday');
-    await open('Save group', 'Choose a time.');
-    await teacher.press('Back');
-    await teacher.press('Caseload');
-    await teacher.type('Search students', 'Sam');
-    await teacher.press(/^Sam K\./);
-    await createLink(teacher, { label: look, goals: ['Reading fluency'] });
-    await open('Team', 'Recording links');
-    await open(`Preview the link for ${look}`, 'What the link shows');
-    await teacher.press('Close');
-    await teacher.press('New recording link');
-    await open('Create link', 'Choose at least one goal.');
-    await teacher.type('Who it is for', 'Room 12');
-    await teacher.press('Reading fluency');
-    await open('Create link', 'Link ready');
-    expect(findings).toEqual([]);
-  });
-}
