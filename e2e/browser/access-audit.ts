@@ -6,7 +6,8 @@ import { LAPTOP } from './fixtures';
 const PHONE = { width: 360, height: 640 };
 /** 1366 × 768 at 200%. */
 export const ZOOMED = { width: 683, height: 384 };
-const NARROWEST = { width: 320, height: 568 };
+/** 1280 × 1024 at 400%. */
+const NARROWEST = { width: 320, height: 256 };
 
 const settle = (page) =>
   page.evaluate(

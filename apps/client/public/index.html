@@ -40,7 +40,7 @@
           overflow-y: auto;
         }
         #root {
-          height: 384px;
+          height: 480px;
         }
       }
       @media (prefers-reduced-motion: reduce) {

@@ -148,6 +148,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     alignItems: 'center',
     outlineColor: colors.ground,
-    outlineOffset: -4,
+    outlineOffset: -2,
+    paddingHorizontal: space.xs,
   },
 }));

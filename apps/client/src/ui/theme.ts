@@ -75,7 +75,8 @@ export const layoutOf = ({ width, height, fontScale }: ScaledSize) => ({
   // A tablet's large text leaves less room, as a browser's zoom does.
   wide: width / Math.max(1, fontScale) >= 800,
   twoPanes: width / Math.max(1, fontScale) >= 1100,
-  short: height < 480,
+  // Its bars trade height for width, which a narrow window lacks.
+  short: height < 480 && width >= 600,
 });
 
 export const LayoutContext = createContext({ wide: false, twoPanes: false, short: false });
