@@ -1,5 +1,4 @@
 /** The phone apps' settings. They are kept out of app.json, all of which is in the website's first load. */
-const { withAndroidManifest } = require('expo/config-plugins');
 const privacyManifests = require('./privacy-manifest.json');
 
 const { APP_ID = 'org.ieptracker.app', APP_LINK_HOSTS = '', EXPO_PUBLIC_SERVER_URL } = process.env;
@@ -13,7 +12,6 @@ if (isRelease && EXPO_PUBLIC_SERVER_URL && !/^https:\/\/[a-z\d.-]+(:\d+)?\/?$/.t
   throw new Error('EXPO_PUBLIC_SERVER_URL must look like https://iep.school.org.');
 
 const FACE_ID = 'Face ID unlocks your students’ records after the app has been idle.';
-const CAMERA = 'The camera scans the QR code that connects this app to your school’s server.';
 
 const ios = {
   bundleIdentifier: APP_ID,
@@ -61,28 +59,17 @@ const splash = {
   dark: { image: './assets/splash-dark.png', backgroundColor: '#0f1719' },
 };
 
-/** The camera's permission would otherwise hide the app from tablets and Chromebooks with no rear camera. */
-const withOptionalCamera = (config) =>
-  withAndroidManifest(config, (mod) => {
-    mod.modResults.manifest['uses-feature'] = ['camera', 'camera.autofocus'].map((name) => ({
-      $: { 'android:name': `android.hardware.${name}`, 'android:required': 'false' },
-    }));
-    return mod;
-  });
-
-module.exports = ({ config }) =>
-  withOptionalCamera({
-    ...config,
-    icon: './assets/icon.png',
-    ios,
-    android,
-    plugins: [
-      ...config.plugins,
-      ['expo-splash-screen', splash],
-      ['expo-camera', { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
-      ['expo-local-authentication', { faceIDPermission: FACE_ID }],
-      ['expo-secure-store', { faceIDPermission: FACE_ID }],
-      'expo-sqlite',
-      'expo-web-browser',
-    ],
-  });
+module.exports = ({ config }) => ({
+  ...config,
+  icon: './assets/icon.png',
+  ios,
+  android,
+  plugins: [
+    ...config.plugins,
+    ['expo-splash-screen', splash],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID }],
+    'expo-sqlite',
+    'expo-web-browser',
+  ],
+});

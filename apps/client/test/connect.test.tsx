@@ -1,9 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { invite, recordTrials, SAM, signIn, signUp, teacherOfSam } from '../../../e2e/journeys/steps';
 import { launchApp } from './testing/app';
 import { newEmail, otherSchool } from './testing/backstage';
-import { camera } from './testing/native/camera';
 import { phone } from './testing/phone';
 import { person } from './testing/phone-person';
 import { launchByLink, openLink, pressBack } from './testing/system';
@@ -25,11 +24,6 @@ const sentTo = (school) => requests.mock.calls.filter(([url]) => url.startsWith(
 const tokensSentTo = (school) =>
   new Set(sentTo(school).flatMap(([, { headers }]) => headers.Authorization ?? []));
 const appLink = (path, school) => `iep-tracker:/${path}?server=${encodeURIComponent(school.url)}`;
-const scan = async (data) =>
-  fireEvent(await screen.findByTestId('scanner'), 'barcodeScanned', {
-    nativeEvent: { type: 'qr', data },
-    data,
-  });
 
 it('asks for a server when none is built in, explains failures, and remembers it', async () => {
   delete process.env.EXPO_PUBLIC_SERVER_URL;
@@ -44,15 +38,9 @@ it('asks for a server when none is built in, explains failures, and remembers it
   await teacher.see(/^Can’t reach|^This device is offline/);
   await teacher.setOnline(true);
 
-  camera.isAllowed = false;
-  await teacher.press('Scan a QR code');
-  await teacher.see(/^Allow IEP Tracker to use the camera/);
-  await teacher.press('Type the address');
-  camera.isAllowed = true;
-  await teacher.press('Scan a QR code');
-  await scan('WIFI:S:Guest;;');
-  await teacher.see(/^That code or link doesn’t hold/);
-  await scan(`${south.url}/connect`);
+  await openLink('iep-tracker://connect?server=ftp%3A%2F%2Fschool.example');
+  await teacher.see(/^That link doesn’t hold/);
+  await openLink(appLink('/connect', south));
   await teacher.see(south.url);
   await teacher.press('Connect');
   await signUp(teacher);

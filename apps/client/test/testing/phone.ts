@@ -1,5 +1,4 @@
 /** The phone that the tests run on. Each test starts with a new one; unmounting the app keeps what it stored. */
-import { camera } from './native/camera';
 import { network } from './native/network';
 import { guard } from './native/screen-lock';
 import { keychain } from './native/secure-store';
@@ -38,7 +37,6 @@ export const phone = {
     keychain.unreadable.clear();
     network.isConnected = true;
     network.outOfReach = null;
-    camera.isAllowed = true;
     guard.reset();
   },
 };

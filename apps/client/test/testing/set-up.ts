@@ -1,6 +1,5 @@
 /** Replaces only the native half of each module, so that Expo's JavaScript and the app's own both run. */
 import { configure } from '@testing-library/react-native';
-import { ExpoCamera } from './native/camera';
 import { ExpoCrypto, ExpoCryptoAES } from './native/crypto';
 import { ExpoNetwork, network } from './native/network';
 import { ExpoLocalAuthentication, ExpoScreenCapture } from './native/screen-lock';
@@ -12,7 +11,6 @@ const nativeModule = (module) => ({ __esModule: true, default: module });
 const inPackage = (name, file) => require.resolve(name).replace(/[^/\\]+$/, file);
 
 for (const [name, file, module] of [
-  ['expo-camera', 'ExpoCameraManager.js', ExpoCamera],
   ['expo-crypto', 'ExpoCrypto.js', ExpoCrypto],
   ['expo-crypto', 'aes/ExpoCryptoAES.js', ExpoCryptoAES],
   ['expo-local-authentication', 'ExpoLocalAuthentication.js', ExpoLocalAuthentication],

@@ -9,7 +9,6 @@ import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/status';
 import { AddressForm } from './AddressForm';
 import { ConfirmServer } from './ConfirmServer';
-import { Scanner } from './Scanner';
 
 function linkIn(text: string): ServerLink | null {
   try {
@@ -19,40 +18,28 @@ function linkIn(text: string): ServerLink | null {
   }
 }
 
-/** Where a phone is pointed at a server. `opened` is the link that brought the user here. */
+/** Where a phone is pointed at a server. `opened` is the link or QR code that brought the user here. */
 export function ConnectScreen({ opened }: { opened?: string }) {
   const { current, earlier = [] } = useServerChoice().known ?? {};
   const [given, setGiven] = useState(opened);
-  const [isScanning, setScanning] = useState(false);
   const link = given === undefined ? undefined : linkIn(given);
 
   function stepBack() {
     setGiven(undefined);
-    setScanning(false);
-    if (opened !== undefined || (!link && !isScanning)) serverChoice.cancel();
+    if (opened !== undefined || !link) serverChoice.cancel();
   }
-  useBackButton(!link, current || isScanning ? stepBack : undefined);
+  useBackButton(!link, current ? stepBack : undefined);
 
   if (link) return <ConfirmServer link={link} onCancel={stepBack} />;
   return (
     <Doorway
       title="Connect to your school"
-      message="Your school keeps its records on its own server. Scan its QR code, or type its address."
+      message="Your school keeps its records on its own server. Type its address, or scan its QR code with this phone’s camera."
     >
       {link === null && (
-        <Notice tone="danger" message="That code or link doesn’t hold the https address of a server." />
+        <Notice tone="danger" message="That link doesn’t hold the https address of a server." />
       )}
-      {isScanning ? (
-        <>
-          <Scanner onScan={setGiven} />
-          <Button label="Type the address" onPress={() => setScanning(false)} />
-        </>
-      ) : (
-        <>
-          <Button kind="soft" icon="qr" label="Scan a QR code" onPress={() => setScanning(true)} />
-          <AddressForm onFound={setGiven} />
-        </>
-      )}
+      <AddressForm onFound={setGiven} />
       {earlier.length > 0 && (
         <RowGroup>
           {earlier.map(({ server, hasUnsent }) => (

@@ -21,8 +21,8 @@ export function ConnectPhoneScreen() {
         )}
         <Card title="With the app">
           <Text>
-            In the IEP Tracker app, scan this code or type the address. Then sign in as {email} to see the
-            same records.
+            Scan this code with your phone’s camera, or type the address in the IEP Tracker app. Then sign in
+            as {email} to see the same records.
           </Text>
           <Column align="center" gap="sm">
             <QrCode text={siteUrl() + paths.connect} label="QR code of this server’s address" />

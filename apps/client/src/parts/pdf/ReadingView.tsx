@@ -40,7 +40,6 @@ function Marked({ status, children }: { status: ReportStatus; children: ReactNod
   );
 }
 
-/** Black on white in the dark theme too, since some scanners can't read it reversed. */
 function CellText({ cell: { text, detail, bold, mark }, caption }: { cell: Cell; caption?: string }) {
   const words = (
     <Text style={READING_SIZE}>
