@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { HttpContext } from './http/route';
+import { inTime } from './in-time';
 import { isLoopback, urlOf, type Settings } from './settings';
 
 export type SendMail = (message: { to: string; subject: string; text: string }) => Promise<unknown>;
@@ -7,6 +8,8 @@ export type SendMail = (message: { to: string; subject: string; text: string }) 
 /** The address that an email links to. Never the Host header, which the sender chooses. */
 export const siteUrlFor = (http: HttpContext, settings: Settings): string =>
   urlOf(settings, http.env.incoming.socket.localPort ?? settings.port);
+
+const tooSlow = () => Object.assign(new Error('The mail server is too slow.'), { code: 'ETIMEDOUT' });
 
 /** Null when the server has no mail. */
 export function mailSender({ mail }: Settings, patienceMs = 10_000): SendMail | null {
@@ -21,15 +24,11 @@ export function mailSender({ mail }: Settings, patienceMs = 10_000): SendMail | 
     socketTimeout: patienceMs,
   });
   const from = { name: 'IEP Tracker', address: mail.from };
+  // A server that answers each step just in time would otherwise outlast the app, which waits 30 seconds.
   return ({ to, subject, text }) =>
-    new Promise((resolve, reject) => {
-      // A server that answers each step just in time would otherwise outlast the app, which waits 30 seconds.
-      const late = () =>
-        reject(Object.assign(new Error('The mail server is too slow.'), { code: 'ETIMEDOUT' }));
-      const deadline = setTimeout(late, patienceMs * 2.5);
-      transport
-        .sendMail({ from, to: { name: '', address: to }, subject, text })
-        .then(resolve, reject)
-        .finally(() => clearTimeout(deadline));
-    });
+    inTime(
+      transport.sendMail({ from, to: { name: '', address: to }, subject, text }),
+      patienceMs * 2.5,
+      tooSlow,
+    );
 }

@@ -1,7 +1,6 @@
 import {
   AccessLogQuery,
   AccessLogReply,
-  countOf,
   DeviceEventsInput,
   DeviceEventsReply,
   formatNumber,
@@ -11,7 +10,8 @@ import {
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import { finderOf, type TableRow } from '../corrections/corrections';
-import { invalid, Refusal } from '../http/refusals';
+import { rateLimited } from '../http/rate-limited';
+import { invalid } from '../http/refusals';
 import { route } from '../http/route';
 import { ACTOR_LABELS, eventInWords, type ActorRole, type StoredEvent } from './wording';
 
@@ -68,12 +68,8 @@ export const accessLogRoutes = [
       const seconds = await asUser(sql<{ result: number | null }>`
         select app.log_device_events(${JSON.stringify(events)}::text::jsonb, ${MOST_EVENTS_A_DAY}) as result`);
       if (seconds === null) return { received: events.length };
-      const wait = countOf(Math.ceil(seconds / 3600), 'hour');
-      throw new Refusal(
-        'rate_limited',
-        `An account can log ${formatNumber(MOST_EVENTS_A_DAY)} views and exports a day. Try again in ${wait}.`,
-        { retryAfterSeconds: seconds },
-      );
+      const limit = `An account can log ${formatNumber(MOST_EVENTS_A_DAY)} views and exports a day.`;
+      throw rateLimited(limit, seconds, 'hour');
     },
   }),
 ];

@@ -32,7 +32,7 @@ export const accountRoutes = (cookie: SessionCookie, billing: Billing) => [
     summary: 'Delete your account and the students that you own, just after signing in',
     reply: DeletedReply,
     async handle({ asUser, replyHeaders }) {
-      // Charges stop first, since afterwards nobody could sign in to stop them.
+      // Charges stop first, since afterward nobody could sign in to stop them.
       await asUser(sql`select app.require_fresh_sign_in()`);
       await billing.stopCharging(await asUser(ACCOUNT));
       const id = await asUser(sql<{ result: string }>`select app.delete_account() as result`);

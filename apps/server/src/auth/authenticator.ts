@@ -1,15 +1,12 @@
-import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, RECOVERY_CODE_LENGTH } from '@iep/domain';
 import { Secret, TOTP } from 'otpauth';
 import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';
 import { logFailure } from '../log';
 import type { Keys } from './keys';
-import { hashOf } from './tokens';
+import { hashOf, newReadableCode } from './tokens';
 
 const RECOVERY_CODES = 10;
-/** Thirty characters, none easily taken for another. A code holds 117 bits, so a plain hash keeps it safe. */
-const RECOVERY_ALPHABET = 'ABCDEFGHJKMNPQRSTVWXYZ23456789';
 
 export async function newAuthenticator(keys: Keys, email: string) {
   const secret = new Secret({ size: 20 });
@@ -57,11 +54,8 @@ export async function spendCode(queries: Queries, keys: Keys, userId: string, co
 }
 
 export async function replaceRecoveryCodes(queries: Queries, userId: string): Promise<string[]> {
-  const codes = Array.from({ length: RECOVERY_CODES }, () =>
-    Array.from({ length: RECOVERY_CODE_LENGTH }, () =>
-      RECOVERY_ALPHABET.charAt(randomInt(RECOVERY_ALPHABET.length)),
-    ).join(''),
-  );
+  // A code holds 117 bits, so a plain hash keeps it safe.
+  const codes = Array.from({ length: RECOVERY_CODES }, () => newReadableCode(RECOVERY_CODE_LENGTH));
   await queries.deleteFrom('private.recoveryCodes').where('userId', '=', userId).execute();
   await queries
     .insertInto('private.recoveryCodes')

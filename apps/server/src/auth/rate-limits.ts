@@ -1,7 +1,7 @@
-import { countOf, SUGGESTIONS_A_DAY } from '@iep/domain';
+import { SUGGESTIONS_A_DAY } from '@iep/domain';
 import { sql } from 'kysely';
 import type { Queries } from '../db/database';
-import { Refusal } from '../http/refusals';
+import { rateLimited } from '../http/rate-limited';
 
 const DAY = 24 * 60;
 
@@ -35,13 +35,9 @@ export async function spend(owner: Queries, limit: Limit, subject: string): Prom
     returning used, ceil(extract(epoch from resets_at - now())) as seconds`.execute(owner);
   const over = rows.find(({ used }) => used > most);
   if (!over) return;
-  const [reason, wait] =
-    minutes === DAY
-      ? [`The limit is ${most} a day.`, countOf(Math.ceil(over.seconds / 3600), 'hour')]
-      : ['Too many tries.', countOf(Math.ceil(over.seconds / 60), 'minute')];
-  throw new Refusal('rate_limited', `${reason} Try again in ${wait}.`, {
-    retryAfterSeconds: over.seconds,
-  });
+  throw minutes === DAY
+    ? rateLimited(`The limit is ${most} a day.`, over.seconds, 'hour')
+    : rateLimited('Too many tries.', over.seconds, 'minute');
 }
 
 /** Takes back one use that was allowed. The refused ones, which are counted past the limit, go with it. */

@@ -1,4 +1,4 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 import { ACCOUNT_HEADER, LINK_HEADER } from '@iep/domain';
 import { getCookie } from 'hono/cookie';
 import type { Caller } from '../db/as-user';
@@ -8,6 +8,13 @@ import type { SessionCookie } from './session-cookie';
 const BEARER = /^Bearer\b\s*(.*)/i;
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
+
+/** Without 0, O, 1, I and L, which are misread, and U, which is taken for V. */
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+/** A secret for a person to copy by hand. */
+export const newReadableCode = (length: number): string =>
+  Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 /** Only this is stored, so a copy of the database signs nobody in. */
 export const hashOf = (token: string): string => hash('sha256', token, 'base64url');

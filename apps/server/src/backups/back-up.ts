@@ -1,13 +1,11 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { hasEmbeddedStore } from '../db/embedded/store-path';
 import { openEngine } from '../db/open';
 import { runTask } from '../operator/run-task';
 import type { StoreSettings } from '../settings';
-import { backupName, newBackupPath, pruneBackups } from './folder';
+import { backupName, isFolder, newBackupPath, pruneBackups } from './folder';
 import { writeBackup } from './write-backup';
-
-const isFolder = (path: string) => existsSync(path) && statSync(path).isDirectory();
 
 function fileAt(typed: string): string {
   const path = resolve(typed);

@@ -56,7 +56,8 @@ export async function writeBackupFile(file: string, header: Header, parts: Async
   }
 }
 
-export const refusal = (file: string, cause: string) => new Error(`${file} ${cause}. Nothing was changed.`);
+export const cannotRestore = (file: string, cause: string) =>
+  new Error(`${file} ${cause}. Nothing was changed.`);
 const FOREIGN = 'is not a backup made by IEP Tracker';
 const CUT_SHORT = 'is cut short, as by a copy that did not finish';
 const ALTERED = 'has been damaged or altered since it was made';
@@ -84,33 +85,34 @@ async function* linesOf(file: string) {
       yield* lines;
     }
   } catch (error) {
-    throw refusal(file, causeOf(error as NodeJS.ErrnoException));
+    throw cannotRestore(file, causeOf(error as NodeJS.ErrnoException));
   }
-  if (!isOurs) throw refusal(file, FOREIGN);
+  if (!isOurs) throw cannotRestore(file, FOREIGN);
 }
 
 /** Calls `take` with each part in turn. Rejects, at the latest after the last part, if the file is not whole. */
 export async function readBackupFile(file: string, take?: (part: Part) => Promise<void>): Promise<Header> {
   const parse = <Value>(schema: v.GenericSchema<unknown, Value>, line: string) => {
     const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), line);
-    if (!parsed.success) throw refusal(file, ALTERED);
+    if (!parsed.success) throw cannotRestore(file, ALTERED);
     return parsed.output;
   };
   const hash = createHash('sha256');
   let header: Header | undefined;
   let checksum: string | undefined;
   for await (const line of linesOf(file)) {
-    if (checksum !== undefined) throw refusal(file, ALTERED);
+    if (checksum !== undefined) throw cannotRestore(file, ALTERED);
     if (line.startsWith('{"sha256"')) {
       checksum = parse(v.object({ sha256: v.string() }), line).sha256;
       continue;
     }
     hash.update(line).update('\n');
     if (header) await take?.(parse(Part, line));
-    else if (parse(v.object({ version: v.number() }), line).version > VERSION) throw refusal(file, NEWER);
+    else if (parse(v.object({ version: v.number() }), line).version > VERSION)
+      throw cannotRestore(file, NEWER);
     else header = parse(Header, line);
   }
-  if (!header || checksum === undefined) throw refusal(file, CUT_SHORT);
-  if (checksum !== hash.digest('hex')) throw refusal(file, ALTERED);
+  if (!header || checksum === undefined) throw cannotRestore(file, CUT_SHORT);
+  if (checksum !== hash.digest('hex')) throw cannotRestore(file, ALTERED);
   return header;
 }

@@ -1,5 +1,5 @@
 /** DATA_DIR/backups. A backup's name says when and why it was made. */
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { chmod, mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { UNFINISHED } from './file';
@@ -11,6 +11,8 @@ const KEPT_DAYS = 30;
 type Reason = 'daily' | 'manual' | `before-${string}` | 'replaced' | 'unreadable';
 
 const NAMED = /^(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d\.\d{3}Z)-(daily|manual|before-\d+|replaced|unreadable)\b/;
+
+export const isFolder = (path: string) => existsSync(path) && statSync(path).isDirectory();
 
 export const backupName = (reason: Reason, at = new Date()) =>
   `${at.toISOString().replaceAll(':', '')}-${reason}${reason === 'unreadable' ? '' : '.iepbackup'}`;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Queries } from '../db/database';
 import { applyMigrations, knownMigrations } from '../db/migrate';
 import { IN_SCHEMAS, tablesOf, type Table } from './catalog';
-import { readBackupFile, refusal, type Header } from './file';
+import { cannotRestore, readBackupFile, type Header } from './file';
 
 const MISFIT = 'does not fit the tables that its migrations make, so someone has changed those tables';
 
@@ -35,15 +35,16 @@ async function loadRows(transaction: Queries, file: string, tables: Table[]) {
     if (!Array.isArray(part)) {
       current = awaited.get(part.table);
       awaited.delete(part.table);
-      if (current?.columns.join() !== part.columns.join()) throw refusal(file, `${MISFIT} (${part.table})`);
+      if (current?.columns.join() !== part.columns.join())
+        throw cannotRestore(file, `${MISFIT} (${part.table})`);
       return;
     }
-    if (!current) throw refusal(file, MISFIT);
+    if (!current) throw cannotRestore(file, MISFIT);
     const table = sql.raw(current.name);
     await sql`insert into ${table} overriding system value
       select * from unnest(${part}::text[]::${table}[])`.execute(transaction);
   });
-  if (awaited.size > 0) throw refusal(file, `${MISFIT} (${[...awaited.keys()].join(', ')})`);
+  if (awaited.size > 0) throw cannotRestore(file, `${MISFIT} (${[...awaited.keys()].join(', ')})`);
 }
 
 /**

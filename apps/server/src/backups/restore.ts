@@ -1,4 +1,4 @@
-import { existsSync, realpathSync, statSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Database } from '../db/database';
@@ -10,8 +10,8 @@ import { explainRights, openEngine } from '../db/open';
 import { isServerListening } from '../operator/socket';
 import type { StoreSettings } from '../settings';
 import { holdsData } from './catalog';
-import { NEWER, readBackupFile, refusal } from './file';
-import { newBackupPath } from './folder';
+import { cannotRestore, NEWER, readBackupFile } from './file';
+import { isFolder, newBackupPath } from './folder';
 import { replaceData, requireNoServer, type Backup } from './replace-data';
 import { writeBackup, type Engine } from './write-backup';
 
@@ -99,7 +99,7 @@ async function intoEmbedded(dataDir: string, backup: Backup, replace: boolean): 
 async function fromFile(store: StoreSettings, file: string, replace: boolean, isLatest = false) {
   const header = await readBackupFile(file);
   const known = await knownMigrations();
-  if (header.migrations.some((name) => !known.includes(name))) throw refusal(file, NEWER);
+  if (header.migrations.some((name) => !known.includes(name))) throw cannotRestore(file, NEWER);
   const backup = { file, header, isLatest };
   return store.databaseUrl
     ? intoPostgres(store, backup, replace)
@@ -109,13 +109,13 @@ async function fromFile(store: StoreSettings, file: string, replace: boolean, is
 /** Holds the folder's lock throughout, so that nothing can be saved there and missed. */
 async function fromDataDir(store: StoreSettings, dataDir: string, replace: boolean) {
   if (!hasEmbeddedStore(dataDir))
-    throw refusal(dataDir, 'is a folder with no store in it. Name a backup file or a DATA_DIR');
+    throw cannotRestore(dataDir, 'is a folder with no store in it. Name a backup file or a DATA_DIR');
   if (
     !store.databaseUrl &&
     existsSync(store.dataDir) &&
     realpathSync(store.dataDir) === realpathSync(dataDir)
   ) {
-    throw refusal(
+    throw cannotRestore(
       dataDir,
       `is DATA_DIR itself. Name a file in ${join(dataDir, 'backups')}, or set DATABASE_URL`,
     );
@@ -133,7 +133,5 @@ async function fromDataDir(store: StoreSettings, dataDir: string, replace: boole
 /** `source` is a backup file, or the DATA_DIR of a stopped server. */
 export function restore(store: StoreSettings, source: string, { replace = false } = {}): Promise<Restored> {
   const path = resolve(source);
-  return existsSync(path) && statSync(path).isDirectory()
-    ? fromDataDir(store, path, replace)
-    : fromFile(store, path, replace);
+  return isFolder(path) ? fromDataDir(store, path, replace) : fromFile(store, path, replace);
 }

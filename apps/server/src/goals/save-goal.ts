@@ -1,7 +1,7 @@
 import { directionOf, goalDatesProblem, type GoalInput } from '@iep/domain';
 import type { Queries } from '../db/database';
-import { invalid, refusal } from '../http/refusals';
-import { lockPlan, writeOnce } from '../students/plan-edits';
+import { invalid } from '../http/refusals';
+import { lockIep, writeOnce } from '../students/plan-edits';
 
 interface GoalKey {
   studentId: string;
@@ -34,9 +34,7 @@ async function saveObjectives(queries: Queries, key: GoalKey, objectives: GoalIn
 export async function saveGoal(queries: Queries, key: GoalKey, input: GoalInput): Promise<void> {
   const { studentId, goalId: id } = key;
   const { iepId, objectives, ...goal } = input;
-  const plan = await lockPlan(queries, studentId);
-  const iep = plan?.ieps.find((candidate) => candidate.id === iepId);
-  if (!plan || !iep) throw refusal('not_found');
+  const { plan, iep } = await lockIep(queries, studentId, iepId);
   const stored = plan.goals.find((candidate) => candidate.id === id);
 
   await writeOnce(queries, { studentId, rowId: id, input, storedVersion: stored?.version }, async () => {

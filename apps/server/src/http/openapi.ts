@@ -1,7 +1,7 @@
 import { ACCOUNT_HEADER, ErrorReply, LINK_HEADER } from '@iep/domain';
 import { toJsonSchema } from '@valibot/to-json-schema';
 import * as v from 'valibot';
-import manifest from '../../package.json' with { type: 'json' };
+import { VERSION } from '../version';
 import { idNamesOf, isForLinks, isPublic, route, type Route } from './route';
 
 /** Rules that JSON Schema cannot express, such as those across fields, are left out. */
@@ -46,7 +46,7 @@ function describe(routes: Route[], cookieName: string) {
   for (const each of routes) paths[each.path] = { ...paths[each.path], [each.method]: operationOf(each) };
   return {
     openapi: '3.1.0',
-    info: { title: 'IEP Tracker', version: manifest.version },
+    info: { title: 'IEP Tracker', version: VERSION },
     paths,
     components: {
       responses: { refusal: { description: 'Refused.', content: jsonContent(ErrorReply) } },

@@ -1,10 +1,9 @@
-import { countOf } from '@iep/domain';
-import { Refusal } from './refusals';
+import { rateLimited } from './rate-limited';
 
 /** An open app makes about 25 requests in the window, and a first sync or a long queue some thousands. */
 export const REQUEST_LIMIT = 20_000;
 const WINDOW_MS = 5 * 60_000;
-/** About 8 MB. Starting afresh at this size is no way round the limit, since each key costs a request. */
+/** About 8 MB. Starting afresh at this size is no way around the limit, since each key costs a request. */
 const MOST_KEYS = 50_000;
 
 function tally(most: number) {
@@ -25,11 +24,7 @@ function tally(most: number) {
 }
 
 function refuseFor(seconds: number): void {
-  if (seconds === 0) return;
-  const wait = countOf(Math.ceil(seconds / 60), 'minute');
-  throw new Refusal('rate_limited', `Too many requests. Try again in ${wait}.`, {
-    retryAfterSeconds: seconds,
-  });
+  if (seconds > 0) throw rateLimited('Too many requests.', seconds, 'minute');
 }
 
 export type RequestRate = ReturnType<typeof requestRate>;

@@ -1,20 +1,13 @@
 import { activeIep, goalsOf, type IepStatusInput, type NextIepInput } from '@iep/domain';
 import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';
-import { lockPlan, writeOnce } from '../students/plan-edits';
+import { lockIep, writeOnce } from '../students/plan-edits';
 import { carryGoals } from './carry-goals';
 import { carryServices } from './carry-services';
 
 export interface IepKey {
   studentId: string;
   iepId: string;
-}
-
-export async function lockIep(queries: Queries, studentId: string, iepId: string) {
-  const plan = await lockPlan(queries, studentId);
-  const iep = plan?.ieps.find(({ id }) => id === iepId);
-  if (!plan || !iep) throw refusal('not_found');
-  return { plan, iep };
 }
 
 const setArchivedAt = (queries: Queries, id: string, archivedAt: Date | null) =>

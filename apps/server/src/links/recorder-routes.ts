@@ -1,5 +1,4 @@
 import {
-  countOf,
   LinkEntryInput,
   linkView,
   LinkViewSchema,
@@ -9,7 +8,7 @@ import {
 } from '@iep/domain';
 import { sql } from 'kysely';
 import { asColumns } from '../db/as-columns';
-import { Refusal } from '../http/refusals';
+import { rateLimited } from '../http/rate-limited';
 import { route } from '../http/route';
 
 type ViewArguments = Parameters<typeof linkView>;
@@ -36,13 +35,6 @@ function withOwnSteps(entry: EntryInput, { student, goals }: LinkSource): EntryI
   return { ...entry, steps: entry.steps?.map(ownName) ?? null };
 }
 
-function tooManyEntries(seconds: number): Refusal {
-  const wait = countOf(Math.ceil(seconds / 3600), 'hour');
-  return new Refusal('rate_limited', `A link can add 500 entries a day. Try again in ${wait}.`, {
-    retryAfterSeconds: seconds,
-  });
-}
-
 export const linkRecorderRoutes = [
   route({
     method: 'get',
@@ -66,7 +58,8 @@ export const linkRecorderRoutes = [
       const secondsToWait = await asLink(
         sql<{ result: number | null }>`select app.save_link_entry(${id}, ${recorder}, ${fields}) as result`,
       );
-      if (secondsToWait !== null) throw tooManyEntries(secondsToWait);
+      if (secondsToWait !== null)
+        throw rateLimited('A link can add 500 entries a day.', secondsToWait, 'hour');
       return { id, version: entry.version };
     },
   }),

@@ -1,8 +1,7 @@
 import { MOST_ACCOMMODATIONS, MOST_SERVICES, type AccommodationInput, type ServiceInput } from '@iep/domain';
 import type { Queries } from '../db/database';
 import { invalid, refusal } from '../http/refusals';
-import { lockIep } from '../ieps/life-cycle';
-import { writeOnce } from '../students/plan-edits';
+import { lockIep, writeOnce } from '../students/plan-edits';
 
 const LISTS = {
   services: { most: MOST_SERVICES, stays: 'A service stays in its IEP.' },

@@ -18,6 +18,14 @@ export async function lockPlan(queries: Queries, studentId: string): Promise<Pla
   return rows[0]?.plan ?? null;
 }
 
+/** The same for a change within one IEP, which is refused if there is no such IEP. */
+export async function lockIep(queries: Queries, studentId: string, iepId: string) {
+  const plan = await lockPlan(queries, studentId);
+  const iep = plan?.ieps.find(({ id }) => id === iepId);
+  if (!plan || !iep) throw refusal('not_found');
+  return { plan, iep };
+}
+
 interface Write {
   studentId: string;
   rowId: string;

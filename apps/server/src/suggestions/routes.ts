@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { levelProblem, SUGGESTION_TIMEOUT_MS, SuggestionReply, SuggestionRequest } from '@iep/domain';
 import * as v from 'valibot';
 import { ACCOUNT } from '../account/routes';
@@ -6,6 +5,7 @@ import { refund, spend } from '../auth/rate-limits';
 import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';
 import { route } from '../http/route';
+import { inTime } from '../in-time';
 import { logFailure } from '../log';
 
 export interface Suggestions {
@@ -21,20 +21,13 @@ const BUILT_IN: Suggestions = {
 };
 
 async function ask({ source, timeoutMs }: Suggestions, request: SuggestionRequest): Promise<SuggestionReply> {
-  const timer = new AbortController();
-  try {
-    const objectives = await Promise.race([
-      source(request),
-      sleep(timeoutMs, null, timer).then(() => Promise.reject(new DOMException('Too slow.', 'TimeoutError'))),
-    ]);
-    const reply = v.parse(SuggestionReply, { objectives });
-    if (reply.objectives.some(({ target }) => levelProblem(request.measure, target))) {
-      throw new RangeError('A target does not fit the measure.');
-    }
-    return reply;
-  } finally {
-    timer.abort();
+  const tooSlow = () => new DOMException('Too slow.', 'TimeoutError');
+  const objectives = await inTime(Promise.resolve(source(request)), timeoutMs, tooSlow);
+  const reply = v.parse(SuggestionReply, { objectives });
+  if (reply.objectives.some(({ target }) => levelProblem(request.measure, target))) {
+    throw new RangeError('A target does not fit the measure.');
   }
+  return reply;
 }
 
 export const suggestionRoutes = (owner: Queries, suggestions = BUILT_IN) => [

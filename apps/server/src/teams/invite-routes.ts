@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import {
   AcceptInviteInput,
   DeletedReply,
@@ -11,17 +10,12 @@ import {
 import { sql } from 'kysely';
 import { ACCOUNT } from '../account/routes';
 import { refund, spend } from '../auth/rate-limits';
+import { newReadableCode } from '../auth/tokens';
 import type { Queries } from '../db/database';
 import { idArray } from '../db/id-array';
 import { route } from '../http/route';
 import type { Settings } from '../settings';
 import { inviteMailer } from './invite-mail';
-
-/** Without 0, O, 1, I and L, which are misread, and U, which is taken for V. */
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
-
-const newCode = () =>
-  Array.from({ length: INVITE_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
 export function inviteRoutes(settings: Settings, owner: Queries) {
   const emailInvite = inviteMailer(settings, owner);
@@ -33,8 +27,9 @@ export function inviteRoutes(settings: Settings, owner: Queries) {
       body: InviteInput,
       reply: InviteReply,
       async handle({ http, ids, body: { email, role, studentIds }, asUser }) {
+        const code = newReadableCode(INVITE_CODE_LENGTH);
         const invite = await asUser(sql<{ result: InviteReply & { isNew: boolean } }>`
-          select app.invite(${ids.inviteId}, ${email}, ${role}, ${idArray(studentIds)}, ${newCode()}, ${INVITE_DAYS}) as result`);
+          select app.invite(${ids.inviteId}, ${email}, ${role}, ${idArray(studentIds)}, ${code}, ${INVITE_DAYS}) as result`);
         if (!invite.isNew) return invite;
         const emailed = await emailInvite(http, await asUser(ACCOUNT), { email, role, code: invite.code });
         if (emailed) await asUser(sql`select app.mark_invite_emailed(${invite.id})`);
