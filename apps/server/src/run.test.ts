@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
-import { compareEntries, localDateOf } from '@iep/domain';
+import { compareEntries, utcDateOf } from '@iep/domain';
 import { thawModel } from '@iep/report';
 import { expect, onTestFinished, test } from 'vitest';
 import { demoCaseload } from './demo/caseload';
@@ -54,10 +54,14 @@ test('a taken port is named, and a server asked to stop finishes its request and
 
 test('the demo serves its whole caseload from a store of its own, which it then removes', async () => {
   const [DATA_DIR, TMPDIR] = [await scratchFolder(), await scratchFolder()];
-  const server = await spawnServer({ demo: true, env: { DATA_DIR, TMPDIR, DATABASE_URL: 'never read' } });
+  // The demo is built around its own date, so it runs in the zone where it is now midday.
+  const now = new Date();
+  const hoursBehind = now.getUTCHours() - 12;
+  const TZ = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+  const server = await spawnServer({ demo: true, env: { DATA_DIR, TMPDIR, TZ, DATABASE_URL: 'never read' } });
   onTestFinished(server.stop);
   const demoStores = async () => (await readdir(TMPDIR)).filter((name) => name.startsWith('iep-tracker'));
-  const { people, records } = demoCaseload(localDateOf(new Date()));
+  const { people, records } = demoCaseload(utcDateOf(now));
   const password = /password (\S+)/.exec(server.output())?.[1];
 
   const tokens = [];
