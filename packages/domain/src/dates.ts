@@ -18,7 +18,7 @@ export function dayNumber(date: CalendarDate): number {
 
 export const utcDateOf = (instant: Date): CalendarDate => instant.toISOString().slice(0, 10);
 
-export const dateOfDayNumber = (day: number): CalendarDate => utcDateOf(new Date(day * MS_PER_DAY));
+const dateOfDayNumber = (day: number): CalendarDate => utcDateOf(new Date(day * MS_PER_DAY));
 
 /** The date that a wall clock on this device shows at that instant. */
 export const localDateOf = (instant: Date): CalendarDate =>

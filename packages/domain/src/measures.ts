@@ -5,6 +5,9 @@ import { namesOf } from './vocabulary';
 const LARGEST_VALUE = 1_000_000;
 const SECONDS_IN_A_DAY = 86_400;
 export const LARGEST_RUBRIC = 30;
+export const LONGEST_UNIT = 40;
+/** The most entries, or days, that "3 of the last 4" may look back over. */
+export const LONGEST_MASTERY_RULE = 30;
 
 /** Measures of one kind share a control. They differ only in size, as rubrics do. */
 export type MeasureKind =

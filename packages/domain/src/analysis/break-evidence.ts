@@ -1,16 +1,15 @@
 /** Regression and recoupment over school breaks: what a team weighs for extended school year services. */
 import { addDays, daysBetween, earliest, isWithin, type CalendarDate, type DateRange } from '../dates';
-import { directionSign } from './direction-sign';
 import { isScored } from '../entries';
 import { aimOf, type Aim } from '../goals';
 import { MEASURES } from '../measures';
 import type { Goal, SchoolBreak, StudentRecord } from '../schemas/record';
 import { countSchoolDays } from '../services/school-days';
+import { directionSign, fallsShort } from './better-and-worse';
 import { creditedScores } from './help';
-import { median } from './median';
 import { ALL_TIME } from './progress';
 import { readingsOf, schoolDaysAfter, type Reading } from './readings';
-import { sum } from './summary';
+import { mean, median } from './statistics';
 
 export const BREAK_OUTCOME_LABELS = {
   held: 'Kept the level',
@@ -50,8 +49,6 @@ const SHORTEST_BREAK = 5;
 const LOOK_BACK = 30;
 const LOOK_AHEAD = 10;
 
-const TOLERANCE = 1e-9;
-
 /** The goal and those that it was carried from, for as long as their scores mean the same. */
 function lineageOf({ goals }: StudentRecord, goal: Goal): Goal[] {
   const lineage = new Set([goal]);
@@ -86,7 +83,7 @@ function longBreaks(breaks: SchoolBreak[]): SchoolBreak[] {
 function levelOf(readings: Reading[], { measure }: Aim): BreakLevel | null {
   if (readings.length === 0) return null;
   const values = readings.map(({ value }) => value);
-  const value = measure && MEASURES[measure].valueNames ? sum(values) / values.length : median(values);
+  const value = measure && MEASURES[measure].valueNames ? mean(values) : median(values);
   return { value, dates: readings.map(({ date }) => date) };
 }
 
@@ -116,7 +113,7 @@ function evidenceOver(away: SchoolBreak, readings: Reading[], aim: Aim, breaks: 
   if (before.value === worst) return unjudged('nothing_to_lose');
   if (valueNames && soonAfter.length === 1) return unjudged('one_answer_after');
 
-  const isWorse = (level: number, than: number) => directionSign(aim.direction) * (than - level) > TOLERANCE;
+  const isWorse = (level: number, than: number) => fallsShort(aim.direction, level, than);
   if (!isWorse(after.value, before.value)) return { ...facts, outcome: 'held' };
   // What a break took is gone on the first day back. One right answer is too little to call the level kept.
   if (!isWorse(firstBack.value, before.value))

@@ -1,12 +1,12 @@
 /** Puts a goal in the terms of `project`, and its answer back in the goal's. */
 import type { DateRange } from '../dates';
-import { directionSign } from './direction-sign';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';
-import { median } from './median';
+import { directionSign, TOLERANCE } from './better-and-worse';
 import { project, type Observation } from './projection';
 import { breaksObserved, readingsOf, schoolDaysAfter, type Reading } from './readings';
+import { median } from './statistics';
 
 export interface Forecast {
   /** These three are within the measure's range. For yes or no, they are the share of Yes. */
@@ -70,7 +70,7 @@ export function forecastOf(scores: ScoredEntry[], aim: Aim, breaks: DateRange[])
   // Scores cannot pass 100% or 0, so their average stays short of it even when most of them are there.
   const atScaleEnd = needed === best ? Math.min(noise / 2, CLOSE_TO_SCALE_END * (distance || Infinity)) : 0;
   const gap = sign * needed - levelWhenDue;
-  const isThere = gap <= Math.max(CLOSE_ENOUGH * distance, atScaleEnd) + 1e-9;
+  const isThere = gap <= Math.max(CLOSE_ENOUGH * distance, atScaleEnd) + TOLERANCE;
   const isUnlikely = gap - atScaleEnd > UNLIKELY * doubt;
 
   const mayEndFarShort =

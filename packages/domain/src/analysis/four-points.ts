@@ -1,8 +1,8 @@
 import { daysBetween } from '../dates';
-import { directionSign } from './direction-sign';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';
+import { fallsShort } from './better-and-worse';
 import { sinceLastChange } from './trend';
 
 /** "Above" is the good side of the aim line, which is the lower side where lower is better. */
@@ -24,7 +24,7 @@ export function fourPointsOf(scores: ScoredEntry[], aim: Aim): FourPoints {
   const short = last.filter(({ sessionDate, value }) => {
     const along =
       sessionDate >= dueDate ? 1 : daysBetween(startDate, sessionDate) / daysBetween(startDate, dueDate);
-    return directionSign(direction) * (baseline + along * (target - baseline) - value) > 1e-9;
+    return fallsShort(direction, value, baseline + along * (target - baseline));
   }).length;
   return short === 0 ? 'above' : short === last.length ? 'below' : 'mixed';
 }

@@ -1,20 +1,19 @@
 import type { DateRange } from '../dates';
-import { directionSign } from './direction-sign';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
+import { fallsShort } from './better-and-worse';
 import { forecastOf } from './forecast';
 import { readingsOf, type Reading } from './readings';
 
 const FEWEST_RECENT = 3;
 /** This many in a row show a level at the target, even at the scale's end, where an average stays short of it. */
 const STEADY_RUN = 5;
-const TOLERANCE = 1e-9;
 
 /** The one recent score (or day) that fell short, for a student who without it is at the target and not falling. */
 export function loneLowScore(credited: ScoredEntry[], aim: Aim, breaks: DateRange[]): Reading | null {
   const { target, mastery } = aim;
   if (target === null) return null;
-  const isShort = (value: number, of = target) => directionSign(aim.direction) * (of - value) > TOLERANCE;
+  const isShort = (value: number, of = target) => fallsShort(aim.direction, value, of);
   const byDays = mastery.by === 'days';
   const all = byDays
     ? readingsOf(credited, aim)

@@ -1,27 +1,16 @@
 import type { CalendarDate } from '../dates';
 import type { ScoredEntry } from '../entries';
-import { directionSign } from './direction-sign';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';
+import { fallsShort } from './better-and-worse';
 import { creditedScores } from './help';
-import { pooledTrials, sum } from './summary';
+import { scoresByDay } from './readings';
+import { sum } from './statistics';
+import { pooledTrials } from './summary';
 
 export interface Mastery {
   firstMetOn: CalendarDate | null;
   stillMeeting: boolean;
-}
-
-// Forgives the error of adding decimals in binary, and nothing that a person could type.
-const TOLERANCE = 1e-9;
-
-function groupsOf(scores: ScoredEntry[], by: Aim['mastery']['by']): ScoredEntry[][] {
-  const groups: ScoredEntry[][] = [];
-  for (const score of scores) {
-    const last = groups.at(-1);
-    if (by === 'days' && last?.[0]?.sessionDate === score.sessionDate) last.push(score);
-    else groups.push([score]);
-  }
-  return groups;
 }
 
 /** Unrounded, so that 35 of 44 is not 80%. */
@@ -45,12 +34,11 @@ export function masteryOf(scores: ScoredEntry[], aim: Aim): Mastery {
 
   const reached: boolean[] = [];
   let lately = 0;
-  for (const group of groupsOf(scores, rule.by)) {
+  const groups = rule.by === 'days' ? scoresByDay(scores) : scores.map((score) => [score]);
+  for (const group of groups) {
     const credited = creditedScores(group, aim);
     const isWithinHelp = credited.length === group.length;
-    reached.push(
-      isWithinHelp && directionSign(aim.direction) * (levelOf(credited, aim) - target) >= -TOLERANCE,
-    );
+    reached.push(isWithinHelp && !fallsShort(aim.direction, levelOf(credited, aim), target));
     lately += Number(reached.at(-1)) - Number(reached.at(-1 - rule.of) ?? false);
     result.stillMeeting = reached.length >= rule.of && lately >= rule.n;
     if (result.stillMeeting) result.firstMetOn ??= group[0]?.sessionDate ?? null;

@@ -8,7 +8,7 @@ import { monthOf, weekOf } from '../services/school-days';
 import { servicesOf, termOn } from '../services/services';
 import { activeIep } from '../students';
 import { progressSoFar } from './progress';
-import { isDataOverdue } from './standing';
+import { isDataOverdue, lastScoreDates } from './standing';
 
 export type Need =
   | { kind: 'data_overdue'; goal: Goal; /** Null when it has never had a score. */ days: number | null }
@@ -25,9 +25,7 @@ function goalNeeds(record: StudentRecord, goal: Goal, today: CalendarDate): Need
   const progress = progressSoFar(record, goal, today);
   const needs: Need[] = [];
   if (isDataOverdue(progress, today)) {
-    const waits = [progress, ...progress.objectives]
-      .flatMap(({ scores }) => scores.slice(-1))
-      .map(({ sessionDate }) => daysBetween(sessionDate, today));
+    const waits = lastScoreDates(progress).map((date) => daysBetween(date, today));
     needs.push({ kind: 'data_overdue', goal, days: waits.length > 0 ? Math.min(...waits) : null });
   }
   if (progress.outlook === 'behind') needs.push({ kind: 'behind', goal });

@@ -1,7 +1,7 @@
 import type { CalendarDate, DateRange } from '../dates';
-import { directionSign } from './direction-sign';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
+import { fallsShort } from './better-and-worse';
 import { forecastOf, type Forecast } from './forecast';
 import { fourPointsOf, type FourPoints } from './four-points';
 import { creditedScore, creditedScores } from './help';
@@ -78,8 +78,7 @@ function reasonOf(
   if (scores.length < FEWEST_SCORES) return 'few_scores';
   if (aim.target === null) return 'no_target';
 
-  const sign = directionSign(aim.direction);
-  const isThereNow = forecast !== null && sign * (forecast.needed - forecast.levelNow) <= 1e-9;
+  const isThereNow = forecast !== null && !fallsShort(aim.direction, forecast.levelNow, forecast.needed);
   if (asOf > aim.dueDate) return mastery.firstMetOn && isThereNow ? 'met_earlier' : 'past_due';
 
   const overHelped = (some: ScoredEntry[]) => some.filter((score) => !creditedScore(score, aim)).length;
@@ -90,7 +89,8 @@ function reasonOf(
   if (!forecast) return scores.length - overHelped(scores) < FEWEST_SCORES ? 'too_much_help' : 'few_dates';
   if (forecast.verdict !== 'reaches_target') return forecast.verdict;
   // "On track" is never printed beside a chart whose trend leads away from the target.
-  return !isThereNow && trend && sign * trend.perWeek < -1e-9 ? 'trend_disagrees' : 'reaches_target';
+  const leadsAway = trend !== null && fallsShort(aim.direction, trend.perWeek, 0);
+  return !isThereNow && leadsAway ? 'trend_disagrees' : 'reaches_target';
 }
 
 /** Whether the student will reach the target by the due date. docs/outlook.md has the method. */

@@ -4,8 +4,8 @@ import { aimOf, type Aim } from '../goals';
 import { remembered } from '../remembered';
 import type { Entry, Goal, Objective, StudentRecord } from '../schemas/record';
 import { masteryOf, type Mastery } from './mastery';
-import { median } from './median';
 import { outlookOf, type Outlook, type OutlookBasis } from './outlook';
+import { median } from './statistics';
 import { summarize, type Summary } from './summary';
 import { trendOf, type Trend } from './trend';
 

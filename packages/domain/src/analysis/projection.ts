@@ -3,8 +3,7 @@
  * Here higher is better, and time runs from 0 at the goal's start to 1 when it is due.
  */
 import { afterSeeing, later, OUTLYING, type Belief } from './belief';
-import { median } from './median';
-import { sum } from './summary';
+import { mean, median } from './statistics';
 
 export interface Observation {
   time: number;
@@ -53,7 +52,7 @@ function noiseOf(observations: Observation[], least: number): number {
     return Math.abs(value - between) / Math.sqrt(1 + along ** 2 + (1 - along) ** 2);
   });
   const cap = 3 * Math.max(least, SD_PER_MEDIAN_ERROR * median(errors));
-  return Math.max(least, Math.sqrt(sum(errors.map((error) => Math.min(error, cap) ** 2)) / errors.length));
+  return Math.max(least, Math.sqrt(mean(errors.map((error) => Math.min(error, cap) ** 2))));
 }
 
 /** A change of instruction, or a run of scores on one side of what was expected, reopens the level and the pace. */

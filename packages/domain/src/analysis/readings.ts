@@ -1,10 +1,10 @@
 import { isWithin, type CalendarDate, type DateRange } from '../dates';
-import { directionSign } from './direction-sign';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
 import { MEASURES } from '../measures';
 import { countSchoolDays, isSchoolDay } from '../services/school-days';
-import { sum } from './summary';
+import { directionSign } from './better-and-worse';
+import { mean, sum } from './statistics';
 
 /** One date's scores as one figure, so that a busy day does not count as weeks of evidence. */
 export interface Reading {
@@ -13,23 +13,30 @@ export interface Reading {
 }
 
 /** On the scale of the target: a rule that counts days adds up a day's counts, and wants every answer right. */
-function levelOfDay(values: number[], { measure, mastery, direction }: Aim): number {
+function levelOfDay(day: ScoredEntry[], { measure, mastery, direction }: Aim): number {
+  const values = day.map(({ value }) => value);
   const { perDay, valueNames } = MEASURES[measure ?? 'number'];
   if (mastery.by === 'days' && perDay === 'sum') return sum(values);
-  const mean = sum(values) / values.length;
-  if (mastery.by !== 'days' || !valueNames) return mean;
-  return directionSign(direction) > 0 ? Math.floor(mean) : Math.ceil(mean);
+  const level = mean(values);
+  if (mastery.by !== 'days' || !valueNames) return level;
+  return directionSign(direction) > 0 ? Math.floor(level) : Math.ceil(level);
 }
 
-export function readingsOf(scores: ScoredEntry[], aim: Aim): Reading[] {
-  const days: { date: CalendarDate; values: number[] }[] = [];
-  for (const { sessionDate: date, value } of scores) {
+type Day = [ScoredEntry, ...ScoredEntry[]];
+
+/** `scores` are in the record's order. */
+export function scoresByDay(scores: ScoredEntry[]): Day[] {
+  const days: Day[] = [];
+  for (const score of scores) {
     const last = days.at(-1);
-    if (last?.date === date) last.values.push(value);
-    else days.push({ date, values: [value] });
+    if (last?.[0].sessionDate === score.sessionDate) last.push(score);
+    else days.push([score]);
   }
-  return days.map(({ date, values }) => ({ date, value: levelOfDay(values, aim) }));
+  return days;
 }
+
+export const readingsOf = (scores: ScoredEntry[], aim: Aim): Reading[] =>
+  scoresByDay(scores).map((day) => ({ date: day[0].sessionDate, value: levelOfDay(day, aim) }));
 
 /** The breaks with no teaching. Scores on two dates within one mean summer school, or teaching at home. */
 export const breaksObserved = (breaks: DateRange[], readings: Reading[]): DateRange[] =>

@@ -16,20 +16,19 @@ function daysInSession(from: CalendarDate, to: CalendarDate, breaks: DateRange[]
   return daysBetween(from, to) - (weekdaysOff * 7) / 5;
 }
 
-/** Whether a whole round of data was skipped, on the goal and on all of its objectives. */
-export function isDataOverdue(
-  { goal, aim, scores, objectives, breaks }: GoalProgress,
-  today: CalendarDate,
-): boolean {
-  if (goal.status !== 'active') return false;
-  const lastScores = [scores, ...objectives.map((objective) => objective.scores)].flatMap((each) =>
-    each.slice(-1),
+/** The date of the last score on the goal itself, and on each objective that has one. */
+export const lastScoreDates = ({ scores, objectives }: GoalProgress): CalendarDate[] =>
+  [scores, ...objectives.map((objective) => objective.scores)].flatMap(
+    (each) => each.at(-1)?.sessionDate ?? [],
   );
+
+/** Whether a whole round of data was skipped, on the goal and on all of its objectives. */
+export function isDataOverdue(progress: GoalProgress, today: CalendarDate): boolean {
+  const { goal, aim, breaks } = progress;
+  if (goal.status !== 'active') return false;
+  const scoredOn = lastScoreDates(progress);
   // A goal typed in today for an IEP that began last fall has not been neglected.
-  const since =
-    lastScores.length > 0
-      ? lastScores.map((score) => score.sessionDate)
-      : [aim.startDate, localDateOf(new Date(goal.updatedAt))];
+  const since = scoredOn.length > 0 ? scoredOn : [aim.startDate, localDateOf(new Date(goal.updatedAt))];
   const waited = Math.min(...since.map((date) => daysInSession(date, today, breaks)));
   return waited > 2 * DATA_SCHEDULES[goal.dataSchedule].days + GRACE_DAYS;
 }

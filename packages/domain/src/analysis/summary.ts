@@ -1,6 +1,7 @@
 import { isScored, totalMinutes, type ScoredEntry } from '../entries';
 import type { Entry } from '../schemas/record';
 import { independenceOf, type Independence } from './help';
+import { mean } from './statistics';
 
 export interface Summary {
   /** All entries, with or without a score. */
@@ -14,8 +15,6 @@ export interface Summary {
   independence: Independence | null;
   sdiMinutes: number;
 }
-
-export const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 export function pooledTrials(scores: ScoredEntry[]): Summary['pooled'] {
   const pooled = { correct: 0, attempts: 0 };
@@ -34,7 +33,7 @@ export function summarize(entries: Entry[]): Summary {
   return {
     count: entries.length,
     scored: scored.length,
-    mean: scored.length > 0 ? sum(scored.map((entry) => entry.value)) / scored.length : null,
+    mean: scored.length > 0 ? mean(scored.map((entry) => entry.value)) : null,
     latest: scored.at(-1) ?? null,
     pooled: pooledTrials(scored),
     independence: independenceOf(scored),

@@ -1,6 +1,7 @@
 import { daysBetween } from '../dates';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
+import { TOLERANCE } from './better-and-worse';
 import type { Forecast } from './forecast';
 import { readingsOf } from './readings';
 import { trendOf } from './trend';
@@ -19,7 +20,7 @@ export function supportedProjection(forecast: Forecast, credited: ScoredEntry[],
   const trend = trendOf(readings, aim);
   const levels = readings.slice(-RECENT).map(({ value }) => value);
   if (trend) levels.push(trend.to.value + (trend.perWeek * daysBetween(trend.to.date, aim.dueDate)) / 7);
-  const leeway = LEEWAY * Math.abs(needed - (aim.baseline ?? levelNow)) + 1e-9;
+  const leeway = LEEWAY * Math.abs(needed - (aim.baseline ?? levelNow)) + TOLERANCE;
   return projected >= Math.min(...levels) - leeway && projected <= Math.max(...levels) + leeway
     ? projected
     : null;

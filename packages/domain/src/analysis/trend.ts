@@ -1,7 +1,7 @@
 import { dayNumber, type CalendarDate } from '../dates';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
-import { sum } from './summary';
+import { mean, sum } from './statistics';
 
 export interface Trend {
   perWeek: number;
@@ -25,8 +25,8 @@ export function trendOf(scores: Dated[], aim: Aim): Trend | null {
   const [first, last] = [phase[0], phase.at(-1)];
   if (!first || !last || new Set(points.map(({ day }) => day)).size < 3) return null;
 
-  const meanDay = sum(points.map(({ day }) => day)) / points.length;
-  const meanValue = sum(points.map(({ value }) => value)) / points.length;
+  const meanDay = mean(points.map(({ day }) => day));
+  const meanValue = mean(points.map(({ value }) => value));
   const spread = sum(points.map(({ day }) => (day - meanDay) ** 2));
   const perDay = sum(points.map(({ day, value }) => (day - meanDay) * (value - meanValue))) / spread;
   const fitted = (date: CalendarDate) => ({ date, value: meanValue + perDay * (dayNumber(date) - meanDay) });

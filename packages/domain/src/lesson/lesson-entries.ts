@@ -1,6 +1,6 @@
 /** Turns a lesson into its entries, or says what is wrong with it. */
 import * as v from 'valibot';
-import { sum } from '../analysis/summary';
+import { sum } from '../analysis/statistics';
 import type { CalendarDate } from '../dates';
 import { futureDateProblem } from '../entries';
 import { EntryInput, Minutes } from '../schemas/entry-input';

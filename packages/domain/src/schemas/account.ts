@@ -3,7 +3,7 @@ import { Fields, RequiredText } from './fields';
 
 export const CODE_LENGTH = 6;
 export const SHORTEST_PASSWORD = 10;
-export const LONGEST_PASSWORD = 128;
+const LONGEST_PASSWORD = 128;
 export const TRIAL_DAYS = 30;
 
 export const Email = v.pipe(

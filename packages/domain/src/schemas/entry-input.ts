@@ -10,6 +10,7 @@ import {
   Fields,
   Id,
   Instant,
+  List,
   NumberField,
   Optional,
   OptionalText,
@@ -20,16 +21,17 @@ import {
 } from './fields';
 
 export const MOST_MINUTES = 480;
-export const ENTRY_NOTE_LIMIT = 500;
+const ENTRY_NOTE_LIMIT = 500;
 
 export const Minutes = WholeNumber(0, MOST_MINUTES);
 export const EntryNote = OptionalText({ max: ENTRY_NOTE_LIMIT, multiline: true });
 
 export const MOST_STEPS = 40;
 const StepNames = (longest: number) =>
-  v.pipe(
-    v.array(RequiredText({ max: longest }, 'Name this step.'), 'Send a list.'),
-    v.maxLength(MOST_STEPS, `A task can have at most ${MOST_STEPS} steps.`),
+  List(
+    RequiredText({ max: longest }, 'Name this step.'),
+    MOST_STEPS,
+    `A task can have at most ${MOST_STEPS} steps.`,
   );
 export const GoalSteps = StepNames(120);
 /** Longer than a goal's, since a link shows “the student” in place of a short name. */
@@ -70,10 +72,7 @@ const EntryFields = Fields({
   serviceId: Optional(Id),
   missedMinutes: v.optional(Minutes, 0),
   makesUpId: Optional(Id),
-  accommodationIds: v.optional(
-    v.pipe(v.array(Id, 'Send a list.'), v.maxLength(100, 'Send at most 100.')),
-    [],
-  ),
+  accommodationIds: v.optional(List(Id, 100, 'Send at most 100.'), []),
   missedReason: Optional(v.picklist(namesOf(MISSED_REASON_LABELS), 'Choose a reason.')),
   note: EntryNote,
 });
@@ -109,3 +108,8 @@ export function entryProblems(entry: EntryInput): (FieldProblem | null | false)[
 
 export const EntryInput = v.pipe(EntryFields, fieldRules(entryProblems));
 export type EntryInput = v.InferOutput<typeof EntryFields>;
+
+export const VoidInput = Fields({
+  reason: RequiredText({ max: 200 }, 'Say why this score should not count.'),
+});
+export type VoidInput = v.InferOutput<typeof VoidInput>;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isCalendarDate } from '../dates';
+import { isCalendarDate, type DateRange } from '../dates';
 import { formatNumber } from '../text/numbers';
 import { characterCount, plainText } from '../text/rich-text';
 
@@ -36,7 +36,12 @@ export function WholeNumber(min: number, max: number) {
   return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
 }
 
-/** A field that may be left out or null, and is null afterwards. */
+export const Flag = v.optional(v.boolean('Use true or false.'), false);
+
+export const List = <Item extends v.GenericSchema>(item: Item, most: number, tooMany: string) =>
+  v.pipe(v.array(item, 'Send a list.'), v.maxLength(most, tooMany));
+
+/** A field that may be left out or null, and is null afterward. */
 export const Optional = <Schema extends v.GenericSchema>(schema: Schema) => v.nullish(schema, null);
 
 interface TextRules {
@@ -100,6 +105,10 @@ export function fieldRules<Input>(findProblems: (input: Input) => (FieldProblem 
     }
   });
 }
+
+/** For a range of dates, which may be a single day. */
+export const rangeProblem = ({ from, to }: DateRange): FieldProblem | false =>
+  to < from && { field: 'to', message: 'Choose a date on or after the first day.' };
 
 export const problemOf = (issue: v.BaseIssue<unknown>): FieldProblem => ({
   field: v.getDotPath(issue) ?? '',

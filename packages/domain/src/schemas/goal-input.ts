@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 import { impliedDirection } from '../direction';
-import { levelProblem, MEASURE_NAMES, MEASURES, type Measure } from '../measures';
+import {
+  levelProblem,
+  LONGEST_MASTERY_RULE,
+  LONGEST_UNIT,
+  MEASURE_NAMES,
+  MEASURES,
+  type Measure,
+} from '../measures';
 import {
   AREA_LABELS,
   DATA_SCHEDULES,
@@ -14,7 +21,9 @@ import {
   DateField,
   fieldRules,
   Fields,
+  Flag,
   Id,
+  List,
   NumberField,
   Optional,
   OptionalText,
@@ -31,8 +40,8 @@ export const DEFAULT_MASTERY: MasteryRule = { n: 3, of: 3, by: 'entries', mostHe
 
 export const MasteryInput = v.pipe(
   Fields({
-    n: WholeNumber(1, 30),
-    of: WholeNumber(1, 30),
+    n: WholeNumber(1, LONGEST_MASTERY_RULE),
+    of: WholeNumber(1, LONGEST_MASTERY_RULE),
     by: v.optional(v.picklist(['entries', 'days'], 'Choose entries or days.'), 'entries'),
     mostHelp: PromptLevelField,
   }),
@@ -83,29 +92,23 @@ export const GoalInput = v.pipe(
     title: OptionalText({ max: 60 }),
     area: Optional(v.picklist(namesOf(AREA_LABELS), 'Choose an area.')),
     measure: v.picklist(MEASURE_NAMES, 'Choose how this goal is measured.'),
-    unit: OptionalText({ max: 40 }),
+    unit: OptionalText({ max: LONGEST_UNIT }),
     baseline: Optional(NumberField()),
     target: NumberField('Enter a target.'),
     /** Null lets it follow from the numbers or the wording: see `impliedDirection`. */
     direction: Optional(v.picklist(namesOf(DIRECTION_LABELS), 'Choose a direction.')),
     mastery: v.optional(MasteryInput, DEFAULT_MASTERY),
-    tracksPrompts: v.optional(v.boolean('Use true or false.'), false),
+    tracksPrompts: Flag,
     steps: v.optional(GoalSteps, []),
     intervals: Optional(IntervalsInput),
-    instructionChanges: v.optional(
-      v.pipe(v.array(InstructionChangeInput, 'Send a list.'), v.maxLength(30, 'Note at most 30 changes.')),
-      [],
-    ),
+    instructionChanges: v.optional(List(InstructionChangeInput, 30, 'Note at most 30 changes.'), []),
     instructions: OptionalText({ max: 2000, multiline: true }),
     dataSchedule: v.optional(v.picklist(namesOf(DATA_SCHEDULES), 'Choose how often.'), 'weekly'),
     startDate: Optional(DateField),
     dueDate: Optional(DateField),
     status: Status,
     objectives: v.optional(
-      v.pipe(
-        v.array(ObjectiveInput, 'Send a list.'),
-        v.maxLength(MOST_OBJECTIVES, `A goal can have at most ${MOST_OBJECTIVES} objectives.`),
-      ),
+      List(ObjectiveInput, MOST_OBJECTIVES, `A goal can have at most ${MOST_OBJECTIVES} objectives.`),
       [],
     ),
   }),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { IEP_STATUS_LABELS, namesOf } from '../vocabulary';
-import { DateField, fieldRules, Fields, Id, NumberField, Optional } from './fields';
+import { DateField, fieldRules, Fields, Flag, Id, List, NumberField, Optional } from './fields';
 
 export const IepStatusInput = Fields({
   status: v.picklist(namesOf(IEP_STATUS_LABELS), 'Use active or archived.'),
@@ -13,12 +13,13 @@ export const NextIepInput = v.pipe(
     previousIepId: Id,
     startDate: DateField,
     endDate: DateField,
-    carriedGoals: v.pipe(
-      v.array(Fields({ goalId: Id, baseline: Optional(NumberField()) }), 'Send a list.'),
-      v.maxLength(200, 'Carry over at most 200 goals.'),
+    carriedGoals: List(
+      Fields({ goalId: Id, baseline: Optional(NumberField()) }),
+      200,
+      'Carry over at most 200 goals.',
     ),
     /** Copies the services that run to the previous IEP's end, at their last amounts, and its accommodations. */
-    carryServices: v.optional(v.boolean('Use true or false.'), false),
+    carryServices: Flag,
   }),
   fieldRules(({ startDate, endDate }) => [
     endDate <= startDate && { field: 'endDate', message: 'Choose a date after the start.' },

@@ -1,13 +1,14 @@
 import * as v from 'valibot';
 import { MEASURE_NAMES } from '../measures';
 import { DIRECTION_LABELS, GRADES, namesOf, ROLE_LABELS } from '../vocabulary';
-import { EntryInput, entryProblems } from './entry-input';
+import { EntryInput, entryProblems, VoidInput } from './entry-input';
 import {
   DateField,
   fieldRules,
   Fields,
   Id,
   Instant,
+  List,
   NumberField,
   Optional,
   OptionalText,
@@ -20,18 +21,14 @@ import { IssuedReportSchema } from './reporting';
 import { CommentInput, IssueInput, MOST_COMMENTS, MOST_REPORTS } from './reporting-input';
 import { AccommodationInput, ServiceInput } from './service-input';
 import { LastInitial, StudentInput } from './student-input';
-import { VoidInput } from './team';
 
 /** For one student in one import. */
 export const MOST_IMPORTED_ENTRIES = 15_000;
 /** As JSON. Thirteen years of daily scores on five goals fit, with a report each quarter. */
 export const IMPORT_MEGABYTES = 16;
 
-const List = <Item extends v.GenericSchema>(item: Item, most: number, things: string) =>
-  v.optional(
-    v.pipe(v.array(item, 'Send a list.'), v.maxLength(most, `Import at most ${most} ${things} a student.`)),
-    [],
-  );
+const ImportedList = <Item extends v.GenericSchema>(item: Item, most: number, things: string) =>
+  v.optional(List(item, most, `Import at most ${most} ${things} a student.`), []);
 
 const { firstName, school, externalId, note } = StudentInput.entries;
 const NewStudent = Fields({
@@ -111,24 +108,24 @@ export const ImportInput = Fields({
   student: Optional(NewStudent),
   /** How many goals that student had when this was planned. With any other number, new goals may be doubles. */
   goalsSeen: v.optional(WholeNumber(0, 100_000), 0),
-  ieps: List(NewIep, 100, 'IEPs'),
+  ieps: ImportedList(NewIep, 100, 'IEPs'),
   /** Stored IEPs whose dates were only assumed. */
-  redatedIeps: List(NewIep, 1, 'changes of dates'),
-  goals: List(NewGoal, 2000, 'goals'),
+  redatedIeps: ImportedList(NewIep, 1, 'changes of dates'),
+  goals: ImportedList(NewGoal, 2000, 'goals'),
   /** Stored goals that had no measure. */
-  measuredGoals: List(
+  measuredGoals: ImportedList(
     Fields({ id: Id, measure: v.picklist(MEASURE_NAMES, 'This is not a measure.'), unit: goalFields.unit }),
     2000,
     'measures',
   ),
-  objectives: List(Fields({ ...ObjectiveInput.entries, goalId: Id }), 10_000, 'objectives'),
-  services: List(v.intersect([Fields({ id: Id }), ServiceInput]), 1000, 'services'),
-  accommodations: List(Fields({ ...AccommodationInput.entries, id: Id }), 2000, 'accommodations'),
-  entries: List(NewEntry, MOST_IMPORTED_ENTRIES, 'entries'),
-  comments: List(Fields({ ...CommentInput.entries, ...Author, id: Id }), MOST_COMMENTS, 'comments'),
-  corrections: List(CorrectionSchema, MOST_IMPORTED_ENTRIES, 'corrections'),
+  objectives: ImportedList(Fields({ ...ObjectiveInput.entries, goalId: Id }), 10_000, 'objectives'),
+  services: ImportedList(v.intersect([Fields({ id: Id }), ServiceInput]), 1000, 'services'),
+  accommodations: ImportedList(Fields({ ...AccommodationInput.entries, id: Id }), 2000, 'accommodations'),
+  entries: ImportedList(NewEntry, MOST_IMPORTED_ENTRIES, 'entries'),
+  comments: ImportedList(Fields({ ...CommentInput.entries, ...Author, id: Id }), MOST_COMMENTS, 'comments'),
+  corrections: ImportedList(CorrectionSchema, MOST_IMPORTED_ENTRIES, 'corrections'),
   /** Newest first. */
-  reports: List(NewReport, MOST_REPORTS, 'reports'),
+  reports: ImportedList(NewReport, MOST_REPORTS, 'reports'),
 });
 export type ImportInput = v.InferOutput<typeof ImportInput>;
 
@@ -137,6 +134,6 @@ export const ImportRequest = Fields({
   /** What the list of imports calls it. The app gives the kind of file, in case it names them. */
   label: OptionalText({ max: 300 }),
   /** The students that the importer has seen, and so knows a new student not to be. */
-  seenStudentIds: List(Id, 20_000, 'ids'),
+  seenStudentIds: ImportedList(Id, 20_000, 'ids'),
 });
 export type ImportRequest = v.InferOutput<typeof ImportRequest>;

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { MEASURE_NAMES } from '../measures';
 import { EntryInput } from './entry-input';
-import { Fields, Id, RequiredText, WholeNumber } from './fields';
+import { Fields, Id, List, RequiredText, WholeNumber } from './fields';
 import { IntervalsSchema } from './record';
 
 /** Carries a link's secret. */
@@ -13,11 +13,7 @@ export const LinkInput = Fields({
   iepId: Id,
   /** Who it is for. Only the owner sees it. */
   label: RequiredText({ max: 60 }, 'Say who the link is for.'),
-  goalIds: v.pipe(
-    v.array(Id, 'Send a list.'),
-    v.nonEmpty('Choose at least one goal.'),
-    v.maxLength(30, 'Choose at most 30 goals.'),
-  ),
+  goalIds: v.pipe(List(Id, 30, 'Choose at most 30 goals.'), v.nonEmpty('Choose at least one goal.')),
   days: WholeNumber(1, LONGEST_LINK_DAYS),
 });
 export type LinkInput = v.InferOutput<typeof LinkInput>;

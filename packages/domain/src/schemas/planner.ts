@@ -6,8 +6,10 @@ import {
   fieldRules,
   Fields,
   Id,
+  List,
   Optional,
   OptionalText,
+  rangeProblem,
   RequiredText,
   Version,
   WholeNumber,
@@ -17,7 +19,7 @@ import { ReportingSchema } from './reporting';
 
 export const LARGEST_GROUP = 12;
 export const MOST_GROUPS = 200;
-export const MOST_BREAKS = 200;
+const MOST_BREAKS = 200;
 
 const GroupSchema = v.object({
   id: v.string(),
@@ -33,7 +35,7 @@ const GroupSchema = v.object({
 });
 export type Group = v.InferOutput<typeof GroupSchema>;
 
-export const PlannerSchema = v.object({
+const PlannerSchema = v.object({
   /** In the order that they were added. */
   groups: v.array(GroupSchema),
   /** Version 0 until it is first saved. The breaks are in date order. */
@@ -56,14 +58,10 @@ export const GroupInput = v.pipe(
     version: Version,
     name: OptionalText({ max: 60 }),
     studentIds: v.pipe(
-      v.array(Id, 'Send a list.'),
+      List(Id, LARGEST_GROUP, `A group can have at most ${LARGEST_GROUP} students.`),
       v.nonEmpty('Choose at least one student.'),
-      v.maxLength(LARGEST_GROUP, `A group can have at most ${LARGEST_GROUP} students.`),
     ),
-    meetings: v.optional(
-      v.pipe(v.array(Meeting, 'Send a list.'), v.maxLength(35, 'Use at most 35 times a week.')),
-      [],
-    ),
+    meetings: v.optional(List(Meeting, 35, 'Use at most 35 times a week.'), []),
     minutes: Optional(v.pipe(Minutes, v.minValue(1, 'Enter at least 1 minute, or leave this blank.'))),
   }),
   fieldRules(({ studentIds }) => [
@@ -77,16 +75,11 @@ export type GroupInput = v.InferOutput<typeof GroupInput>;
 
 export const BreakInput = v.pipe(
   Fields({ name: RequiredText({ max: 60 }, 'Name this break.'), from: DateField, to: DateField }),
-  fieldRules(({ from, to }) => [
-    to < from && { field: 'to', message: 'Choose a date on or after the first day.' },
-  ]),
+  fieldRules((range) => [rangeProblem(range)]),
 );
 
 export const CalendarInput = Fields({
   version: Version,
-  breaks: v.pipe(
-    v.array(BreakInput, 'Send a list.'),
-    v.maxLength(MOST_BREAKS, `A calendar can have at most ${MOST_BREAKS} breaks.`),
-  ),
+  breaks: List(BreakInput, MOST_BREAKS, `A calendar can have at most ${MOST_BREAKS} breaks.`),
 });
 export type CalendarInput = v.InferOutput<typeof CalendarInput>;

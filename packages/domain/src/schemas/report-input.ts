@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { DateField, fieldRules, Fields, OptionalText } from './fields';
-import { LanguageField } from './reporting-input';
+import { LanguageField, ReportNotes } from './reporting-input';
 
 export const ReportOptions = v.pipe(
   Fields({
     from: DateField,
     to: DateField,
     goalIds: v.array(v.string()),
-    notes: OptionalText({ max: 4000, multiline: true }),
+    notes: ReportNotes,
     /** Printed in place of the short name, and never stored. */
     fullName: OptionalText({ max: 100 }),
     includeEntryNotes: v.optional(v.boolean(), false),

@@ -1,7 +1,18 @@
 import * as v from 'valibot';
 import { namesOf, ROLE_LABELS, SERVICE_PERIODS } from '../vocabulary';
 import { MOST_MINUTES } from './entry-input';
-import { DateField, fieldRules, Fields, Id, Optional, RequiredText, Version, WholeNumber } from './fields';
+import {
+  DateField,
+  fieldRules,
+  Fields,
+  Flag,
+  Id,
+  List,
+  Optional,
+  RequiredText,
+  Version,
+  WholeNumber,
+} from './fields';
 
 export const MOST_SERVICES = 30;
 export const MOST_ACCOMMODATIONS = 60;
@@ -21,9 +32,8 @@ export const ServiceInput = v.pipe(
     name: RequiredText({ max: 60 }, 'Name the service.'),
     providerRole: Optional(v.picklist(namesOf(ROLE_LABELS), 'Choose who provides it.')),
     terms: v.pipe(
-      v.array(ServiceTermInput, 'Send a list.'),
+      List(ServiceTermInput, 50, 'A service can change at most 50 times.'),
       v.nonEmpty('Say how many minutes, and how often.'),
-      v.maxLength(50, 'A service can change at most 50 times.'),
     ),
     endDate: Optional(DateField),
   }),
@@ -44,6 +54,6 @@ export const AccommodationInput = Fields({
   version: Version,
   iepId: Id,
   text: RequiredText({ max: 200 }, 'Describe the accommodation.'),
-  retired: v.optional(v.boolean('Use true or false.'), false),
+  retired: Flag,
 });
 export type AccommodationInput = v.InferOutput<typeof AccommodationInput>;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MEASURE_NAMES } from '../measures';
+import { LONGEST_UNIT, MEASURE_NAMES } from '../measures';
 import { DIRECTION_LABELS, namesOf } from '../vocabulary';
 import { Fields, NumberField, Optional, OptionalText } from './fields';
 import { GoalText, ObjectiveText } from './goal-text';
@@ -12,7 +12,7 @@ export const SuggestionRequest = Fields({
   /** With the student's name already replaced: see `withoutName`. */
   goal_text: GoalText,
   measure: v.picklist(MEASURE_NAMES, 'Choose how this goal is measured.'),
-  unit: OptionalText({ max: 40 }),
+  unit: OptionalText({ max: LONGEST_UNIT }),
   baseline: Optional(NumberField()),
   target: Optional(NumberField()),
   direction: Optional(v.picklist(namesOf(DIRECTION_LABELS), 'Choose a direction.')),

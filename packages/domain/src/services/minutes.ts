@@ -1,4 +1,4 @@
-import { sum } from '../analysis/summary';
+import { sum } from '../analysis/statistics';
 import { earliest, isWithin, overlaps, type CalendarDate, type DateRange } from '../dates';
 import { entriesWithin, totalMinutes } from '../entries';
 import type { Accommodation, Goal, Service, StudentRecord } from '../schemas/record';

@@ -1,9 +1,9 @@
+import { LONGEST_MASTERY_RULE } from '../measures';
 import { PROMPT_LEVELS, type PromptLevel } from '../prompts';
 import type { MasteryRule } from '../schemas/record';
 import { follows, OCCASIONS, TRIES, type Mention } from './mentions';
 import { asTime } from './times';
 
-const LONGEST_RULE = 30;
 const IN_A_ROW = /^(?: \w+)? (?:consec|straight|successive)|^(?: \w+){1,3} in a row/i;
 const LEADS_IN = /\b(?:on|in|for|across|over|during)(?: (?:at least|a minimum of|each of))? $/i;
 
@@ -45,7 +45,8 @@ export function masteryIn(others: Mention[], text: string, countsHelp: boolean):
     const isRule = one.outOf
       ? Boolean(occasions) || TRIES.test(one.after) || follows(LEADS_IN, one)
       : countsOccasions(one) && (IN_A_ROW.test(one.after) || (follows(LEADS_IN, one) && n > 1));
-    const fits = Number.isInteger(n) && Number.isInteger(of) && n >= 1 && n <= of && of <= LONGEST_RULE;
+    const fits =
+      Number.isInteger(n) && Number.isInteger(of) && n >= 1 && n <= of && of <= LONGEST_MASTERY_RULE;
     if (!isRule || !fits || one.isPercent || /^(?:week|month|quarter)/.test(occasions ?? '')) return [];
     const by = /^day/.test(occasions ?? '') ? ('days' as const) : ('entries' as const);
     return [{ n, of, by, rank: (occasions ? 2 : 0) + (one.outOf ? 1 : 0) }];

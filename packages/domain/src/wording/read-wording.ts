@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { levelProblem, type Measure } from '../measures';
+import { levelProblem, LONGEST_UNIT, type Measure } from '../measures';
 import type { MasteryRule } from '../schemas/record';
 import type { Area, Direction } from '../vocabulary';
 import { areaIn } from './area';
@@ -24,7 +24,6 @@ export interface GoalReading {
   dueDate: CalendarDate | null;
 }
 
-const LONGEST_UNIT = 40;
 const SETS_THE_SCENE =
   /\b(?:given|shown|presented with|nearest|field of|set of|group of|list of|grade|level|page|chapter|ages?|every|after|during|through|between|goal|objective|than (?:the|an?)|of an?|in an?|per|(?:min|minutes?|hours?),?(?: and)?)(?: an?| up to| at least)? $|\b(?:instead of|rather than)\b(?:(?! will | in | for | on )[^,])*$/;
 

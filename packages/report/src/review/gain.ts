@@ -1,5 +1,5 @@
 /** Whether a gain stands out from the noise. Here higher is better, and there are at least three values. */
-import { sum } from '@iep/domain';
+import { mean, sum, TOLERANCE } from '@iep/domain';
 
 // In standard errors. A baseline is held to more, since it is often taken another way than the scores.
 const CLEAR_RISE = 2;
@@ -7,7 +7,6 @@ const CLEAR_OF_START = 3;
 /** A median of three scores is about as sure as the mean of two. */
 const START_WORTH = 2;
 const RECENT = 6;
-const TOLERANCE = 1e-9;
 
 /** The standard deviation of one score, from the steps between neighbors, which slow growth barely affects. */
 export function noiseOf(values: number[]): number {
@@ -25,5 +24,5 @@ export function risesClearly(values: number[], noise: number): boolean {
 export function endsClearlyAbove(start: number, values: number[], noise: number): boolean {
   const recent = values.slice(-RECENT);
   const error = noise * Math.sqrt(1 / START_WORTH + 1 / recent.length);
-  return sum(recent) / recent.length - start > CLEAR_OF_START * error + TOLERANCE;
+  return mean(recent) - start > CLEAR_OF_START * error + TOLERANCE;
 }

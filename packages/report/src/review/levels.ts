@@ -4,6 +4,7 @@ import {
   directionSign,
   MEASURES,
   median,
+  TOLERANCE,
   type Aim,
   type CalendarDate,
   type Progress,
@@ -96,7 +97,7 @@ export function hasGained(progress: Progress): boolean {
   const start = aim.baseline === null ? median(values.slice(0, 3)) : sign * aim.baseline;
   const recent = median(values.slice(-3));
   const level = outlookBasis.levelNow === null ? recent : sign * outlookBasis.levelNow;
-  const least = LEAST_GAIN * Math.abs(aim.target === null ? 0 : sign * aim.target - start) + 1e-9;
+  const least = LEAST_GAIN * Math.abs(aim.target === null ? 0 : sign * aim.target - start) + TOLERANCE;
   const noise = noiseOf(values);
   return (
     recent > start &&

@@ -1,5 +1,6 @@
 import type { StudentRecord } from '@iep/domain';
 import { replaceEntries, type Copy } from '../cache/copy';
+import { haveSameItems } from '../reuse';
 import { isPending, shownWrite, type EntryLog, type Write } from './log';
 
 interface Ready {
@@ -36,8 +37,7 @@ export function createOverlay() {
     for (const [studentId, { record }] of copies) {
       const logs = logsByStudent.get(studentId) ?? [];
       let result = results.get(record);
-      const last = result?.logs ?? [];
-      if (!result || last.length !== logs.length || logs.some((log, index) => log !== last[index])) {
+      if (!result || !haveSameItems(result.logs, logs)) {
         result = { logs, ready: { status: 'ready', record: withWrites(record, logs) } };
         results.set(record, result);
       }
