@@ -1,4 +1,4 @@
-import { MEASURES, type Measure } from './measures';
+import { definitionOf, type Measure } from './measures';
 import type { Direction } from './vocabulary';
 import { directionInWords } from './wording/direction';
 
@@ -13,7 +13,7 @@ interface Wording {
 export function impliedDirection({ text, measure, baseline, target }: Wording): Direction | null {
   if (target === null) return null;
   if (baseline !== null && baseline !== target) return target < baseline ? 'decrease' : 'increase';
-  const { min, max, risesByNature } = MEASURES[measure ?? 'number'];
+  const { min, max, risesByNature } = definitionOf(measure);
   if (target === min) return 'decrease';
   return target === max || risesByNature ? 'increase' : directionInWords(text, target);
 }

@@ -177,7 +177,10 @@ export const MEASURES: Record<Measure, MeasureDefinition> = {
 };
 export const MEASURE_NAMES = namesOf(MEASURES);
 
-/** How a goal's values are read. An imported goal may not have a measure yet. */
+/** An imported goal that has no measure yet is read as a plain number. */
+export const definitionOf = (measure: Measure | null): MeasureDefinition => MEASURES[measure ?? 'number'];
+
+/** How a goal's values are read. */
 export interface Scale {
   measure: Measure | null;
   unit: string | null;
@@ -195,10 +198,10 @@ export function levelProblem(measure: Measure, level: number): string | null {
 
 /** A score, baseline or target, as entered: "70%", "52 wcpm", "Yes". */
 export const formatValue = ({ measure, unit }: Scale, value: number): string =>
-  MEASURES[measure ?? 'number'].format(value, unit);
+  definitionOf(measure).format(value, unit);
 
 /** The mean of `scored` scores, rounded for reading. Yes/no reads "3 of 4". */
 export function formatMean({ measure, unit }: Scale, mean: number, scored: number): string {
-  const { valueNames, format, meanDecimals } = MEASURES[measure ?? 'number'];
+  const { valueNames, format, meanDecimals } = definitionOf(measure);
   return valueNames ? `${Math.round(mean * scored)} of ${scored}` : format(mean, unit, meanDecimals);
 }

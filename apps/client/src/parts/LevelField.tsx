@@ -1,4 +1,4 @@
-import { MEASURES, type Measure } from '@iep/domain';
+import { definitionOf, type Measure } from '@iep/domain';
 import type { FieldValues } from 'react-hook-form';
 import { ChoiceField } from '@/ui/form/Choices';
 import type { FieldLabels } from '@/ui/form/Field';
@@ -18,7 +18,7 @@ export function LevelField<Values extends FieldValues>({
   spokenLabel,
   ...field
 }: LevelFieldProps<Values>) {
-  const { valueNames, inSeconds, format } = MEASURES[measure ?? 'number'];
+  const { valueNames, inSeconds, format } = definitionOf(measure);
   if (valueNames) {
     const options = valueNames.map((label, value) => ({ label, value: String(value) }));
     return <ChoiceField {...field} size="even" clearable={field.optional} options={options} />;

@@ -12,7 +12,7 @@ import { endOtherSessions, withAccountLock } from '../auth/sessions';
 import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';
 import { route } from '../http/route';
-import { ACCOUNT } from './routes';
+import { ACCOUNT } from './account-query';
 import { FRESH_SIGN_IN, THIS_SIGN_IN, type ThisSignIn } from './this-sign-in';
 
 export function authenticatorRoutes(owner: Queries, keys: Keys, isRequired = false) {

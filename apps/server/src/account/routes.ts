@@ -1,10 +1,9 @@
-import { AccountSchema, DeletedReply, ProfileInput, type Account } from '@iep/domain';
+import { AccountSchema, DeletedReply, ProfileInput } from '@iep/domain';
 import { sql } from 'kysely';
 import type { SessionCookie } from '../auth/session-cookie';
 import type { Billing } from '../billing/billing';
 import { route } from '../http/route';
-
-export const ACCOUNT = sql<{ result: Account }>`select app.account() as result`;
+import { ACCOUNT } from './account-query';
 
 export const accountRoutes = (cookie: SessionCookie, billing: Billing) => [
   route({

@@ -1,6 +1,6 @@
 import { SESSION_KIND_HEADER, SignInOutcome } from '@iep/domain';
 import type * as v from 'valibot';
-import { ACCOUNT } from '../account/routes';
+import { ACCOUNT } from '../account/account-query';
 import { asUser } from '../db/as-user';
 import type { Database } from '../db/database';
 import { clientOf } from '../http/client-address';

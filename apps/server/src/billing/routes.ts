@@ -6,7 +6,7 @@ import {
   PaymentPageReply,
   PurchaseInput,
 } from '@iep/domain';
-import { ACCOUNT } from '../account/routes';
+import { ACCOUNT } from '../account/account-query';
 import { route, type Route } from '../http/route';
 import type { Settings } from '../settings';
 import type { Billing, Buyer } from './billing';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DoneReply, FeedbackInput } from '@iep/domain';
-import { ACCOUNT } from '../account/routes';
+import { ACCOUNT } from '../account/account-query';
 import { spend } from '../auth/rate-limits';
 import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';

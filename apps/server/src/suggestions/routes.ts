@@ -1,6 +1,6 @@
 import { levelProblem, SUGGESTION_TIMEOUT_MS, SuggestionReply, SuggestionRequest } from '@iep/domain';
 import * as v from 'valibot';
-import { ACCOUNT } from '../account/routes';
+import { ACCOUNT } from '../account/account-query';
 import { refund, spend } from '../auth/rate-limits';
 import type { Queries } from '../db/database';
 import { refusal } from '../http/refusals';

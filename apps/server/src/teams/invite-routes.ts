@@ -8,7 +8,7 @@ import {
   StudentsReply,
 } from '@iep/domain';
 import { sql } from 'kysely';
-import { ACCOUNT } from '../account/routes';
+import { ACCOUNT } from '../account/account-query';
 import { refund, spend } from '../auth/rate-limits';
 import { newReadableCode } from '../auth/tokens';
 import type { Queries } from '../db/database';

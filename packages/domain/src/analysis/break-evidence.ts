@@ -2,7 +2,7 @@
 import { addDays, daysBetween, earliest, isWithin, type CalendarDate, type DateRange } from '../dates';
 import { isScored } from '../entries';
 import { aimOf, type Aim } from '../goals';
-import { MEASURES } from '../measures';
+import { definitionOf, MEASURES } from '../measures';
 import type { Goal, SchoolBreak, StudentRecord } from '../schemas/record';
 import { countSchoolDays } from '../services/school-days';
 import { directionSign, fallsShort } from './better-and-worse';
@@ -108,7 +108,7 @@ function evidenceOver(away: SchoolBreak, readings: Reading[], aim: Aim, breaks: 
   const [firstBack] = soonAfter;
   if (!before || !after || !firstBack) return unjudged(null);
 
-  const { min, max, valueNames } = MEASURES[aim.measure ?? 'number'];
+  const { min, max, valueNames } = definitionOf(aim.measure);
   const worst = directionSign(aim.direction) > 0 ? min : max;
   if (before.value === worst) return unjudged('nothing_to_lose');
   if (valueNames && soonAfter.length === 1) return unjudged('one_answer_after');

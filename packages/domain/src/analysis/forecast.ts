@@ -2,7 +2,7 @@
 import type { DateRange } from '../dates';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
-import { MEASURES } from '../measures';
+import { definitionOf } from '../measures';
 import { directionSign, TOLERANCE } from './better-and-worse';
 import { project, type Observation } from './projection';
 import { breaksObserved, readingsOf, schoolDaysAfter, type Reading } from './readings';
@@ -42,7 +42,7 @@ function observationsOf(readings: Reading[], aim: Aim, allBreaks: DateRange[]): 
 
 /** The smallest difference that a score can show: one trial, one count, one point of a rubric. */
 function stepOf(scores: ScoredEntry[], { measure }: Aim): number {
-  const { hasTrials, wholeScores } = MEASURES[measure ?? 'number'];
+  const { hasTrials, wholeScores } = definitionOf(measure);
   return hasTrials ? 100 / median(scores.map(({ attempts }) => attempts ?? 100)) : Number(wholeScores);
 }
 
@@ -52,7 +52,7 @@ export function forecastOf(scores: ScoredEntry[], aim: Aim, breaks: DateRange[])
   const readings = readingsOf(scores, aim);
   if (target === null || readings.length < FEWEST_DATES) return null;
 
-  const { min, max, valueNames } = MEASURES[aim.measure ?? 'number'];
+  const { min, max, valueNames } = definitionOf(aim.measure);
   const sign = directionSign(aim.direction);
   const best = sign > 0 ? max : min;
   // "Yes in 4 of the last 5" asks for Yes 80% of the time.

@@ -1,6 +1,6 @@
 import { formatDate } from '../dates';
 import { formatMastery, type Aim } from '../goals';
-import { formatValue, MEASURES } from '../measures';
+import { formatValue, definitionOf } from '../measures';
 import { countOf } from '../text/numbers';
 import { FEWEST_SCORES, type OutlookReason } from './outlook';
 import type { Progress } from './progress';
@@ -13,7 +13,7 @@ function formatShare({ direction }: Aim, shareOfYes: number, about = ''): string
 
 /** With no more digits than an estimate deserves. */
 function formatEstimate(aim: Aim, level: number): string {
-  const { valueNames, format } = MEASURES[aim.measure ?? 'number'];
+  const { valueNames, format } = definitionOf(aim.measure);
   if (valueNames) return formatShare(aim, level, 'about ');
   return `about ${format(level, aim.unit, level >= 10 ? 0 : level >= 1 ? 1 : 2)}`;
 }
@@ -22,7 +22,7 @@ function formatEstimate(aim: Aim, level: number): string {
 export function outlookReason({ aim, scores, outlookBasis }: Progress): string {
   const { reason, projected, needed, lowScore } = outlookBasis;
   const due = formatDate(aim.dueDate);
-  const isShare = needed !== null && MEASURES[aim.measure ?? 'number'].valueNames;
+  const isShare = needed !== null && definitionOf(aim.measure).valueNames;
   const level = isShare ? formatShare(aim, needed) : aim.target === null ? '' : formatValue(aim, aim.target);
   const target = `the target of ${level}`;
   const estimate = projected === null ? '' : formatEstimate(aim, projected);

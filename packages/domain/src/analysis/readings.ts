@@ -1,7 +1,7 @@
 import { isWithin, type CalendarDate, type DateRange } from '../dates';
 import type { ScoredEntry } from '../entries';
 import type { Aim } from '../goals';
-import { MEASURES } from '../measures';
+import { definitionOf } from '../measures';
 import { countSchoolDays, isSchoolDay } from '../services/school-days';
 import { directionSign } from './better-and-worse';
 import { mean, sum } from './statistics';
@@ -15,7 +15,7 @@ export interface Reading {
 /** On the scale of the target: a rule that counts days adds up a day's counts, and wants every answer right. */
 function levelOfDay(day: ScoredEntry[], { measure, mastery, direction }: Aim): number {
   const values = day.map(({ value }) => value);
-  const { perDay, valueNames } = MEASURES[measure ?? 'number'];
+  const { perDay, valueNames } = definitionOf(measure);
   if (mastery.by === 'days' && perDay === 'sum') return sum(values);
   const level = mean(values);
   if (mastery.by !== 'days' || !valueNames) return level;

@@ -1,4 +1,4 @@
-import { addDays, MEASURE_NAMES, MEASURES } from '@iep/domain';
+import { addDays, MEASURE_NAMES, definitionOf } from '@iep/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { describeChart } from './describe-chart';
@@ -27,7 +27,7 @@ const measures = fc.oneof(
 );
 
 const charts = measures.chain((measure) => {
-  const { min, max, bounded, wholeScores, hasTrials } = MEASURES[measure ?? 'number'];
+  const { min, max, bounded, wholeScores, hasTrials } = definitionOf(measure);
   const whole = fc.integer({ min, max: bounded ? max : 12 });
   const value = fc.oneof(
     whole,

@@ -1,16 +1,16 @@
-import { formatNumber, MEASURES, type Aim, type MeasureDefinition } from '@iep/domain';
+import { formatNumber, definitionOf, type Aim, type MeasureDefinition } from '@iep/domain';
 import type { Words } from '../words';
 import { extentOf, valuesOf, type Chart, type Extent } from './chart-data';
 
 /** A value beside the plot. A unit is left to the axis's caption, since it may be long. */
 export function formatLevel(aim: Aim, value: number, words: Words): string {
-  const { bounded, inSeconds } = MEASURES[aim.measure ?? 'number'];
+  const { bounded, inSeconds } = definitionOf(aim.measure);
   return bounded || inSeconds ? words.format.value(aim, value) : formatNumber(value, 9);
 }
 
 /** Shorter than a level: "3" on a rubric, and a time in one unit, such as "1.5 min". */
 export function formatTick(aim: Aim, value: number, words: Words): string {
-  const { kind, inSeconds } = MEASURES[aim.measure ?? 'number'];
+  const { kind, inSeconds } = definitionOf(aim.measure);
   if (kind === 'rating' || (inSeconds && value === 0)) return formatNumber(value);
   if (!inSeconds) return formatLevel(aim, value, words);
   const unit = ([3600, 60] as const).find((size) => value >= size && value % (size / 2) === 0) ?? 1;
@@ -41,7 +41,7 @@ function roundStep(shortest: number, { inSeconds, wholeScores }: MeasureDefiniti
 
 /** A measure with a scale of its own shows all of it. The others start at zero and end on a round number. */
 export function valueAxis(chart: Chart, roomForSteps: number): Extent & { ticks: number[] } {
-  const measure = MEASURES[chart.aim.measure ?? 'number'];
+  const measure = definitionOf(chart.aim.measure);
   const { min, max, bounded } = measure;
   const { lowest, highest } = extentOf([min, ...(bounded ? [max] : []), ...valuesOf(chart)]);
   const span = Math.max(highest - lowest || 1, SMALLEST_SPAN);

@@ -1,4 +1,4 @@
-import { MEASURES, type Aim, type BreakEvidence, type BreakLevel } from '@iep/domain';
+import { definitionOf, type Aim, type BreakEvidence, type BreakLevel } from '@iep/domain';
 import type { ReportModel } from '../model';
 import type { Words } from '../words';
 import { heading, joined, paragraph, plain, type Block, type Cell, type Row } from './blocks';
@@ -6,7 +6,7 @@ import { heading, joined, paragraph, plain, type Block, type Cell, type Row } fr
 function levelCell(level: BreakLevel | null, aim: Aim, { format, noScore, wereAnswer }: Words): Cell {
   if (!level) return { text: noScore, muted: true };
   const text = format.mean({ ...aim, unit: null }, level.value, level.dates.length);
-  if (!MEASURES[aim.measure ?? 'number'].valueNames) return { text, bold: true };
+  if (!definitionOf(aim.measure).valueNames) return { text, bold: true };
   return { text: `${Math.round(100 * level.value)}%`, bold: true, detail: wereAnswer(format.value(aim, 1)) };
 }
 

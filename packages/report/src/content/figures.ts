@@ -1,6 +1,6 @@
 import {
   formatNumber,
-  MEASURES,
+  definitionOf,
   PROMPT_LEVELS,
   sum,
   trialsPercent,
@@ -27,7 +27,7 @@ const level = ({ measure, unit }: Aim, caption: string, value: number | null, wo
 
 function scoreFigures({ aim, count, scored, mean, latest }: ReportProgress, words: Words): Figure[] {
   const noScore = { text: words.noScore, muted: true };
-  const answer = MEASURES[aim.measure ?? 'number'].valueNames && words.format.value(aim, 1);
+  const answer = definitionOf(aim.measure).valueNames && words.format.value(aim, 1);
   return [
     { caption: words.entries, text: formatNumber(count), detail: words.scored(scored) },
     {
@@ -106,7 +106,7 @@ function helpSentences({ independence }: ReportProgress, kind: MeasureKind, word
 /** What the figures leave unsaid: pooled counts, help, whose minutes they are, and the mastery rule. */
 export function figureNotes(progress: ReportProgress, minutes: number, words: Words): Block[] {
   const { aim, pooled, pooledRate, intervals, sdiMinutes } = progress;
-  const { kind } = MEASURES[aim.measure ?? 'number'];
+  const { kind } = definitionOf(aim.measure);
   const totals = joined(' ', [
     pooled && words.measures.pooled(kind, pooled.correct, pooled.attempts),
     pooledRate && words.measures.pooledRate(words.format.score(aim, pooledRate)),

@@ -1,4 +1,4 @@
-import { MEASURES, namesOf, parseRichText, type MeasureKind } from '@iep/domain';
+import { definitionOf, namesOf, parseRichText, type MeasureKind } from '@iep/domain';
 import { aimLineOf, changesOf } from '../chart/chart-data';
 import type { ReportModel } from '../model';
 import type { Words } from '../words';
@@ -19,7 +19,7 @@ export function reportKey(model: ReportModel, words: Words): Block[] {
   const parts = goals.flatMap((goal) => [goal, ...goal.objectives]);
   const charted = parts.filter(({ scored }) => scored > 0);
   const points = charted.flatMap((part) => part.points);
-  const kinds = new Set(charted.map(({ aim }) => MEASURES[aim.measure ?? 'number'].kind));
+  const kinds = new Set(charted.map(({ aim }) => definitionOf(aim.measure).kind));
   const showsIndependent = points.some(({ independent }) => independent !== null);
   const showsPrompted = points.some(({ prompted }) => prompted);
   const terms = [

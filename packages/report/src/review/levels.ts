@@ -2,7 +2,7 @@
 import {
   creditedScore,
   directionSign,
-  MEASURES,
+  definitionOf,
   median,
   TOLERANCE,
   type Aim,
@@ -22,11 +22,11 @@ const LEAST_GAIN = 0.05;
 /** The noise of a yes-or-no score, since a run of No is no sign of steadiness. */
 const COIN_TOSS = 0.5;
 
-const isYesOrNo = ({ measure }: Aim) => MEASURES[measure ?? 'number'].valueNames !== undefined;
+const isYesOrNo = ({ measure }: Aim) => definitionOf(measure).valueNames !== undefined;
 
 /** A rule that counts days adds up each day's counts, so its target is no match for one entry. */
 function dailyTotals({ aim, scores }: Progress): number[] | null {
-  if (aim.mastery.by !== 'days' || MEASURES[aim.measure ?? 'number'].perDay !== 'sum') return null;
+  if (aim.mastery.by !== 'days' || definitionOf(aim.measure).perDay !== 'sum') return null;
   const totals = new Map<string, number>();
   for (const { sessionDate, value } of scores)
     totals.set(sessionDate, (totals.get(sessionDate) ?? 0) + value);

@@ -1,7 +1,7 @@
 import {
   daysBetween,
   isWithin,
-  MEASURES,
+  definitionOf,
   sum,
   trialsPercent,
   type DateRange,
@@ -36,7 +36,7 @@ const FRESH_DAYS = 31;
 
 /** A bare Yes would read as part of the sentence, and a rubric's "3 of 4" as a count. */
 function spoken({ format, narrative }: Words, scale: Scale, value: number): string {
-  const { kind } = MEASURES[scale.measure ?? 'number'];
+  const { kind } = definitionOf(scale.measure);
   const text = format.value(scale, value);
   return kind === 'yes_no' ? `“${text}”` : kind === 'rating' ? narrative.points(text) : text;
 }

@@ -1,6 +1,7 @@
 import {
   AREA_LABELS,
   markedScore,
+  definitionOf,
   MEASURES,
   MISSED_REASON_LABELS,
   namesOf,
@@ -36,7 +37,7 @@ const MEASURED = [
 ];
 
 function scoreOf(measure, week) {
-  const { hasTrials, perMinutes, max, inSeconds } = MEASURES[measure ?? 'number'];
+  const { hasTrials, perMinutes, max, inSeconds } = definitionOf(measure);
   if (hasTrials)
     return { ...markedScore(`0${week % 7}-`), steps: measure === 'task_analysis' ? ['1', '2', '3'] : null };
   const score = perMinutes

@@ -1,11 +1,11 @@
-import { MEASURES, type Scale } from '@iep/domain';
+import { definitionOf, type Scale } from '@iep/domain';
 
 /** A longer unit is left to the axis. */
 const LONGEST_TREND_UNIT = 6;
 
 /** How a trend is told: as flat, toward yes or no, or as an amount of seconds, percentage points or units. */
 export function weeklyChangeOf({ measure, unit }: Scale, perWeek: number) {
-  const { valueNames, inSeconds, bounded, kind } = MEASURES[measure ?? 'number'];
+  const { valueNames, inSeconds, bounded, kind } = definitionOf(measure);
   // Two digits, so that a slow change never reads as none.
   const size = Number(
     Math.abs(perWeek) < 10 ? Math.abs(perWeek).toPrecision(2) : Math.abs(perWeek).toFixed(0),

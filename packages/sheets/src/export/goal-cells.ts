@@ -5,7 +5,7 @@ import {
   GOAL_STATUS_LABELS,
   independentTrials,
   isPercentage,
-  MEASURES,
+  definitionOf,
   MISSED_REASON_LABELS,
   PROMPT_LABELS,
   type Entry,
@@ -26,7 +26,7 @@ const EXACT = new Intl.NumberFormat('en-US', { useGrouping: false, maximumSignif
 
 function valueCell(measure: Measure | null, value: number | null): string | null {
   if (value === null) return null;
-  const { valueNames, inSeconds, perMinutes } = MEASURES[measure ?? 'number'];
+  const { valueNames, inSeconds, perMinutes } = definitionOf(measure);
   const digits = valueNames?.[value] ?? EXACT.format(value);
   // Not 2:30, of which a spreadsheet makes a time of day.
   if (inSeconds) return value === Number(value.toFixed(6)) ? formatSeconds(value) : `${digits} sec`;

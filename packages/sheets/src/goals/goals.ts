@@ -1,7 +1,7 @@
 import {
   DEFAULT_MASTERY,
   impliedDirection,
-  MEASURES,
+  definitionOf,
   NO_SCORE,
   type Goal,
   type GoalReading,
@@ -59,7 +59,7 @@ function goalOf({ value: text, cell }: Stated<string>, all: Line[], iep: Iep, re
     return stated ?? worded;
   }
 
-  const isRate = MEASURES[scale.measure ?? 'number'].perMinutes;
+  const isRate = definitionOf(scale.measure).perMinutes;
   const lines = isRate ? withObservedMinutes(written, reading.findings) : written;
   const scores = lines.flatMap((line) => line.score?.value ?? []);
   const values = valueReader({ ...scale, ...plainNumbers }, scores, !isExport, ask);

@@ -2,7 +2,7 @@ import {
   isPercentage,
   levelProblem,
   markedScore,
-  MEASURES,
+  definitionOf,
   NO_SCORE,
   rateScore,
   scoreProblem,
@@ -73,7 +73,7 @@ export function valueReader(
     hasTrials,
     inSeconds: isTimed,
     perMinutes,
-  } = MEASURES[measure ?? 'number'];
+  } = definitionOf(measure);
   const inPercent = isPercentage(measure);
   /** “6 per hour” is no rate per minute, and “6 times” is no rate at all. */
   function fitsUnit(unit: string | null): boolean {

@@ -2,6 +2,7 @@
 import {
   isPercentage,
   levelProblem,
+  definitionOf,
   MEASURES,
   type GoalReading,
   type Measure,
@@ -16,7 +17,7 @@ export const MOST_LIKELY_TRIALS = 30;
 
 /** Measures of one family have levels that mean the same. */
 function familyOf(measure: Measure | null): string {
-  const { kind, inSeconds } = MEASURES[measure ?? 'number'];
+  const { kind, inSeconds } = definitionOf(measure);
   if (isPercentage(measure)) return 'share';
   if (inSeconds) return 'time';
   return measure === null || kind === 'frequency' ? 'number' : measure;

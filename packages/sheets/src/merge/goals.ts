@@ -1,4 +1,4 @@
-import { goalDatesProblem, goalTitle, MEASURES, type Goal, type Measure, type Scale } from '@iep/domain';
+import { goalDatesProblem, goalTitle, definitionOf, type Goal, type Measure, type Scale } from '@iep/domain';
 import { findTwins } from './goal-twins';
 import { pool, wordingKey } from './likeness';
 import { ARCHIVED_FIX, usualHome, type Home, type Homes, type Merge } from './merge';
@@ -49,7 +49,7 @@ function placeIn(
   return { home, id: twin.id, measure: twin.measure, objectiveIds };
 }
 
-const labelOf = ({ measure, unit }: Scale) => unit ?? MEASURES[measure ?? 'number'].label;
+const labelOf = ({ measure, unit }: Scale) => unit ?? definitionOf(measure).label;
 
 function joinGoal(merge: Merge, goal: Goal, home: Home, twin: Goal): GoalPlace[] {
   const { measure, unit } = goal;

@@ -1,5 +1,5 @@
 /** A number with no sign or unit says nothing of its scale, so it joins a measure only where it is clear. */
-import { isPercentage, MEASURES, type Entry, type Goal, type Measure, type Scale } from '@iep/domain';
+import { isPercentage, definitionOf, type Entry, type Goal, type Measure, type Scale } from '@iep/domain';
 import { MOST_LIKELY_TRIALS } from '../goals/wording';
 
 export const isPlain = ({ measure, unit }: Scale): boolean =>
@@ -14,14 +14,14 @@ export const levelsOf = (aims: Pick<Goal, 'baseline' | 'target'>[]): number[] =>
 /** Whether these could be read two ways: 0.8 as 80%, 7 as 7 of 10, or 5 as minutes or seconds. */
 export function areUnclear(values: number[], measure: Measure | null): boolean {
   if (values.every((value) => value === 0)) return false;
-  if (!isPercentage(measure)) return Boolean(MEASURES[measure ?? 'number'].inSeconds);
+  if (!isPercentage(measure)) return Boolean(definitionOf(measure).inSeconds);
   return (
     values.some((value) => value > 0 && value < 1) || values.every((value) => value <= MOST_LIKELY_TRIALS)
   );
 }
 
 export function howToWrite(measure: Measure | null): string {
-  const { hasTrials, inSeconds, perMinutes, label } = MEASURES[measure ?? 'number'];
+  const { hasTrials, inSeconds, perMinutes, label } = definitionOf(measure);
   if (inSeconds) return 'Write them like “45 sec” or “2 min”.';
   if (perMinutes) return `Write them like “6 in 20 min”, and fill in Measure with “${label.toLowerCase()}”.`;
   return hasTrials ? 'Write them like “8 of 10”.' : 'Write them like “80%” or “8 of 10”.';

@@ -5,6 +5,7 @@ import {
   GRADES,
   markedScore,
   MEASURE_NAMES,
+  definitionOf,
   MEASURES,
   MISSED_REASON_LABELS,
   namesOf,
@@ -32,7 +33,7 @@ const date = fc.nat(12).map((weeks) => addDays('2026-02-01', 7 * weeks));
 const status = oneOf(namesOf(GOAL_STATUS_LABELS));
 
 function valueIn(measure, isWhole) {
-  const { min, max, valueNames } = MEASURES[measure ?? 'number'];
+  const { min, max, valueNames } = definitionOf(measure);
   const whole = fc.oneof(fc.integer({ min, max }), oneOf([min, 1, Math.min(max, 45_000)]));
   return isWhole || valueNames ? whole : fc.oneof(whole, fc.double({ min, max, noNaN: true }));
 }
@@ -44,7 +45,7 @@ const trials = fc
 const promptLevel = maybe(oneOf(PROMPT_LEVELS));
 
 function scoreOf(measure) {
-  const { hasTrials, perMinutes, wholeScores } = MEASURES[measure ?? 'number'];
+  const { hasTrials, perMinutes, wholeScores } = definitionOf(measure);
   const withHelp = (score) =>
     fc.tuple(score, promptLevel).map(([fields, promptLevel]) => ({ ...fields, promptLevel }));
   const marked = fc

@@ -3,7 +3,7 @@ import {
   formatNumber,
   formatSeconds,
   independentTrials,
-  MEASURES,
+  definitionOf,
   type CalendarDate,
   type MeasureKind,
   type Scale,
@@ -26,7 +26,7 @@ const seconds = (total: number, decimals?: number) =>
   formatSeconds(total, decimals).replace('hr', 'h').replace('sec', 'seg');
 
 function valueOf({ measure, unit }: Scale, value: number, decimals?: number): string {
-  const { kind, max, perMinutes } = MEASURES[measure ?? 'number'];
+  const { kind, max, perMinutes } = definitionOf(measure);
   const number = formatNumber(value, decimals);
   const percent = () => `${number}%`;
   const time = () => seconds(value, decimals);
@@ -61,7 +61,7 @@ export const format: Words['format'] = {
   seconds,
   value: valueOf,
   mean(scale, mean, scored) {
-    const { valueNames, meanDecimals } = MEASURES[scale.measure ?? 'number'];
+    const { valueNames, meanDecimals } = definitionOf(scale.measure);
     return valueNames ? `${Math.round(mean * scored)} de ${scored}` : valueOf(scale, mean, meanDecimals);
   },
   score(scale, { value, correct, attempts, count, observedMinutes }) {
