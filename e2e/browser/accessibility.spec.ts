@@ -115,7 +115,8 @@ test('a recording link, a finished report and a toast', async ({ visit, demoServ
 
 test('menus, lists and dialogs', async ({ visit, demoServer }) => {
   const teacher = await signInToDemo(await visit(demoServer));
-  const student = `/students/${(await idsOfSam(teacher)).studentId}`;
+  const { studentId, from, to } = await idsOfSam(teacher);
+  const student = `/students/${studentId}`;
   await teacher.page.goto(student);
   await auditAfter(teacher, ['More'], 'Archive IEP');
   await auditAfter(teacher, ['Delete student'], /^Make a records package/);
@@ -124,7 +125,7 @@ test('menus, lists and dialogs', async ({ visit, demoServer }) => {
   await teacher.page.goto(`${student}/goals/new`);
   await auditAfter(teacher, ['Browse the goal bank'], /templates to individualize/);
   await auditAfter(teacher, ['Close', /^Trials/, 'More options', 'Save goal'], 'Collecting data');
-  await teacher.page.goto(`${student}/minutes`);
+  await teacher.page.goto(`${student}/minutes?from=${from}&to=${to}`);
   await auditAfter(teacher, ['By week or month'], 'Extended time');
   await teacher.page.goto(`${student}/links/new`);
   await auditAfter(teacher, ['Create link'], 'Choose at least one goal.');
