@@ -109,6 +109,39 @@ test('on a laptop a whole lesson is recorded from the keyboard', async ({ newPer
   });
 });
 
+test('each touch counts once, a drag counts for nothing, and the keys follow the last touch', async ({
+  newPerson,
+}) => {
+  const teacher = await teacherOfGroup(newPerson, ['Ava', 'Sam'], { viewport: LAPTOP, hasTouch: true });
+  const { page, row } = teacher;
+  const button = (name, label) => row(name).getByRole('button', { name: label, exact: true });
+  await teacher.press('Start Reading group');
+  await button('Ava', 'Correct').tap();
+  await button('Sam', 'Incorrect').tap();
+  await button('Sam', 'Incorrect').tap();
+  await expect(row('Sam')).toHaveAttribute('aria-current', 'true');
+  await page.keyboard.press('c');
+  await expect(row('Sam')).toContainText('1 of 3');
+
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { x, y } = await button('Ava', 'Correct').boundingBox();
+  await touch('touchStart', { x: x + 20, y: y + 10 });
+  await touch('touchMove', { x: x + 20, y: y + 60 });
+  await touch('touchEnd');
+
+  // A touch takes the keys back from a text box.
+  await teacher.type('SDI minutes', '10');
+  await button('Ava', 'Incorrect').tap();
+  await expect(row('Ava')).toHaveAttribute('aria-current', 'true');
+  await page.keyboard.press('c');
+  await button('Sam', 'Correct').press('Enter');
+  await teacher.press('Save for everyone');
+  await expect
+    .poll(teacher.entriesOnServer)
+    .toMatchObject({ Ava: [{ marks: '+-+', sdiMinutes: 10 }], Sam: [{ marks: '--++' }] });
+});
+
 test('undoing a save brings the lesson back, and one student can have minutes of their own', async ({
   newPerson,
 }) => {

@@ -3,6 +3,9 @@ import type { GestureResponderEvent } from 'react-native';
 /** Within what every browser calls a tap. A touch soon after a scroll may only be meant to stop it. */
 const PLAIN_TAP = { points: 8, milliseconds: 400, sinceScroll: 300 };
 
+/** react-native-web would wait 50 ms, and then draw the shade just as a quick finger lifts. */
+export const SHADE_AT_ONCE: object = { delayPressIn: 0 };
+
 let landed: { x: number; y: number; at: number } | undefined;
 let scrolledAt = -Infinity;
 

@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { tapFeedback } from '@/platform/haptics';
 import { keysOfChoice } from '@/platform/keyboard';
-import { takeLift } from '@/platform/lift';
+import { SHADE_AT_ONCE, takeLift } from '@/platform/lift';
 import { noteActivity } from './activity';
 import { isStrayTap } from './stray-taps';
 import { useIsVeiled } from './veil/Veil';
@@ -51,6 +51,7 @@ function Surface({
   return (
     <Pressable
       {...props}
+      {...(instant && SHADE_AT_ONCE)}
       onPressIn={tapFeedback}
       onPressOut={(event) => instant && !props.disabled && takeLift(event) && press(event)}
       onPress={press}
