@@ -12,6 +12,7 @@ import { useStudentLabel } from '@/parts/student-labels';
 import { useReportContext } from '@/parts/useReportContext';
 import { today } from '@/parts/useToday';
 import { withRecord, type RecordProps } from '@/parts/withRecord';
+import { prepareViewer } from '@/ui/pdf/PdfPages';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { useLayout } from '@/ui/theme';
 import { useShortcut } from '@/ui/useShortcut';
@@ -35,6 +36,7 @@ function ReportBuilder({ record }: RecordProps) {
     async save(options) {
       if (options.goalIds.length === 0 && goalsInRange(record, options).length > 0)
         throw new Error('Choose at least one goal.');
+      prepareViewer();
       setGenerated({ record, options, file: await reportFile(buildReport(record, options, context)) });
       router.push(paths.reportPdf(studentId));
     },

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { prepareViewer } from '@/ui/pdf/PdfPages';
 import { messageOf } from '@/ui/Toast';
 
 /** Makes a document again whenever `make` changes, after a pause. The last one is returned meanwhile. */
@@ -9,6 +10,7 @@ export function usePrepared<Made>(make: () => Promise<Made>, { first, later } = 
     let wanted = true;
     const timeout = setTimeout(
       async () => {
+        prepareViewer();
         const next = await make().then(
           (made) => ({ made }),
           (error: unknown) => ({ problem: messageOf(error) }),

@@ -10,6 +10,9 @@ export interface PdfPagesProps {
   zoom?: number;
 }
 
+/** The web view loads the viewer itself. */
+export function prepareViewer(): void {}
+
 /** Fills its parent and scrolls. Android's web view cannot show a PDF, so pdf.js draws the pages in it. */
 export function PdfPages({ bytes, zoom = 1 }: PdfPagesProps) {
   const colors = useColors();

@@ -5,6 +5,9 @@ import { PdfScroller } from './PdfScroller';
 
 const loadPdfjs = () => import('./pdfjs');
 
+/** Loads the viewer while the worker makes the PDF. If that fails, opening the PDF tries again and says so. */
+export const prepareViewer = (): void => void loadPdfjs().catch(() => undefined);
+
 export function PdfPages({ bytes, zoom = 1 }: PdfPagesProps) {
   const colors = useColors();
   return (
