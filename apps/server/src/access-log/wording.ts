@@ -44,7 +44,7 @@ const SENTENCES = {
   report: (range) => `Downloaded the issued report for ${formatDateRange(range)}`,
   goals: () => 'Downloaded the link’s goals',
   corrections: () => 'Downloaded the corrections',
-  access_log: () => 'Downloaded this history',
+  access_log: () => 'Read this history',
 
   note_changed: () => 'Changed the private note',
   imported: ({ goals, entries }) =>

@@ -23,6 +23,16 @@ function servicesTable({ services, ieps }: ReportModel, words: Words): Table {
   return numberTable(say.service, [say.scheduled, say.delivered, say.madeUp, say.notDelivered], rows);
 }
 
+/** Imported minutes often name no service, and would otherwise read as a service that was withheld. */
+export function unassignedCaveat(
+  services: { name: string | null; delivered: number; notDelivered: number }[],
+  words: Words,
+): Block[] {
+  const unassigned = services.find(({ name }) => name === null)?.delivered ?? 0;
+  const isInDoubt = unassigned > 0 && services.some(({ notDelivered }) => notDelivered > 0);
+  return paragraph(plain(isInDoubt ? words.services.unassigned(unassigned) : ''));
+}
+
 /** `withTotal` is for a report whose overview has no column of minutes. */
 export function serviceSection(model: ReportModel, withTotal: boolean, words: Words): Block[] {
   if (!withTotal && !hasServices(model)) return [];
@@ -42,5 +52,6 @@ export function serviceSection(model: ReportModel, withTotal: boolean, words: Wo
       leadsIn: true,
     }),
     ...(hasServices(model) ? [servicesTable(model, words)] : []),
+    ...unassignedCaveat(model.services, words),
   ];
 }

@@ -9,6 +9,7 @@ import {
 import { heading, joined, paragraph, plain, type Block, type Content, type Table } from '../content/blocks';
 import { headedContent, iepLabel } from '../content/headed-content';
 import { numberRow, numberTable } from '../content/number-table';
+import { unassignedCaveat } from '../content/service-section';
 import { ENGLISH } from '../words/en';
 import { SERVICE_LOG_WORDS as words } from '../words/en/service-log';
 import type { ServiceLogModel } from './model';
@@ -105,6 +106,7 @@ export function serviceLogContent(model: ServiceLogModel): Content {
   const overview = [
     heading(2, words.overview),
     overviewTable(model),
+    ...unassignedCaveat(services, ENGLISH),
     ...paragraph(plain(preparedOn < range.to ? words.scheduledThrough(formatDate(preparedOn)) : '')),
   ];
   return headedContent(model, {

@@ -67,6 +67,7 @@ describe('a service log', async () => {
     );
     expect(text).toContain('Mar 2026 17 204 30 30 30 144 Apr 2026 8 32 40 0 0 0 Total 25 236 70 30 30 136');
     expect(text).toContain('Some months had more minutes than were scheduled.');
+    expect(text).toContain('may be too high: no service was named for 12 minutes');
     expect(text).toContain('Provider absent 1 30');
     expect(text).toContain('counted through Apr 10, 2026');
     expect(text).toContain('Spring *break* (Mar 16, 2026 – Mar 20, 2026)');

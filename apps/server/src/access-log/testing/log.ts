@@ -16,7 +16,7 @@ export const pageOf = async (student: Pick<TestStudent, 'path' | 'owner'>, query
 export async function linesOf(student: Pick<TestStudent, 'path' | 'owner'>, kind: string): Promise<string[]> {
   const { events } = await pageOf(student, `kind=${kind}&size=1000`);
   return events
-    .filter(({ summary }) => summary !== 'Downloaded this history')
+    .filter(({ summary }) => summary !== 'Read this history')
     .map(({ name, role, summary }) => `${name ?? role}: ${summary}`)
     .reverse();
 }

@@ -20,6 +20,8 @@ export const services = {
   notDelivered: 'Not delivered',
   missed: (reason: string, sessions: number, minutes: number) =>
     `${reason}: ${countOf(sessions, 'session')}${minutes > 0 ? `, ${countOf(minutes, 'minute')}` : ''}`,
+  unassigned: (minutes: number) =>
+    `“Not delivered” may be too high: no service was named for ${countOf(minutes, 'minute')} given in these dates.`,
   scheduledThrough: (date: string) => `Scheduled minutes are counted through ${date}.`,
   total: (minutes: number) => `Total SDI minutes: ${formatNumber(minutes)}.`,
   withoutGoal: (minutes: number) => `This includes ${formatNumber(minutes)} in sessions with no goal.`,

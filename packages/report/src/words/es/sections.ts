@@ -21,6 +21,8 @@ export const services: Words['services'] = {
   notDelivered: 'No recibidos',
   missed: (reason, sessions, minutes) =>
     `${reason}: ${countOf(sessions, 'sesión', 'sesiones')}${minutes > 0 ? `, ${countOf(minutes, 'minuto')}` : ''}`,
+  unassigned: (minutes) =>
+    `La cifra de “No recibidos” puede ser demasiado alta: no se indicó el servicio de ${countOf(minutes, 'minuto')} de estas fechas.`,
   scheduledThrough: (date) => `Los minutos programados se cuentan hasta el ${date}.`,
   total: (minutes) => `Total de minutos de instrucción: ${formatNumber(minutes)}.`,
   withoutGoal: (minutes) => `Incluye ${formatNumber(minutes)} en sesiones sin meta.`,
