@@ -6,8 +6,11 @@ const WORKS_IN_SCHOOL = 'works-in-school';
 export function useFamilySpace() {
   const drafts = useDrafts();
   const worksInSchool = useDraft<true>(WORKS_IN_SCHOOL);
+  const { family, plan } = useAccount();
   return {
-    isFamilyOnly: useAccount().family === 'only' && !worksInSchool,
+    isFamilyOnly: family === 'only' && !worksInSchool,
+    /** Someone who subscribed before becoming a parent must still be able to cancel. */
+    hasSubscribed: plan !== null && plan !== 'license',
     openSchoolSide: () => drafts.set(WORKS_IN_SCHOOL, true),
     closeSchoolSide: () => drafts.remove(WORKS_IN_SCHOOL),
   };

@@ -22,7 +22,7 @@ export interface Billing {
   /** The address of a page that changes or cancels a subscription. */
   portal(buyer: Buyer): Promise<string>;
   receiveEvent(request: HonoRequest): Promise<void>;
-  /** Throws unless this account will never be charged again. */
+  /** Throws if this account is known to the provider, and may be charged again. */
   stopCharging(account: Account): Promise<void>;
   /** Starts what the provider does between requests. */
   watch?(): { stop(): Promise<void> };

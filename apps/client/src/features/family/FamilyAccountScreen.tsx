@@ -55,7 +55,7 @@ export function FamilyAccountScreen() {
   const words = useWords();
   const attempt = useAttempt();
   const { displayName, email } = useAccount();
-  const { isFamilyOnly, openSchoolSide } = useFamilySpace();
+  const { isFamilyOnly, hasSubscribed, openSchoolSide } = useFamilySpace();
   const [dialog, setDialog] = useState<'devices' | 'delete' | null>(null);
   const close = () => setDialog(null);
   // Anyone with students has more to lose, and deletes their account from Settings.
@@ -67,6 +67,9 @@ export function FamilyAccountScreen() {
           <RowGroup>
             <ListRow icon="mail" title={displayName ?? words.email} detail={email} />
             <ListRow icon="invite" title={words.enterCode} href={paths.familyJoin} />
+            {hasSubscribed && (
+              <ListRow icon="subscription" title={words.subscription} href={paths.subscription} />
+            )}
           </RowGroup>
           <LockSettings language={words.language} signIn={<ProveAddress submitLabel={words.continue} />} />
           <RowGroup>

@@ -63,6 +63,7 @@ export const ENGLISH = {
   goneDetail: 'The school may have replaced it with a corrected one.',
 
   account: 'Account',
+  subscription: 'Subscription',
   worksInSchool: 'I work in a school',
   signOut: 'Sign out',
   signOutOthers: 'Sign out my other devices',

@@ -66,6 +66,7 @@ export const SPANISH: Words = {
   goneDetail: 'Es posible que la escuela lo haya reemplazado por uno corregido.',
 
   account: 'Cuenta',
+  subscription: 'Suscripción',
   worksInSchool: 'Trabajo en una escuela',
   signOut: 'Cerrar sesión',
   signOutOthers: 'Cerrar sesión en mis otros dispositivos',

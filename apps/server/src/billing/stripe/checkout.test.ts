@@ -46,6 +46,21 @@ describeShop('subscribing through Stripe', ({ server, stripe, aSubscriber }) => 
     expect(await accessOf(person)).toBe(access);
   });
 
+  test('takes only cards, since a failed bank debit would leave the subscription active', async () => {
+    stripe.heard.length = 0;
+    await checkout(await server.signIn());
+    expect(decodeURIComponent(stripe.heard.join('\n')).match(/allowed_payment_method_types[^&\n]*/g)).toEqual(
+      ['allowed_payment_method_types[0]=card'],
+    );
+  });
+
+  test('is refused, with the subscription found, when the link is to a customer that Stripe lacks', async () => {
+    const person = await aSubscriber();
+    await server.sql`update private.stripe_customers set customer_id = 'cus_of_test_keys' where user_id = ${person.id}`;
+    expect((await checkout(person)).body.error?.message).toBe('You already have a subscription.');
+    expect(await accessOf(person)).toBe('active monthly 33 renews 30');
+  });
+
   test('a double click gets one customer and one page', async () => {
     const person = await server.signIn();
     const replies = await Promise.all([1, 2, 3, 4].map(() => checkout(person)));

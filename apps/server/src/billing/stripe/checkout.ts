@@ -43,6 +43,8 @@ export async function openOnlyPage(stripe: Stripe, { customer, price, firstCharg
     customer,
     line_items: [{ price, quantity: 1 }],
     metadata: { price },
+    // A subscription stays active when its first bank debit fails, days later.
+    allowed_payment_method_types: ['card'],
     // Otherwise Stripe may show a price in the visitor's own currency.
     currency: CURRENCY,
     adaptive_pricing: { enabled: false },

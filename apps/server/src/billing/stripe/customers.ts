@@ -39,19 +39,23 @@ export function customerLinks(stripe: Stripe, owner: Queries) {
     return (await linked(account)) ?? customerId;
   }
 
-  /** A restore from a backup may have lost the link, and then Stripe's copy of the tag brings it back. */
+  /**
+   * A customer that Stripe still has. A restore or a change of keys may have lost the link, or left one to a customer
+   * that is gone, and then Stripe's copy of the tag brings it back.
+   */
   async function find(account: Account): Promise<string | undefined> {
     const known = await linked(account);
-    if (known) return known;
+    if (known && (await isCustomer(stripe, known))) return known;
     const { data } = await stripe.customers.search({ query: `metadata['${TAG}']:'${await tagOf(account)}'` });
     // Search lags, and may still name a customer who was just deleted.
-    for (const { id } of data) if (await isCustomer(stripe, id)) return link(account, id);
+    for (const { id } of data) if (await isCustomer(stripe, id)) return link(account, id, known);
     return undefined;
   }
 
   async function findOrCreate(account: Account): Promise<string> {
-    const known = await find(account);
-    if (known && (await isCustomer(stripe, known))) return known;
+    const known = await linked(account);
+    const found = await find(account);
+    if (found) return found;
     const metadata = { [TAG]: await tagOf(account) };
     const { id } = await stripe.customers.create({ email: account.email, metadata });
     const winner = await link(account, id, known);
@@ -59,5 +63,5 @@ export function customerLinks(stripe: Stripe, owner: Queries) {
     return winner;
   }
 
-  return { find, findOrCreate };
+  return { linked, find, findOrCreate };
 }

@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { refusal } from '../../http/refusals';
+import { addParent } from '../../testing/reports';
 import { addStudent } from '../../testing/students';
 import { PRICES } from './testing/ledger';
+import { watchOverdue } from './overdue';
 import { accessOf, checkout, describeShop } from './testing/shop';
 
 describeShop('a subscription at Stripe', ({ server, stripe, aSubscriber, deliverAll }) => {
@@ -77,6 +80,36 @@ describeShop('a subscription at Stripe', ({ server, stripe, aSubscriber, deliver
     expect((await person.delete('/account')).outcome).toBe('200');
     await deliverAll();
     expect([stripe.liveOf(person.customer), await server.tablesHolding(person.customer)]).toEqual([[], []]);
+  });
+
+  test('can be managed, and ends with its account, after its owner becomes a parent', async () => {
+    const person = await aSubscriber();
+    await addParent(await addStudent(await server.signIn()), person);
+    expect((await person.get('/account')).body.family).toBe('only');
+    expect(await stateOf(person)).toBe('renewing');
+    expect((await person.post('/billing/portal', undefined)).body.url).toContain(person.customer);
+    expect([(await person.delete('/account')).outcome, stripe.liveOf(person.customer)]).toEqual(['200', []]);
+  });
+
+  test('that was never begun does not keep an account while Stripe is down', async () => {
+    const person = await server.signIn();
+    stripe.isDown = true;
+    expect((await person.delete('/account')).outcome).toBe('200');
+  });
+
+  test('is checked at its renewal although asking about another fails', async () => {
+    const [failing, other] = [await aSubscriber(), await aSubscriber()];
+    stripe.startPeriod(failing.customer, 'active', 32);
+    stripe.startPeriod(other.customer, 'active', 31);
+    await deliverAll();
+    const asked = [];
+    const watch = watchOverdue(server.database.owner, async (customer) => {
+      asked.push(customer);
+      if (customer === failing.customer) throw refusal('stripe_refused');
+    });
+    onTestFinished(watch.stop);
+    await expect.poll(() => asked, { timeout: 20_000 }).toContain(other.customer);
+    expect(asked).toContain(failing.customer);
   });
 
   test('cannot be started from a page that was open when the account was deleted', async () => {

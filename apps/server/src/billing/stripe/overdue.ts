@@ -5,6 +5,11 @@ import { logFailure } from '../../log';
 
 const HOUR_MS = 3_600_000;
 
+/** A refusal has been logged already. */
+function note(error: unknown): void {
+  if (!(error instanceof Refusal)) logFailure('Checking renewals', error);
+}
+
 /**
  * Now and every hour, asks about renewals that are due and that no event has told of, as with a broken endpoint or
  * after restoring an older backup. Otherwise people who have paid would turn read-only.
@@ -17,18 +22,12 @@ export function watchOverdue(owner: Queries, refresh: (customer: string) => Prom
       .selectFrom('private.stripeCustomers')
       .select('customerId')
       .where(sql<boolean>`renews_at < now()`)
-      // The least asked first, so that one that always fails cannot hold up the rest for good.
-      .orderBy('lastAsked')
+      .orderBy(sql`renews_at`)
       .execute();
-    for (const { customerId } of overdue) if (!isStopped) await refresh(customerId);
+    for (const { customerId } of overdue) if (!isStopped) await refresh(customerId).catch(note);
   }
 
-  // A refusal has been logged already.
-  const round = () =>
-    askAboutEach().catch((error: unknown) => {
-      if (!(error instanceof Refusal)) logFailure('Checking renewals', error);
-    });
-
+  const round = () => askAboutEach().catch(note);
   let running = round();
   const timer = setInterval(() => (running = running.then(round)), HOUR_MS);
   return {

@@ -5,7 +5,7 @@ import { Refusal, refusal } from '../../http/refusals';
 import type { Billing, Buyer } from '../billing';
 import { closePages, firstChargeOf, openOnlyPage, openPagesOf } from './checkout';
 import { connectToStripe, explainFailure, nullIfMissing } from './client';
-import { customerLinks, isCustomer } from './customers';
+import { customerLinks } from './customers';
 import { eventReader } from './events';
 import { limitFreeTime } from './free-time';
 import { watchOverdue } from './overdue';
@@ -27,22 +27,29 @@ export async function stripeBilling(settings: StripeSettings, owner: Queries): P
     .catch(explainFailure)
     .catch(() => undefined);
 
+  /** Someone may have subscribed first, and become a parent afterward. */
+  const isUnknownParent = async (account: Account) =>
+    account.family === 'only' && !(await customers.linked(account));
+
   /** Stripe limits the requests of the whole server, so no one account may use them up. */
   async function admit(buyer: Buyer): Promise<Account> {
     const account = await buyer.readAccount();
-    if (account.family === 'only') throw refusal('family_pays_nothing');
+    if (await isUnknownParent(account)) throw refusal('family_pays_nothing');
     await spend(owner, 'billing', account.id);
     return account;
   }
 
   async function refresh(buyer: Buyer) {
-    const held = await heldBy(await customers.find(await admit(buyer)));
+    const account = await admit(buyer);
+    // A customer that is gone is asked about too, which ends the time that it paid for.
+    const held = await heldBy((await customers.find(account)) ?? (await customers.linked(account)));
     const firstChargeAt = firstChargeOf(await buyer.readAccount())?.toISOString() ?? null;
     return { ...held, firstChargeAt, prices: await readPrices() };
   }
 
   async function checkout(buyer: Buyer, { plan, cents }: CheckoutInput) {
     const account = await admit(buyer);
+    if (account.family === 'only') throw refusal('family_pays_nothing');
     if (hasLicense(account)) throw refusal('has_license');
     if ((await readPrices())[plan] !== cents) throw refusal('price_changed');
     const customer = await customers.findOrCreate(account);
@@ -62,17 +69,27 @@ export async function stripeBilling(settings: StripeSettings, owner: Queries): P
 
   async function portal(buyer: Buyer) {
     const customer = await customers.find(await admit(buyer));
-    if (!customer || !(await isCustomer(stripe, customer))) throw refusal('never_subscribed');
+    if (!customer) throw refusal('never_subscribed');
     return (await stripe.billingPortal.sessions.create({ customer, return_url: buyer.returnUrl })).url;
   }
 
   /** Deleting a customer cancels their subscriptions at once, and removes their cards. */
-  async function stopCharging(account: Account) {
-    if (account.family === 'only') return;
+  async function deleteCustomer(account: Account) {
     const customer = await customers.find(account);
-    if (!customer || !(await isCustomer(stripe, customer))) return;
+    if (!customer) return;
     await closePages(stripe, await openPagesOf(stripe, customer));
     await stripe.customers.del(customer).catch(nullIfMissing);
+  }
+
+  async function stopCharging(account: Account) {
+    if (await isUnknownParent(account)) return;
+    try {
+      await deleteCustomer(account).catch(explainFailure);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      // With no link, only a restore can have hidden a customer, and signing up again would still find it.
+      if (await customers.linked(account)) throw refusal('still_charging');
+    }
   }
 
   return {
@@ -84,11 +101,6 @@ export async function stripeBilling(settings: StripeSettings, owner: Queries): P
       await heldBy(await customerInEvent(request)).catch(explainFailure);
     },
     watch: () => watchOverdue(owner, (customer) => heldBy(customer).catch(explainFailure)),
-    stopCharging: (account) =>
-      stopCharging(account)
-        .catch(explainFailure)
-        .catch((error: unknown) => {
-          throw error instanceof Refusal && error.code === 'unavailable' ? refusal('still_charging') : error;
-        }),
+    stopCharging,
   };
 }
