@@ -42,7 +42,7 @@ describeOnPostgres('teachers who keep recording', { timeout: 300_000 }, () => {
     const staff = await startRecording(site);
     await staff.progress(WRITES);
     for (const port of site.servers.keys())
-      expect(await site.nginx.requests()).toMatch(
+      expect(await site.nginx.log('access')).toMatch(
         new RegExp(`PUT \\S+/entries/\\S+ 200 \\S+ 127.0.0.1:${port}\n`),
       );
 
@@ -54,7 +54,9 @@ describeOnPostgres('teachers who keep recording', { timeout: 300_000 }, () => {
     await staff.progress(WRITES);
     // The server died with a request in hand, and nginx had the other one answer.
     expect(site.nginx.errors()).toMatch(/while reading response header from upstream.*"(PUT|DELETE) /);
-    expect(await site.nginx.requests()).toMatch(new RegExp(`/entries/\\S+ 200 \\S+ 127.0.0.1:${victim}, `));
+    expect(await site.nginx.log('access')).toMatch(
+      new RegExp(`/entries/\\S+ 200 \\S+ 127.0.0.1:${victim}, `),
+    );
 
     const caught = await catchCommits(database);
     await database.primary.kill();

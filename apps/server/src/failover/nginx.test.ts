@@ -16,7 +16,7 @@ async function aProxy() {
       const listener = createServer(async (request, response) => {
         const { method, url, headers, socket } = request;
         received.push({ method, url, headers, socket, bytes: (await buffer(request)).length });
-        if (url === '/dropped') socket.destroy();
+        if (url.startsWith('/dropped')) socket.destroy();
         else response.end();
       }).listen(0, '127.0.0.1');
       onTestFinished(() => void listener.close());
@@ -39,8 +39,18 @@ describe.skipIf(!nginxProgram)('deploy/nginx.conf', () => {
     }
     expect(received.map(({ headers }) => headers['x-forwarded-for'])).toEqual(Array(6).fill('127.0.0.1'));
     expect(new Set(received.map(({ socket }) => socket)).size).toBe(2);
-    expect(await nginx.requests()).toMatch(/GET \/ 200/);
-    expect(await nginx.requests()).not.toMatch(/secret/);
+    expect(await nginx.log('access')).toMatch(/GET \/ 200/);
+    expect(await nginx.log('access')).not.toMatch(/secret/);
+  });
+
+  test('logs no invite’s code, and no query of a request that fails', async () => {
+    const { nginx } = await aProxy();
+    for (const path of ['/invite/secret', '/family/invite/secret', '/dropped?code=secret'])
+      await fetch(nginx.url + path);
+    await expect
+      .poll(() => nginx.log('access'), { timeout: 20_000 })
+      .toMatch(/GET \/invite\/ 200.*GET \/family\/invite\/ 200.*GET \/dropped 502/s);
+    expect((await nginx.log('access')) + (await nginx.log('error'))).not.toMatch(/secret/);
   });
 
   test('passes the largest body, and nothing larger', async () => {

@@ -27,6 +27,7 @@ async function siteOn(port: number, serverPorts: number[]) {
     [/^ *ssl_.*;/gm, ''],
     [/(^ *server 127.*;\n)+/m, serverPorts.map((each) => `server 127.0.0.1:${each};\n`).join('')],
     [/access_log \S+/, 'access_log access.log'],
+    [/error_log \S+/, 'error_log stderr; error_log error.log'],
   ];
   let site = await readFile(SHIPPED, 'utf8');
   for (const [pattern, replacement] of changes) {
@@ -66,5 +67,6 @@ export async function startNginx(program: string, serverPorts: number[]) {
       await stop();
       throw new Error(`nginx did not start:\n${errors}`);
     });
-  return { url, errors: () => errors, requests: () => readFile(join(folder, 'access.log'), 'utf8'), stop };
+  const log = (name: 'access' | 'error') => readFile(join(folder, `${name}.log`), 'utf8');
+  return { url, errors: () => errors, log, stop };
 }
