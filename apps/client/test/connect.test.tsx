@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { invite, recordTrials, SAM, signIn, signUp, teacherOfSam } from '../../../e2e/journeys/steps';
 import { launchApp } from './testing/app';
@@ -132,6 +133,21 @@ it('shows a recording link’s secret only to its own server', async () => {
   await aide.see('This link no longer works');
   expect(JSON.stringify(sentTo(south))).not.toContain(northSecret);
   expect(JSON.stringify(sentTo(north))).not.toContain(southSecret);
+});
+
+it('leaves no screen of the last server to go back to', async () => {
+  const teacher = at(north, newEmail());
+  await launchApp();
+  await signUp(teacher);
+  await openLink(appLink('/invite/TEAM2468', north));
+  await screen.findByDisplayValue('TEAM2468');
+  await act(() => router.push('/settings'));
+  await openLink(appLink('/connect', south));
+  await teacher.press('Sign out and connect');
+  await teacher.see('Use a password');
+  await signUp(at(south, newEmail()));
+  await teacher.see('No students yet');
+  expect(router.canGoBack()).toBe(false);
 });
 
 if (Platform.OS === 'android') {
