@@ -1,5 +1,6 @@
 import type { Place } from '@iep/domain';
 import { View } from 'react-native';
+import { bringIntoView } from '@/platform/keyboard';
 import { describedBy, Field, FieldError, type FieldLabels } from '@/ui/form/Field';
 import { TextBox, type TextBoxProps } from '@/ui/form/TextBox';
 import { TimeBoxes } from '@/ui/form/TimeBoxes';
@@ -40,7 +41,15 @@ export function LessonField<Name extends string>(props: LessonFieldProps<Name>) 
   return bare ? (
     control
   ) : (
-    <Field label={label} hint={hint} optional={optional} messageId={messageId} error={error}>
+    <Field
+      label={label}
+      hint={hint}
+      optional={optional}
+      messageId={messageId}
+      error={error}
+      // The focus brings only the box into view, which can leave its error under the Save button.
+      errorRef={bringIntoView}
+    >
       {control}
     </Field>
   );

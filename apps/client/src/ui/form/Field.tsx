@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout';
 import { themedStyles } from '../styles';
@@ -11,10 +12,13 @@ export interface FieldLabels {
   optional?: boolean;
 }
 
+type ErrorRef = Ref<ComponentRef<typeof View>>;
+
 interface FieldProps extends FieldLabels {
   /** The control names this id as its description, so that screen readers say the error or the hint. */
   messageId: string;
   error?: string;
+  errorRef?: ErrorRef;
   children: ReactNode;
 }
 
@@ -23,10 +27,10 @@ export const describedBy = (messageId: string, error?: string) => ({
   'aria-invalid': Boolean(error),
 });
 
-export function FieldError({ id, message }: { id?: string; message?: string }) {
+export function FieldError({ id, message, ref }: { id?: string; message?: string; ref?: ErrorRef }) {
   if (!message) return null;
   return (
-    <Row id={id} role="alert" gap="xs" align="flex-start">
+    <Row ref={ref} id={id} role="alert" gap="xs" align="flex-start">
       <Icon name="alert" color="danger" size={18} />
       <Text variant="small" color="danger" style={{ flex: 1 }}>
         {message}
@@ -36,7 +40,7 @@ export function FieldError({ id, message }: { id?: string; message?: string }) {
 }
 
 /** A label above a control, and its error or hint right below. */
-export function Field({ label, hint, optional, messageId, error, children }: FieldProps) {
+export function Field({ label, hint, optional, messageId, error, errorRef, children }: FieldProps) {
   return (
     <Column gap="xs">
       <Text aria-hidden={!optional} variant="label">
@@ -48,7 +52,7 @@ export function Field({ label, hint, optional, messageId, error, children }: Fie
         )}
       </Text>
       {children}
-      <FieldError id={messageId} message={error} />
+      <FieldError ref={errorRef} id={messageId} message={error} />
       {hint && !error ? (
         <Text id={messageId} variant="small" color="muted">
           {hint}

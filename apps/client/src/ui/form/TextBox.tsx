@@ -6,6 +6,9 @@ import { LARGEST_TEXT_SCALE, space, typeScale, useColors } from '../theme';
 import { useIsVeiled } from '../veil/Veil';
 import { useControlStyles } from './Field';
 
+/** A longer unit is set smaller, to stay on one line on a phone. */
+const SHORT_UNIT = 4;
+
 export type TextBoxHandle = ComponentRef<typeof TextInput>;
 
 export interface TextBoxProps extends TextInputProps {
@@ -63,7 +66,11 @@ export function TextBox({
       />
       {after}
       {suffix ? (
-        <Text color="muted" style={{ maxWidth: '60%' }}>
+        <Text
+          variant={suffix.length > SHORT_UNIT ? 'small' : 'body'}
+          color="muted"
+          style={{ maxWidth: '60%', textAlign: 'right' }}
+        >
           {suffix}
         </Text>
       ) : null}
