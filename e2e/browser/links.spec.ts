@@ -1,4 +1,4 @@
-import { recordTrials, teacherOfSam } from '../journeys/steps';
+import { addTrialsGoal, recordTrials, teacherOfSam } from '../journeys/steps';
 import { expect, test } from './fixtures';
 import { createLink, revokeLink } from './planning-steps';
 
@@ -62,4 +62,32 @@ test('a link is used, offline too, and then revoked', async ({ newPerson, server
   expect(traffic.join()).toContain('The student’s reading');
   expect(traffic.join()).not.toMatch(/Sam\b|"value"/);
   expect(traffic.join() + server.output()).not.toContain(secret);
+});
+
+test('on a phone a link lists its goals, opens one that stops a save, and shows what was saved', async ({
+  newPerson,
+}) => {
+  const teacher = await teacherOfSam({ newPerson });
+  await addTrialsGoal(teacher, 'Ties both shoes');
+  await teacher.see('Ties both shoes');
+  const aide = await newPerson({ viewport: { width: 360, height: 640 } });
+  await aide.page.goto(await createLink(teacher, { goals: ['Reads 20 words aloud', 'Ties both shoes'] }));
+  await aide.type('Your name', 'Ms. Lee');
+  await aide.press('Continue');
+  await aide.see('Tap to record');
+  expect(await aide.stateOf('Correct')).toBe('absent');
+
+  await aide.press(/^Ties both shoes/);
+  await aide.type('Number correct', '12');
+  await aide.type('Attempts', '10');
+  await aide.press('Ties both shoes');
+  await aide.see('Started · not saved yet');
+  await aide.press('Save');
+  await expect(aide.page.getByRole('alert')).toBeInViewport();
+  await aide.type('Number correct', '7');
+  await aide.press('Save');
+  await aide.see('70% (7 of 10)');
+  await aide.page.reload();
+  await aide.see('Tap to record');
+  await aide.notSee('70% (7 of 10)');
 });

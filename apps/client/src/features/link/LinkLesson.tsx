@@ -5,33 +5,36 @@ import {
   formatTimeOfDay,
   localTimeOf,
   withoutTally,
+  type LessonEntry,
   type LinkView,
 } from '@iep/domain';
+import { useState } from 'react';
 import { View } from 'react-native';
 import type { OpenLink } from '@/data';
 import { SubmitButton } from '@/forms/SubmitButton';
-import { ActiveCard } from '@/parts/lesson/ActiveCard';
 import { Cues } from '@/parts/lesson/Cues';
 import { DiscardButton } from '@/parts/lesson/DiscardButton';
 import { LessonProvider } from '@/parts/lesson/editing';
 import { KeyLegend } from '@/parts/lesson/KeyLegend';
-import { LessonError, LessonField } from '@/parts/lesson/LessonField';
+import { LessonError } from '@/parts/lesson/LessonField';
 import { RecordingAs } from '@/parts/lesson/RecordingAs';
 import { runningScore } from '@/parts/lesson/ScoreSummary';
 import { SessionDate } from '@/parts/lesson/SessionDate';
-import { TallyScore } from '@/parts/lesson/TallyScore';
 import { UndoButton } from '@/parts/lesson/UndoButton';
 import { useActiveRow } from '@/parts/lesson/useActiveRow';
 import { useLessonSave } from '@/parts/lesson/useLessonSave';
 import { joinDetails } from '@/parts/student-labels';
 import { useToday } from '@/parts/useToday';
 import { Button } from '@/ui/Button';
-import { Column } from '@/ui/layout';
 import { Screen, ScreenBody } from '@/ui/Screen';
+import { ShortcutSwitch } from '@/ui/ShortcutSwitch';
 import { Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
+import { LinkGoal } from './LinkGoal';
+import { Receipt } from './Receipt';
 import { UnsentEntries } from './UnsentEntries';
+import { useFolding } from './useFolding';
 import { THE_STUDENT, useLinkLesson } from './useLinkLesson';
 
 export function LinkLesson({
@@ -49,6 +52,8 @@ export function LinkLesson({
   const { lesson, editor } = state;
   const tallies = lesson.attendees.flatMap((attendee) => attendee.tallies);
   const [activeKey, setActiveKey] = useActiveRow(tallies.map(({ key }) => key));
+  const { foldOf, foldAll } = useFolding(tallies, state.problem);
+  const [saved, setSaved] = useState<LessonEntry[]>([]);
   const goalOf = (key?: number) => {
     const tally = tallies.find((each) => each.key === key);
     return view.goals.find(({ id, measure }) => id === tally?.goalId && measure === tally.measure);
@@ -57,8 +62,11 @@ export function LinkLesson({
     emptyMessage: 'Enter a score or a note.',
     settingOf: () => ({ goals: view.goals, serviceId: null, usualMinutes: 0 }),
     save: (entries) => link.saveEntries(entries),
-    onSaved: (entries) =>
-      toast({ message: `Saved ${countOf(entries.length, 'entry', 'entries')}. Thank you.` }),
+    onSaved(entries) {
+      setSaved(entries);
+      foldAll();
+      toast({ message: `Saved ${countOf(entries.length, 'entry', 'entries')}. Thank you.` });
+    },
   });
   const sending = link.isOnline ? link.pendingCount > 0 && 'Sending' : 'Offline';
 
@@ -79,7 +87,9 @@ export function LinkLesson({
             <Notice
               tone="caution"
               message={`This was started on ${formatDate(lesson.openedOn)} and not saved. Save or discard it before you record today.`}
-            />
+            >
+              <DiscardButton state={state} />
+            </Notice>
           )}
           {tallies.map((tally) => {
             const goal = goalOf(tally.key);
@@ -99,34 +109,30 @@ export function LinkLesson({
               );
             }
             return (
-              <ActiveCard
+              <LinkGoal
                 key={tally.key}
-                label={goal.title}
+                goal={goal}
+                tally={tally}
                 active={tally.key === activeKey}
                 alone={tallies.length === 1}
                 onUse={() => setActiveKey(tally.key)}
-              >
-                <Column gap="xs">
-                  <Text variant="heading" level={2}>
-                    {goal.title}
-                  </Text>
-                  {goal.instructions && <Text color="muted">{goal.instructions}</Text>}
-                </Column>
-                <TallyScore place={place} tally={tally} goal={goal} measure={goal.measure} />
-                <LessonField place={place} part={tally} name="note" label="Note" optional multiline />
-              </ActiveCard>
+                fold={foldOf(tally)}
+              />
             );
           })}
+          <Receipt
+            entries={saved.filter(({ entryId }) => !link.refused.some((each) => each.entryId === entryId))}
+            goals={view.goals}
+          />
           <KeyLegend goal={goalOf(activeKey)} more={[tallies.length > 1 && ['↑ ↓', 'Goal']]} />
           <View style={{ maxWidth: 360 }}>
             <SessionDate date={lesson.sessionDate} />
           </View>
-          <DiscardButton state={state} />
-
+          {lesson.openedOn === today && <DiscardButton state={state} />}
+          <ShortcutSwitch />
           <Text variant="small" color="muted" style={{ textAlign: 'center' }}>
             This link works until {formatDateOfInstant(view.expiresAt)}, at{' '}
-            {formatTimeOfDay(localTimeOf(new Date(view.expiresAt)))}. Saved entries can’t be seen or changed
-            here.
+            {formatTimeOfDay(localTimeOf(new Date(view.expiresAt)))}. Saved entries can’t be changed here.
           </Text>
         </ScreenBody>
       </Screen>

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useLink } from '@/data';
 import { Doorway } from '@/parts/Doorway';
-import { ShortcutSwitch } from '@/ui/ShortcutSwitch';
 import { Loading, WholeScreenState } from '@/ui/status';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/Toast';
@@ -45,7 +44,10 @@ function OpenedLink({ secret }: { secret: string }) {
   if (status !== 'ready' || !view?.goals.length) {
     return (
       <Doorway inMain {...STOPPED[status === 'ready' ? 'empty' : status]}>
-        <Text>Ask the case manager who gave it to you.</Text>
+        <Text>
+          Ask the case manager who gave it to you{status === 'ended' && ' for a new one'}.
+          {status === 'ended' && refusals > 0 && ' Pass on the entries below, which they have not received.'}
+        </Text>
         <UnsentEntries link={link} />
       </Doorway>
     );
@@ -62,7 +64,6 @@ function OpenedLink({ secret }: { secret: string }) {
           name={recorder ?? ''}
           onSave={(name) => link.setRecorder(name).then(() => setRenaming(false))}
         />
-        <ShortcutSwitch />
       </Doorway>
     );
   }

@@ -7,6 +7,7 @@ import { copyText } from '@/platform/share-text';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/status';
+import { space } from '@/ui/theme';
 import { useAttempt } from '@/ui/Toast';
 
 /** What this device still holds. An entry that was refused stays until its recorder lets it go. */
@@ -31,8 +32,12 @@ export function UnsentEntries({ link }: { link: OpenLink }) {
           entry.note,
         );
         return (
-          <Notice key={entryId} tone="caution" message={`Not sent: ${line}. ${reason}`}>
-            <Row wrap>
+          <Notice
+            key={entryId}
+            tone="caution"
+            message={`Not sent: ${line}${status === 'ended' ? '' : `. ${reason}`}`}
+          >
+            <Row wrap style={{ paddingVertical: space.sm }}>
               {status !== 'ended' && (
                 <Button label="Try again" onPress={() => attempt(link.retry(entryId))} />
               )}
