@@ -60,7 +60,7 @@ export const EntryRow = memo(function EntryRow({
   const goal = record.goals.find(({ id }) => id === entry.goalId);
   const [date, subject, author] = [
     formatDate(entry.sessionDate),
-    subjectOf(entry, goal),
+    entry.missedReason === null ? subjectOf(entry, goal) : 'Missed session',
     authorName(record, entry),
   ];
   const minutes = entry.sdiMinutes > 0 ? `${entry.sdiMinutes} min` : '';

@@ -1,13 +1,18 @@
 import { countOf } from '@iep/domain';
+import { useEffect } from 'react';
 import { useSyncStatus } from '@/data';
 import { paths } from '@/parts/paths';
 import { Screen, ScreenBody } from '@/ui/Screen';
 import { EmptyState, Notice } from '@/ui/status';
 import { Text } from '@/ui/Text';
+import { useToast } from '@/ui/Toast';
 import { RefusedCard } from './RefusedCard';
 
 export function AttentionScreen() {
   const { refused, unreadableCount } = useSyncStatus();
+  const toast = useToast();
+  // "Saved" must not stand beside "Not saved".
+  useEffect(() => toast(null), [toast]);
   return (
     <Screen title="Needs attention" parent={paths.caseload} width="form">
       <ScreenBody width="form">

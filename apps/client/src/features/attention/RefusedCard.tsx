@@ -30,7 +30,7 @@ export function RefusedCard({ refused }: { refused: RefusedEntry }) {
   const figures = joinDetails(
     formatDate(entry.sessionDate),
     formatOutcome(entry, unit),
-    `${entry.sdiMinutes} min`,
+    entry.sdiMinutes > 0 && `${entry.sdiMinutes} min`,
   );
   const openFor = (id: string) => {
     close();
@@ -47,6 +47,11 @@ export function RefusedCard({ refused }: { refused: RefusedEntry }) {
         {entry.note !== null && <Text color="muted">{entry.note}</Text>}
       </Column>
       <Notice tone="caution" message={`${action === 'delete' ? 'Not deleted' : 'Not saved'}: ${reason}`} />
+      {code === 'not_found' && action === 'save' && (
+        <Text variant="small" color="muted">
+          Copy it for the case manager, or try again if they invite you back.
+        </Text>
+      )}
       <Row wrap>
         {others.length < recordable.length && (
           <Button kind="soft" label="Fix" onPress={() => openFor(studentId)} />

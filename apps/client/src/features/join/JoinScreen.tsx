@@ -35,8 +35,8 @@ export function JoinScreen() {
     <FormScreen title="Join a team" parent={paths.caseload} state={state} saveLabel="Accept invite">
       <Card>
         <Text>
-          Accepting adds the invite’s students to your caseload, so that you can record for them. A family
-          invite opens your child’s reports instead.
+          Accepting adds the invite’s students to your caseload, so that you can record for them.
+          {code === '' && ' A family invite opens your child’s reports instead.'}
         </Text>
         <TextField
           control={state.control}

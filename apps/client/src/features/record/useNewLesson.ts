@@ -52,6 +52,7 @@ const withNewIds = (lesson: Lesson): Lesson => ({
 
 function savedMessage([first, ...others]: LessonEntry[], records: StudentRecord[]): string {
   if (!first || others.length > 0) return countOf(others.length + 1, 'entry', 'entries');
+  if (first.input.missedReason !== null) return 'a missed session';
   const goal = records.flatMap(({ goals }) => goals).find(({ id }) => id === first.input.goalId);
   return first.input.value === null ? 'entry' : formatOutcome(first.input, goal?.unit ?? null);
 }

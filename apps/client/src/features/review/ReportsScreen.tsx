@@ -77,7 +77,14 @@ export function ReportsScreen() {
             <Column style={{ marginBottom: space.lg }}>
               <NextStep when={({ kind }) => kind !== 'report'} />
               {managesStudents && <PeriodList records={records} />}
-              <SectionHeading title="One student" about="Choose a student to report on." />
+              <SectionHeading
+                title="One student"
+                about={
+                  managesStudents
+                    ? 'Choose a student to report on.'
+                    : 'Choose a student to report on. To comment for a reporting period, open the student from your caseload, then Reports.'
+                }
+              />
               <StudentSearch query={query} onChange={setQuery} />
             </Column>
           }
