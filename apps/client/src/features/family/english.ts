@@ -60,7 +60,7 @@ export const ENGLISH = {
   report: 'Progress report',
   saved: 'Report saved',
   gone: 'This report is no longer available',
-  goneDetail: 'The school may have replaced it with a corrected one.',
+  goneDetail: 'The school may have withdrawn it, or replaced it with a corrected one.',
 
   account: 'Account',
   subscription: 'Subscription',

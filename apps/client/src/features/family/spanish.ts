@@ -63,7 +63,7 @@ export const SPANISH: Words = {
   report: 'Informe de progreso',
   saved: 'Informe guardado',
   gone: 'Este informe ya no está disponible',
-  goneDetail: 'Es posible que la escuela lo haya reemplazado por uno corregido.',
+  goneDetail: 'Es posible que la escuela lo haya retirado o reemplazado por uno corregido.',
 
   account: 'Cuenta',
   subscription: 'Suscripción',

@@ -131,7 +131,7 @@ export function DocumentViewer(props: DocumentViewerProps) {
         <ReadingView content={content} />
       ) : (
         <View style={{ flex: 1, backgroundColor: sunken }}>
-          <PdfPages bytes={file.bytes} zoom={wide ? zoom : 1} />
+          <PdfPages bytes={file.bytes} zoom={wide ? zoom : 1} language={language} />
         </View>
       )}
     </Screen>

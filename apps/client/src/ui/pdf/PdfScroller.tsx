@@ -1,3 +1,4 @@
+import type { Language } from '@iep/domain';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import './pdf-pages.css';
 import { PdfPage } from './PdfPage';
@@ -5,16 +6,28 @@ import { usePdf, type Pdfjs } from './use-pdf';
 
 const WIDEST_PAGE = 820;
 
+const MESSAGES = {
+  en: {
+    opening: 'Opening the report…',
+    failed: 'The report can’t be shown here. Save it to open it in another app.',
+  },
+  es: {
+    opening: 'Abriendo el informe…',
+    failed: 'No se puede mostrar el informe aquí. Guárdelo para abrirlo en otra aplicación.',
+  },
+};
+
 interface PdfScrollerProps {
   bytes: Uint8Array;
   zoom: number;
   /** Of the loading and error messages. */
   textColor: string;
+  language: Language;
   loadPdfjs(): Promise<Pdfjs>;
 }
 
 /** The viewer itself, in HTML: the website shows it directly, and phones in a web view. */
-export function PdfScroller({ bytes, zoom, textColor, loadPdfjs }: PdfScrollerProps) {
+export function PdfScroller({ bytes, zoom, textColor, language, loadPdfjs }: PdfScrollerProps) {
   const pdf = usePdf(bytes, loadPdfjs);
   const [undrawable, setUndrawable] = useState<typeof pdf>(null);
   const onError = useCallback(() => setUndrawable(pdf), [pdf]);
@@ -53,13 +66,13 @@ export function PdfScroller({ bytes, zoom, textColor, loadPdfjs }: PdfScrollerPr
       }}
     >
       {failed && (
-        <p className="pdf-message" role="alert">
-          The report can’t be shown here. Save it to open it in another app.
+        <p className="pdf-message" role="alert" lang={language}>
+          {MESSAGES[language].failed}
         </p>
       )}
       {!pdf && (
-        <p className="pdf-message" role="status">
-          Opening the report…
+        <p className="pdf-message" role="status" lang={language}>
+          {MESSAGES[language].opening}
         </p>
       )}
       {pdf && !failed && scroller && width > 0 && (

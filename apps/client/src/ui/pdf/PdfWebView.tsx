@@ -1,5 +1,6 @@
 'use dom';
 
+import type { Language } from '@iep/domain';
 import { toByteArray } from 'base64-js';
 import type { DOMProps } from 'expo/dom';
 import { useMemo } from 'react';
@@ -11,12 +12,15 @@ interface PdfWebViewProps {
   base64: string;
   zoom: number;
   textColor: string;
+  language: Language;
   dom?: DOMProps;
 }
 
 const loadPdfjs = async () => pdfjs;
 
-export default function PdfWebView({ base64, zoom, textColor }: PdfWebViewProps) {
+export default function PdfWebView({ base64, zoom, textColor, language }: PdfWebViewProps) {
   const bytes = useMemo(() => toByteArray(base64), [base64]);
-  return <PdfScroller bytes={bytes} zoom={zoom} textColor={textColor} loadPdfjs={loadPdfjs} />;
+  return (
+    <PdfScroller bytes={bytes} zoom={zoom} textColor={textColor} language={language} loadPdfjs={loadPdfjs} />
+  );
 }
