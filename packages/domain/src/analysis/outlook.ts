@@ -93,7 +93,7 @@ function reasonOf(
   return !isThereNow && leadsAway ? 'trend_disagrees' : 'reaches_target';
 }
 
-/** Whether the student will reach the target by the due date. docs/outlook.md has the method. */
+/** Whether the student will reach the target by the due date. docs/figures.md has the method. */
 export function outlookOf(evidence: Evidence): { outlook: Outlook; outlookBasis: OutlookBasis } {
   const { scores, aim, breaks, asOf } = evidence;
   const credited = creditedScores(scores, aim);

@@ -12,7 +12,7 @@ import {
 import { wordsIn } from '../words';
 import { hasGained, isHolding } from './levels';
 
-/** With a gain, and with none. docs/reports.md gives the reasons. */
+/** With a gain, and with none. docs/figures.md gives the reasons. */
 const STATUS_BY_REASON: Record<OutlookReason, [ReportStatus, ReportStatus?]> = {
   mastery_holds: ['mastered'],
   reaches_target: ['sufficient'],
