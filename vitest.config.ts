@@ -11,7 +11,10 @@ export default defineConfig({
     onConsoleLog: (line) => !line.startsWith('{"event":'),
     // Apart, so that Postgres starts only when a test that uses it is run.
     projects: [
-      { extends: true, test: { name: 'plain', include: ['packages/*/src/**/*.test.ts', NEED_NO_DATABASE] } },
+      {
+        extends: true,
+        test: { name: 'plain', include: ['packages/*/src/**/*.test.ts', 'docs/*.test.ts', NEED_NO_DATABASE] },
+      },
       { extends: true, test: { name: 'sim', include: ['sim/*.test.ts'] } },
       {
         extends: true,
