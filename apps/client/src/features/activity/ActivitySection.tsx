@@ -53,12 +53,7 @@ function Activity({ record }: RecordProps) {
         items={entries}
         keyOf={(entry) => entry.id}
         renderItem={(entry) => (
-          <EntryRow
-            record={record}
-            entry={entry}
-            pending={pendingIds.has(entry.id)}
-            onVoid={askToVoid}
-          />
+          <EntryRow record={record} entry={entry} pending={pendingIds.has(entry.id)} onVoid={askToVoid} />
         )}
         captions={twoPanes ? <TableCaptions columns={ACTIVITY_COLUMNS} /> : null}
         empty={
