@@ -12,7 +12,7 @@ import {
   type ScoredEntry,
 } from '@iep/domain';
 
-export interface ChartPoint {
+interface ChartPoint {
   date: CalendarDate;
   value: number;
   /** From before the chosen range. It is drawn for context, and counts in none of the range's figures. */
