@@ -41,7 +41,7 @@ function GroupLesson({ name, path, usualMinutes, records }: GroupProps & { recor
   const { state, saving, recordOf } = useNewLesson({
     path,
     parent,
-    name,
+    name: name === UNNAMED ? 'the group' : name,
     records,
     caseload: useCaseload().records,
     drawsScoresApart: true,
