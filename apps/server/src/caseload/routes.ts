@@ -1,10 +1,9 @@
 import { CaseloadReply, ChangesReply } from '@iep/domain';
 import { sql } from 'kysely';
 import { route } from '../http/route';
-import { CASELOAD_QUERY } from './caseload-query';
 import { cursorArguments } from './cursor';
 
-const CASELOAD = sql.raw<{ result: string }>(CASELOAD_QUERY);
+const CASELOAD = sql<{ result: string }>`select app.read_caseload()::text as result`;
 
 export const caseloadRoutes = [
   route({
