@@ -26,6 +26,9 @@ addEventListener(
   },
   watching,
 );
+// These come as a finger lifts. Nothing uses them, but React would search every component above for a handler.
+for (const type of ['gotpointercapture', 'lostpointercapture', 'pointerout'])
+  addEventListener(type, (event) => event.stopPropagation(), watching);
 
 /**
  * Whether this release ends a plain tap, which the caller must then answer: the browser no longer follows it

@@ -5,7 +5,6 @@ import { ActiveCard } from '@/parts/lesson/ActiveCard';
 import { KeyLegend } from '@/parts/lesson/KeyLegend';
 import { useActiveRow } from '@/parts/lesson/useActiveRow';
 import { useStudentLabel } from '@/parts/student-labels';
-import { nextTurn } from '@/platform/next-turn';
 import { Row } from '@/ui/layout';
 import { space, useLayout } from '@/ui/theme';
 import { GroupRow, type GroupRowProps } from './GroupRow';
@@ -22,7 +21,7 @@ const GROUP_KEYS: [string, string][] = [
   ['T', 'Timer'],
 ];
 
-const afterPaint = (work: () => void) => requestAnimationFrame(() => void nextTurn().then(work));
+const afterPaint = (work: () => void) => requestAnimationFrame(() => setTimeout(work));
 
 interface Seat {
   attendee: Attendee;
