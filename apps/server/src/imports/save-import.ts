@@ -2,7 +2,8 @@ import type { ImportedReply, ImportRequest } from '@iep/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { asColumns, columnsOf } from '../db/as-columns';
 import type { Queries } from '../db/database';
-import { invalid, refusal } from '../http/refusals';
+import { refusal } from '../http/refusals';
+import { pdfBytes } from '../reports/pdf-bytes';
 import { lockPlan } from '../students/plan-edits';
 import { checkPlan } from './check-plan';
 
@@ -39,9 +40,8 @@ export async function saveImport(
   checkPlan(plan, request);
 
   for (const [index, { id, fileName, pdf, model }] of request.reports.entries()) {
-    if (Buffer.from(pdf, 'base64').toString('base64') !== pdf)
-      throw invalid({ field: `reports.${index}.pdf`, message: 'A report’s PDF is damaged.' });
-    await call(sql`app.import_report_file(${batch}, ${id}, ${fileName}, decode(${pdf}, 'base64'),
+    const bytes = pdfBytes(pdf, `reports.${index}.pdf`);
+    await call(sql`app.import_report_file(${batch}, ${id}, ${fileName}, ${bytes},
       ${JSON.stringify(model)}::text::json)`);
   }
   for (let start = 0; start < request.entries.length; start += ENTRIES_AT_ONCE) {

@@ -2,9 +2,9 @@ import { DeletedReply, DoneReply, IssueInput, MOST_REPORTS, ReportFileReply, typ
 import { sql } from 'kysely';
 import { cursorArguments } from '../caseload/cursor';
 import { asColumns } from '../db/as-columns';
-
-import { invalid, refusal } from '../http/refusals';
+import { refusal } from '../http/refusals';
 import { route } from '../http/route';
+import { pdfBytes } from './pdf-bytes';
 
 /** The largest PDF as base64, and room for its model. */
 const REPORT_MEGABYTES = 16;
@@ -29,12 +29,9 @@ export function issuedReportRoutes(onIssued?: () => void) {
       },
       reply: DoneReply,
       async handle({ ids, body: { cursor, pdf, model, ...fields }, asUser }) {
-        if (Buffer.from(pdf, 'base64').toString('base64') !== pdf) {
-          throw invalid({ field: 'pdf', message: 'Send the PDF as base64.' });
-        }
         await asUser(sql`
           select app.issue_report(${ids.id}, ${ids.reportId}, ${cursorArguments(cursor)}, ${asColumns(fields)},
-            decode(${pdf}, 'base64'), ${JSON.stringify(model)}::text::json, ${MOST_REPORTS})`);
+            ${pdfBytes(pdf, 'pdf')}, ${JSON.stringify(model)}::text::json, ${MOST_REPORTS})`);
         onIssued?.();
         return { id: ids.reportId };
       },
