@@ -30,13 +30,13 @@ const LINES_A_MINUTE = 300;
 let written = new Map<string, number>();
 let minuteEndsAt = 0;
 
-function hasRoomFor(kind: string): boolean {
+function hasRoomFor(kind: string, write: (line: string) => void): boolean {
   if (performance.now() > minuteEndsAt) [written, minuteEndsAt] = [new Map(), performance.now() + 60_000];
   const count = (written.get(kind) ?? 0) + 1;
   written.set(kind, count);
   if (count === LINES_A_MINUTE + 1) {
     const message = `Too many lines of “${kind}”. The rest of this minute’s are left out.`;
-    console.error(lineOf('lines_left_out', 'warn', { message }));
+    write(lineOf('lines_left_out', 'warn', { message }));
   }
   return count <= LINES_A_MINUTE;
 }
@@ -45,14 +45,14 @@ function hasRoomFor(kind: string): boolean {
 export function logFailure(during: string, error: unknown): void {
   const failure = error instanceof Error ? error : new Error();
   const message = `${during} failed: ${failure.name}${'code' in failure ? ` ${String(failure.code)}` : ''}`;
-  if (!hasRoomFor(message)) return;
+  if (!hasRoomFor(message, console.error)) return;
   const [, afterMessage = ''] = failure.message ? (failure.stack ?? '').split(failure.message).slice(-2) : [];
   const frames = afterMessage.split('\n').filter((line) => /^\s+at /.test(line));
   console.error(lineOf('failure', 'error', { message, stack: frames.map((frame) => frame.trim()) }));
 }
 
 export function logEvent(event: string, describe: () => Fields = () => ({}), level: Level = 'info'): void {
-  if (hasRoomFor(event)) console.info(lineOf(event, level, describe()));
+  if (hasRoomFor(event, console.info)) console.info(lineOf(event, level, describe()));
 }
 
 /** A write costs more than making its line, so requests' lines go out together. */
