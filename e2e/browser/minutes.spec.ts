@@ -100,6 +100,22 @@ test('minutes add up on screen and in the log, offline too', async ({ newPerson 
   expect(await pdfText(await teacher.download('Save PDF'))).toMatch(/Samuel Kim.*Worked on blends/s);
 });
 
+test('a missed session is made up from the list, and then leaves it', async ({ newPerson }) => {
+  const teacher = await teacherOfSam({ newPerson });
+  await addSpeech(teacher);
+  await showTwoWeeks(teacher);
+  await record(teacher, () => [{ sessionDate: day(2), missedReason: 'provider_absent', missedMinutes: 30 }]);
+  await teacher.see('0 of 120 min scheduled');
+
+  await teacher.press(/^Make up Speech/);
+  await teacher.see('Make-up · Speech');
+  await teacher.type('SDI minutes', '30');
+  await teacher.press('Save entry');
+  await teacher.see('30 of 120 min scheduled');
+  await seeLine(teacher, 'Made up', 30);
+  await teacher.notSee('Still to make up on this IEP');
+});
+
 test('a new amount leaves the past as it was, unless it is dated back', async ({ newPerson }) => {
   const teacher = await teacherOfSam({ newPerson });
   await addSpeech(teacher);
