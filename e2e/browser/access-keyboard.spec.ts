@@ -96,6 +96,11 @@ test('nothing hurries a keyboard: Undo waits, single keys turn off, and the lock
   await page.clock.fastForward(2 * MINUTE);
   await teacher.press(SAM);
   await teacher.see('Add goal');
+
+  await teacher.press('More');
+  await page.clock.fastForward(14 * MINUTE + 1000);
+  await expect(page.getByRole('dialog').getByText(/^This locks within a minute/)).toBeVisible();
+  await expect(page.getByText(/^This locks within a minute/)).toHaveCount(1);
 });
 
 test('sign-in takes a pasted or filled-in password and code', async ({ newPerson }) => {

@@ -25,9 +25,9 @@ export function Lock({ children }: { children: ReactNode }) {
       language={language}
       signIn={isForFamily ? <ProveAddress submitLabel={words.signIn} /> : <SignInAsSameUser />}
       languageSwitch={isForFamily && <LanguageSwitch />}
+      warning={<IdleWarning message={LOCK_WORDS[language].soon} />}
     >
       {children}
-      <IdleWarning message={LOCK_WORDS[language].soon} />
     </LockGate>
   );
 }

@@ -31,7 +31,7 @@ export function Dialog({ title, onClose, flush, children }: DialogProps) {
   const clear = { paddingTop: top, paddingLeft: left, paddingRight: right };
   const isMyTurn = useModalTurn();
   const isVeiled = useIsVeiled();
-  const cover = useCoverInDialog(isMyTurn);
+  const { cover, warning } = useCoverInDialog(isMyTurn);
   const { close } = useFrameLabels();
   const [returnFocus] = useState(rememberFocus);
   useEffect(() => returnFocus, [returnFocus]);
@@ -73,6 +73,7 @@ export function Dialog({ title, onClose, flush, children }: DialogProps) {
             </ScrollView>
           </View>
         </KeyboardAvoidingView>
+        <View style={[styles.warning, { top, left, right }]}>{warning}</View>
       </Veil>
       {cover?.content && (
         <KeyboardAvoidingView behavior="padding" style={[styles.cover, clear]}>
@@ -114,6 +115,7 @@ export function MoreMenu({ label, title, items }: { label: string; title: string
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   cover: { flex: 1, backgroundColor: colors.ground },
+  warning: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
   centered: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     maxHeight: '88%',

@@ -16,11 +16,13 @@ import { useRunningLessons } from './useRunningLessons';
 
 interface LockGateProps extends LockScreenParts {
   language: Language;
+  /** Says when it is about to lock. */
+  warning: ReactNode;
   children: ReactNode;
 }
 
 /** Covers everything inside while the app is locked, unless a running lesson is on screen. */
-export function LockGate({ language, children, ...parts }: LockGateProps) {
+export function LockGate({ language, warning, children, ...parts }: LockGateProps) {
   useIdleWatch();
   const words = LOCK_WORDS[language];
   const isAwake = useLockStatus().stage === 'awake';
@@ -41,7 +43,9 @@ export function LockGate({ language, children, ...parts }: LockGateProps) {
   return (
     <View style={{ flex: 1 }} onTouchStart={noteActivity}>
       <LessonSavedContext value={noteLessonSaved}>
-        <Covered cover={isCovered ? { label: words.locked, content } : null}>{children}</Covered>
+        <Covered cover={isCovered ? { label: words.locked, content } : null} warning={warning}>
+          {children}
+        </Covered>
       </LessonSavedContext>
     </View>
   );
