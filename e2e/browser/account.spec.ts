@@ -85,7 +85,10 @@ test('deleting an account takes a fresh code, and its entries stay under the rol
   await therapist.type('Code', await therapist.emailedCode());
   await therapist.press('Continue');
   await therapist.press('Delete for good');
+  await therapist.see('Your account has been deleted.');
+  await therapist.page.reload();
   await therapist.see('Use a password');
+  await therapist.notSee('Your account has been deleted.');
 
   await teacher.press('Activity');
   await teacher.see(/· Speech therapist$/);

@@ -190,6 +190,7 @@ test('a Spanish device joins in Spanish, keeps a change of language, and deletes
   await parent.type('Code', await parent.emailedCode());
   await parent.press('Continue');
   await parent.press('Delete for good');
+  await parent.see('Your account has been deleted.');
   await parent.see('Your child’s progress reports');
   await teacher.page.reload();
   await teacher.see('Invite family');

@@ -12,7 +12,8 @@ import { createUpdates } from './updates';
 import { createWorkspace, type Workspace } from './workspace';
 
 export type ClientSession =
-  { status: 'signed-out' } | { status: 'signed-in'; account: Account; workspace: Workspace };
+  | { status: 'signed-out'; wasAccountDeleted?: boolean }
+  | { status: 'signed-in'; account: Account; workspace: Workspace };
 
 export type Client = Awaited<ReturnType<typeof openClient>>;
 
@@ -41,8 +42,10 @@ export async function openClient(device: Device) {
     if (!signIn || signIn === open?.signIn) return;
     const workspace =
       open?.workspace ??
-      createWorkspace(device, createOwner(device, sessions, signIn, { follow, forgetUser, revoke }), () =>
-        open?.workspace.rereadQueue(),
+      createWorkspace(
+        device,
+        createOwner(device, sessions, signIn, { follow, forgetUser: showDeletion, revoke }),
+        () => open?.workspace.rereadQueue(),
       );
     if (!open) await workspace.load();
     else if (open.signIn.id !== signIn.id) {
@@ -52,6 +55,11 @@ export async function openClient(device: Device) {
     }
     open = { signIn, workspace };
     session.set({ status: 'signed-in', account: signIn.account, workspace });
+  }
+
+  async function showDeletion(userId: string) {
+    await forgetUser(userId);
+    if (!open) session.set({ status: 'signed-out', wasAccountDeleted: true });
   }
 
   const stopListening = device.tabs.listen((change) => {

@@ -6,7 +6,7 @@ import { openDevice } from './device';
 type Session =
   | { status: 'starting' }
   | { status: 'failed'; message: string }
-  | { status: 'signed-out' }
+  | Extract<ClientSession, { status: 'signed-out' }>
   | { status: 'signed-in'; account: Account };
 
 interface AppState {

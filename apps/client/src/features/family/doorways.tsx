@@ -4,6 +4,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { auth, useAccount, useActions, useCaseload } from '@/data';
 import { useTask } from '@/forms/useTask';
 import { sendCode, type SentCode } from '@/parts/account/CodeForm';
+import { DeletionNotice } from '@/parts/account/DeletionNotice';
 import { Doorway } from '@/parts/Doorway';
 import { paths } from '@/parts/paths';
 import { Button } from '@/ui/Button';
@@ -43,6 +44,7 @@ export function FamilySignInScreen({ onWorksInSchool }: { onWorksInSchool: () =>
       footnote={words.free}
       beside={!sent && <Button kind="plain" label={words.worksInSchool} onPress={onWorksInSchool} />}
     >
+      <DeletionNotice message={words.accountDeleted} />
       {sent ? (
         <>
           <CodeStep sent={sent} submitLabel={words.signIn} />

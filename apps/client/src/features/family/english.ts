@@ -72,6 +72,7 @@ export const ENGLISH = {
   deleteWarning:
     'Your account will be deleted for good, and you will no longer see reports here. Save any that you want to keep. The school keeps its own records.',
   deleteForGood: 'Delete for good',
+  accountDeleted: 'Your account has been deleted.',
 };
 
 export type Words = typeof ENGLISH;

@@ -75,4 +75,5 @@ export const SPANISH: Words = {
   deleteWarning:
     'Su cuenta se eliminará para siempre y ya no verá informes aquí. Guarde los que quiera conservar. La escuela conserva sus propios registros.',
   deleteForGood: 'Eliminar para siempre',
+  accountDeleted: 'Su cuenta se ha eliminado.',
 };

@@ -1,5 +1,6 @@
 import { TRIAL_DAYS } from '@iep/domain';
 import { usePathname } from 'expo-router';
+import { DeletionNotice } from '@/parts/account/DeletionNotice';
 import { OpenInApp } from '@/parts/OpenInApp';
 import { paths } from '@/parts/paths';
 import { Doorway } from '@/parts/Doorway';
@@ -20,6 +21,7 @@ export function SignInScreen() {
       }
       footnote={`New here? Signing in with a code creates your account and starts a free ${TRIAL_DAYS}-day trial.`}
     >
+      <DeletionNotice message="Your account has been deleted." />
       {pathname === paths.connect && <OpenInApp kind="soft" />}
       <WithProviders>
         <SignInForm />
